@@ -1,0 +1,17 @@
+/** Runs the tests of the shared packages, the server and dev/. The phone app has its own configuration. */
+export default {
+  roots: ['<rootDir>/packages', '<rootDir>/backend', '<rootDir>/dev'],
+  testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/dev/mobile/'],
+  extensionsToTreatAsEsm: ['.ts', '.tsx'],
+  transform: {
+    '\\.tsx?$': [
+      'babel-jest',
+      {
+        presets: ['@babel/preset-typescript'],
+        overrides: [{ test: '**/*.tsx', presets: [['@babel/preset-react', { runtime: 'automatic' }]] }],
+      },
+    ],
+  },
+  testTimeout: 30_000,
+}

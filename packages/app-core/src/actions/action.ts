@@ -1,0 +1,36 @@
+import type { Route } from '@rentlark/contract'
+import type { AnyFormDefinition } from '../forms/form-definition'
+import type { IconName } from '../view/icons'
+import type { Tone } from '../view/theme'
+import type { Confirmation } from '../view/view-models'
+
+/** A button or a menu entry, as plain data. It has exactly one of `route`, `url`, `form` and `perform`. */
+export interface Action {
+  label: string
+  icon?: IconName
+  /** The default is a secondary button. */
+  variant?: 'primary' | 'destructive'
+  /** Disables the action, and is shown beside it. */
+  disabledReason?: string | null
+  route?: Route
+  /** A `tel:`, `mailto:` or web address. */
+  url?: string
+  /** Opens in a dialog. */
+  form?: AnyFormDefinition
+  /** A rejection is shown as a toast. */
+  perform?: () => unknown
+  /** Asked before `perform`. Its `confirmLabel` defaults to `label`. */
+  confirmation?: Pick<Confirmation, 'title'> & Partial<Confirmation>
+  /** A toast after `perform`. */
+  successMessage?: string
+  /** `form` and `perform` are disabled while offline, unless this is set. */
+  isAvailableOffline?: boolean
+}
+
+/** An inline message, with the ways to proceed. */
+export interface Notice {
+  tone: Tone
+  title: string
+  lines?: string[]
+  actions?: Action[]
+}

@@ -1,0 +1,63 @@
+import { useRef, useState } from 'react'
+import { useErrorMessages } from '../i18n/use-error-messages'
+import { useTranslation } from '../i18n/use-translation'
+import { useNavigation } from '../navigation/navigation-context'
+import { useIsOffline, useRuntime } from '../runtime/runtime-context'
+import type { Action } from './action'
+
+export interface ActionState {
+  isPending: boolean
+  disabledReason: string | null
+  /** Never rejects. The app itself opens an action's `url`. */
+  run: () => Promise<void>
+}
+
+/** Returns why a control is disabled while offline, or null while online. */
+export const useOfflineReason = (): string | null => {
+  const { t } = useTranslation()
+  return useIsOffline() ? t('common.offline.disabledReason') : null
+}
+
+/** The behaviour of the button that renders `action`. */
+export const useAction = (action: Action): ActionState => {
+  const { platform, dialogs } = useRuntime()
+  const { navigate } = useNavigation()
+  const { describeError } = useErrorMessages()
+  const offlineReason = useOfflineReason()
+  const [isPending, setIsPending] = useState(false)
+  const isRunning = useRef(false)
+  const { label, variant, route, form, perform, confirmation, successMessage } = action
+  const requiresConnection = Boolean(form ?? perform) && !action.isAvailableOffline
+
+  const dispatchAction = async (): Promise<void> => {
+    if (route) {
+      navigate(route)
+    } else if (form) {
+      await dialogs.openForm(form)
+    } else if (!confirmation || (await dialogs.requestConfirmation({ confirmLabel: label, isDestructive: variant === 'destructive', ...confirmation }))) {
+      setIsPending(true)
+      await perform?.()
+      if (successMessage) {
+        platform.showToast({ tone: 'success', message: successMessage })
+      }
+    }
+  }
+
+  const run = async (): Promise<void> => {
+    // The second tap of a double tap arrives before `isPending` renders.
+    if (isRunning.current) {
+      return
+    }
+    isRunning.current = true
+    try {
+      await dispatchAction()
+    } catch (error) {
+      platform.showToast({ tone: 'danger', message: describeError(error) })
+    } finally {
+      isRunning.current = false
+      setIsPending(false)
+    }
+  }
+
+  return { isPending, disabledReason: action.disabledReason ?? (requiresConnection ? offlineReason : null), run }
+}

@@ -1,0 +1,4 @@
+export * from './business-api'
+export * from './errors'
+export * from './http-api'
+export * from './rental-api'

@@ -1,0 +1,2 @@
+export * from './use-service-form'
+export * from './use-service-list'

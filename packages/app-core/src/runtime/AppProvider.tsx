@@ -1,0 +1,44 @@
+import { loadTranslator, selectLocale } from '@rentlark/lang'
+import { useEffect, useState, type ReactNode } from 'react'
+import { useStore } from 'zustand'
+import { TranslationContext, type Translation } from '../i18n/use-translation'
+import type { Runtime } from './runtime'
+import { RuntimeContext } from './runtime-context'
+
+interface AppProviderProps {
+  runtime: Runtime
+  /** Shown until the session and the translations are loaded. */
+  fallback: ReactNode
+  children: ReactNode
+}
+
+/** Starts `runtime`, and provides it and the active translations. */
+export const AppProvider = ({ runtime, fallback, children }: AppProviderProps): ReactNode => {
+  const { isRestored, language } = useStore(runtime.session.store)
+  const [translation, setTranslation] = useState<Translation | null>(null)
+
+  useEffect(() => runtime.start(), [runtime])
+
+  useEffect(() => {
+    let isCurrent = true
+    if (isRestored) {
+      void loadTranslator(language).then((translator) => {
+        if (isCurrent) {
+          setTranslation({ ...translator, locale: selectLocale(language, runtime.platform.deviceLocales) })
+        }
+      })
+    }
+    return () => {
+      isCurrent = false
+    }
+  }, [isRestored, language, runtime])
+
+  if (!isRestored || !translation) {
+    return fallback
+  }
+  return (
+    <RuntimeContext value={runtime}>
+      <TranslationContext value={translation}>{children}</TranslationContext>
+    </RuntimeContext>
+  )
+}

@@ -1,0 +1,43 @@
+import type { ApiOptions, RentalApi } from '../api'
+
+/** Persistent text storage: IndexedDB on the web, AsyncStorage on the phone. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>
+  setItem: (key: string, value: string) => Promise<void>
+  removeItem: (key: string) => Promise<void>
+}
+
+/** Holds the session token that `serverUrl` issued. */
+export interface TokenStore {
+  /** Returns null if there is no token or it has expired. */
+  readToken: () => Promise<string | null>
+  writeToken: (token: string) => Promise<void>
+  deleteToken: () => Promise<void>
+}
+
+export interface Toast {
+  message: string
+  tone: 'success' | 'danger'
+}
+
+/** What the web app and the phone app each implement for the shared code. */
+export interface Platform {
+  /** The server's origin. */
+  serverUrl: string
+  /** Differs between releases. A query cache that another release stored is discarded. */
+  buildId: string
+  /** BCP 47 tags in order of preference. */
+  deviceLocales: readonly string[]
+  storage: KeyValueStorage
+  /** Null on the web, where the session is an HttpOnly cookie. */
+  tokenStore: TokenStore | null
+  createApi: (options: ApiOptions) => RentalApi
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void
+  /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */
+  subscribeToFocus: (listener: (isFocused: boolean) => void) => () => void
+  showToast: (toast: Toast) => void
+  copyText: (text: string) => Promise<void>
+  /** Opens the share sheet. Null where there is none. */
+  shareText: ((text: string) => Promise<void>) | null
+}

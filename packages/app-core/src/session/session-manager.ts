@@ -1,0 +1,135 @@
+import type { Account, Session } from '@rentlark/contract'
+import { selectLanguage, type Language } from '@rentlark/lang'
+import { createStore, type StoreApi } from 'zustand'
+import { hasErrorCode, type RentalApi } from '../api'
+import type { Platform } from '../runtime/platform'
+import type { QueryCache } from '../runtime/query-cache'
+
+interface StoredSession {
+  /** Null while signed out. */
+  account: Account | null
+  /** The business that was open last. */
+  activeBusinessId: string | null
+  language: Language
+}
+
+export interface SessionState extends StoredSession {
+  isRestored: boolean
+  /** The bearer token. Always null on the web. */
+  token: string | null
+}
+
+export interface SessionManager {
+  store: StoreApi<SessionState>
+  /** Loads the stored session, so that the app opens with cached data while offline. */
+  restore: () => Promise<void>
+  /** Updates the account from the server if it is reachable. Never rejects. */
+  synchronize: () => Promise<void>
+  signIn: (session: Session) => Promise<void>
+  /** Revokes the session on the server, then clears it locally. */
+  signOut: () => Promise<void>
+  /** Deletes the token, the account and the query cache from this device. */
+  clear: () => Promise<void>
+  /** Reloads the account, after a change to its memberships. */
+  refreshAccount: () => Promise<void>
+  setAccount: (account: Account) => Promise<void>
+  setActiveBusiness: (businessId: string) => Promise<void>
+  /** Sets the language while signed out. A signed-in user's language is that of their account. */
+  setLanguage: (language: Language) => Promise<void>
+}
+
+export const createSessionManager = (platform: Platform, api: RentalApi, cache: QueryCache): SessionManager => {
+  const { storage, tokenStore } = platform
+  const storageKey = `rentlark:session:${platform.serverUrl}`
+  const store = createStore<SessionState>(() => ({
+    isRestored: false,
+    token: null,
+    account: null,
+    activeBusinessId: null,
+    language: selectLanguage(platform.deviceLocales),
+  }))
+
+  const saveState = (changes: Partial<SessionState>): Promise<void> => {
+    store.setState(changes)
+    const { account, activeBusinessId, language } = store.getState()
+    return storage.setItem(storageKey, JSON.stringify({ account, activeBusinessId, language } satisfies StoredSession))
+  }
+
+  const setAccount = async (account: Account): Promise<void> => {
+    if (account.user.id !== store.getState().account?.user.id) {
+      await cache.clear()
+      await cache.open(account.user.id)
+    }
+    await saveState({ account, language: account.user.language })
+  }
+
+  const refreshAccount = async (): Promise<void> => setAccount(await api.getAccount())
+
+  const clear = async (): Promise<void> => {
+    await Promise.all([saveState({ account: null, token: null }), cache.clear(), tokenStore?.deleteToken()])
+  }
+
+  const hasCredential = async (): Promise<boolean> => {
+    const { account, token } = store.getState()
+    return tokenStore ? token !== null : account !== null || (await api.getServerInfo()).hasSessionCookie
+  }
+
+  const synchronize = async (): Promise<void> => {
+    try {
+      if (await hasCredential()) {
+        await refreshAccount()
+      }
+    } catch {
+      // A 401 has cleared the session. After any other failure, the stored account stays usable.
+    }
+  }
+
+  const restore = async (): Promise<void> => {
+    const [storedText, token = null] = await Promise.all([storage.getItem(storageKey), tokenStore?.readToken()])
+    const stored = JSON.parse(storedText ?? '{}') as Partial<StoredSession>
+    store.setState({ ...stored, token })
+    if (!stored.account) {
+      await synchronize()
+    } else {
+      await cache.open(stored.account.user.id)
+      if (tokenStore && !token) {
+        await clear()
+      }
+      void synchronize()
+    }
+    store.setState({ isRestored: true })
+  }
+
+  const signIn = async ({ token, ...account }: Session): Promise<void> => {
+    if (tokenStore) {
+      await tokenStore.writeToken(token)
+      store.setState({ token })
+    }
+    await setAccount(account)
+  }
+
+  const signOut = async (): Promise<void> => {
+    try {
+      await api.deleteSession()
+    } catch (error) {
+      // The phone can discard its token offline. Only the server can remove the web app's HttpOnly cookie.
+      if (!tokenStore && !hasErrorCode(error, 'unauthenticated')) {
+        throw error
+      }
+    }
+    await clear()
+  }
+
+  return {
+    store,
+    restore,
+    synchronize,
+    signIn,
+    signOut,
+    clear,
+    refreshAccount,
+    setAccount,
+    setActiveBusiness: (activeBusinessId) => saveState({ activeBusinessId }),
+    setLanguage: (language) => saveState({ language }),
+  }
+}

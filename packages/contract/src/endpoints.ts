@@ -1,0 +1,61 @@
+import type * as z from 'zod'
+import type { PathParamName } from './endpoint'
+import { accountEndpoints } from './resources/account'
+import { authEndpoints } from './resources/auth'
+import { availabilityEndpoints } from './resources/availability'
+import { bookingChangeEndpoints } from './resources/booking-changes'
+import { bookingEndpoints } from './resources/bookings'
+import { businessEndpoints } from './resources/businesses'
+import { complianceEndpoints } from './resources/compliance'
+import { dashboardEndpoints } from './resources/dashboard'
+import { documentEndpoints } from './resources/documents'
+import { incidentEndpoints } from './resources/incidents'
+import { inspectionEndpoints } from './resources/inspections'
+import { inviteEndpoints } from './resources/invites'
+import { invoiceEndpoints } from './resources/invoices'
+import { itemEndpoints } from './resources/items'
+import { mediaEndpoints } from './resources/media'
+import { membershipEndpoints } from './resources/memberships'
+import { notificationEndpoints } from './resources/notifications'
+import { paymentEndpoints } from './resources/payments'
+import { serviceEndpoints } from './resources/services'
+import { systemEndpoints } from './resources/system'
+
+/** The endpoint table. Server validation, authorization, the API client and the OpenAPI document derive from it. */
+export const ENDPOINTS = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...availabilityEndpoints,
+  ...bookingChangeEndpoints,
+  ...bookingEndpoints,
+  ...businessEndpoints,
+  ...complianceEndpoints,
+  ...dashboardEndpoints,
+  ...documentEndpoints,
+  ...incidentEndpoints,
+  ...inspectionEndpoints,
+  ...inviteEndpoints,
+  ...invoiceEndpoints,
+  ...itemEndpoints,
+  ...mediaEndpoints,
+  ...membershipEndpoints,
+  ...notificationEndpoints,
+  ...paymentEndpoints,
+  ...serviceEndpoints,
+  ...systemEndpoints,
+}
+
+export type Endpoints = typeof ENDPOINTS
+export type EndpointName = keyof Endpoints
+
+type SchemaKey = 'query' | 'body' | 'response'
+
+/** What a caller sends as the `query` or `body` of an endpoint. */
+export type EndpointInput<Name extends EndpointName, Key extends SchemaKey> =
+  Endpoints[Name] extends Record<Key, infer Schema> ? z.input<Schema> : undefined
+
+/** The validated `query`, `body` or `response` of an endpoint. */
+export type EndpointOutput<Name extends EndpointName, Key extends SchemaKey> =
+  Endpoints[Name] extends Record<Key, infer Schema> ? z.output<Schema> : undefined
+
+export type EndpointParams<Name extends EndpointName> = Record<PathParamName<Endpoints[Name]['path']>, string>

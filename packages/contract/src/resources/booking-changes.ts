@@ -1,0 +1,18 @@
+import * as z from 'zod'
+import { CLIENTS, MANAGERS, type EndpointGroup } from '../endpoint'
+import { createTextSchema, dateOrderCheck, idSchema } from '../fields'
+import { BOOKING_PATH, bookingFieldsSchema, bookingResponses } from './bookings'
+
+/** `services` is the complete list; without it, the services stay as they are. */
+export const changeRequestSchema = bookingFieldsSchema.pick({ start: true, end: true, services: true }).check(dateOrderCheck)
+
+const body = z.object({ changeId: idSchema, reason: createTextSchema(0, 1000).optional() })
+
+const PATH = `${BOOKING_PATH}/pending-change` as const
+
+export const bookingChangeEndpoints = {
+  requestBookingChange: { method: 'put', path: PATH, access: CLIENTS, body: changeRequestSchema, ...bookingResponses },
+  withdrawBookingChange: { method: 'delete', path: PATH, access: CLIENTS },
+  approveBookingChange: { method: 'post', path: `${PATH}/approve`, access: MANAGERS, body, ...bookingResponses },
+  rejectBookingChange: { method: 'post', path: `${PATH}/reject`, access: MANAGERS, body, ...bookingResponses },
+} as const satisfies EndpointGroup

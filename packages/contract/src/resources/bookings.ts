@@ -1,0 +1,192 @@
+import { BOOKING_STATUSES, LIMITS, SERVICE_UNITS } from '@rentlark/domain'
+import * as z from 'zod'
+import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
+import { createUniqueCheck, dateOrderCheck, dateSchema, idSchema, notesSchema, quantitySchema } from '../fields'
+import { createFilterSchema, createPageSchema, createSortSchema, flagSchema, listQuerySchema } from '../lists'
+import { bookingConflictSchema } from './availability'
+import { eligibilitySchema } from './memberships'
+
+/** One part of a booking's price: `unitAmount × qty`, times `dayCount` where that is not null. */
+export const priceLineSchema = z.object({
+  sourceKey: z.string(),
+  kind: z.enum(['item', 'service']),
+  /** The item's or the service's name. */
+  label: z.string(),
+  qty: z.number(),
+  unitAmount: z.number(),
+  dayCount: z.number().nullable(),
+  amount: z.number(),
+})
+
+/** Name, rate and deposit are those of the time when the item was added. */
+const bookingItemSchema = z.object({
+  id: z.string(),
+  itemId: z.string(),
+  name: z.string(),
+  qty: z.number(),
+  dailyRate: z.number(),
+  deposit: z.number(),
+})
+
+export type BookingItem = z.output<typeof bookingItemSchema>
+
+const bookingServiceSchema = z.object({
+  id: z.string(),
+  serviceId: z.string(),
+  name: z.string(),
+  qty: z.number(),
+  price: z.number(),
+  per: z.enum(SERVICE_UNITS),
+})
+
+export type BookingService = z.output<typeof bookingServiceSchema>
+
+/** The dates, the complete service list and the subtotal that the booking would have after approval. */
+const pendingChangeSchema = z.object({
+  id: z.string(),
+  start: z.string(),
+  end: z.string(),
+  services: z.array(bookingServiceSchema),
+  subtotal: z.number(),
+  requestedAt: z.number(),
+})
+
+export type PendingChange = z.output<typeof pendingChangeSchema>
+
+export const bookingSchema = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  /** Increases within the business; shown as "#1042". */
+  number: z.number(),
+  clientId: z.string(),
+  clientName: z.string(),
+  /** The id and name of the first of `items`. */
+  itemId: z.string(),
+  itemName: z.string(),
+  items: z.array(bookingItemSchema),
+  services: z.array(bookingServiceSchema),
+  start: z.string(),
+  end: z.string(),
+  status: z.enum(BOOKING_STATUSES),
+  isOverdue: z.boolean(),
+  pickupDate: z.string().nullable(),
+  returnDate: z.string().nullable(),
+  pendingChange: pendingChangeSchema.nullable(),
+  subtotal: z.number(),
+  notes: z.string(),
+  /** Managers only. */
+  internalNotes: z.string().optional(),
+  createdAt: z.number(),
+})
+
+export type Booking = z.output<typeof bookingSchema>
+
+/** A required document whose latest approved expiry is before the booking's `end`. */
+const documentWarningSchema = z.object({ type: z.string(), expiry: z.string() })
+
+export type DocumentWarning = z.output<typeof documentWarningSchema>
+
+const assessmentSchema = z.object({
+  priceLines: z.array(priceLineSchema),
+  /** The sum of the items' deposits. */
+  deposit: z.number(),
+  eligibility: eligibilitySchema,
+  documentWarnings: z.array(documentWarningSchema),
+})
+
+export const bookingDetailSchema = bookingSchema.extend({
+  ...assessmentSchema.shape,
+  clientEmail: z.string().nullable(),
+  clientPhone: z.string().nullable(),
+  /** The manager's rejection of the latest requested change, until the client requests another. */
+  changeRejection: z.object({ reason: z.string(), rejectedAt: z.number() }).nullable(),
+  billedAmount: z.number(),
+  paidAmount: z.number(),
+  /** Negative when more is billed than is due. */
+  unbilledAmount: z.number(),
+  /** Whether `createInvoice` would succeed. */
+  isInvoiceable: z.boolean(),
+})
+
+export type BookingDetail = z.output<typeof bookingDetailSchema>
+
+export const bookingQuoteSchema = assessmentSchema.extend({
+  subtotal: z.number(),
+  conflicts: z.array(bookingConflictSchema),
+  /** Null if the request names no client. */
+  eligibility: eligibilitySchema.nullable(),
+})
+
+export type BookingQuote = z.output<typeof bookingQuoteSchema>
+
+export const bookingItemsInputSchema = z
+  .array(z.object({ itemId: idSchema, qty: quantitySchema.default(1) }))
+  .min(1)
+  .max(LIMITS.bookingItemCount)
+  .check(createUniqueCheck(({ itemId }) => itemId))
+
+export const bookingServicesInputSchema = z
+  .array(z.object({ serviceId: idSchema, qty: quantitySchema.default(1) }))
+  .max(LIMITS.bookingServiceCount)
+  .check(createUniqueCheck(({ serviceId }) => serviceId))
+
+export const bookingFieldsSchema = z.object({
+  /** Required from a manager. A client's own id is the default. */
+  clientId: idSchema.optional(),
+  /** Either `items` or `itemId` is required. */
+  items: bookingItemsInputSchema.optional(),
+  itemId: idSchema.optional(),
+  start: dateSchema,
+  end: dateSchema,
+  services: bookingServicesInputSchema.optional(),
+  notes: notesSchema.optional(),
+  /** Ignored from a client. */
+  internalNotes: notesSchema.optional(),
+})
+
+/** With `confirm`, a manager creates and confirms the booking atomically. */
+const bookingCreationSchema = bookingFieldsSchema.extend({ confirm: z.boolean().optional() }).check(dateOrderCheck)
+
+/** With `bookingId`, the quote keeps that booking's stored prices and ignores its reservations. */
+const quoteRequestSchema = bookingFieldsSchema.extend({ bookingId: idSchema.optional() }).check(dateOrderCheck)
+
+const bookingQuerySchema = listQuerySchema.extend({
+  status: createFilterSchema(BOOKING_STATUSES),
+  clientId: idSchema.optional(),
+  itemId: idSchema.optional(),
+  /** Confirmed bookings that start, or active bookings that end, today or earlier. */
+  due: z.enum(['pickup', 'return']).optional(),
+  hasPendingChange: flagSchema,
+  /** Bookings that end on or after `from`, and start on or before `to`. */
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+  sort: createSortSchema(['number', 'start', 'end', 'subtotal'], '-number'),
+})
+
+const clientBookingSchema = bookingSchema.omit({ internalNotes: true })
+
+const COLLECTION = `${BUSINESS_PATH}/bookings` as const
+export const BOOKING_PATH = `${COLLECTION}/:bookingId` as const
+export const bookingResponses = { response: bookingSchema, clientResponse: clientBookingSchema }
+
+export const bookingEndpoints = {
+  listBookings: { method: 'get', path: COLLECTION, access: MEMBERS, query: bookingQuerySchema, response: createPageSchema(bookingSchema), clientResponse: createPageSchema(clientBookingSchema) },
+  createBooking: { method: 'post', path: COLLECTION, access: MEMBERS, body: bookingCreationSchema, ...bookingResponses, status: 201 },
+  /** Prices a booking and reports what would prevent its confirmation. Stores nothing. */
+  quoteBooking: {
+    method: 'post',
+    path: `${COLLECTION}/quote`,
+    access: MEMBERS,
+    isReadOnly: true,
+    body: quoteRequestSchema,
+    response: bookingQuoteSchema,
+    clientResponse: bookingQuoteSchema.extend({ conflicts: z.array(bookingConflictSchema.omit({ bookings: true })) }),
+  },
+  getBooking: { method: 'get', path: BOOKING_PATH, access: MEMBERS, response: bookingDetailSchema, clientResponse: bookingDetailSchema.omit({ internalNotes: true }) },
+  updateBooking: { method: 'patch', path: BOOKING_PATH, access: MANAGERS, body: bookingFieldsSchema.partial().check(dateOrderCheck), ...bookingResponses },
+  confirmBooking: { method: 'post', path: `${BOOKING_PATH}/confirm`, access: MANAGERS, ...bookingResponses },
+  startBooking: { method: 'post', path: `${BOOKING_PATH}/start`, access: MANAGERS, ...bookingResponses },
+  /** With `shortenEnd`, an early return moves `end` to today, or to `start` if that is later. */
+  completeBooking: { method: 'post', path: `${BOOKING_PATH}/complete`, access: MANAGERS, body: z.object({ shortenEnd: z.boolean().optional() }), ...bookingResponses },
+  cancelBooking: { method: 'post', path: `${BOOKING_PATH}/cancel`, access: MEMBERS, ...bookingResponses },
+} as const satisfies EndpointGroup

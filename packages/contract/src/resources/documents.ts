@@ -1,0 +1,51 @@
+import { DOCUMENT_STATUSES, LIMITS } from '@rentlark/domain'
+import * as z from 'zod'
+import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
+import { createClearableSchema, createImageKeysSchema, createTextSchema, dateSchema, idSchema, reasonBodySchema } from '../fields'
+import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
+
+/** One of `STANDARD_DOCUMENT_TYPES`, or text that the business entered. */
+export const documentTypeSchema = createTextSchema(1, 80)
+
+export const documentSchema = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  type: z.string(),
+  expiry: z.string().nullable(),
+  imageKeys: z.array(z.string()),
+  status: z.enum(DOCUMENT_STATUSES),
+  reason: z.string().nullable(),
+  createdAt: z.number(),
+  reviewedAt: z.number().nullable(),
+})
+
+export type ClientDocument = z.output<typeof documentSchema>
+
+export const documentInputSchema = z.object({
+  clientId: idSchema,
+  type: documentTypeSchema,
+  expiry: createClearableSchema(dateSchema),
+  imageKeys: createImageKeysSchema(1, LIMITS.documentImageCount),
+})
+
+const documentQuerySchema = listQuerySchema.extend({
+  clientId: idSchema.optional(),
+  type: documentTypeSchema.optional(),
+  status: createFilterSchema(DOCUMENT_STATUSES),
+  sort: createSortSchema(['createdAt'], '-createdAt'),
+})
+
+const COLLECTION = `${BUSINESS_PATH}/documents` as const
+const RECORD = `${COLLECTION}/:documentId` as const
+const response = documentSchema
+
+export const documentEndpoints = {
+  listDocuments: { method: 'get', path: COLLECTION, access: MEMBERS, query: documentQuerySchema, response: createPageSchema(documentSchema) },
+  createDocument: { method: 'post', path: COLLECTION, access: MEMBERS, body: documentInputSchema, response, status: 201 },
+  getDocument: { method: 'get', path: RECORD, access: MEMBERS, response },
+  /** `expiry` corrects the date that the client typed. */
+  approveDocument: { method: 'post', path: `${RECORD}/approve`, access: MANAGERS, body: documentInputSchema.pick({ expiry: true }), response },
+  rejectDocument: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, body: reasonBodySchema, response },
+} as const satisfies EndpointGroup

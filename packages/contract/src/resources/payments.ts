@@ -1,0 +1,63 @@
+import { CHECKOUT_STATUSES, MANUAL_PAYMENT_METHODS, PAYMENT_METHODS, PAYMENT_STATUSES } from '@rentlark/domain'
+import * as z from 'zod'
+import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
+import { createTextSchema, idSchema, positiveAmountSchema } from '../fields'
+import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
+
+export const paymentSchema = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  invoiceId: z.string(),
+  invoiceNumber: z.string(),
+  bookingId: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  amount: z.number(),
+  method: z.enum(PAYMENT_METHODS),
+  providerRef: z.string().nullable(),
+  /** Free text, such as a bank reference. */
+  reference: z.string(),
+  status: z.enum(PAYMENT_STATUSES),
+  at: z.number(),
+})
+
+export type Payment = z.output<typeof paymentSchema>
+
+export const paymentInputSchema = z.object({
+  invoiceId: idSchema,
+  amount: positiveAmountSchema,
+  method: z.enum(MANUAL_PAYMENT_METHODS),
+  reference: createTextSchema(0, 200).optional(),
+})
+
+const paymentQuerySchema = listQuerySchema.extend({
+  invoiceId: idSchema.optional(),
+  clientId: idSchema.optional(),
+  method: createFilterSchema(PAYMENT_METHODS),
+  status: createFilterSchema(PAYMENT_STATUSES),
+  sort: createSortSchema(['at', 'amount'], '-at'),
+})
+
+/** `id` is also the id of the card payment. */
+export const paymentIntentSchema = z.object({ id: z.string(), amount: z.number(), checkoutUrl: z.string() })
+
+export type PaymentIntent = z.output<typeof paymentIntentSchema>
+
+const checkoutResultSchema = z.object({ result: z.enum(CHECKOUT_STATUSES) })
+
+const COLLECTION = `${BUSINESS_PATH}/payments` as const
+const RECORD = `${COLLECTION}/:paymentId` as const
+const INTENTS = `${BUSINESS_PATH}/payment-intents` as const
+const response = paymentSchema
+
+export const paymentEndpoints = {
+  listPayments: { method: 'get', path: COLLECTION, access: MEMBERS, query: paymentQuerySchema, response: createPageSchema(paymentSchema) },
+  /** A manager's payment succeeds at once. A client's ("I've paid") must be a transfer, and stays pending. */
+  createPayment: { method: 'post', path: COLLECTION, access: MEMBERS, body: paymentInputSchema, response, status: 201 },
+  getPayment: { method: 'get', path: RECORD, access: MEMBERS, response },
+  confirmPayment: { method: 'post', path: `${RECORD}/confirm`, access: MANAGERS, response },
+  rejectPayment: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, response },
+  createPaymentIntent: { method: 'post', path: INTENTS, access: MEMBERS, body: z.object({ invoiceId: idSchema }), response: paymentIntentSchema, status: 201 },
+  confirmPaymentIntent: { method: 'post', path: `${INTENTS}/:intentId/confirm`, access: MEMBERS, response: checkoutResultSchema },
+  cancelPaymentIntent: { method: 'post', path: `${INTENTS}/:intentId/cancel`, access: MEMBERS, response: checkoutResultSchema },
+} as const satisfies EndpointGroup

@@ -1,0 +1,9 @@
+import type { Addon } from './addon'
+
+export const none: Addon = {
+  itemFields: [],
+  identifierKey: null,
+  meterKey: null,
+  requiredDocTypes: [],
+  checklist: ['condition', 'completeness', 'cleanliness'],
+}

@@ -1,0 +1,53 @@
+import type { DateRange, IsoDate } from './dates'
+import { createAmountFormatter, formatAmountInput, getCurrencySymbol } from './money'
+import { formatDecimalInput } from './numbers'
+
+/** Formats values for one locale and currency, in the apps and in mail. */
+export interface Formatter {
+  currencySymbol: string
+  /** `amount` is in minor units. */
+  formatAmount: (amount: number) => string
+  formatNumber: (value: number) => string
+  formatDate: (date: IsoDate) => string
+  formatDateRange: (range: DateRange) => string
+  /** `instant` is in epoch milliseconds, and is shown in the host's time zone. */
+  formatDateTime: (instant: number) => string
+  /** Returns the initial text of an amount field. */
+  formatAmountInput: (amount: number | null | undefined) => string
+  /** Returns the initial text of a number field. */
+  formatNumberInput: (value: number | null | undefined) => string
+}
+
+export const createFormatter = (currency: string, locale: string): Formatter => {
+  // Date.parse reads an IsoDate as UTC midnight.
+  const dayOptions = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const
+  const dayFormat = new Intl.DateTimeFormat(locale, dayOptions)
+  const dateFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' })
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' })
+  const numberFormat = new Intl.NumberFormat(locale)
+  const formatDate = (date: IsoDate): string => dateFormat.format(Date.parse(date))
+
+  const formatDateRange = ({ start, end }: DateRange): string => {
+    const year = start.slice(0, 4)
+    if (start === end) {
+      return formatDate(start)
+    }
+    if (!end.startsWith(year)) {
+      return `${formatDate(start)} – ${formatDate(end)}`
+    }
+    return formatDate(start).startsWith(year)
+      ? `${formatDate(start)} – ${dayFormat.format(Date.parse(end))}`
+      : `${dayFormat.format(Date.parse(start))} – ${formatDate(end)}`
+  }
+
+  return {
+    currencySymbol: getCurrencySymbol(currency, locale),
+    formatAmount: createAmountFormatter(currency, locale),
+    formatNumber: (value) => numberFormat.format(value),
+    formatDate,
+    formatDateRange,
+    formatDateTime: (instant) => dateTimeFormat.format(instant),
+    formatAmountInput: (amount) => (typeof amount === 'number' ? formatAmountInput(amount, currency, locale) : ''),
+    formatNumberInput: (value) => (typeof value === 'number' ? formatDecimalInput(value, locale) : ''),
+  }
+}

@@ -1,0 +1,20 @@
+/** Input limits that the server enforces and the apps check first. */
+export const LIMITS = {
+  jsonBodyBytes: 1024 * 1024,
+  imageBytes: 5 * 1024 * 1024,
+  imageSidePixels: 2000,
+  documentImageCount: 4,
+  reportImageCount: 8,
+  itemImageCount: 8,
+  pageSize: 200,
+  bookingItemCount: 500,
+  bookingServiceCount: 100,
+  bookingYearCount: 10,
+  availabilityDayCount: 366,
+  /** In minor units; applies to totals too. */
+  amount: 10 ** 13,
+  quantity: 1_000_000,
+  reading: 10 ** 12,
+  minDate: '1900-01-01',
+  maxDate: '2200-12-31',
+} as const

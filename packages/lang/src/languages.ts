@@ -1,0 +1,30 @@
+import type * as en from './en'
+
+export type Messages = typeof en
+
+interface LanguageDefinition {
+  /** The language's own name. */
+  name: string
+  /** A dynamic import, so that the web app downloads only the active language. */
+  loadMessages: () => Promise<Messages>
+}
+
+export const LANGUAGE_DEFINITIONS = {
+  en: { name: 'English', loadMessages: () => import('./en') },
+  de: { name: 'Deutsch', loadMessages: () => import('./de') },
+} satisfies Record<string, LanguageDefinition>
+
+export type Language = keyof typeof LANGUAGE_DEFINITIONS
+
+export const LANGUAGES = Object.keys(LANGUAGE_DEFINITIONS) as [Language, ...Language[]]
+
+export const DEFAULT_LANGUAGE: Language = 'en'
+
+const findLanguage = (locale: string): Language | undefined => LANGUAGES.find((language) => language === locale.split('-')[0])
+
+/** Returns the first supported language of `locales`, which are BCP 47 tags in order of preference. */
+export const selectLanguage = (locales: readonly string[]): Language => locales.map(findLanguage).find(Boolean) ?? DEFAULT_LANGUAGE
+
+/** Returns the regional variant of `language` among `locales`, such as `en-GB`, for dates and numbers. */
+export const selectLocale = (language: Language, locales: readonly string[]): string =>
+  locales.find((locale) => findLanguage(locale) === language && /^[a-z]+(-[a-z\d]+)*$/i.test(locale)) ?? language
