@@ -95,7 +95,10 @@ export const amountSchema = z
   .int()
   .min(0)
 
-export const positiveAmountSchema = amountSchema.refine((amount) => amount > 0, describeIssue('not_positive', 'amount must be greater than 0'))
+export const positiveAmountSchema = amountSchema.refine(
+  (amount) => amount > 0,
+  describeIssue('not_positive', 'amount must be greater than 0'),
+)
 
 export const quantitySchema = z.int().min(1).max(LIMITS.quantity)
 

@@ -23,7 +23,13 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
   const dayOptions = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions)
   const dateFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' })
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' })
+  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  })
   const numberFormat = new Intl.NumberFormat(locale)
   const formatDate = (date: IsoDate): string => dateFormat.format(Date.parse(date))
 

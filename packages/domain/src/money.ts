@@ -32,7 +32,10 @@ export const createAmountFormatter = (currency: string, locale: string): ((amoun
 
 /** Returns the sign of `currency` in `locale`, such as "€" or "US$". */
 export const getCurrencySymbol = (currency: string, locale: string): string =>
-  createAmountFormatter(currency, locale)(0)
+  createAmountFormatter(
+    currency,
+    locale,
+  )(0)
     .replace(/0([.,]0+)?/, '')
     .trim()
 

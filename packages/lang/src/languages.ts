@@ -20,10 +20,12 @@ export const LANGUAGES = Object.keys(LANGUAGE_DEFINITIONS) as [Language, ...Lang
 
 export const DEFAULT_LANGUAGE: Language = 'en'
 
-const findLanguage = (locale: string): Language | undefined => LANGUAGES.find((language) => language === locale.split('-')[0])
+const findLanguage = (locale: string): Language | undefined =>
+  LANGUAGES.find((language) => language === locale.split('-')[0])
 
 /** Returns the first supported language of `locales`, which are BCP 47 tags in order of preference. */
-export const selectLanguage = (locales: readonly string[]): Language => locales.map(findLanguage).find(Boolean) ?? DEFAULT_LANGUAGE
+export const selectLanguage = (locales: readonly string[]): Language =>
+  locales.map(findLanguage).find(Boolean) ?? DEFAULT_LANGUAGE
 
 /** Returns the regional variant of `language` among `locales`, such as `en-GB`, for dates and numbers. */
 export const selectLocale = (language: Language, locales: readonly string[]): string =>

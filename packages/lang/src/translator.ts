@@ -28,7 +28,8 @@ export const loadTranslator = async (language: Language): Promise<Translator> =>
   const messages = await LANGUAGE_DEFINITIONS[language].loadMessages()
   const i18n = new I18n({ [language]: { ...messages } }, { locale: language })
   // The default interpolation makes one pass per placeholder, and so would expand placeholders inside a user's text.
-  i18n.interpolate = (_, message, params) => message.replace(/{{(\w+)}}/g, (_match, name: string) => String(params[name] ?? ''))
+  i18n.interpolate = (_, message, params) =>
+    message.replace(/{{(\w+)}}/g, (_match, name: string) => String(params[name] ?? ''))
   return {
     language,
     t: (key, params) => i18n.t(key, params),

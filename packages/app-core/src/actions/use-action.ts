@@ -34,7 +34,14 @@ export const useAction = (action: Action): ActionState => {
       navigate(route)
     } else if (form) {
       await dialogs.openForm(form)
-    } else if (!confirmation || (await dialogs.requestConfirmation({ confirmLabel: label, isDestructive: variant === 'destructive', ...confirmation }))) {
+    } else if (
+      !confirmation ||
+      (await dialogs.requestConfirmation({
+        confirmLabel: label,
+        isDestructive: variant === 'destructive',
+        ...confirmation,
+      }))
+    ) {
       setIsPending(true)
       await perform?.()
       if (successMessage) {

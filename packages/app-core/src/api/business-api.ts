@@ -1,5 +1,12 @@
 import type { EndpointName, EndpointParams } from '@rentlark/contract'
-import { forwardCall, implementApi, type ApiMethod, type ApiPayload, type ApiResult, type RentalApi } from './rental-api'
+import {
+  forwardCall,
+  implementApi,
+  type ApiMethod,
+  type ApiPayload,
+  type ApiResult,
+  type RentalApi,
+} from './rental-api'
 
 export type BusinessApiInput<Name extends EndpointName> = Omit<EndpointParams<Name>, 'businessId'> & ApiPayload<Name>
 

@@ -5,7 +5,8 @@ export class NetworkError extends Error {
   override readonly name = 'NetworkError'
 }
 
-export const hasErrorCode = (error: unknown, ...codes: ErrorCode[]): error is ApiError => error instanceof ApiError && codes.includes(error.code)
+export const hasErrorCode = (error: unknown, ...codes: ErrorCode[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code)
 
 /** Whether the same request may succeed later. */
 export const isTransientError = (error: unknown): boolean =>

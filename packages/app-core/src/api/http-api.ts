@@ -27,7 +27,8 @@ const convertError = (error: AxiosError<Partial<ErrorBody> | undefined>): Error 
   return code ? new ApiError(code, error.message) : new NetworkError(error.message)
 }
 
-const isRetryableFailure = (error: AxiosError): boolean => (error.response ? error.response.status > 500 : error.code !== 'ECONNABORTED' && !isCancel(error))
+const isRetryableFailure = (error: AxiosError): boolean =>
+  error.response ? error.response.status > 500 : error.code !== 'ECONNABORTED' && !isCancel(error)
 
 /** Returns the `RentalApi` of a real server. Reads, and mutations with an idempotency key, retry with back-off. */
 export const createHttpApi = ({ serverUrl, getToken }: ApiOptions): RentalApi => {

@@ -1,4 +1,12 @@
-import { ENDPOINTS, type Endpoint, type EndpointInput, type EndpointName, type EndpointOutput, type EndpointParams, type Endpoints } from '@rentlark/contract'
+import {
+  ENDPOINTS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointName,
+  type EndpointOutput,
+  type EndpointParams,
+  type Endpoints,
+} from '@rentlark/contract'
 
 /** A Blob, or React Native's reference to a local file. */
 export type UploadFile = Blob | { uri: string; name: string; type: string }
@@ -10,7 +18,11 @@ export interface RequestOptions {
   onUploadProgress?: (fraction: number) => void
 }
 
-type InputPart<Key extends string, Value> = [Value] extends [undefined] ? unknown : object extends Value ? Partial<Record<Key, Value>> : Record<Key, Value>
+type InputPart<Key extends string, Value> = [Value] extends [undefined]
+  ? unknown
+  : object extends Value
+    ? Partial<Record<Key, Value>>
+    : Record<Key, Value>
 
 /** An endpoint's `query`, `body` and `file`. */
 export type ApiPayload<Name extends EndpointName> = InputPart<'query', EndpointInput<Name, 'query'>> &
@@ -19,7 +31,9 @@ export type ApiPayload<Name extends EndpointName> = InputPart<'query', EndpointI
 
 export type ApiInput<Name extends EndpointName> = EndpointParams<Name> & ApiPayload<Name>
 
-export type ApiResult<Name extends EndpointName> = Endpoints[Name] extends { download: string } ? ArrayBuffer : EndpointOutput<Name, 'response'>
+export type ApiResult<Name extends EndpointName> = Endpoints[Name] extends { download: string }
+  ? ArrayBuffer
+  : EndpointOutput<Name, 'response'>
 
 export type ApiMethod<Input, Result> = object extends Input
   ? (input?: Input, options?: RequestOptions) => Promise<Result>
@@ -50,7 +64,7 @@ export const implementApi = (handleCall: (call: ApiCall) => Promise<unknown>): R
       name,
       (input = {}, options = {}) => handleCall({ name: name as EndpointName, endpoint, input, options }),
     ]),
-  ) as RentalApi
+  ) as unknown as RentalApi
 
 /** Performs `call` on `api`. */
 export const forwardCall = (api: RentalApi, { name, input, options }: Omit<ApiCall, 'endpoint'>): Promise<unknown> =>

@@ -23,9 +23,19 @@ export interface QueryOptions {
   businessId?: string
 }
 
-export const TRANSIENT_QUERY_OPTIONS = { meta: { isTransient: true }, gcTime: 60_000, placeholderData: keepPreviousData }
+export const TRANSIENT_QUERY_OPTIONS = {
+  meta: { isTransient: true },
+  gcTime: 60_000,
+  placeholderData: keepPreviousData,
+}
 
-export const useQueryModel = <Data>({ data, error, isFetching, isPlaceholderData, refetch }: UseQueryResult<Data>): QueryModel<Data> => {
+export const useQueryModel = <Data>({
+  data,
+  error,
+  isFetching,
+  isPlaceholderData,
+  refetch,
+}: UseQueryResult<Data>): QueryModel<Data> => {
   const { describeError } = useErrorMessages()
   // Cached data stays visible after a failed refetch, unless the caller has lost access to it.
   const visibleData = hasErrorCode(error, 'not_found', 'forbidden') ? undefined : data
@@ -58,7 +68,10 @@ export const useApiQuery = <Name extends EndpointName>(
 }
 
 /** Reads the record that a form edits. `data` is null for a form that creates one, which passes a null `input`. */
-export const useEditedRecord = <Name extends EndpointName>(name: Name, input: BusinessApiInput<Name> | null): QueryModel<ApiResult<Name> | null> => {
+export const useEditedRecord = <Name extends EndpointName>(
+  name: Name,
+  input: BusinessApiInput<Name> | null,
+): QueryModel<ApiResult<Name> | null> => {
   const query = useApiQuery(name, input)
   return input === null ? { ...query, data: null } : query
 }

@@ -26,7 +26,10 @@ export const useBusinessScope = (businessId: string): QueryModel<BusinessScope> 
   }, [businessId, hasFailed, isMember, session])
 
   const data = useMemo(
-    () => business && membership && formatter && { business, membership, formatter, isManager: membership.role === 'manager' },
+    () =>
+      business &&
+      membership &&
+      formatter && { business, membership, formatter, isManager: membership.role === 'manager' },
     [business, formatter, membership],
   )
   return { ...query, data }

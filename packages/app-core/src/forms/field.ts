@@ -41,4 +41,8 @@ export type FieldSpec = InputSpec & {
 }
 
 /** A field that is bound to a form. Each app renders it with its `FormField`. */
-export type Field<Type extends InputSpec['type'] = InputSpec['type']> = FieldSpec & { type: Type; name: string; control: Control }
+export type Field<Type extends InputSpec['type'] = InputSpec['type']> = FieldSpec & {
+  type: Type
+  name: string
+  control: Control
+}

@@ -44,5 +44,6 @@ export interface FormDefinition<Values extends FieldValues, Input> {
 export type AnyFormDefinition = FormDefinition<FieldValues, unknown>
 
 /** Type-checks the definition of a dialog form, and erases its type parameters. */
-export const defineForm = <Values extends FieldValues, Input>(definition: FormDefinition<Values, Input>): AnyFormDefinition =>
-  definition as unknown as AnyFormDefinition
+export const defineForm = <Values extends FieldValues, Input>(
+  definition: FormDefinition<Values, Input>,
+): AnyFormDefinition => definition as unknown as AnyFormDefinition

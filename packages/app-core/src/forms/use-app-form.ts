@@ -1,6 +1,15 @@
 import { ApiError, validateInput, type FieldIssue } from '@rentlark/contract'
 import { useRef, useState } from 'react'
-import { set, useForm, useWatch, type Control, type FieldErrors, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form'
+import {
+  set,
+  useForm,
+  useWatch,
+  type Control,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form'
 import { useOfflineReason } from '../actions/use-action'
 import { isTransientError } from '../api'
 import { useErrorMessages } from '../i18n/use-error-messages'
@@ -41,7 +50,9 @@ export interface AppForm<Values extends FieldValues> extends FormModel {
 
 type FieldMessage = [path: string, message: string]
 
-export const useAppForm = <Values extends FieldValues, Input>(definition: FormDefinition<Values, Input>): AppForm<Values> => {
+export const useAppForm = <Values extends FieldValues, Input>(
+  definition: FormDefinition<Values, Input>,
+): AppForm<Values> => {
   const { t } = useTranslation()
   const { platform, dialogs } = useRuntime()
   const { describeError, describeFieldIssue } = useErrorMessages()
@@ -53,13 +64,18 @@ export const useAppForm = <Values extends FieldValues, Input>(definition: FormDe
   const fieldNames = new Set<string>()
 
   const createInput = (values: Values): Input => (definition.toInput?.(values, parsers) ?? values) as Input
-  const findFieldName = (path: string): string | undefined => [...fieldNames].find((name) => `${path}.`.startsWith(`${name}.`))
-  const describeIssues = (issues: FieldIssue[] = []): FieldMessage[] => issues.map((issue) => [findFieldName(issue.path) ?? issue.path, describeFieldIssue(issue)])
-  const findUnboundMessage = (messages: FieldMessage[]): string | null => messages.find(([path]) => !fieldNames.has(path))?.[1] ?? null
+  const findFieldName = (path: string): string | undefined =>
+    [...fieldNames].find((name) => `${path}.`.startsWith(`${name}.`))
+  const describeIssues = (issues: FieldIssue[] = []): FieldMessage[] =>
+    issues.map((issue) => [findFieldName(issue.path) ?? issue.path, describeFieldIssue(issue)])
+  const findUnboundMessage = (messages: FieldMessage[]): string | null =>
+    messages.find(([path]) => !fieldNames.has(path))?.[1] ?? null
 
   const validateValues = (values: Values): FieldMessage[] => [
     ...describeIssues(validateInput(definition.schema, createInput(values)).issues),
-    ...Object.entries(definition.validate?.(values, parsers) ?? {}).filter((entry): entry is FieldMessage => Boolean(entry[1])),
+    ...Object.entries(definition.validate?.(values, parsers) ?? {}).filter((entry): entry is FieldMessage =>
+      Boolean(entry[1]),
+    ),
   ]
 
   const methods = useForm<Values>({
@@ -78,10 +94,13 @@ export const useAppForm = <Values extends FieldValues, Input>(definition: FormDe
   const showFailure = (error: unknown): void => {
     const { issues, reason } = (error instanceof ApiError && error.details) || {}
     const errorField = issues?.[0]?.path ?? (isTransientError(error) ? '' : (definition.errorField ?? ''))
-    const messages = issues?.length && !reason ? describeIssues(issues) : [[errorField, describeError(error)] satisfies FieldMessage]
+    const messages =
+      issues?.length && !reason ? describeIssues(issues) : [[errorField, describeError(error)] satisfies FieldMessage]
     messages
       .filter(([path]) => fieldNames.has(path))
-      .forEach(([path, message], index) => methods.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 }))
+      .forEach(([path, message], index) =>
+        methods.setError(path as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
+      )
     setFailure({ error, message: findUnboundMessage(messages) })
   }
 
@@ -120,7 +139,8 @@ export const useAppForm = <Values extends FieldValues, Input>(definition: FormDe
     return isSaved
   }
 
-  const hasUnsavedChanges = (): boolean => isDirty && !isSubmitInProgress.current && JSON.stringify(methods.getValues()) !== savedValuesText.current
+  const hasUnsavedChanges = (): boolean =>
+    isDirty && !isSubmitInProgress.current && JSON.stringify(methods.getValues()) !== savedValuesText.current
 
   const confirmDiscard = async (): Promise<boolean> =>
     !hasUnsavedChanges() ||
@@ -142,7 +162,9 @@ export const useAppForm = <Values extends FieldValues, Input>(definition: FormDe
     title: definition.title,
     description: definition.description,
     submitLabel: definition.submitLabel ?? t('common.save'),
-    fields: Object.entries<FieldSpec | false | undefined>(specs).flatMap(([name, spec]) => (spec ? [bindField(name, spec)] : [])),
+    fields: Object.entries<FieldSpec | false | undefined>(specs).flatMap(([name, spec]) =>
+      spec ? [bindField(name, spec)] : [],
+    ),
     errorMessage: failure?.message ?? null,
     isSubmitting,
     disabledReason: definition.isAvailableOffline ? null : offlineReason,

@@ -16,13 +16,23 @@ export const useErrorMessages = (): ErrorMessages => {
 
   return useMemo(() => {
     const describeFieldIssue: ErrorMessages['describeFieldIssue'] = ({ code, limit = 0 }) =>
-      t(`validation.${code}`, { limit: code === 'amount_too_large' ? formatAmount?.(limit) : limit.toLocaleString(locale) })
+      t(`validation.${code}`, {
+        limit: code === 'amount_too_large' ? formatAmount?.(limit) : limit.toLocaleString(locale),
+      })
 
     const describeError = (error: unknown): string => {
       if (!(error instanceof ApiError)) {
         return t(error instanceof NetworkError ? 'errors.network' : 'errors.codes.internal_error')
       }
-      const { reason, issues, email, businessName, balance = 0, limit = 0, retryAfterSeconds = 60 } = error.details ?? {}
+      const {
+        reason,
+        issues,
+        email,
+        businessName,
+        balance = 0,
+        limit = 0,
+        retryAfterSeconds = 60,
+      } = error.details ?? {}
       const message = t(reason ? `errors.reasons.${reason}` : `errors.codes.${error.code}`, {
         email,
         businessName,

@@ -52,7 +52,11 @@ export const useFilters = (specs: FilterSpec[]): FilterModel => {
   return {
     searchText,
     setSearchText,
-    filters: specs.map((spec) => ({ ...spec, value: query[spec.name] ?? '', setValue: (value) => updateQuery({ [spec.name]: value || undefined }) })),
+    filters: specs.map((spec) => ({
+      ...spec,
+      value: query[spec.name] ?? '',
+      setValue: (value) => updateQuery({ [spec.name]: value || undefined }),
+    })),
     filterQuery,
     isFiltered: Object.keys(filterQuery).length > 0,
     clearFilters: () => updateQuery(Object.fromEntries(names.map((name) => [name, undefined]))),

@@ -5,7 +5,9 @@ import { TRANSIENT_QUERY_OPTIONS, useQueryModel, type QueryModel } from '../data
 import { useRuntime } from '../runtime/runtime-context'
 import { useBusiness } from '../session/business-context'
 
-export type ListEndpointName = { [Name in EndpointName]: ApiResult<Name> extends Page<unknown> ? Name : never }[EndpointName]
+export type ListEndpointName = {
+  [Name in EndpointName]: ApiResult<Name> extends Page<unknown> ? Name : never
+}[EndpointName]
 
 export type ListRow<Name extends ListEndpointName> = ApiResult<Name> extends Page<infer Row> ? Row : never
 
@@ -20,13 +22,19 @@ export interface PagedQueryModel<Row> extends QueryModel<Row[]> {
 const flattenPages = ({ pages }: InfiniteData<Page<unknown>>): unknown[] => pages.flatMap((page) => page.data)
 
 /** Reads a list endpoint page by page. */
-export const usePagedQuery = <Name extends ListEndpointName>(name: Name, query: EndpointInput<Name, 'query'>): PagedQueryModel<ListRow<Name>> => {
+export const usePagedQuery = <Name extends ListEndpointName>(
+  name: Name,
+  query: EndpointInput<Name, 'query'>,
+): PagedQueryModel<ListRow<Name>> => {
   const { api } = useRuntime()
   const businessId = useBusiness().business.id
   const listQuery = query as { search?: string }
   const result = useInfiniteQuery({
     queryKey: [businessId, name, 'pages', query],
-    queryFn: ({ pageParam: cursor }) => forwardCall(api, { name, input: { businessId, query: { ...listQuery, cursor } }, options: {} }) as Promise<Page<unknown>>,
+    queryFn: ({ pageParam: cursor }) =>
+      forwardCall(api, { name, input: { businessId, query: { ...listQuery, cursor } }, options: {} }) as Promise<
+        Page<unknown>
+      >,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
     select: flattenPages,

@@ -6,7 +6,19 @@ import { useOptionalBusiness } from '../session/business-context'
 import type { IconName } from '../view/icons'
 
 const MENU_ROUTES = {
-  manager: ['bookings', 'availability', 'items', 'services', 'clients', 'invoices', 'payments', 'compliance', 'incidents', 'inspections', 'businessSettings'],
+  manager: [
+    'bookings',
+    'availability',
+    'items',
+    'services',
+    'clients',
+    'invoices',
+    'payments',
+    'compliance',
+    'incidents',
+    'inspections',
+    'businessSettings',
+  ],
   client: ['browse', 'bookings', 'invoices', 'documents', 'incidents', 'inspections'],
 } as const
 
@@ -41,23 +53,26 @@ export const useMenu = (): Menu => {
   const { memberships } = useAccount()
   const scope = useOptionalBusiness()
 
-  const createEntry = (name: (typeof MENU_ROUTES)[keyof typeof MENU_ROUTES][number] | 'settings' | 'createBusiness' | 'enterInvite'): MenuEntry => ({
+  const createEntry = (
+    name: (typeof MENU_ROUTES)[keyof typeof MENU_ROUTES][number] | 'settings' | 'createBusiness' | 'enterInvite',
+  ): MenuEntry => ({
     label: t(`navigation.${name}`),
     icon: name,
     route: { name },
   })
   const homeName = scope?.isManager ? 'dashboard' : 'home'
   const roleEntries: MenuEntry[] = scope
-    ? [{ label: t(`navigation.${homeName}`), icon: homeName, route: { name: 'home' } }, ...MENU_ROUTES[scope.membership.role].map(createEntry)]
+    ? [
+        { label: t(`navigation.${homeName}`), icon: homeName, route: { name: 'home' } },
+        ...MENU_ROUTES[scope.membership.role].map(createEntry),
+      ]
     : []
-  const businesses = memberships.map(
-    ({ businessId, businessName, role }): MenuEntry => ({
-      label: businessName,
-      description: t(`navigation.roles.${role}`),
-      icon: 'business',
-      route: { name: 'home', businessId },
-    }),
-  )
+  const businesses = memberships.map(({ businessId, businessName, role }): MenuEntry => ({
+    label: businessName,
+    description: t(`navigation.roles.${role}`),
+    icon: 'business',
+    route: { name: 'home', businessId },
+  }))
 
   return {
     businesses,

@@ -1,4 +1,5 @@
 import { loadTranslator, selectLocale } from '@rentlark/lang'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { TranslationContext, type Translation } from '../i18n/use-translation'
@@ -38,7 +39,9 @@ export const AppProvider = ({ runtime, fallback, children }: AppProviderProps): 
   }
   return (
     <RuntimeContext value={runtime}>
-      <TranslationContext value={translation}>{children}</TranslationContext>
+      <QueryClientProvider client={runtime.queryClient}>
+        <TranslationContext value={translation}>{children}</TranslationContext>
+      </QueryClientProvider>
     </RuntimeContext>
   )
 }

@@ -24,7 +24,9 @@ export const createConnectivity = (platform: Platform, serverApi: RentalApi): Co
   }
 
   const api = implementApi(async (call) => {
-    const slowReadTimer = isMutation(call.endpoint) ? undefined : setTimeout(() => setOffline(true), SLOW_READ_TIMEOUT_MS)
+    const slowReadTimer = isMutation(call.endpoint)
+      ? undefined
+      : setTimeout(() => setOffline(true), SLOW_READ_TIMEOUT_MS)
     try {
       const result = await forwardCall(serverApi, call)
       setOffline(false)

@@ -31,7 +31,8 @@ const invalidateBusinessQueries = (queryClient: QueryClient, { endpoint, input }
   queryClient.invalidateQueries({
     queryKey: [input.businessId],
     // Refetching a deleted record would show an error on the screen that is about to close.
-    predicate: ({ queryKey }) => endpoint.method !== 'delete' || ENDPOINTS[queryKey[1] as EndpointName]?.path !== endpoint.path,
+    predicate: ({ queryKey }) =>
+      endpoint.method !== 'delete' || ENDPOINTS[queryKey[1] as EndpointName]?.path !== endpoint.path,
   })
 
 /** Makes each mutation under a business refetch that business's visible queries before it resolves. */

@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { QueryClient } from '@tanstack/react-query'
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client'
 import { DAY_MS } from '@rentlark/domain'
 import type { Platform } from './platform'
 
@@ -25,10 +29,15 @@ export const createQueryCache = ({ storage, serverUrl, buildId }: Platform): Que
   const open = async (userId: string): Promise<void> => {
     const key = `rentlark:cache:${serverUrl}:${userId}`
     // A throttled write can be due after `clear`, and must not store the cache again.
-    const setItem = async (_key: string, value: string): Promise<void> => (openCache?.key === key ? storage.setItem(key, value) : undefined)
+    const setItem = async (_key: string, value: string): Promise<void> =>
+      openCache?.key === key ? storage.setItem(key, value) : undefined
     const options: PersistQueryClientOptions = {
       queryClient,
-      persister: createAsyncStoragePersister({ key, storage: { ...storage, setItem }, throttleTime: PERSIST_INTERVAL_MS }),
+      persister: createAsyncStoragePersister({
+        key,
+        storage: { ...storage, setItem },
+        throttleTime: PERSIST_INTERVAL_MS,
+      }),
       buster: buildId,
       maxAge: CACHE_MAX_AGE_MS,
       // The default omits a query whose last refetch failed, which is every query that is shown offline.

@@ -22,7 +22,10 @@ export interface Runtime {
 export const createRuntime = (platform: Platform): Runtime => {
   const cache = createQueryCache(platform)
   const dialogs = createDialogs()
-  const serverApi = platform.createApi({ serverUrl: platform.serverUrl, getToken: () => session.store.getState().token })
+  const serverApi = platform.createApi({
+    serverUrl: platform.serverUrl,
+    getToken: () => session.store.getState().token,
+  })
   const connectivity = createConnectivity(platform, serverApi)
 
   const authenticatedApi = implementApi((call) =>
@@ -56,5 +59,13 @@ export const createRuntime = (platform: Platform): Runtime => {
     return () => stopFunctions.forEach((stop) => stop())
   }
 
-  return { platform, api, queryClient: cache.queryClient, session, connectivityStore: connectivity.store, dialogs, start }
+  return {
+    platform,
+    api,
+    queryClient: cache.queryClient,
+    session,
+    connectivityStore: connectivity.store,
+    dialogs,
+    start,
+  }
 }

@@ -43,6 +43,12 @@ export type Session = z.output<typeof sessionSchema>
 
 export const authEndpoints = {
   requestEmailCode: { method: 'post', path: '/auth/email-codes', access: 'public', body: emailCodeRequestSchema },
-  createSession: { method: 'post', path: '/auth/session', access: 'public', body: sessionRequestSchema, response: sessionSchema },
+  createSession: {
+    method: 'post',
+    path: '/auth/session',
+    access: 'public',
+    body: sessionRequestSchema,
+    response: sessionSchema,
+  },
   deleteSession: { method: 'delete', path: '/auth/session', access: 'user' },
 } as const satisfies EndpointGroup

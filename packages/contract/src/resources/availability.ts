@@ -39,7 +39,18 @@ export const bookingConflictSchema = z.object({
 export type BookingConflict = z.output<typeof bookingConflictSchema>
 
 export const itemAvailabilitySchema = itemSchema
-  .pick({ name: true, category: true, code: true, status: true, attrs: true, dailyRate: true, deposit: true, stockQuantity: true, bufferDays: true, imageKeys: true })
+  .pick({
+    name: true,
+    category: true,
+    code: true,
+    status: true,
+    attrs: true,
+    dailyRate: true,
+    deposit: true,
+    stockQuantity: true,
+    bufferDays: true,
+    imageKeys: true,
+  })
   .extend({
     itemId: z.string(),
     /** `availableQuantity` is 0 on every day while the item is in maintenance. */
@@ -63,7 +74,10 @@ const availabilityQuerySchema = listQuerySchema
   .check(dateOrderCheck)
   .refine(
     ({ start, end }) => countDays(start, end) <= LIMITS.availabilityDayCount,
-    describeIssue('range_too_long', `range must be at most ${LIMITS.availabilityDayCount} days`, { path: 'end', limit: LIMITS.availabilityDayCount }),
+    describeIssue('range_too_long', `range must be at most ${LIMITS.availabilityDayCount} days`, {
+      path: 'end',
+      limit: LIMITS.availabilityDayCount,
+    }),
   )
 
 export const availabilityEndpoints = {

@@ -4,7 +4,9 @@ import { createTextSchema, dateOrderCheck, idSchema } from '../fields'
 import { BOOKING_PATH, bookingFieldsSchema, bookingResponses } from './bookings'
 
 /** `services` is the complete list; without it, the services stay as they are. */
-export const changeRequestSchema = bookingFieldsSchema.pick({ start: true, end: true, services: true }).check(dateOrderCheck)
+export const changeRequestSchema = bookingFieldsSchema
+  .pick({ start: true, end: true, services: true })
+  .check(dateOrderCheck)
 
 const body = z.object({ changeId: idSchema, reason: createTextSchema(0, 1000).optional() })
 

@@ -170,8 +170,22 @@ export const BOOKING_PATH = `${COLLECTION}/:bookingId` as const
 export const bookingResponses = { response: bookingSchema, clientResponse: clientBookingSchema }
 
 export const bookingEndpoints = {
-  listBookings: { method: 'get', path: COLLECTION, access: MEMBERS, query: bookingQuerySchema, response: createPageSchema(bookingSchema), clientResponse: createPageSchema(clientBookingSchema) },
-  createBooking: { method: 'post', path: COLLECTION, access: MEMBERS, body: bookingCreationSchema, ...bookingResponses, status: 201 },
+  listBookings: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: bookingQuerySchema,
+    response: createPageSchema(bookingSchema),
+    clientResponse: createPageSchema(clientBookingSchema),
+  },
+  createBooking: {
+    method: 'post',
+    path: COLLECTION,
+    access: MEMBERS,
+    body: bookingCreationSchema,
+    ...bookingResponses,
+    status: 201,
+  },
   /** Prices a booking and reports what would prevent its confirmation. Stores nothing. */
   quoteBooking: {
     method: 'post',
@@ -182,11 +196,29 @@ export const bookingEndpoints = {
     response: bookingQuoteSchema,
     clientResponse: bookingQuoteSchema.extend({ conflicts: z.array(bookingConflictSchema.omit({ bookings: true })) }),
   },
-  getBooking: { method: 'get', path: BOOKING_PATH, access: MEMBERS, response: bookingDetailSchema, clientResponse: bookingDetailSchema.omit({ internalNotes: true }) },
-  updateBooking: { method: 'patch', path: BOOKING_PATH, access: MANAGERS, body: bookingFieldsSchema.partial().check(dateOrderCheck), ...bookingResponses },
+  getBooking: {
+    method: 'get',
+    path: BOOKING_PATH,
+    access: MEMBERS,
+    response: bookingDetailSchema,
+    clientResponse: bookingDetailSchema.omit({ internalNotes: true }),
+  },
+  updateBooking: {
+    method: 'patch',
+    path: BOOKING_PATH,
+    access: MANAGERS,
+    body: bookingFieldsSchema.partial().check(dateOrderCheck),
+    ...bookingResponses,
+  },
   confirmBooking: { method: 'post', path: `${BOOKING_PATH}/confirm`, access: MANAGERS, ...bookingResponses },
   startBooking: { method: 'post', path: `${BOOKING_PATH}/start`, access: MANAGERS, ...bookingResponses },
   /** With `shortenEnd`, an early return moves `end` to today, or to `start` if that is later. */
-  completeBooking: { method: 'post', path: `${BOOKING_PATH}/complete`, access: MANAGERS, body: z.object({ shortenEnd: z.boolean().optional() }), ...bookingResponses },
+  completeBooking: {
+    method: 'post',
+    path: `${BOOKING_PATH}/complete`,
+    access: MANAGERS,
+    body: z.object({ shortenEnd: z.boolean().optional() }),
+    ...bookingResponses,
+  },
   cancelBooking: { method: 'post', path: `${BOOKING_PATH}/cancel`, access: MEMBERS, ...bookingResponses },
 } as const satisfies EndpointGroup

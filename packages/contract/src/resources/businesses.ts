@@ -65,7 +65,20 @@ export const businessUpdateSchema = businessInputSchema
   .partial()
 
 export const businessEndpoints = {
-  createBusiness: { method: 'post', path: '/businesses', access: 'user', body: businessInputSchema, response: businessSchema, status: 201 },
+  createBusiness: {
+    method: 'post',
+    path: '/businesses',
+    access: 'user',
+    body: businessInputSchema,
+    response: businessSchema,
+    status: 201,
+  },
   getBusiness: { method: 'get', path: BUSINESS_PATH, access: MEMBERS, response: businessSchema },
-  updateBusiness: { method: 'patch', path: BUSINESS_PATH, access: MANAGERS, body: businessUpdateSchema, response: businessSchema },
+  updateBusiness: {
+    method: 'patch',
+    path: BUSINESS_PATH,
+    access: MANAGERS,
+    body: businessUpdateSchema,
+    response: businessSchema,
+  },
 } as const satisfies EndpointGroup

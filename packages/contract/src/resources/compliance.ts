@@ -26,5 +26,11 @@ const complianceQuerySchema = listQuerySchema.extend({
 
 export const complianceEndpoints = {
   /** In order of expiry, then the missing documents in order of client name. */
-  listCompliance: { method: 'get', path: `${BUSINESS_PATH}/compliance`, access: MANAGERS, query: complianceQuerySchema, response: createPageSchema(complianceRowSchema) },
+  listCompliance: {
+    method: 'get',
+    path: `${BUSINESS_PATH}/compliance`,
+    access: MANAGERS,
+    query: complianceQuerySchema,
+    response: createPageSchema(complianceRowSchema),
+  },
 } as const satisfies EndpointGroup

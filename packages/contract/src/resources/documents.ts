@@ -1,7 +1,14 @@
 import { DOCUMENT_STATUSES, LIMITS } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
-import { createClearableSchema, createImageKeysSchema, createTextSchema, dateSchema, idSchema, reasonBodySchema } from '../fields'
+import {
+  createClearableSchema,
+  createImageKeysSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  reasonBodySchema,
+} from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
 
 /** One of `STANDARD_DOCUMENT_TYPES`, or text that the business entered. */
@@ -42,10 +49,29 @@ const RECORD = `${COLLECTION}/:documentId` as const
 const response = documentSchema
 
 export const documentEndpoints = {
-  listDocuments: { method: 'get', path: COLLECTION, access: MEMBERS, query: documentQuerySchema, response: createPageSchema(documentSchema) },
-  createDocument: { method: 'post', path: COLLECTION, access: MEMBERS, body: documentInputSchema, response, status: 201 },
+  listDocuments: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: documentQuerySchema,
+    response: createPageSchema(documentSchema),
+  },
+  createDocument: {
+    method: 'post',
+    path: COLLECTION,
+    access: MEMBERS,
+    body: documentInputSchema,
+    response,
+    status: 201,
+  },
   getDocument: { method: 'get', path: RECORD, access: MEMBERS, response },
   /** `expiry` corrects the date that the client typed. */
-  approveDocument: { method: 'post', path: `${RECORD}/approve`, access: MANAGERS, body: documentInputSchema.pick({ expiry: true }), response },
+  approveDocument: {
+    method: 'post',
+    path: `${RECORD}/approve`,
+    access: MANAGERS,
+    body: documentInputSchema.pick({ expiry: true }),
+    response,
+  },
   rejectDocument: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, body: reasonBodySchema, response },
 } as const satisfies EndpointGroup

@@ -35,8 +35,21 @@ const RECORD = `${COLLECTION}/:incidentId` as const
 const response = incidentSchema
 
 export const incidentEndpoints = {
-  listIncidents: { method: 'get', path: COLLECTION, access: MEMBERS, query: incidentQuerySchema, response: createPageSchema(incidentSchema) },
-  createIncident: { method: 'post', path: COLLECTION, access: MEMBERS, body: incidentInputSchema, response, status: 201 },
+  listIncidents: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: incidentQuerySchema,
+    response: createPageSchema(incidentSchema),
+  },
+  createIncident: {
+    method: 'post',
+    path: COLLECTION,
+    access: MEMBERS,
+    body: incidentInputSchema,
+    response,
+    status: 201,
+  },
   getIncident: { method: 'get', path: RECORD, access: MEMBERS, response },
   updateIncident: { method: 'patch', path: RECORD, access: MANAGERS, body: incidentUpdateSchema, response },
 } as const satisfies EndpointGroup

@@ -25,7 +25,9 @@ export type Inspection = z.output<typeof inspectionSchema>
 
 export const inspectionInputSchema = bookingReportInputSchema.extend({
   kind: z.enum(INSPECTION_KINDS).default('periodic'),
-  checklist: z.array(z.object({ label: checklistLabelSchema, result: z.enum(CHECKLIST_RESULTS) })).max(MAX_CHECKLIST_LENGTH),
+  checklist: z
+    .array(z.object({ label: checklistLabelSchema, result: z.enum(CHECKLIST_RESULTS) }))
+    .max(MAX_CHECKLIST_LENGTH),
   /** Updates the item's meter, unless the meter has a value that is newer than `at`. */
   reading: z.number().min(0).max(LIMITS.reading).nullish(),
   notes: notesSchema.optional(),
@@ -44,8 +46,21 @@ const RECORD = `${COLLECTION}/:inspectionId` as const
 const response = inspectionSchema
 
 export const inspectionEndpoints = {
-  listInspections: { method: 'get', path: COLLECTION, access: MEMBERS, query: inspectionQuerySchema, response: createPageSchema(inspectionSchema) },
-  createInspection: { method: 'post', path: COLLECTION, access: MEMBERS, body: inspectionInputSchema, response, status: 201 },
+  listInspections: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: inspectionQuerySchema,
+    response: createPageSchema(inspectionSchema),
+  },
+  createInspection: {
+    method: 'post',
+    path: COLLECTION,
+    access: MEMBERS,
+    body: inspectionInputSchema,
+    response,
+    status: 201,
+  },
   getInspection: { method: 'get', path: RECORD, access: MEMBERS, response },
   reviewInspection: { method: 'post', path: `${RECORD}/review`, access: MANAGERS, response },
 } as const satisfies EndpointGroup

@@ -46,10 +46,22 @@ const RECORD = `${COLLECTION}/:inviteId` as const
 const response = inviteSchema
 
 export const inviteEndpoints = {
-  listInvites: { method: 'get', path: COLLECTION, access: MANAGERS, query: inviteQuerySchema, response: createPageSchema(inviteSchema) },
+  listInvites: {
+    method: 'get',
+    path: COLLECTION,
+    access: MANAGERS,
+    query: inviteQuerySchema,
+    response: createPageSchema(inviteSchema),
+  },
   createInvite: { method: 'post', path: COLLECTION, access: MANAGERS, body: inviteInputSchema, response, status: 201 },
   /** Sends the mail again and restarts the 14 days. */
   resendInvite: { method: 'post', path: `${RECORD}/resend`, access: MANAGERS, response },
   revokeInvite: { method: 'post', path: `${RECORD}/revoke`, access: MANAGERS, response },
-  redeemInvite: { method: 'post', path: '/invites/redeem', access: 'user', body: inviteRedemptionSchema, response: membershipSchema },
+  redeemInvite: {
+    method: 'post',
+    path: '/invites/redeem',
+    access: 'user',
+    body: inviteRedemptionSchema,
+    response: membershipSchema,
+  },
 } as const satisfies EndpointGroup

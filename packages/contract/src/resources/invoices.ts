@@ -36,7 +36,12 @@ export const invoiceSchema = z.object({
 
 export type Invoice = z.output<typeof invoiceSchema>
 
-const invoicePartySchema = z.object({ name: z.string(), address: z.string(), email: z.string().nullable(), phone: z.string().nullable() })
+const invoicePartySchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+})
 
 export type InvoiceParty = z.output<typeof invoicePartySchema>
 
@@ -66,9 +71,22 @@ const RECORD = `${COLLECTION}/:invoiceId` as const
 const response = invoiceDetailSchema
 
 export const invoiceEndpoints = {
-  listInvoices: { method: 'get', path: COLLECTION, access: MEMBERS, query: invoiceQuerySchema, response: createPageSchema(invoiceSchema) },
+  listInvoices: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: invoiceQuerySchema,
+    response: createPageSchema(invoiceSchema),
+  },
   /** Creates the booking's draft, or recomputes the draft that it already has. */
-  createInvoice: { method: 'post', path: COLLECTION, access: MANAGERS, body: invoiceInputSchema, response, status: 201 },
+  createInvoice: {
+    method: 'post',
+    path: COLLECTION,
+    access: MANAGERS,
+    body: invoiceInputSchema,
+    response,
+    status: 201,
+  },
   getInvoice: { method: 'get', path: RECORD, access: MEMBERS, response },
   /** Drafts only. */
   updateInvoice: { method: 'patch', path: RECORD, access: MANAGERS, body: invoiceUpdateSchema, response },

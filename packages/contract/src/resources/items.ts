@@ -2,7 +2,15 @@ import { ITEM_STATUSES, LIMITS } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
-import { amountSchema, createClearableSchema, createImageKeysSchema, createTextSchema, nameSchema, notesSchema, quantitySchema } from '../fields'
+import {
+  amountSchema,
+  createClearableSchema,
+  createImageKeysSchema,
+  createTextSchema,
+  nameSchema,
+  notesSchema,
+  quantitySchema,
+} from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
 
 const MAX_ATTRIBUTE_COUNT = 50
@@ -66,10 +74,22 @@ const response = itemSchema
 
 export const itemEndpoints = {
   /** A client's list omits retired items. */
-  listItems: { method: 'get', path: COLLECTION, access: MEMBERS, query: itemQuerySchema, response: createPageSchema(itemSchema) },
+  listItems: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: itemQuerySchema,
+    response: createPageSchema(itemSchema),
+  },
   createItem: { method: 'post', path: COLLECTION, access: MANAGERS, body: itemInputSchema, response, status: 201 },
   getItem: { method: 'get', path: RECORD, access: MEMBERS, response },
   updateItem: { method: 'patch', path: RECORD, access: MANAGERS, body: itemInputSchema.partial(), response },
   deleteItem: { method: 'delete', path: RECORD, access: MANAGERS },
-  listCategories: { method: 'get', path: `${BUSINESS_PATH}/categories`, access: MEMBERS, query: listQuerySchema, response: createPageSchema(itemCategorySchema) },
+  listCategories: {
+    method: 'get',
+    path: `${BUSINESS_PATH}/categories`,
+    access: MEMBERS,
+    query: listQuerySchema,
+    response: createPageSchema(itemCategorySchema),
+  },
 } as const satisfies EndpointGroup

@@ -1,7 +1,15 @@
 import { ONBOARDING_STATES, ROLES } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, CLIENTS, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
-import { createClearableSchema, createTextSchema, dateSchema, emailSchema, nameSchema, phoneSchema, reasonBodySchema } from '../fields'
+import {
+  createClearableSchema,
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  nameSchema,
+  phoneSchema,
+  reasonBodySchema,
+} from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
 
 export const membershipSchema = z.object({
@@ -66,18 +74,54 @@ const response = membershipDetailSchema
 
 export const membershipEndpoints = {
   /** A client's list holds only their own record. */
-  listMemberships: { method: 'get', path: COLLECTION, access: MEMBERS, query: membershipQuerySchema, response: createPageSchema(membershipSchema) },
+  listMemberships: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: membershipQuerySchema,
+    response: createPageSchema(membershipSchema),
+  },
   /** Adds a client who has no account. */
-  createMembership: { method: 'post', path: COLLECTION, access: MANAGERS, body: membershipInputSchema, response, status: 201 },
+  createMembership: {
+    method: 'post',
+    path: COLLECTION,
+    access: MANAGERS,
+    body: membershipInputSchema,
+    response,
+    status: 201,
+  },
   getMembership: { method: 'get', path: RECORD, access: MEMBERS, response },
   updateMembership: { method: 'patch', path: RECORD, access: MEMBERS, body: membershipInputSchema.partial(), response },
   /** Removes a manager, or archives a client. */
   deleteMembership: { method: 'delete', path: RECORD, access: MANAGERS },
-  submitOnboarding: { method: 'post', path: `${RECORD}/onboarding/submit`, access: CLIENTS, body: termsAcceptanceSchema, response },
+  submitOnboarding: {
+    method: 'post',
+    path: `${RECORD}/onboarding/submit`,
+    access: CLIENTS,
+    body: termsAcceptanceSchema,
+    response,
+  },
   approveOnboarding: { method: 'post', path: `${RECORD}/onboarding/approve`, access: MANAGERS, response },
-  rejectOnboarding: { method: 'post', path: `${RECORD}/onboarding/reject`, access: MANAGERS, body: reasonBodySchema, response },
+  rejectOnboarding: {
+    method: 'post',
+    path: `${RECORD}/onboarding/reject`,
+    access: MANAGERS,
+    body: reasonBodySchema,
+    response,
+  },
   /** Accepts a newer version of the terms, and keeps the onboarding state. */
-  acceptTerms: { method: 'post', path: `${RECORD}/terms/accept`, access: CLIENTS, body: termsAcceptanceSchema, response },
+  acceptTerms: {
+    method: 'post',
+    path: `${RECORD}/terms/accept`,
+    access: CLIENTS,
+    body: termsAcceptanceSchema,
+    response,
+  },
   /** The text of the terms that the member accepted last. */
-  getAcceptedTerms: { method: 'get', path: `${RECORD}/terms`, access: MEMBERS, response: z.object({ version: z.number(), text: z.string(), acceptedAt: z.number() }) },
+  getAcceptedTerms: {
+    method: 'get',
+    path: `${RECORD}/terms`,
+    access: MEMBERS,
+    response: z.object({ version: z.number(), text: z.string(), acceptedAt: z.number() }),
+  },
 } as const satisfies EndpointGroup

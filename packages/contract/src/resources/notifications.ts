@@ -61,15 +61,30 @@ export const notificationSchema = z.object({
 
 export type AppNotification = z.output<typeof notificationSchema>
 
-const notificationQuerySchema = listQuerySchema.extend({ type: createFilterSchema(NOTIFICATION_TYPES), unread: flagSchema })
+const notificationQuerySchema = listQuerySchema.extend({
+  type: createFilterSchema(NOTIFICATION_TYPES),
+  unread: flagSchema,
+})
 
 const COLLECTION = `${BUSINESS_PATH}/notifications` as const
 const response = z.object({ unreadCount: z.number() })
 
 export const notificationEndpoints = {
   /** The caller's own notifications, newest first. */
-  listNotifications: { method: 'get', path: COLLECTION, access: MEMBERS, query: notificationQuerySchema, response: createPageSchema(notificationSchema) },
+  listNotifications: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: notificationQuerySchema,
+    response: createPageSchema(notificationSchema),
+  },
   countUnreadNotifications: { method: 'get', path: `${COLLECTION}/unread-count`, access: MEMBERS, response },
   /** Without `ids`, marks all of the caller's notifications. */
-  markNotificationsRead: { method: 'post', path: `${COLLECTION}/read`, access: MEMBERS, body: z.object({ ids: z.array(idSchema).max(LIMITS.pageSize).optional() }), response },
+  markNotificationsRead: {
+    method: 'post',
+    path: `${COLLECTION}/read`,
+    access: MEMBERS,
+    body: z.object({ ids: z.array(idSchema).max(LIMITS.pageSize).optional() }),
+    response,
+  },
 } as const satisfies EndpointGroup

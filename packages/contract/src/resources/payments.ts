@@ -51,13 +51,36 @@ const INTENTS = `${BUSINESS_PATH}/payment-intents` as const
 const response = paymentSchema
 
 export const paymentEndpoints = {
-  listPayments: { method: 'get', path: COLLECTION, access: MEMBERS, query: paymentQuerySchema, response: createPageSchema(paymentSchema) },
+  listPayments: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: paymentQuerySchema,
+    response: createPageSchema(paymentSchema),
+  },
   /** A manager's payment succeeds at once. A client's ("I've paid") must be a transfer, and stays pending. */
   createPayment: { method: 'post', path: COLLECTION, access: MEMBERS, body: paymentInputSchema, response, status: 201 },
   getPayment: { method: 'get', path: RECORD, access: MEMBERS, response },
   confirmPayment: { method: 'post', path: `${RECORD}/confirm`, access: MANAGERS, response },
   rejectPayment: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, response },
-  createPaymentIntent: { method: 'post', path: INTENTS, access: MEMBERS, body: z.object({ invoiceId: idSchema }), response: paymentIntentSchema, status: 201 },
-  confirmPaymentIntent: { method: 'post', path: `${INTENTS}/:intentId/confirm`, access: MEMBERS, response: checkoutResultSchema },
-  cancelPaymentIntent: { method: 'post', path: `${INTENTS}/:intentId/cancel`, access: MEMBERS, response: checkoutResultSchema },
+  createPaymentIntent: {
+    method: 'post',
+    path: INTENTS,
+    access: MEMBERS,
+    body: z.object({ invoiceId: idSchema }),
+    response: paymentIntentSchema,
+    status: 201,
+  },
+  confirmPaymentIntent: {
+    method: 'post',
+    path: `${INTENTS}/:intentId/confirm`,
+    access: MEMBERS,
+    response: checkoutResultSchema,
+  },
+  cancelPaymentIntent: {
+    method: 'post',
+    path: `${INTENTS}/:intentId/cancel`,
+    access: MEMBERS,
+    response: checkoutResultSchema,
+  },
 } as const satisfies EndpointGroup

@@ -27,8 +27,21 @@ const RECORD = `${COLLECTION}/:serviceId` as const
 const response = serviceSchema
 
 export const serviceEndpoints = {
-  listServices: { method: 'get', path: COLLECTION, access: MEMBERS, query: serviceQuerySchema, response: createPageSchema(serviceSchema) },
-  createService: { method: 'post', path: COLLECTION, access: MANAGERS, body: serviceInputSchema, response, status: 201 },
+  listServices: {
+    method: 'get',
+    path: COLLECTION,
+    access: MEMBERS,
+    query: serviceQuerySchema,
+    response: createPageSchema(serviceSchema),
+  },
+  createService: {
+    method: 'post',
+    path: COLLECTION,
+    access: MANAGERS,
+    body: serviceInputSchema,
+    response,
+    status: 201,
+  },
   getService: { method: 'get', path: RECORD, access: MEMBERS, response },
   updateService: { method: 'patch', path: RECORD, access: MANAGERS, body: serviceInputSchema.partial(), response },
   deleteService: { method: 'delete', path: RECORD, access: MANAGERS },

@@ -20,7 +20,12 @@ export const common = {
   dates: 'Zeitraum',
   dayCount: { one: '{{count}} Tag', other: '{{count}} Tage' },
   delete: 'Löschen',
-  discard: { title: 'Änderungen verwerfen?', message: 'Ihre Eingaben wurden noch nicht gespeichert.', confirm: 'Verwerfen', cancel: 'Weiter bearbeiten' },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
   done: 'Fertig',
   edit: 'Bearbeiten',
   email: 'E-Mail',

@@ -24,16 +24,19 @@ export const errors = {
   },
   reasons: {
     already_member: 'Sie gehören dieser Firma bereits an. Der Code wurde nicht verbraucht.',
-    business_creation_restricted: 'Ihr Konto darf hier keine Firma anlegen. Wenden Sie sich an den Betreiber dieses Servers.',
+    business_creation_restricted:
+      'Ihr Konto darf hier keine Firma anlegen. Wenden Sie sich an den Betreiber dieses Servers.',
     business_limit_reached: 'Sie können höchstens {{limit}} Firmen anlegen.',
-    cancellation_too_late: 'Eine Buchung kann nur vor dem Starttag storniert werden. Bitte wenden Sie sich an den Vermieter.',
+    cancellation_too_late:
+      'Eine Buchung kann nur vor dem Starttag storniert werden. Bitte wenden Sie sich an den Vermieter.',
     currency_fixed: 'Die Währung kann nicht mehr geändert werden, sobald Preise erfasst sind.',
     documents_missing: 'Laden Sie zuerst die erforderlichen Dokumente hoch.',
     has_balance: 'Bei {{businessName}} ist noch ein Betrag offen.',
     has_open_booking: 'Bei {{businessName}} gibt es noch eine laufende oder anstehende Buchung.',
     has_open_incident: 'Bei {{businessName}} ist noch ein Vorfall offen.',
     invalid_code: 'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
-    invite_email_mismatch: 'Diese Einladung gilt für eine andere E-Mail-Adresse. Melden Sie sich mit der eingeladenen Adresse an.',
+    invite_email_mismatch:
+      'Diese Einladung gilt für eine andere E-Mail-Adresse. Melden Sie sich mit der eingeladenen Adresse an.',
     invoice_has_payments: 'Eine Rechnung mit Zahlungen kann nicht storniert werden.',
     last_manager: '{{businessName}} braucht mindestens einen Manager. Laden Sie zuerst einen weiteren ein.',
     profile_incomplete: 'Geben Sie zuerst Ihren vollständigen Namen, Ihr Geburtsdatum und Ihre Adresse an.',

@@ -20,7 +20,12 @@ export const common = {
   dates: 'Dates',
   dayCount: { one: '{{count}} day', other: '{{count}} days' },
   delete: 'Delete',
-  discard: { title: 'Discard your changes?', message: 'What you entered has not been saved.', confirm: 'Discard', cancel: 'Keep editing' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   done: 'Done',
   edit: 'Edit',
   email: 'Email',

@@ -1,5 +1,14 @@
 import { serviceInputSchema, type ServiceOption } from '@rentlark/contract'
-import { useApi, useAppForm, useEditedRecord, useFormatter, useNavigation, useTranslation, type FormModel, type QueryModel } from '../..'
+import {
+  useApi,
+  useAppForm,
+  useEditedRecord,
+  useFormatter,
+  useNavigation,
+  useTranslation,
+  type FormModel,
+  type QueryModel,
+} from '../..'
 import { listServiceUnitOptions } from './service-options'
 
 export const useEditedService = (): QueryModel<ServiceOption | null> => {
@@ -17,7 +26,11 @@ export const useServiceForm = (service: ServiceOption | null): FormModel => {
   return useAppForm({
     title: t(service ? 'services.edit' : 'services.add'),
     schema: serviceInputSchema,
-    initialValues: { name: service?.name ?? '', price: formatAmountInput(service?.price), per: service?.per ?? 'booking' },
+    initialValues: {
+      name: service?.name ?? '',
+      price: formatAmountInput(service?.price),
+      per: service?.per ?? 'booking',
+    },
     fields: {
       name: { type: 'text', label: t('common.name') },
       price: { type: 'amount', label: t('services.price') },

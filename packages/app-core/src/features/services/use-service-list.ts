@@ -17,9 +17,21 @@ export const useServiceList = (): ListModel<ServiceOption> => {
     filters: [{ name: 'per', type: 'single', label: t('services.per'), options: listServiceUnitOptions(t) }],
     defaultSort: 'name',
     columns: [
-      { key: 'name', label: t('common.name'), isSortable: true, flex: 2, getCell: (service) => ({ text: service.name, route: getEditRoute(service) }) },
+      {
+        key: 'name',
+        label: t('common.name'),
+        isSortable: true,
+        flex: 2,
+        getCell: (service) => ({ text: service.name, route: getEditRoute(service) }),
+      },
       { key: 'per', label: t('services.per'), getCell: ({ per }) => ({ text: t(`services.units.${per}`) }) },
-      { key: 'price', label: t('services.price'), isSortable: true, isNumeric: true, getCell: ({ price }) => ({ text: formatAmount(price) }) },
+      {
+        key: 'price',
+        label: t('services.price'),
+        isSortable: true,
+        isNumeric: true,
+        getCell: ({ price }) => ({ text: formatAmount(price) }),
+      },
     ],
     getSummary: (service) => ({
       key: service.id,
@@ -34,7 +46,10 @@ export const useServiceList = (): ListModel<ServiceOption> => {
         label: t('common.delete'),
         icon: 'delete',
         variant: 'destructive',
-        confirmation: { title: t('services.deleteTitle', { name: service.name }), message: t('services.deleteMessage') },
+        confirmation: {
+          title: t('services.deleteTitle', { name: service.name }),
+          message: t('services.deleteMessage'),
+        },
         perform: () => api.deleteService({ serviceId: service.id }),
         successMessage: t('services.deleted'),
       },
