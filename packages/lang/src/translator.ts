@@ -24,7 +24,7 @@ export interface Translator {
   translateValue: (scope: string, value: string) => string
 }
 
-export const loadTranslator = async (language: Language): Promise<Translator> => {
+const createTranslator = async (language: Language): Promise<Translator> => {
   const messages = await LANGUAGE_DEFINITIONS[language].loadMessages()
   const i18n = new I18n({ [language]: { ...messages } }, { locale: language })
   // The default interpolation makes one pass per placeholder, and so would expand placeholders inside a user's text.
@@ -38,4 +38,12 @@ export const loadTranslator = async (language: Language): Promise<Translator> =>
       return typeof message === 'string' ? message : value
     },
   }
+}
+
+const translators = new Map<Language, Translator>()
+
+export const loadTranslator = async (language: Language): Promise<Translator> => {
+  const translator = translators.get(language) ?? (await createTranslator(language))
+  translators.set(language, translator)
+  return translator
 }

@@ -32,7 +32,8 @@ const isRetryableFailure = (error: AxiosError): boolean =>
 
 /** Returns the `RentalApi` of a real server. Reads, and mutations with an idempotency key, retry with back-off. */
 export const createHttpApi = ({ serverUrl, getToken }: ApiOptions): RentalApi => {
-  const client = axios.create({ baseURL: serverUrl + API_PREFIX })
+  // A browser always sends same-origin cookies. `withCredentials` keeps the phone from storing the session cookie.
+  const client = axios.create({ baseURL: serverUrl + API_PREFIX, withCredentials: false })
   axiosRetry(client, { retryDelay: exponentialDelay, retryCondition: isRetryableFailure })
 
   return implementApi(async ({ endpoint, input, options: { idempotencyKey, signal, onUploadProgress } }) => {

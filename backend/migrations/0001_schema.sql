@@ -1,0 +1,349 @@
+CREATE SCHEMA "booking_numbers";
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"record_label" text NOT NULL,
+	"parent_ids" uuid[],
+	"action" text NOT NULL,
+	"changes" jsonb,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "audit_events_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" integer NOT NULL,
+	"daily_rate" bigint NOT NULL,
+	"deposit" bigint NOT NULL,
+	"tax_rate" numeric(7, 4) DEFAULT 0 NOT NULL,
+	CONSTRAINT "booking_items_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "booking_items_amounts_check" CHECK ("booking_items"."qty" > 0 and "booking_items"."daily_rate" >= 0 and "booking_items"."deposit" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "booking_services" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"service_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" integer NOT NULL,
+	"price" bigint NOT NULL,
+	"per" text NOT NULL,
+	"tax_rate" numeric(7, 4) DEFAULT 0 NOT NULL,
+	CONSTRAINT "booking_services_amounts_check" CHECK ("booking_services"."qty" > 0 and "booking_services"."price" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"pickup_date" date,
+	"return_date" date,
+	"pending_change" jsonb,
+	"change_rejection" jsonb,
+	"subtotal" bigint NOT NULL,
+	"prices_include_tax" boolean NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"internal_notes" text DEFAULT '' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "bookings_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "bookings_businessId_number_unique" UNIQUE("business_id","number"),
+	CONSTRAINT "bookings_dates_check" CHECK ("bookings"."end_date" >= "bookings"."start_date"),
+	CONSTRAINT "bookings_subtotal_check" CHECK ("bookings"."subtotal" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text COLLATE natural_order NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"industry_addon" text NOT NULL,
+	"required_doc_types" text[] NOT NULL,
+	"checklist" text[] NOT NULL,
+	"email" text,
+	"phone" text,
+	"address" text DEFAULT '' NOT NULL,
+	"terms_version" integer DEFAULT 1 NOT NULL,
+	"transfer_instructions" text DEFAULT '' NOT NULL,
+	"payment_term_days" integer DEFAULT 14 NOT NULL,
+	"invoice_prefix" text DEFAULT 'INV-' NOT NULL,
+	"prices_include_tax" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "terms_versions" (
+	"business_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "terms_versions_business_id_version_pk" PRIMARY KEY("business_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"expiry" date,
+	"image_keys" uuid[] NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"reviewed_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"item_id" uuid,
+	"reporter_id" uuid NOT NULL,
+	"image_keys" uuid[] NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"type" text NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	"description" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"resolution" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"name" text COLLATE natural_order NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"role" text NOT NULL,
+	"membership_id" uuid,
+	"inviter_id" uuid NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(email, '') || chr(31) || coalesce(phone, '') || chr(31) || coalesce(code, ''))) STORED NOT NULL,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"number" text,
+	"lines" jsonb NOT NULL,
+	"tax_total" bigint DEFAULT 0 NOT NULL,
+	"total" bigint NOT NULL,
+	"paid" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"issue_date" date,
+	"due_date" date NOT NULL,
+	"seller" jsonb,
+	"buyer" jsonb,
+	"rental_period" jsonb,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invoices_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "invoices_businessId_number_unique" UNIQUE("business_id","number"),
+	CONSTRAINT "invoices_paid_check" CHECK ("invoices"."paid" between 0 and "invoices"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text COLLATE natural_order NOT NULL,
+	"category" text COLLATE natural_order NOT NULL,
+	"code" text,
+	"description" text DEFAULT '' NOT NULL,
+	"daily_rate" bigint NOT NULL,
+	"deposit" bigint DEFAULT 0 NOT NULL,
+	"status" text DEFAULT 'available' NOT NULL,
+	"attrs" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"meter_read_at" timestamp(3) with time zone,
+	"stock_quantity" integer DEFAULT 1 NOT NULL,
+	"buffer_days" integer DEFAULT 0 NOT NULL,
+	"image_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"archived_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(category, '') || chr(31) || coalesce(code, '') || chr(31) || coalesce(join_json_values(attrs), ''))) STORED NOT NULL,
+	CONSTRAINT "items_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "items_amounts_check" CHECK ("items"."daily_rate" >= 0 and "items"."deposit" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid,
+	"role" text NOT NULL,
+	"name" text COLLATE natural_order NOT NULL,
+	"email" text,
+	"phone" text,
+	"legal_name" text,
+	"date_of_birth" date,
+	"address" text,
+	"onboarding" text NOT NULL,
+	"rejection_reason" text,
+	"terms_version" integer,
+	"terms_accepted_at" timestamp(3) with time zone,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	"archived_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(legal_name, '') || chr(31) || coalesce(email, '') || chr(31) || coalesce(phone, '') || chr(31) || coalesce(regexp_replace(phone, '[^0-9+]', '', 'g'), ''))) STORED NOT NULL,
+	CONSTRAINT "memberships_id_businessId_unique" UNIQUE("id","business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"params" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"read_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"provider_ref" text,
+	"reference" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "payments_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "payments_amount_check" CHECK ("payments"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"response_body" text DEFAULT '' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "service_options" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text COLLATE natural_order NOT NULL,
+	"price" bigint NOT NULL,
+	"per" text NOT NULL,
+	"archived_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, ''))) STORED NOT NULL,
+	CONSTRAINT "service_options_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "service_options_price_check" CHECK ("service_options"."price" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"language" text NOT NULL,
+	"email_notifications" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY ("actor_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_services" ADD CONSTRAINT "booking_services_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_services" ADD CONSTRAINT "booking_services_service_id_fk" FOREIGN KEY ("service_id","business_id") REFERENCES "public"."service_options"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "businesses" ADD CONSTRAINT "businesses_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terms_versions" ADD CONSTRAINT "terms_versions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_reporter_id_fk" FOREIGN KEY ("reporter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_membership_id_fk" FOREIGN KEY ("membership_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_fk" FOREIGN KEY ("inviter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_fk" FOREIGN KEY ("recipient_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("invoice_id","business_id") REFERENCES "public"."invoices"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_events_record_id_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
+CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("parent_ids") WHERE "audit_events"."parent_ids" is not null;--> statement-breakpoint
+CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "booking_items_booking_id_index" ON "booking_items" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_items_item_id_index" ON "booking_items" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "booking_services_booking_id_index" ON "booking_services" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_services_service_id_index" ON "booking_services" USING btree ("service_id");--> statement-breakpoint
+CREATE INDEX "bookings_business_id_status_number_index" ON "bookings" USING btree ("business_id","status","number");--> statement-breakpoint
+CREATE INDEX "bookings_client_id_number_index" ON "bookings" USING btree ("client_id","number");--> statement-breakpoint
+CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "documents_client_id_type_index" ON "documents" USING btree ("client_id","type");--> statement-breakpoint
+CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "invites_business_id_created_at_id_index" ON "invites" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_draft_index" ON "invoices" USING btree ("booking_id") WHERE "invoices"."status" = 'draft';--> statement-breakpoint
+CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_created_at_id_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_client_id_created_at_id_index" ON "invoices" USING btree ("client_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "items_code_index" ON "items" USING btree ("business_id",lower("code")) WHERE "items"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "items_business_id_category_name_id_index" ON "items" USING btree ("business_id","category","name","id");--> statement-breakpoint
+CREATE INDEX "items_business_id_daily_rate_id_index" ON "items" USING btree ("business_id","daily_rate","id");--> statement-breakpoint
+CREATE INDEX "items_search_text_index" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_user_id_business_id_index" ON "memberships" USING btree ("user_id","business_id") WHERE "memberships"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "memberships_business_id_role_name_id_index" ON "memberships" USING btree ("business_id","role","name","id");--> statement-breakpoint
+CREATE INDEX "memberships_business_id_joined_at_id_index" ON "memberships" USING btree ("business_id","joined_at","id");--> statement-breakpoint
+CREATE INDEX "memberships_business_id_email_index" ON "memberships" USING btree ("business_id","email");--> statement-breakpoint
+CREATE INDEX "memberships_search_text_index" ON "memberships" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "notifications_recipient_id_created_at_id_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "payments_business_id_at_id_index" ON "payments" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "payments_client_id_at_id_index" ON "payments" USING btree ("client_id","at","id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

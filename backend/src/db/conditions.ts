@@ -1,0 +1,31 @@
+import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
+import type { BusinessContext } from '../context'
+
+interface ScopedTable {
+  businessId: PgColumn
+  clientId?: PgColumn
+}
+
+/** Matches the rows that the caller may read: the business's, and for a client, only their own of a table with `clientId`. */
+export const matchScope = ({ business, membership }: BusinessContext, table: ScopedTable): SQL =>
+  membership?.role === 'client' && table.clientId
+    ? sql`${eq(table.businessId, business.id)} and ${eq(table.clientId, membership.id)}`
+    : eq(table.businessId, business.id)
+
+/** Matches the row `id`, if the caller may read it. */
+export const matchRecord = (context: BusinessContext, table: ScopedTable & { id: PgColumn }, id: string): SQL =>
+  sql`${eq(table.id, id)} and ${matchScope(context, table)}`
+
+/** Matches one value or any of several. An undefined filter gives no condition. */
+export const matchFilter = <Column extends PgColumn>(
+  column: Column,
+  filter: Column['_']['data'] | Column['_']['data'][] | undefined,
+): SQL | undefined => (filter === undefined ? undefined : inArray(column as PgColumn, [filter].flat()))
+
+/**
+ * Matches `search` as literal text anywhere in a column of normalized search text. An empty search gives no condition.
+ * Keep it out of named prepared statements, whose generic plan skips the trigram index.
+ */
+export const matchSearch = (searchText: SQLWrapper, search: string | undefined): SQL | undefined =>
+  search ? sql`${searchText} like build_search_pattern(${search})` : undefined

@@ -1,0 +1,18 @@
+import type { Context } from '../context'
+import type { JobPayloads } from './job-queue'
+import { sendMail } from './mail.job'
+
+/** A job that throws is retried with back-off. */
+export const QUEUED_JOBS: {
+  [Name in keyof JobPayloads]: (context: Context, payload: JobPayloads[Name]) => Promise<void>
+} = {
+  sendMail,
+}
+
+/** Each run does all the work that is due at `context.now`, so a repeated run adds nothing and a missed run loses nothing. */
+export interface ScheduledJob {
+  cron: string
+  run: (context: Context) => Promise<void>
+}
+
+export const SCHEDULED_JOBS = {} satisfies Record<string, ScheduledJob>

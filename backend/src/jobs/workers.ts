@@ -1,0 +1,43 @@
+import type PgBoss from 'pg-boss'
+import { QUEUED_JOBS, SCHEDULED_JOBS, type ScheduledJob } from '.'
+import type { Context } from '../context'
+import { describeError } from '../setup/logger'
+
+// The first retry is after 5 to 10 seconds, and the last after about two days.
+const RETRY_OPTIONS = { retryDelay: 5, retryBackoff: true, retryLimit: 15 }
+const QUEUED_WORK_OPTIONS = { batchSize: 25, pollingIntervalSeconds: 0.5 }
+const QUEUED_JOB_TIMEOUT_SECONDS = 90
+const SCHEDULED_WORK_OPTIONS = { pollingIntervalSeconds: 5 }
+
+type RunJob = (context: Context, payload: never) => Promise<void>
+
+/** Creates the queues, and runs their jobs until `boss` stops. */
+export const startWorkers = async (boss: PgBoss, createContext: () => Context): Promise<void> => {
+  // pg-boss would fail a whole batch for one job. A finished job is deleted, because its payload can hold a code.
+  const settleJob = async ({ id, name, data }: PgBoss.Job<never>, run: RunJob): Promise<void> => {
+    const context = createContext()
+    try {
+      await run(context, data)
+    } catch (error) {
+      context.logger.warn('job failed', { job: name, ...describeError(error) })
+      await boss.fail(name, id)
+      return
+    }
+    await boss.deleteJob(name, id)
+  }
+
+  const startQueue = async (queue: PgBoss.Queue, options: PgBoss.WorkOptions, run: RunJob): Promise<void> => {
+    await boss.createQueue(queue.name, queue)
+    await boss.work<never>(queue.name, options, (jobs) => Promise.all(jobs.map((job) => settleJob(job, run))))
+  }
+
+  for (const [name, run] of Object.entries(QUEUED_JOBS)) {
+    await startQueue({ name, ...RETRY_OPTIONS, expireInSeconds: QUEUED_JOB_TIMEOUT_SECONDS }, QUEUED_WORK_OPTIONS, run)
+  }
+  for (const [name, { cron, run }] of Object.entries<ScheduledJob>(SCHEDULED_JOBS)) {
+    await startQueue({ name, policy: 'short', retryLimit: 0 }, SCHEDULED_WORK_OPTIONS, run)
+    await boss.schedule(name, cron)
+    // One run at start catches up after downtime.
+    await boss.send(name, {})
+  }
+}

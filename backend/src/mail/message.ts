@@ -1,0 +1,17 @@
+import type { Language } from '@rentlark/lang'
+
+/** A translated mail. Every field is plain text. */
+export interface MailMessage {
+  to: string
+  language: Language
+  subject: string
+  paragraphs: string[]
+  /** A code to type in, shown large after the paragraphs. */
+  code?: string
+  link?: { label: string; url: string }
+  footer?: string
+  /** The business on whose behalf the mail is sent. Replies go to its `email`. */
+  sender?: { name: string; email: string | null }
+  /** The mail is dropped if it could not be sent by this instant. */
+  expiresAt?: number
+}

@@ -1,0 +1,43 @@
+import type { ItemStatus } from '@rentlark/domain'
+import { isNull, sql } from 'drizzle-orm'
+import { check, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { businessIdColumn } from './business-scope'
+import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+
+export const items = pgTable(
+  'items',
+  {
+    id: idColumn(),
+    businessId: businessIdColumn(),
+    name: sortedText().notNull(),
+    category: sortedText().notNull(),
+    code: text(),
+    description: text().notNull().default(''),
+    dailyRate: amount().notNull(),
+    deposit: amount().notNull().default(0),
+    status: text().$type<ItemStatus>().notNull().default('available'),
+    attrs: jsonb().$type<Record<string, string>>().notNull().default({}),
+    /** When the meter value in `attrs` was read. An older reading never overwrites it. */
+    meterReadAt: instant(),
+    stockQuantity: integer().notNull().default(1),
+    bufferDays: integer().notNull().default(0),
+    imageKeys: uuid().array().notNull().default([]),
+    archivedAt: instant(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(buildSearchText('name', 'category', 'code', 'join_json_values(attrs)')),
+  },
+  (table) => [
+    unique().on(table.id, table.businessId),
+    uniqueIndex('items_code_index')
+      .on(table.businessId, sql`lower(${table.code})`)
+      .where(isNull(table.archivedAt)),
+    index().on(table.businessId, table.name, table.id),
+    index().on(table.businessId, table.category, table.name, table.id),
+    index().on(table.businessId, table.dailyRate, table.id),
+    createSearchIndex(table.searchText),
+    check('items_amounts_check', sql`${table.dailyRate} >= 0 and ${table.deposit} >= 0`),
+  ],
+)
+
+export type ItemRow = typeof items.$inferSelect

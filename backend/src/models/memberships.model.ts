@@ -1,0 +1,44 @@
+import type { OnboardingState, Role } from '@rentlark/domain'
+import { isNull } from 'drizzle-orm'
+import { date, index, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import { businessIdColumn } from './business-scope'
+import { buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { users } from './users.model'
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    id: idColumn(),
+    businessId: businessIdColumn(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    role: text().$type<Role>().notNull(),
+    name: sortedText().notNull(),
+    email: text(),
+    phone: text(),
+    legalName: text(),
+    dateOfBirth: date(),
+    address: text(),
+    onboarding: text().$type<OnboardingState>().notNull(),
+    rejectionReason: text(),
+    termsVersion: integer(),
+    termsAcceptedAt: instant(),
+    joinedAt: instant().notNull(),
+    /** An archived membership grants no access. */
+    archivedAt: instant(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        buildSearchText('name', 'legal_name', 'email', 'phone', "regexp_replace(phone, '[^0-9+]', '', 'g')"),
+      ),
+  },
+  (table) => [
+    unique().on(table.id, table.businessId),
+    uniqueIndex().on(table.userId, table.businessId).where(isNull(table.archivedAt)),
+    index().on(table.businessId, table.role, table.name, table.id),
+    index().on(table.businessId, table.joinedAt, table.id),
+    index().on(table.businessId, table.email),
+    createSearchIndex(table.searchText),
+  ],
+)
+
+export type MembershipRow = typeof memberships.$inferSelect

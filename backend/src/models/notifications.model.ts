@@ -1,0 +1,25 @@
+import type { NotificationParams, NotificationType } from '@rentlark/contract'
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { referenceInBusiness } from './business-scope'
+import { idColumn, instant } from './columns'
+import { memberships } from './memberships.model'
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: idColumn(),
+    businessId: uuid().notNull(),
+    recipientId: uuid().notNull(),
+    type: text().$type<NotificationType>().notNull(),
+    recordId: uuid().notNull(),
+    params: jsonb().$type<NotificationParams>().notNull(),
+    createdAt: instant().notNull(),
+    readAt: instant(),
+  },
+  (table) => [
+    referenceInBusiness(table.businessId, table.recipientId, memberships),
+    index().on(table.recipientId, table.createdAt, table.id),
+  ],
+)
+
+export type NotificationRow = typeof notifications.$inferSelect

@@ -1,0 +1,25 @@
+import type { ServiceUnit } from '@rentlark/domain'
+import { sql } from 'drizzle-orm'
+import { check, index, pgTable, text, unique } from 'drizzle-orm/pg-core'
+import { businessIdColumn } from './business-scope'
+import { amount, buildSearchText, idColumn, instant, sortedText } from './columns'
+
+export const serviceOptions = pgTable(
+  'service_options',
+  {
+    id: idColumn(),
+    businessId: businessIdColumn(),
+    name: sortedText().notNull(),
+    price: amount().notNull(),
+    per: text().$type<ServiceUnit>().notNull(),
+    archivedAt: instant(),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('name')),
+  },
+  (table) => [
+    unique().on(table.id, table.businessId),
+    index().on(table.businessId, table.name, table.id),
+    check('service_options_price_check', sql`${table.price} >= 0`),
+  ],
+)
+
+export type ServiceOptionRow = typeof serviceOptions.$inferSelect

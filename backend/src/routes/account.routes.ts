@@ -1,0 +1,4 @@
+import * as controller from '../controllers/account.controller'
+import { bindEndpoint } from './bind-endpoint'
+
+export const accountRoutes = [bindEndpoint('getAccount', controller.getAccount)]

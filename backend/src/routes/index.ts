@@ -1,0 +1,14 @@
+import { accountRoutes } from './account.routes'
+import { authRoutes } from './auth.routes'
+import type { RouteBinding } from './bind-endpoint'
+import { businessRoutes } from './businesses.routes'
+import { serviceRoutes } from './services.routes'
+import { systemRoutes } from './system.routes'
+
+export const ROUTES: RouteBinding[] = [
+  ...accountRoutes,
+  ...authRoutes,
+  ...businessRoutes,
+  ...serviceRoutes,
+  ...systemRoutes,
+]

@@ -1,0 +1,46 @@
+import { pipeline } from 'node:stream/promises'
+import type { Endpoint } from '@rentlark/contract'
+import type { Role } from '@rentlark/domain'
+import type { Response } from 'express'
+import type { Download } from './handler'
+
+/** Returns the JSON text of `result`, with only the fields of the schema for `role`. Empty if there is no body. */
+export const serializeResult = (endpoint: Endpoint, role: Role | undefined, result: unknown): string => {
+  const schema = (role === 'client' && endpoint.clientResponse) || endpoint.response
+  return schema ? JSON.stringify(schema.parse(result)) : ''
+}
+
+export const sendJson = (response: Response, endpoint: Endpoint, body: string): void => {
+  if (body) {
+    response
+      .status(endpoint.status ?? 200)
+      .type('json')
+      .send(body)
+  } else {
+    response.status(204).end()
+  }
+}
+
+export const sendDownload = async (
+  response: Response,
+  mediaType: string,
+  { content, fileName, cacheControl }: Download,
+): Promise<void> => {
+  if (fileName) {
+    response.attachment(fileName)
+  }
+  if (cacheControl) {
+    response.set('Cache-Control', cacheControl)
+  }
+  response.type(mediaType)
+  if (Buffer.isBuffer(content)) {
+    response.send(content)
+    return
+  }
+  await pipeline(content, response).catch((error: NodeJS.ErrnoException) => {
+    // A premature close means that the caller cancelled the download.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error
+    }
+  })
+}

@@ -1,0 +1,7 @@
+import * as controller from '../controllers/system.controller'
+import { bindEndpoint } from './bind-endpoint'
+
+export const systemRoutes = [
+  bindEndpoint('getHealth', controller.getHealth),
+  bindEndpoint('getServerInfo', controller.getServerInfo),
+]

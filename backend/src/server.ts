@@ -1,0 +1,71 @@
+import type { RequestHandler } from 'express'
+import { createApp } from './app'
+import type { Config } from './config/settings'
+import type { Context } from './context'
+import { createPool, getDatabase } from './db/database'
+import { createJobQueue, startBoss } from './jobs/job-queue'
+import { startWorkers } from './jobs/workers'
+import { createMailer } from './mail/mailer'
+import { createRateLimiter } from './middlewares/rate-limits'
+import type { CardProcessor } from './payment/card-processor'
+import { startHttpServer, type HttpServer } from './setup/http-server'
+import type { Logger } from './setup/logger'
+import { migrateDatabase } from './setup/migrate'
+
+const MAIN_POOL_SIZE = 10
+const AUXILIARY_POOL_SIZE = 3
+
+/** What an entry point supplies beside the settings. */
+export interface Adapters {
+  logger: Logger
+  /** Returns epoch milliseconds. */
+  getTime: () => number
+  cardProcessor: CardProcessor | null
+  /** Serves every path outside the API. */
+  webApp: RequestHandler | null
+}
+
+export interface RunningServer {
+  createContext: () => Context
+  /** Lets running requests and jobs finish, then closes every connection. */
+  stop: () => Promise<void>
+}
+
+/** Applies the migrations, starts the jobs, and listens for requests. */
+export const startServer = async (
+  config: Config,
+  { logger, getTime, cardProcessor, webApp }: Adapters,
+): Promise<RunningServer> => {
+  await migrateDatabase(config.databaseUrl)
+  const mainPool = createPool(config.databaseUrl, MAIN_POOL_SIZE, logger)
+  const auxiliaryPool = createPool(config.databaseUrl, AUXILIARY_POOL_SIZE, logger)
+  const boss = await startBoss(auxiliaryPool, logger)
+  const mailer = createMailer(config)
+  const dependencies = {
+    config,
+    logger,
+    mailer,
+    cardProcessor,
+    db: getDatabase(mainPool),
+    jobQueue: createJobQueue(boss),
+    rateLimiter: createRateLimiter(auxiliaryPool),
+  }
+  const createContext = (): Context => ({ ...dependencies, now: getTime() })
+  let httpServer: HttpServer | undefined
+
+  const stop = async (): Promise<void> => {
+    await httpServer?.stop()
+    await boss.stop()
+    mailer.close()
+    await Promise.all([mainPool.end(), auxiliaryPool.end()])
+  }
+
+  try {
+    await startWorkers(boss, createContext)
+    httpServer = await startHttpServer(createApp(createContext, webApp), config)
+  } catch (error) {
+    await stop()
+    throw error
+  }
+  return { createContext, stop }
+}

@@ -1,0 +1,59 @@
+import type { AuditAction, AuditChanges, AuditRecordType } from '@rentlark/domain'
+import { sql } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { defineStatement } from '../db/database'
+import { auditEvents } from '../models/audit.model'
+
+export interface AuditSubject {
+  recordType: AuditRecordType
+  recordId: string
+  /** The record's name or number. */
+  recordLabel: string
+  /** The other records whose history shows the event, such as a payment's invoice and booking. */
+  parentIds?: string[]
+}
+
+export interface AuditEvent extends AuditSubject {
+  action: AuditAction
+  changes?: AuditChanges | null
+}
+
+const insertAuditEvent = defineStatement((db) =>
+  db
+    .insert(auditEvents)
+    .values({
+      businessId: sql.placeholder('businessId'),
+      actorId: sql.placeholder('actorId'),
+      recordType: sql.placeholder('recordType'),
+      recordId: sql.placeholder('recordId'),
+      recordLabel: sql.placeholder('recordLabel'),
+      action: sql.placeholder('action'),
+      at: sql.placeholder('at'),
+      // Drizzle's array and JSON encoders do not pass null through, and the sql wrapper skips them.
+      parentIds: sql`${sql.placeholder('parentIds')}`,
+      changes: sql`${sql.placeholder('changes')}`,
+    })
+    .prepare('insert_audit_event'),
+)
+
+export const recordAuditEvent = async (
+  { db, business, membership, now }: BusinessContext,
+  event: AuditEvent,
+): Promise<void> => {
+  await insertAuditEvent(db).execute({
+    parentIds: null,
+    changes: null,
+    ...event,
+    businessId: business.id,
+    actorId: membership?.id ?? null,
+    at: now,
+  })
+}
+
+/** Returns the fields of `update` that differ from `record`, or null if none does. An undefined field is unchanged. */
+export const diffFields = <Row extends object>(record: Row, update: Partial<Row>): AuditChanges | null => {
+  const changes = Object.entries(update)
+    .map(([name, to]) => [name, { from: record[name as keyof Row] ?? null, to }] as const)
+    .filter(([, { from, to }]) => to !== undefined && JSON.stringify(from) !== JSON.stringify(to))
+  return changes.length > 0 ? Object.fromEntries(changes) : null
+}

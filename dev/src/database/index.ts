@@ -1,0 +1,70 @@
+import { randomBytes } from 'node:crypto'
+import { userInfo } from 'node:os'
+import { connectDatabase } from '@rentlark/backend/setup/migrate'
+import { StartupError } from '@rentlark/backend/setup/startup-error'
+import pg from 'pg'
+
+/** The usual ways into a local PostgreSQL: Homebrew and Postgres.app, a container, and Debian's peer authentication. */
+const listLocalUrls = (): string[] => {
+  const userName = encodeURIComponent(process.env.PGUSER ?? userInfo().username)
+  const port = process.env.PGPORT ?? 5432
+  return [
+    `postgres://${userName}@127.0.0.1:${port}/postgres`,
+    `postgres://postgres@127.0.0.1:${port}/postgres`,
+    `postgres://${userName}@localhost:${port}/postgres?host=/var/run/postgresql`,
+  ]
+}
+
+/** Returns `DATABASE_URL`, or else the address of the local PostgreSQL. */
+export const findPostgresUrl = async (): Promise<string> => {
+  if (process.env.DATABASE_URL) {
+    return process.env.DATABASE_URL
+  }
+  for (const url of listLocalUrls()) {
+    const client = await connectDatabase(url).catch(() => null)
+    if (client) {
+      await client.end()
+      return url
+    }
+  }
+  throw new StartupError(
+    'Cannot connect to a local PostgreSQL. Start it, or set DATABASE_URL=postgres://user:password@localhost:5432/rentlark_dev.',
+  )
+}
+
+export const replaceDatabaseName = (postgresUrl: string, databaseName: string): string => {
+  const url = new URL(postgresUrl)
+  url.pathname = `/${databaseName}`
+  return url.href
+}
+
+/** Runs one statement on the maintenance database of the server at `postgresUrl`. */
+export const runMaintenanceStatement = async (postgresUrl: string, statement: string): Promise<void> => {
+  const client = await connectDatabase(replaceDatabaseName(postgresUrl, 'postgres'))
+  try {
+    await client.query(statement)
+  } catch (error) {
+    throw new StartupError(
+      `PostgreSQL refused "${statement}" (${(error as Error).message}). Set DATABASE_URL to a role that may create databases.`,
+      { cause: error },
+    )
+  } finally {
+    await client.end()
+  }
+}
+
+export interface TemporaryDatabase {
+  url: string
+  drop: () => Promise<void>
+}
+
+/** Creates an empty database with a random name. */
+export const createTemporaryDatabase = async (): Promise<TemporaryDatabase> => {
+  const postgresUrl = await findPostgresUrl()
+  const databaseName = `rentlark_test_${randomBytes(6).toString('hex')}`
+  await runMaintenanceStatement(postgresUrl, `create database ${pg.escapeIdentifier(databaseName)}`)
+  return {
+    url: replaceDatabaseName(postgresUrl, databaseName),
+    drop: () => runMaintenanceStatement(postgresUrl, `drop database ${pg.escapeIdentifier(databaseName)} with (force)`),
+  }
+}

@@ -1,0 +1,47 @@
+import { once } from 'node:events'
+import type { AddressInfo } from 'node:net'
+import { simpleParser, type ParsedMail } from 'mailparser'
+import { SMTPServer } from 'smtp-server'
+
+export interface ReceivedMail extends ParsedMail {
+  /** The envelope's addresses. */
+  recipients: string[]
+}
+
+/** An SMTP server on loopback that keeps what it receives. */
+export interface SmtpSink {
+  url: string
+  /** Oldest first. */
+  messages: ReceivedMail[]
+  /** While true, the sink answers each message with a temporary failure. */
+  setFailing: (isFailing: boolean) => void
+  stop: () => Promise<void>
+}
+
+export const startSmtpSink = async (): Promise<SmtpSink> => {
+  const messages: ReceivedMail[] = []
+  let shouldFail = false
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onMailFrom: (_address, _session, respond) =>
+      respond(shouldFail ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : undefined),
+    onData: (stream, { envelope }, respond) => {
+      simpleParser(stream).then((mail) => {
+        messages.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) })
+        respond()
+      }, respond)
+    },
+  })
+  // A sender that exits resets its pooled connections.
+  smtpServer.on('error', () => undefined)
+  const listener = smtpServer.listen(0, '127.0.0.1')
+  await once(listener, 'listening')
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    messages,
+    setFailing: (isFailing) => (shouldFail = isFailing),
+    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+  }
+}

@@ -1,0 +1,6 @@
+export * from './fixtures'
+export * from './free-port'
+export * from './test-clock'
+export * from './test-server'
+export * from './test-users'
+export * from './wait-until'

@@ -1,0 +1,43 @@
+export const AUDIT_RECORD_TYPES = [
+  'booking',
+  'business',
+  'document',
+  'incident',
+  'inspection',
+  'invite',
+  'invoice',
+  'item',
+  'membership',
+  'payment',
+  'service',
+] as const
+export type AuditRecordType = (typeof AUDIT_RECORD_TYPES)[number]
+
+export const AUDIT_ACTIONS = [
+  'approved',
+  'archived',
+  'cancelled',
+  'change_approved',
+  'change_rejected',
+  'change_requested',
+  'change_withdrawn',
+  'completed',
+  'confirmed',
+  'created',
+  'deleted',
+  'issued',
+  'redeemed',
+  'rejected',
+  'resent',
+  'reviewed',
+  'revoked',
+  'started',
+  'submitted',
+  'terms_accepted',
+  'updated',
+  'voided',
+] as const
+export type AuditAction = (typeof AUDIT_ACTIONS)[number]
+
+/** The old and the new value of each changed field. */
+export type AuditChanges = Record<string, { from: unknown; to: unknown }>
