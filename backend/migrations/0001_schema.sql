@@ -197,6 +197,23 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_amounts_check" CHECK ("items"."daily_rate" >= 0 and "items"."deposit" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "media_id_businessId_unique" UNIQUE("id","business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media_attachments" (
+	"media_id" uuid NOT NULL,
+	"business_id" uuid NOT NULL,
+	"record_type" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"client_id" uuid,
+	CONSTRAINT "media_attachments_media_id_record_id_pk" PRIMARY KEY("media_id","record_id")
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -304,6 +321,9 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_fk" FOREIGN KEY ("invit
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_fk" FOREIGN KEY ("uploader_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_attachments" ADD CONSTRAINT "media_attachments_media_id_fk" FOREIGN KEY ("media_id","business_id") REFERENCES "public"."media"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_attachments" ADD CONSTRAINT "media_attachments_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_fk" FOREIGN KEY ("recipient_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -336,6 +356,8 @@ CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business
 CREATE INDEX "items_business_id_category_name_id_index" ON "items" USING btree ("business_id","category","name","id");--> statement-breakpoint
 CREATE INDEX "items_business_id_daily_rate_id_index" ON "items" USING btree ("business_id","daily_rate","id");--> statement-breakpoint
 CREATE INDEX "items_search_text_index" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "media_attachments_record_id_index" ON "media_attachments" USING btree ("record_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_business_id_index" ON "memberships" USING btree ("user_id","business_id") WHERE "memberships"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_business_id_role_name_id_index" ON "memberships" USING btree ("business_id","role","name","id");--> statement-breakpoint
 CREATE INDEX "memberships_business_id_joined_at_id_index" ON "memberships" USING btree ("business_id","joined_at","id");--> statement-breakpoint

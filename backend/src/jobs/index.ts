@@ -1,11 +1,13 @@
 import type { Context } from '../context'
 import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
+import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
 
 /** A job that throws is retried with back-off. */
 export const QUEUED_JOBS: {
   [Name in keyof JobPayloads]: (context: Context, payload: JobPayloads[Name]) => Promise<void>
 } = {
+  deleteMediaFiles,
   sendMail,
 }
 
@@ -15,4 +17,6 @@ export interface ScheduledJob {
   run: (context: Context) => Promise<void>
 }
 
-export const SCHEDULED_JOBS = {} satisfies Record<string, ScheduledJob>
+export const SCHEDULED_JOBS = {
+  deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
+} satisfies Record<string, ScheduledJob>

@@ -6,6 +6,7 @@ import { describeError, type Logger } from '../setup/logger'
 
 /** The payload of each job that a request can enqueue. */
 export interface JobPayloads {
+  deleteMediaFiles: { keys: string[] }
   sendMail: MailMessage
 }
 

@@ -2,6 +2,7 @@ import { accountRoutes } from './account.routes'
 import { authRoutes } from './auth.routes'
 import type { RouteBinding } from './bind-endpoint'
 import { businessRoutes } from './businesses.routes'
+import { mediaRoutes } from './media.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -9,6 +10,7 @@ export const ROUTES: RouteBinding[] = [
   ...accountRoutes,
   ...authRoutes,
   ...businessRoutes,
+  ...mediaRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

@@ -1,0 +1,59 @@
+import { and, eq, isNull, or, sql } from 'drizzle-orm'
+import { defineStatement } from '../db/database'
+import { getSingleRow, requireRow } from '../errors'
+import { processImage } from '../media/image-processing'
+import { openImageFile, writeImageFiles } from '../media/media-files'
+import { media, mediaAttachments } from '../models/media.model'
+import { memberships } from '../models/memberships.model'
+import type { Handler, StagedHandler } from '../routes/handler'
+import { matchAttachedMedia } from '../services/media.service'
+
+const CATALOGUE_CACHE_CONTROL = 'private, max-age=2592000, immutable'
+
+const isCatalogueImage = matchAttachedMedia(eq(mediaAttachments.recordType, 'item'))
+
+const selectReadableMedia = defineStatement((db) =>
+  db
+    .select({ isCatalogueImage: sql<boolean>`${isCatalogueImage}` })
+    .from(media)
+    .innerJoin(memberships, eq(memberships.businessId, media.businessId))
+    .where(
+      and(
+        eq(media.id, sql.placeholder('key')),
+        eq(memberships.userId, sql.placeholder('userId')),
+        isNull(memberships.archivedAt),
+        or(
+          eq(memberships.role, 'manager'),
+          eq(media.uploaderId, memberships.id),
+          isCatalogueImage,
+          matchAttachedMedia(eq(mediaAttachments.clientId, memberships.id)),
+        ),
+      ),
+    )
+    .prepare('select_readable_media'),
+)
+
+export const uploadMedia: StagedHandler<'uploadMedia'> = async (
+  { db, config, business, membership, now },
+  { file },
+) => {
+  const files = await processImage(file.content)
+  // The row commits before the files are written, so that the cleanup job finds every file, whatever fails next.
+  const { key } = getSingleRow(
+    await db
+      .insert(media)
+      .values({ businessId: business.id, uploaderId: membership.id, createdAt: now })
+      .returning({ key: media.id }),
+  )
+  await writeImageFiles(config.mediaDirectory, key, files)
+  return () => Promise.resolve({ key })
+}
+
+/** A browser may keep catalogue photos. It stores no client's images, which would outlive the session. */
+export const getMedia: Handler<'getMedia'> = async ({ db, config, user }, { params: { key }, query }) => {
+  const image = requireRow(await selectReadableMedia(db).execute({ key, userId: user.id }), `image key ${key}`)
+  return {
+    content: await openImageFile(config.mediaDirectory, key, query.size),
+    cacheControl: image.isCatalogueImage ? CATALOGUE_CACHE_CONTROL : 'private, no-store',
+  }
+}
