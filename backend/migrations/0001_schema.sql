@@ -342,6 +342,12 @@ CREATE INDEX "booking_services_booking_id_index" ON "booking_services" USING btr
 CREATE INDEX "booking_services_service_id_index" ON "booking_services" USING btree ("service_id");--> statement-breakpoint
 CREATE INDEX "bookings_business_id_status_number_index" ON "bookings" USING btree ("business_id","status","number");--> statement-breakpoint
 CREATE INDEX "bookings_client_id_number_index" ON "bookings" USING btree ("client_id","number");--> statement-breakpoint
+CREATE INDEX "bookings_business_id_start_date_number_index" ON "bookings" USING btree ("business_id","start_date","number");--> statement-breakpoint
+CREATE INDEX "bookings_business_id_end_date_number_index" ON "bookings" USING btree ("business_id","end_date","number");--> statement-breakpoint
+CREATE INDEX "bookings_business_id_subtotal_number_index" ON "bookings" USING btree ("business_id","subtotal","number");--> statement-breakpoint
+CREATE INDEX "bookings_pickup_index" ON "bookings" USING btree ("business_id","start_date","number") WHERE "bookings"."status" = 'confirmed';--> statement-breakpoint
+CREATE INDEX "bookings_return_index" ON "bookings" USING btree ("business_id","end_date","number") WHERE "bookings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "bookings_pending_change_index" ON "bookings" USING btree ("business_id","number") WHERE "bookings"."pending_change" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "documents_client_id_type_index" ON "documents" USING btree ("client_id","type");--> statement-breakpoint
 CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint

@@ -1,6 +1,6 @@
 import type { BookingDetail, PendingChange } from '@rentlark/contract'
 import type { BookingStatus, ServiceUnit } from '@rentlark/domain'
-import { sql } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import { boolean, check, date, index, integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
 import { amount, createSearchIndex, idColumn, instant } from './columns'
@@ -27,6 +27,7 @@ export const bookings = pgTable(
     notes: text().notNull().default(''),
     internalNotes: text().notNull().default(''),
     createdAt: instant().notNull(),
+    /** The number, the client's name, and the items' names and identifiers. `refreshBookingSearch` keeps it current. */
     searchText: text().notNull().default(''),
   },
   (table) => [
@@ -35,6 +36,16 @@ export const bookings = pgTable(
     referenceInBusiness(table.businessId, table.clientId, memberships),
     index().on(table.businessId, table.status, table.number),
     index().on(table.clientId, table.number),
+    index().on(table.businessId, table.start, table.number),
+    index().on(table.businessId, table.end, table.number),
+    index().on(table.businessId, table.subtotal, table.number),
+    index('bookings_pickup_index')
+      .on(table.businessId, table.start, table.number)
+      .where(sql`${table.status} = 'confirmed'`),
+    index('bookings_return_index')
+      .on(table.businessId, table.end, table.number)
+      .where(sql`${table.status} = 'active'`),
+    index('bookings_pending_change_index').on(table.businessId, table.number).where(isNotNull(table.pendingChange)),
     createSearchIndex(table.searchText),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),
     check('bookings_subtotal_check', sql`${table.subtotal} >= 0`),

@@ -35,6 +35,7 @@ export const ERROR_REASONS = [
   'business_creation_restricted',
   'business_limit_reached',
   'cancellation_too_late',
+  'client_fixed',
   'currency_fixed',
   'has_balance',
   'has_open_booking',
@@ -46,6 +47,7 @@ export const ERROR_REASONS = [
   'profile_incomplete',
   'profile_locked',
   'documents_missing',
+  'start_fixed',
   'terms_outdated',
   'unverified_email',
 ] as const

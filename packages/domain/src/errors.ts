@@ -1,4 +1,4 @@
-export type RuleErrorCode = 'invalid_transition' | 'amount_exceeds_balance' | 'nothing_to_invoice'
+export type RuleErrorCode = 'invalid_transition' | 'stale_change' | 'amount_exceeds_balance' | 'nothing_to_invoice'
 
 /** A violated business rule. The server responds with the API error of the same `code` and `details`. */
 export class RuleError extends Error {

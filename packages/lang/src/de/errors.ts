@@ -29,6 +29,7 @@ export const errors = {
     business_limit_reached: 'Sie können höchstens {{limit}} Firmen anlegen.',
     cancellation_too_late:
       'Eine Buchung kann nur vor dem Starttag storniert werden. Bitte wenden Sie sich an den Vermieter.',
+    client_fixed: 'Der Kunde kann nur bei einer Anfrage ohne Rechnung geändert werden.',
     currency_fixed: 'Die Währung kann nicht mehr geändert werden, sobald Preise erfasst sind.',
     documents_missing: 'Laden Sie zuerst die erforderlichen Dokumente hoch.',
     has_balance: 'Bei {{businessName}} ist noch ein Betrag offen.',
@@ -41,6 +42,7 @@ export const errors = {
     last_manager: '{{businessName}} braucht mindestens einen Manager. Laden Sie zuerst einen weiteren ein.',
     profile_incomplete: 'Geben Sie zuerst Ihren vollständigen Namen, Ihr Geburtsdatum und Ihre Adresse an.',
     profile_locked: 'Nach der Freigabe kann nur der Vermieter Ihren Namen oder Ihr Geburtsdatum ändern.',
+    start_fixed: 'Der Starttag kann nach der Übergabe nicht mehr geändert werden.',
     terms_outdated: 'Die Mietbedingungen wurden gerade geändert. Bitte lesen Sie sie erneut.',
     unverified_email: 'Geben Sie den Code ein, den wir an {{email}} gesendet haben.',
   },

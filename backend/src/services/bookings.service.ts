@@ -1,0 +1,83 @@
+import type { Booking } from '@rentlark/contract'
+import { isBookingOverdue } from '@rentlark/domain'
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { defineStatement } from '../db/database'
+import { buildJsonObject } from '../db/json-rows'
+import { getSingleRow, requireRow } from '../errors'
+import {
+  bookingItems,
+  bookings,
+  bookingServices,
+  type BookingItemRow,
+  type BookingRow,
+  type BookingServiceRow,
+} from '../models/bookings.model'
+import { memberships } from '../models/memberships.model'
+
+type ParentColumn = 'businessId' | 'bookingId' | 'position'
+
+export type BookingItemLine = Omit<BookingItemRow, ParentColumn>
+export type BookingServiceLine = Omit<BookingServiceRow, ParentColumn>
+
+/** A booking row with its client's name, and its items and services in order. */
+export interface BookingRecord extends Omit<BookingRow, 'searchText'> {
+  clientName: string
+  items: BookingItemLine[]
+  services: BookingServiceLine[]
+}
+
+const selectLines = <Line>(table: typeof bookingItems | typeof bookingServices): SQL<Line[]> => {
+  const { businessId: _businessId, bookingId, position, ...columns } = getTableColumns(table)
+  const lines = sql`json_agg(${buildJsonObject(columns)} order by ${position})`
+  return sql`(select coalesce(${lines}, '[]') from ${table} where ${eq(bookingId, bookings.id)})`
+}
+
+const { searchText: _searchText, ...storedColumns } = getTableColumns(bookings)
+
+/** Selects a `BookingRecord` from `bookings` with no join. */
+export const BOOKING_RECORD_COLUMNS = {
+  ...storedColumns,
+  clientName: sql<string>`(select ${memberships.name} from ${memberships} where ${eq(memberships.id, bookings.clientId)})`,
+  items: selectLines<BookingItemLine>(bookingItems),
+  services: selectLines<BookingServiceLine>(bookingServices),
+}
+
+/** `matchRecord` for a prepared statement, whose parameters come from `identifyBooking`. */
+export const IDENTIFIED_BOOKING = sql`${eq(bookings.id, sql.placeholder('bookingId'))}
+  and ${eq(bookings.businessId, sql.placeholder('businessId'))}
+  and ${bookings.clientId} = coalesce(${sql.placeholder('callerClientId')}, ${bookings.clientId})`
+
+export const identifyBooking = (
+  { business, membership }: BusinessContext,
+  bookingId: string,
+): Record<string, unknown> => ({
+  bookingId,
+  businessId: business.id,
+  callerClientId: membership?.role === 'client' ? membership.id : null,
+})
+
+const selectBooking = defineStatement((db) =>
+  db.select(BOOKING_RECORD_COLUMNS).from(bookings).where(IDENTIFIED_BOOKING).prepare('select_booking'),
+)
+
+const lockBookingRow = defineStatement((db) =>
+  db.select({ id: bookings.id }).from(bookings).where(IDENTIFIED_BOOKING).for('no key update').prepare('lock_booking'),
+)
+
+/** Returns a booking that the caller may read, or throws 404. */
+export const loadBooking = async (context: BusinessContext, bookingId: string): Promise<BookingRecord> =>
+  requireRow(await selectBooking(context.db).execute(identifyBooking(context, bookingId)), `bookingId ${bookingId}`)
+
+/** Locks and returns a booking that the caller may read, or throws 404. */
+export const lockBooking = async (context: BusinessContext, bookingId: string): Promise<BookingRecord> => {
+  // The subqueries of a statement that waited for the lock would read the lines as they were before the wait.
+  await lockBookingRow(context.db).execute(identifyBooking(context, bookingId))
+  return loadBooking(context, bookingId)
+}
+
+/** Adds the fields of the API's Booking that are computed when read. */
+export const presentBooking = ({ today }: BusinessContext, booking: BookingRecord): Booking => {
+  const { itemId, name: itemName } = getSingleRow(booking.items)
+  return { ...booking, itemId, itemName, isOverdue: isBookingOverdue(booking, today) }
+}

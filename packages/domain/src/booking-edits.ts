@@ -1,0 +1,95 @@
+import { isBookingClosed, type BookingState } from './bookings'
+import type { DateRange } from './dates'
+import { RuleError } from './errors'
+import { calculateSubtotal, type BookingTerms } from './pricing'
+
+/** The dates, the complete service list and the subtotal that a booking would have after approval. */
+export interface ChangeRequest extends Omit<BookingTerms, 'items'> {
+  id: string
+  subtotal: number
+  requestedAt: number
+}
+
+interface EditedBooking extends BookingState, BookingTerms {
+  clientId: string
+  pendingChange: ChangeRequest | null
+}
+
+type BookingEdit = BookingTerms & Pick<EditedBooking, 'clientId'>
+
+type Line = { id: string; qty: number }
+
+export const areLinesEqual = (first: Line[], second: Line[]): boolean =>
+  first.length === second.length &&
+  first.every(({ id, qty }, index) => id === second[index]?.id && qty === second[index].qty)
+
+const areRangesEqual = (first: DateRange, second: DateRange): boolean =>
+  first.start === second.start && first.end === second.end
+
+export const areTermsEqual = (first: BookingTerms, second: BookingTerms): boolean =>
+  areRangesEqual(first, second) &&
+  areLinesEqual(first.items, second.items) &&
+  areLinesEqual(first.services, second.services)
+
+/** Whether `range` has a day outside `currentRange`, which requires the eligibility check. */
+export const isExtension = (currentRange: DateRange, range: DateRange): boolean =>
+  range.start < currentRange.start || range.end > currentRange.end
+
+export const isStartFixed = ({ status }: Pick<BookingState, 'status'>): boolean =>
+  status !== 'requested' && status !== 'confirmed'
+
+export const assertBookingOpen = (booking: BookingState): void => {
+  if (isBookingClosed(booking)) {
+    throw new RuleError('invalid_transition', `a booking in status ${booking.status} cannot be changed`)
+  }
+}
+
+/**
+ * Throws `invalid_transition` unless the booking's status allows `terms`. The only change to a closed booking is an
+ * earlier `end` of a completed one, which corrects the price after an early return.
+ */
+export const assertTermsAllowed = (booking: BookingState & BookingTerms, terms: BookingTerms): void => {
+  const isShortened = booking.status === 'completed' && terms.end < booking.end
+  if (!areTermsEqual(booking, isShortened ? { ...terms, end: booking.end } : terms)) {
+    assertBookingOpen(booking)
+  }
+  if (isStartFixed(booking) && terms.start !== booking.start) {
+    throw new RuleError('invalid_transition', `start ${booking.start} cannot change in status ${booking.status}`, {
+      reason: 'start_fixed',
+    })
+  }
+}
+
+/** Invoices and reports name the client, so only a request that has none can move to another client. */
+export const assertClientReplaceable = ({ status }: BookingState, hasInvoice: boolean): void => {
+  if (status !== 'requested' || hasInvoice) {
+    throw new RuleError('invalid_transition', 'clientId can change only on a requested booking with no invoice', {
+      reason: 'client_fixed',
+    })
+  }
+}
+
+/**
+ * Returns the pending change after a manager's edit. An edit of the client, dates or services discards it, because
+ * its approval would undo the edit. Any other edit keeps it, at the price of the new items.
+ */
+export const rebasePendingChange = (booking: EditedBooking, edit: BookingEdit): ChangeRequest | null => {
+  const change = booking.pendingChange
+  const isKept =
+    booking.clientId === edit.clientId &&
+    areRangesEqual(booking, edit) &&
+    areLinesEqual(booking.services, edit.services)
+  return change && isKept ? { ...change, subtotal: calculateSubtotal({ ...change, items: edit.items }) } : null
+}
+
+/** Returns the pending change. Throws `stale_change` if there is none, or if it is not `changeId`. */
+export const requirePendingChange = (booking: EditedBooking, changeId?: string): ChangeRequest => {
+  const change = booking.pendingChange
+  if (!change) {
+    throw new RuleError('stale_change', 'the booking has no pending change')
+  }
+  if (changeId && changeId !== change.id) {
+    throw new RuleError('stale_change', `changeId ${changeId} was replaced by changeId ${change.id}`)
+  }
+  return change
+}

@@ -1,0 +1,79 @@
+import { addYears } from 'date-fns/addYears'
+import { countDays, formatIsoDate, getLaterDate, parseIsoDate, type DateRange, type IsoDate } from './dates'
+import type { BookingStatus, Role } from './enums'
+import { RuleError } from './errors'
+import { LIMITS } from './limits'
+import { calculateDeposit, calculateSubtotal, type BookingTerms } from './pricing'
+import { getNextStatus, type TransitionTable } from './transitions'
+
+export type BookingAction = 'confirm' | 'start' | 'complete' | 'cancel'
+
+export const BOOKING_TRANSITIONS: TransitionTable<BookingStatus, BookingAction> = {
+  confirm: { from: ['requested'], to: 'confirmed' },
+  start: { from: ['confirmed'], to: 'active' },
+  complete: { from: ['active'], to: 'completed' },
+  cancel: { from: ['requested', 'confirmed'], to: 'cancelled' },
+}
+
+export interface BookingState extends DateRange {
+  status: BookingStatus
+}
+
+/** Whether a booking has reached a final status. */
+export const isBookingClosed = ({ status }: Pick<BookingState, 'status'>): boolean =>
+  status === 'completed' || status === 'cancelled'
+
+export const isBookingOverdue = ({ status, end }: Omit<BookingState, 'start'>, today: IsoDate): boolean =>
+  status === 'active' && end < today
+
+export const isCancellationTooLate = ({ start }: DateRange, role: Role, today: IsoDate): boolean =>
+  role === 'client' && today >= start
+
+/** Returns the status after `role` cancels. Throws `invalid_transition` if the status or the date forbids it. */
+export const getCancelledStatus = (booking: BookingState, role: Role, today: IsoDate): BookingStatus => {
+  const status = getNextStatus(BOOKING_TRANSITIONS, booking.status, 'cancel')
+  if (isCancellationTooLate(booking, role, today)) {
+    throw new RuleError('invalid_transition', `a client cannot cancel on or after start ${booking.start}`, {
+      reason: 'cancellation_too_late',
+    })
+  }
+  return status
+}
+
+/** Returns the `end` that a return on `returnDate` can shorten the booking to, or null if the return is not early. */
+export const getShortenedEnd = ({ start, end }: DateRange, returnDate: IsoDate): IsoDate | null => {
+  const shortenedEnd = getLaterDate(start, returnDate)
+  return shortenedEnd < end ? shortenedEnd : null
+}
+
+/** An invalid field of a booking, in the shape of the API's field issues. */
+export interface BookingIssue {
+  path: 'start' | 'end' | 'items'
+  code: 'in_past' | 'end_before_start' | 'range_too_long' | 'amount_too_large'
+  message: string
+  limit?: number
+}
+
+/** Checks the date order, and the limits on length and amounts. */
+export const findTermsIssues = (terms: BookingTerms): BookingIssue[] => {
+  const { start, end } = terms
+  if (end < start) {
+    return [{ path: 'end', code: 'end_before_start', message: `end ${end} is before start ${start}` }]
+  }
+  const lastEnd = formatIsoDate(addYears(parseIsoDate(start), LIMITS.bookingYearCount))
+  if (end > lastEnd) {
+    const message = `end ${end} is more than ${LIMITS.bookingYearCount} years after start ${start}`
+    return [{ path: 'end', code: 'range_too_long', message, limit: countDays(start, lastEnd) }]
+  }
+  if (Math.max(calculateSubtotal(terms), calculateDeposit(terms)) > LIMITS.amount) {
+    const message = `subtotal and deposit must each be at most ${LIMITS.amount} minor units`
+    return [{ path: 'items', code: 'amount_too_large', message, limit: LIMITS.amount }]
+  }
+  return []
+}
+
+/** Checks that a client chose no date before `today`. A date of `currentRange` can be kept. */
+export const findPastDateIssues = (range: DateRange, today: IsoDate, currentRange?: DateRange): BookingIssue[] =>
+  (['start', 'end'] as const)
+    .filter((path) => range[path] < today && range[path] !== currentRange?.[path])
+    .map((path) => ({ path, code: 'in_past', message: `${path} ${range[path]} is before today ${today}` }))
