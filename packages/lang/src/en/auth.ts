@@ -1,1 +1,62 @@
-export const auth = {}
+export const auth = {
+  signIn: 'Sign in',
+  signedInAs: 'Signed in as {{email}}',
+  tagline: 'Bookings, invoices and paperwork for every kind of rental.',
+  language: 'Language',
+  or: 'or',
+  email: {
+    label: 'Email address',
+    description: 'No password needed. New here? Signing in creates your account.',
+    submit: 'Email me a code',
+  },
+  code: {
+    title: 'Check your email',
+    description: 'Enter the {{length}}-digit code that we sent to {{email}}.',
+    label: 'Sign-in code',
+    incomplete: 'Enter the {{length}} digits from the email.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    changeEmail: 'Use another address',
+  },
+  provider: {
+    continue: 'Continue with {{providerName}}',
+    inProgress: 'Signing you in',
+    failed: 'You are not signed in',
+    back: 'Back to sign-in',
+    errors: {
+      cancelled: 'The sign-in was cancelled.',
+      expired: 'This sign-in has expired, or was started on another device. Please start again.',
+      missing_email: 'That account did not share an email address. Sign in with an email code instead.',
+      provider_failed: 'The account provider could not sign you in. Try again, or use an email code.',
+    },
+  },
+  welcome: {
+    title: 'Welcome to Rentlark',
+    description: 'How would you like to start?',
+    createBusiness: 'You rent things out. Set up your catalogue, invite clients and take bookings.',
+    enterInvite: 'A business has invited you, as a client or as a member of its team.',
+    signOut: 'Sign out',
+  },
+  business: {
+    description: 'You will be its manager, and can invite your team afterwards.',
+    name: 'Business name',
+    currency: 'Currency',
+    currencyHint: 'This cannot be changed once you have entered prices.',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Decides which pickups and returns are due today.',
+    addon: 'Industry add-on',
+  },
+  addons: {
+    none: { label: 'None', description: 'For any kind of item. Clients need no documents.' },
+    vehicles: { label: 'Vehicles', description: 'Registration, odometer, vehicle checks and driving licences.' },
+    equipment: { label: 'Equipment', description: 'Serial numbers, running hours, safety checks and photo ID.' },
+    property: { label: 'Property', description: 'Rooms, meter readings, photo ID and proof of income.' },
+    events: { label: 'Events', description: 'Dimensions, setup times, counts on return and photo ID.' },
+  },
+  invite: {
+    description: 'You will find the 8-character code in the invite from the business.',
+    linkDescription: 'The code from your link is filled in. Accept the invite to join the business.',
+    label: 'Invite code',
+    submit: 'Accept invite',
+  },
+}

@@ -1,0 +1,8 @@
+export * from './business-options'
+export type { ProviderBrowser } from './provider-sign-in'
+export * from './use-create-business-form'
+export * from './use-enter-invite-form'
+export * from './use-language-choice'
+export * from './use-sign-in'
+export * from './use-sign-in-callback'
+export * from './use-welcome'
