@@ -113,12 +113,14 @@ CREATE TABLE "documents" (
 	"business_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
 	"type" text NOT NULL,
+	"type_key" text GENERATED ALWAYS AS (translate(lower(normalize(type, NFKC) COLLATE natural_order), ' _-' || chr(9) || chr(10) || chr(13), '')) STORED NOT NULL,
 	"expiry" date,
 	"image_keys" uuid[] NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"reason" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
-	"reviewed_at" timestamp(3) with time zone
+	"reviewed_at" timestamp(3) with time zone,
+	"reminded_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "incidents" (
@@ -349,8 +351,11 @@ CREATE INDEX "bookings_pickup_index" ON "bookings" USING btree ("business_id","s
 CREATE INDEX "bookings_return_index" ON "bookings" USING btree ("business_id","end_date","number") WHERE "bookings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "bookings_pending_change_index" ON "bookings" USING btree ("business_id","number") WHERE "bookings"."pending_change" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "documents_client_id_type_index" ON "documents" USING btree ("client_id","type");--> statement-breakpoint
+CREATE INDEX "documents_client_id_type_key_status_expiry_index" ON "documents" USING btree ("client_id","type_key","status","expiry");--> statement-breakpoint
 CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved';--> statement-breakpoint
+CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_created_at_id_index" ON "invites" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_draft_index" ON "invoices" USING btree ("booking_id") WHERE "invoices"."status" = 'draft';--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { DocumentStatus } from '@rentlark/domain'
+import { sql } from 'drizzle-orm'
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
 import { idColumn, instant } from './columns'
@@ -11,17 +12,32 @@ export const documents = pgTable(
     businessId: uuid().notNull(),
     clientId: uuid().notNull(),
     type: text().notNull(),
+    /** Equals `getDocumentTypeKey(type)`. */
+    typeKey: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`translate(lower(normalize(type, NFKC) COLLATE natural_order), ' _-' || chr(9) || chr(10) || chr(13), '')`,
+      ),
     expiry: date(),
     imageKeys: uuid().array().notNull(),
     status: text().$type<DocumentStatus>().notNull().default('pending'),
     reason: text(),
     createdAt: instant().notNull(),
     reviewedAt: instant(),
+    /** When the expiry reminder was enqueued. */
+    remindedAt: instant(),
   },
   (table) => [
     referenceInBusiness(table.businessId, table.clientId, memberships),
-    index().on(table.clientId, table.type),
+    index().on(table.clientId, table.typeKey, table.status, table.expiry),
     index().on(table.businessId, table.createdAt, table.id),
+    index().on(table.businessId, table.status, table.createdAt, table.id),
+    index()
+      .on(table.businessId, table.expiry, table.id)
+      .where(sql`status = 'approved'`),
+    index()
+      .on(table.businessId, table.typeKey, table.clientId)
+      .where(sql`status = 'approved'`),
   ],
 )
 

@@ -1,4 +1,5 @@
-import { DOCUMENT_STATUSES, LIMITS } from '@rentlark/domain'
+import { DOCUMENT_STATUSES, findDocumentType, LIMITS, STANDARD_DOCUMENT_TYPES } from '@rentlark/domain'
+import type { Translate } from '@rentlark/lang'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import {
@@ -13,6 +14,12 @@ import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema
 
 /** One of `STANDARD_DOCUMENT_TYPES`, or text that the business entered. */
 export const documentTypeSchema = createTextSchema(1, 80)
+
+/** Returns the translated name of a standard type, however it was spelled, and any other type as it was entered. */
+export const getDocumentTypeName = (t: Translate, type: string): string => {
+  const standardType = findDocumentType(STANDARD_DOCUMENT_TYPES, type)
+  return standardType ? t(`documents.types.${standardType}`) : type
+}
 
 export const documentSchema = z.object({
   id: z.string(),

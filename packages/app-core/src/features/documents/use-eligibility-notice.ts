@@ -1,0 +1,68 @@
+import type { DocumentWarning, Eligibility } from '@rentlark/contract'
+import { compact, useBusiness, useNavigation, useTranslation, type Action, type Notice } from '../..'
+import { useDocumentPresenter } from './use-document-presenter'
+
+/** Says why a client cannot book, and offers a way to fix each cause. Returns null if they can. */
+export const useEligibilityNotice = (
+  eligibility: Eligibility | null | undefined,
+  clientId: string | null | undefined,
+): Notice | null => {
+  const { t } = useTranslation()
+  const { isManager, membership } = useBusiness()
+  const { params } = useNavigation()
+  const { getTypeName, getUploadRoute } = useDocumentPresenter()
+  if (!eligibility || eligibility.isEligible || !clientId) {
+    return null
+  }
+
+  const { isOnboardingApproved, missingDocuments } = eligibility
+  const documentsToUpload = missingDocuments.filter(({ state }) => state !== 'pending')
+  const hasPendingDocument = documentsToUpload.length < missingDocuments.length
+  const isClientScreen = params.clientId === clientId
+  const onboardingAction: Action = isManager
+    ? { label: t('documents.eligibility.openClient'), route: { name: 'client', clientId } }
+    : { label: t('documents.eligibility.openOnboarding'), route: { name: 'onboarding' } }
+
+  return {
+    tone: 'warning',
+    title: t(`documents.eligibility.${membership.role}.title`),
+    lines: compact([
+      !isOnboardingApproved && t(`documents.eligibility.${membership.role}.onboarding`),
+      ...missingDocuments.map(({ type, state }) => t(`documents.eligibility.${state}`, { type: getTypeName(type) })),
+    ]),
+    actions: compact<Action>([
+      !isOnboardingApproved && !isClientScreen && onboardingAction,
+      isManager &&
+        hasPendingDocument && {
+          label: t('documents.review.openPending'),
+          route: { name: 'documents', query: { clientId, status: 'pending' } },
+        },
+      ...documentsToUpload.map(({ type }) => ({
+        label: t('documents.uploadType', { type: getTypeName(type) }),
+        route: getUploadRoute({ clientId, type }),
+      })),
+    ]),
+  }
+}
+
+/** Warns of the documents that expire during a rental. One that has already expired is left to the eligibility notice. */
+export const useDocumentWarningNotice = (
+  warnings: DocumentWarning[] | undefined,
+  clientId: string | null | undefined,
+): Notice | null => {
+  const { t } = useTranslation()
+  const { business, formatter } = useBusiness()
+  const { getTypeName, getUploadRoute } = useDocumentPresenter()
+  const upcomingWarnings = warnings?.filter(({ expiry }) => expiry >= business.today) ?? []
+  if (!upcomingWarnings[0] || !clientId) {
+    return null
+  }
+  return {
+    tone: 'warning',
+    title: t('documents.warning.title', { count: upcomingWarnings.length }),
+    lines: upcomingWarnings.map(({ type, expiry }) =>
+      t('documents.warning.line', { type: getTypeName(type), date: formatter.formatDate(expiry) }),
+    ),
+    actions: [{ label: t('documents.renew'), route: getUploadRoute({ clientId, type: upcomingWarnings[0].type }) }],
+  }
+}
