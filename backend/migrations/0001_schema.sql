@@ -279,6 +279,20 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "reservations" (
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"status" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"pickup_date" date,
+	"held_until" date GENERATED ALWAYS AS (case when status = 'active' then 'infinity'::date else greatest(end_date, start_date + 1) end) STORED NOT NULL,
+	CONSTRAINT "reservations_booking_id_item_id_pk" PRIMARY KEY("booking_id","item_id"),
+	CONSTRAINT "reservations_values_check" CHECK ("reservations"."qty" > 0 and "reservations"."end_date" >= "reservations"."start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "service_options" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -333,6 +347,8 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("inv
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_events_record_id_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("parent_ids") WHERE "audit_events"."parent_ids" is not null;--> statement-breakpoint
@@ -379,4 +395,5 @@ CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id"
 CREATE INDEX "payments_business_id_at_id_index" ON "payments" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "payments_client_id_at_id_index" ON "payments" USING btree ("client_id","at","id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "reservations_item_id_held_until_index" ON "reservations" USING btree ("item_id","held_until");--> statement-breakpoint
 CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

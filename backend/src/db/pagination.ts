@@ -1,5 +1,5 @@
 import type { ListQuery, Page, SortOrder } from '@rentlark/contract'
-import { and, asc, count, desc, sql, type SQL } from 'drizzle-orm'
+import { and, asc, count, desc, sql, type SQL, type Subquery } from 'drizzle-orm'
 import type { PgColumn, PgSelect, PgTable, SelectedFields } from 'drizzle-orm/pg-core'
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import { createFieldError } from '../errors'
@@ -15,7 +15,7 @@ export interface PageOrder {
 }
 
 export interface PageSource<Columns extends SelectedFields> {
-  table: PgTable
+  table: PgTable | Subquery
   columns: Columns
   /** Left joins on unique keys, which PostgreSQL skips when it counts. */
   joins?: [table: PgTable, on: SQL | undefined][]

@@ -1,16 +1,20 @@
 import { accountRoutes } from './account.routes'
 import { authRoutes } from './auth.routes'
+import { availabilityRoutes } from './availability.routes'
 import type { RouteBinding } from './bind-endpoint'
 import { businessRoutes } from './businesses.routes'
 import { mediaRoutes } from './media.routes'
+import { itemRoutes } from './items.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
 export const ROUTES: RouteBinding[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...availabilityRoutes,
   ...businessRoutes,
   ...mediaRoutes,
+  ...itemRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

@@ -3,6 +3,7 @@ import type * as z from 'zod'
 /** Why a field is invalid. The apps translate these codes. */
 export const FIELD_ISSUE_CODES = [
   'amount_too_large',
+  'below_reserved',
   'duplicate',
   'end_before_start',
   'in_future',

@@ -1,5 +1,6 @@
 export * from './addons'
 export * from './audit'
+export * from './availability'
 export * from './booking-edits'
 export * from './bookings'
 export * from './compliance'

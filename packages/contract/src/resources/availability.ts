@@ -53,6 +53,8 @@ export const itemAvailabilitySchema = itemSchema
   })
   .extend({
     itemId: z.string(),
+    /** The units that a booking of the whole range could take. Its buffer days must be free too. */
+    bookableQuantity: z.number(),
     /** `availableQuantity` is 0 on every day while the item is in maintenance. */
     days: z.array(z.object({ date: z.string(), availableQuantity: z.number() })),
     /** The requested, confirmed and active bookings in the range. Managers only, with `includeBookings=true`. */
@@ -68,6 +70,7 @@ const availabilityQuerySchema = listQuerySchema
     end: dateSchema,
     itemId: idSchema.optional(),
     category: categorySchema.optional(),
+    /** Only items with a `bookableQuantity` above 0. */
     availableOnly: flagSchema,
     includeBookings: flagSchema,
   })

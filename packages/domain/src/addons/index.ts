@@ -6,6 +6,7 @@ import { property } from './property'
 import { vehicles } from './vehicles'
 
 export type { Addon, ItemField } from './addon'
+export * from './attributes'
 
 export const ADDONS = { none, vehicles, equipment, property, events } satisfies Record<string, Addon>
 

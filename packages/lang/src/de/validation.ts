@@ -1,5 +1,6 @@
 export const validation = {
   amount_too_large: 'Sie können höchstens {{limit}} eingeben.',
+  below_reserved: 'Bestätigte und laufende Buchungen benötigen mindestens {{limit}}.',
   duplicate: 'Dieser Eintrag wird bereits verwendet.',
   end_before_start: 'Das Ende darf nicht vor dem Beginn liegen.',
   in_future: 'Dies darf nicht in der Zukunft liegen.',

@@ -1,5 +1,6 @@
 export const validation = {
   amount_too_large: 'The most you can enter is {{limit}}.',
+  below_reserved: 'Confirmed and active bookings need at least {{limit}}.',
   duplicate: 'This is already in use.',
   end_before_start: 'The end cannot be before the start.',
   in_future: 'This cannot be in the future.',

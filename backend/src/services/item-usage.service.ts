@@ -1,0 +1,93 @@
+import type { Occupancy } from '@rentlark/contract'
+import { getOccupiedRange, isBookingOverdue, type IsoDate, type Reservation, type ReservedItem } from '@rentlark/domain'
+import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchScope } from '../db/conditions'
+import { bookingItems, bookings } from '../models/bookings.model'
+import { items } from '../models/items.model'
+import { memberships } from '../models/memberships.model'
+import { reservations } from '../models/reservations.model'
+
+/** Without `end`, the period is unbounded. */
+interface UsagePeriod {
+  start: IsoDate | Placeholder
+  end?: IsoDate | Placeholder
+}
+
+/** The columns of a `ReservedItem`, except `reservations`. */
+export const STOCK_COLUMNS = {
+  id: items.id,
+  name: items.name,
+  category: items.category,
+  status: items.status,
+  archivedAt: items.archivedAt,
+  stockQuantity: items.stockQuantity,
+  bufferDays: items.bufferDays,
+}
+
+/** Matches any of `ids` with one parameter, whatever their count. */
+export const matchIds = (column: SQLWrapper, ids: readonly string[] | Placeholder): SQL =>
+  sql`${column} = any(${sql.param(ids)}::uuid[])`
+
+/** Matches a superset of the reservations that hold units during `period` or the buffer days after it. */
+export const matchReservationPeriod = ({ start, end }: UsagePeriod): SQL | undefined =>
+  and(
+    sql`${reservations.heldUntil} > ${start}::date - ${items.bufferDays}`,
+    end
+      ? sql`least(${reservations.start}, ${reservations.pickupDate}) < ${end}::date + ${items.bufferDays}`
+      : undefined,
+  )
+
+/** A column for a query of `items`: the item's reservations that match `condition`, in date order. */
+export const selectReservations = (condition: SQL | undefined): SQL<Reservation[]> => {
+  const subquery = sql`
+    select coalesce(json_agg(json_build_object(
+      'bookingId', ${reservations.bookingId}, 'qty', ${reservations.qty}, 'status', ${reservations.status},
+      'start', ${reservations.start}, 'end', ${reservations.end}, 'pickupDate', ${reservations.pickupDate}
+    ) order by ${reservations.start}), '[]')
+    from ${reservations}
+    where ${and(eq(reservations.itemId, items.id), condition)}`
+  // Drizzle drops the table name from the top-level columns of a single-table select, but not from nested ones.
+  return sql`(${subquery})`
+}
+
+/** Returns the business's items that match `condition` in name order, each with its reservations during `period`. */
+export const loadReservedItems = (
+  context: BusinessContext,
+  condition: SQL | undefined,
+  period: UsagePeriod,
+): Promise<ReservedItem[]> =>
+  context.db
+    .select({ ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(period)) })
+    .from(items)
+    .where(and(matchScope(context, items), condition))
+    .orderBy(items.name, items.id)
+
+/** Returns one entry per booking item that matches `condition`, in date order. The entries name clients. */
+export const loadOccupancies = async (
+  context: BusinessContext,
+  condition: SQL | undefined,
+): Promise<(Occupancy & { itemId: string })[]> => {
+  const rows = await context.db
+    .select({
+      itemId: bookingItems.itemId,
+      qty: bookingItems.qty,
+      bookingId: bookings.id,
+      bookingNumber: bookings.number,
+      clientName: memberships.name,
+      status: bookings.status,
+      start: bookings.start,
+      end: bookings.end,
+      pickupDate: bookings.pickupDate,
+    })
+    .from(bookings)
+    .innerJoin(bookingItems, eq(bookingItems.bookingId, bookings.id))
+    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
+    .where(and(matchScope(context, bookings), condition))
+    .orderBy(bookings.start, bookings.number)
+  return rows.map((row) => ({
+    ...row,
+    ...getOccupiedRange(row, context.today),
+    isOverdue: isBookingOverdue(row, context.today),
+  }))
+}

@@ -1,0 +1,94 @@
+import { ApiError } from '@rentlark/contract'
+import {
+  ADDONS,
+  countReservedUnits,
+  listInvalidAttributes,
+  mergeAttributes,
+  type ItemAttributes,
+} from '@rentlark/domain'
+import { and, eq, isNull } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchRecord } from '../db/conditions'
+import { isConstraintViolation } from '../db/errors'
+import { createFieldError, createValidationError, getSingleRow, requireRow } from '../errors'
+import { bookingItems, bookings } from '../models/bookings.model'
+import { items, type ItemRow } from '../models/items.model'
+import type { AuditSubject } from './audit.service'
+import { matchOpenBookings } from './booking-conditions.service'
+import { loadReservedItems } from './item-usage.service'
+
+export const describeItem = ({ id, name }: Pick<ItemRow, 'id' | 'name'>): AuditSubject => ({
+  recordType: 'item',
+  recordId: id,
+  recordLabel: name,
+})
+
+export const lockItem = async (context: BusinessContext, itemId: string): Promise<ItemRow> =>
+  requireRow(
+    await context.db
+      .select()
+      .from(items)
+      .where(and(matchRecord(context, items, itemId), isNull(items.archivedAt)))
+      .for('no key update'),
+    `itemId ${itemId}`,
+  )
+
+type AttributeColumns = Pick<ItemRow, 'attrs' | 'meterReadAt'>
+
+/** Merges and validates attributes. A changed meter value counts as a reading taken now. */
+export const resolveAttributes = (
+  { business, now }: BusinessContext,
+  update: ItemAttributes = {},
+  stored: AttributeColumns = { attrs: {}, meterReadAt: null },
+): AttributeColumns => {
+  const addon = ADDONS[business.industryAddon]
+  const attrs = mergeAttributes(addon, stored.attrs, update)
+  const invalidFields = listInvalidAttributes(addon, stored.attrs, attrs)
+  if (invalidFields.length > 0) {
+    throw createValidationError(
+      invalidFields.map((field) => ({
+        path: `attrs.${field.key}`,
+        code: 'invalid',
+        message: `value must be ${field.type === 'choice' ? `one of ${field.options.join(', ')}` : `of type ${field.type}`}`,
+      })),
+    )
+  }
+  const hasNewReading = addon.meterKey !== null && attrs[addon.meterKey] !== stored.attrs[addon.meterKey]
+  return { attrs, meterReadAt: hasNewReading ? now : stored.meterReadAt }
+}
+
+/** Rethrows a violation of the unique item code as a field error. */
+export const rethrowDuplicateCode = (error: unknown): never => {
+  throw isConstraintViolation(error, 'items_code_index')
+    ? createFieldError('code', 'duplicate', 'code is already used by another item')
+    : error
+}
+
+/** Throws `item_in_use` if the locked item's new `stockQuantity` is below what is reserved. */
+export const assertStockCoversReservations = async (
+  context: BusinessContext,
+  item: Pick<ItemRow, 'id' | 'stockQuantity' | 'bufferDays'>,
+): Promise<void> => {
+  const { reservations } = getSingleRow(
+    await loadReservedItems(context, eq(items.id, item.id), { start: context.today }),
+  )
+  const reservedQuantity = countReservedUnits({ ...item, reservations }, context.today)
+  if (item.stockQuantity < reservedQuantity) {
+    const message = `stockQuantity ${item.stockQuantity} is below reservedQuantity ${reservedQuantity} of itemId ${item.id}`
+    throw new ApiError('item_in_use', message, {
+      issues: [{ path: 'stockQuantity', code: 'below_reserved', message, limit: reservedQuantity }],
+    })
+  }
+}
+
+export const assertNoOpenBookings = async (context: BusinessContext, itemId: string): Promise<void> => {
+  const [openBooking] = await context.db
+    .select({ id: bookings.id })
+    .from(bookingItems)
+    .innerJoin(bookings, eq(bookings.id, bookingItems.bookingId))
+    .where(and(eq(bookingItems.itemId, itemId), matchOpenBookings(context)))
+    .limit(1)
+  if (openBooking) {
+    throw new ApiError('item_in_use', `itemId ${itemId} is part of open bookingId ${openBooking.id}`)
+  }
+}

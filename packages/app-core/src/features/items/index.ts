@@ -1,0 +1,2 @@
+export * from './item-sources'
+export * from './use-item-labels'

@@ -1,0 +1,37 @@
+import type { Item } from '@rentlark/contract'
+import { ADDONS, getItemIdentifier, type Addon, type ItemStatus } from '@rentlark/domain'
+import { useMemo } from 'react'
+import { useBusiness, useTranslation, type Badge, type Tone } from '../..'
+
+const STATUS_TONES: Record<ItemStatus, Tone> = { available: 'success', maintenance: 'warning', retired: 'neutral' }
+
+type ItemState = Pick<Item, 'status'> & Partial<Pick<Item, 'archivedAt'>>
+
+export interface ItemLabels {
+  addon: Addon
+  getIdentifier: (item: Pick<Item, 'attrs' | 'code'>) => string | null
+  formatRate: (item: Pick<Item, 'dailyRate'>) => string
+  getStatusBadge: (item: ItemState) => Badge
+  /** Returns the status badge of an item that cannot be booked, and otherwise none. */
+  listBadges: (item: ItemState) => Badge[]
+}
+
+export const useItemLabels = (): ItemLabels => {
+  const { t } = useTranslation()
+  const { business, formatter } = useBusiness()
+  const addon = ADDONS[business.industryAddon]
+
+  return useMemo(() => {
+    const getStatusBadge = ({ status, archivedAt }: ItemState): Badge =>
+      archivedAt
+        ? { label: t('items.archived'), tone: 'neutral' }
+        : { label: t(`items.statuses.${status}`), tone: STATUS_TONES[status] }
+    return {
+      addon,
+      getIdentifier: (item) => getItemIdentifier(addon, item),
+      formatRate: ({ dailyRate }) => t('items.ratePerDay', { amount: formatter.formatAmount(dailyRate) }),
+      getStatusBadge,
+      listBadges: (item) => (item.archivedAt || item.status !== 'available' ? [getStatusBadge(item)] : []),
+    }
+  }, [addon, formatter, t])
+}

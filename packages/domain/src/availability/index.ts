@@ -1,0 +1,3 @@
+export * from './conflicts'
+export * from './reservations'
+export * from './usage'
