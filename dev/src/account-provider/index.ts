@@ -1,0 +1,2 @@
+export * from './account-provider'
+export type { TestLogin } from './login-page'

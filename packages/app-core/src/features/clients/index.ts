@@ -1,0 +1,3 @@
+export * from './client-source'
+export * from './onboarding-badge'
+export * from './use-contact-actions'
