@@ -30,6 +30,7 @@ export const errors = {
     cancellation_too_late:
       'Eine Buchung kann nur vor dem Starttag storniert werden. Bitte wenden Sie sich an den Vermieter.',
     client_fixed: 'Der Kunde kann nur bei einer Anfrage ohne Rechnung geändert werden.',
+    card_processor_failed: 'Der Kartenzahlungsdienst antwortet nicht. Versuchen Sie es gleich noch einmal.',
     currency_fixed: 'Die Währung kann nicht mehr geändert werden, sobald Preise erfasst sind.',
     documents_missing: 'Laden Sie zuerst die erforderlichen Dokumente hoch.',
     has_balance: 'Bei {{businessName}} ist noch ein Betrag offen.',
@@ -39,6 +40,9 @@ export const errors = {
     invite_email_mismatch:
       'Diese Einladung gilt für eine andere E-Mail-Adresse. Melden Sie sich mit der eingeladenen Adresse an.',
     invoice_has_payments: 'Eine Rechnung mit Zahlungen kann nicht storniert werden.',
+    invoice_number_taken:
+      'Mit diesem Präfix gibt es die nächste Rechnungsnummer schon. Ändern Sie das Präfix in den Einstellungen.',
+    invoice_paid: 'Diese Rechnung ist bereits bezahlt.',
     last_manager: '{{businessName}} braucht mindestens einen Manager. Laden Sie zuerst einen weiteren ein.',
     profile_incomplete: 'Geben Sie zuerst Ihren vollständigen Namen, Ihr Geburtsdatum und Ihre Adresse an.',
     profile_locked: 'Nach der Freigabe kann nur der Vermieter Ihren Namen oder Ihr Geburtsdatum ändern.',

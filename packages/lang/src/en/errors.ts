@@ -28,6 +28,7 @@ export const errors = {
     business_limit_reached: 'You can create at most {{limit}} businesses.',
     cancellation_too_late: 'A booking can only be cancelled before its start date. Please contact the business.',
     client_fixed: 'The client can only be changed on a request that has no invoice.',
+    card_processor_failed: 'The card payment service is not responding. Try again in a moment.',
     currency_fixed: 'The currency cannot be changed once there are prices in it.',
     documents_missing: 'Upload the required documents first.',
     has_balance: 'There is still an open balance with {{businessName}}.',
@@ -36,6 +37,9 @@ export const errors = {
     invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
     invite_email_mismatch: 'This invite is for another email address. Sign in with the address it was sent to.',
     invoice_has_payments: 'An invoice that has payments cannot be voided.',
+    invoice_number_taken:
+      'With this prefix, the next invoice number already exists. Change the prefix in Business settings.',
+    invoice_paid: 'This invoice has already been paid.',
     last_manager: '{{businessName}} needs at least one manager. Invite another manager first.',
     profile_incomplete: 'Add your legal name, date of birth and address first.',
     profile_locked: 'After approval, only the business can change your legal name or date of birth.',

@@ -1,0 +1,19 @@
+import { BILLED_INVOICE_STATUSES } from '@rentlark/domain'
+import { and, eq, inArray, sql } from 'drizzle-orm'
+import { bookings } from '../models/bookings.model'
+import { invoices, type InvoiceRow } from '../models/invoices.model'
+
+export type BilledInvoice = Pick<InvoiceRow, 'lines' | 'total' | 'paid'>
+
+/** A column of a select from `bookings`: the `documents` argument of `summarizeBilling` and `calculateUnbilledAmount`. */
+export const BILLED_DOCUMENTS = sql<BilledInvoice[]>`(
+  select coalesce(
+    json_agg(
+      json_build_object('lines', ${invoices.lines}, 'total', ${invoices.total}, 'paid', ${invoices.paid})
+      order by ${invoices.createdAt}
+    ),
+    '[]'
+  )
+  from ${invoices}
+  where ${and(eq(invoices.bookingId, bookings.id), inArray(invoices.status, BILLED_INVOICE_STATUSES))}
+)`

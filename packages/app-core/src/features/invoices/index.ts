@@ -1,0 +1,2 @@
+export * from './use-create-invoice-action'
+export * from './use-related-invoices'
