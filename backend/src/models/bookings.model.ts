@@ -1,4 +1,4 @@
-import type { BookingDetail, PendingChange } from '@rentlark/contract'
+import type { BookingDetail, BookingService, PendingChange } from '@rentlark/contract'
 import type { BookingStatus, ServiceUnit } from '@rentlark/domain'
 import { isNotNull, sql } from 'drizzle-orm'
 import { boolean, check, date, index, integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
@@ -7,6 +7,10 @@ import { amount, createSearchIndex, idColumn, instant } from './columns'
 import { items } from './items.model'
 import { memberships } from './memberships.model'
 import { serviceOptions } from './services.model'
+
+interface StoredChange extends PendingChange {
+  services: (BookingService & { taxRate: number })[]
+}
 
 export const bookings = pgTable(
   'bookings',
@@ -20,7 +24,7 @@ export const bookings = pgTable(
     status: text().$type<BookingStatus>().notNull().default('requested'),
     pickupDate: date(),
     returnDate: date(),
-    pendingChange: jsonb().$type<PendingChange>(),
+    pendingChange: jsonb().$type<StoredChange>(),
     changeRejection: jsonb().$type<BookingDetail['changeRejection']>(),
     subtotal: amount().notNull(),
     pricesIncludeTax: boolean().notNull(),

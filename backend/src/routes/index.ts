@@ -2,6 +2,7 @@ import { accountRoutes } from './account.routes'
 import { authRoutes } from './auth.routes'
 import { availabilityRoutes } from './availability.routes'
 import type { RouteBinding } from './bind-endpoint'
+import { bookingRoutes } from './bookings.routes'
 import { businessRoutes } from './businesses.routes'
 import { mediaRoutes } from './media.routes'
 import { itemRoutes } from './items.routes'
@@ -12,6 +13,7 @@ export const ROUTES: RouteBinding[] = [
   ...accountRoutes,
   ...authRoutes,
   ...availabilityRoutes,
+  ...bookingRoutes,
   ...businessRoutes,
   ...mediaRoutes,
   ...itemRoutes,

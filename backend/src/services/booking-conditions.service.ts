@@ -1,6 +1,7 @@
-import { and, eq, gte, inArray, or, type SQL } from 'drizzle-orm'
+import type { IsoDate } from '@rentlark/domain'
+import { and, eq, gte, inArray, isNotNull, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { bookings } from '../models/bookings.model'
+import { bookingItems, bookings } from '../models/bookings.model'
 
 /** Matches the business's active bookings, and its requested or confirmed bookings that have not ended. */
 export const matchOpenBookings = ({ business, today }: BusinessContext): SQL | undefined =>
@@ -11,3 +12,22 @@ export const matchOpenBookings = ({ business, today }: BusinessContext): SQL | u
       and(inArray(bookings.status, ['requested', 'confirmed']), gte(bookings.end, today)),
     ),
   )
+
+// For the filters below, an undefined value gives no condition.
+
+/** Matches confirmed bookings that start, or active bookings that end, on `today` or earlier. */
+export const matchDueBookings = (due: 'pickup' | 'return' | undefined, today: IsoDate | Placeholder): SQL | undefined =>
+  // A literal status lets a prepared statement use the partial index.
+  due &&
+  {
+    pickup: sql`${bookings.status} = 'confirmed' and ${bookings.start} <= ${today}`,
+    return: sql`${bookings.status} = 'active' and ${bookings.end} <= ${today}`,
+  }[due]
+
+export const matchPendingChange = (hasPendingChange: boolean | undefined): SQL | undefined =>
+  hasPendingChange === undefined ? undefined : (hasPendingChange ? isNotNull : isNull)(bookings.pendingChange)
+
+export const matchBookedItem = (itemId: string | undefined): SQL | undefined =>
+  itemId === undefined
+    ? undefined
+    : sql`${bookings.id} in (select ${bookingItems.bookingId} from ${bookingItems} where ${eq(bookingItems.itemId, itemId)})`

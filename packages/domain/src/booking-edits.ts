@@ -10,12 +10,12 @@ export interface ChangeRequest extends Omit<BookingTerms, 'items'> {
   requestedAt: number
 }
 
-interface EditedBooking extends BookingState, BookingTerms {
+interface EditedBooking<Change> extends BookingState, BookingTerms {
   clientId: string
-  pendingChange: ChangeRequest | null
+  pendingChange: Change | null
 }
 
-type BookingEdit = BookingTerms & Pick<EditedBooking, 'clientId'>
+type BookingEdit = BookingTerms & { clientId: string }
 
 type Line = { id: string; qty: number }
 
@@ -73,7 +73,10 @@ export const assertClientReplaceable = ({ status }: BookingState, hasInvoice: bo
  * Returns the pending change after a manager's edit. An edit of the client, dates or services discards it, because
  * its approval would undo the edit. Any other edit keeps it, at the price of the new items.
  */
-export const rebasePendingChange = (booking: EditedBooking, edit: BookingEdit): ChangeRequest | null => {
+export const rebasePendingChange = <Change extends ChangeRequest>(
+  booking: EditedBooking<Change>,
+  edit: BookingEdit,
+): Change | null => {
   const change = booking.pendingChange
   const isKept =
     booking.clientId === edit.clientId &&
@@ -83,7 +86,11 @@ export const rebasePendingChange = (booking: EditedBooking, edit: BookingEdit): 
 }
 
 /** Returns the pending change. Throws `stale_change` if there is none, or if it is not `changeId`. */
-export const requirePendingChange = (booking: EditedBooking, changeId?: string): ChangeRequest => {
+export const requirePendingChange = <Change extends ChangeRequest>(
+  booking: EditedBooking<Change>,
+  changeId?: string,
+): Change => {
+  assertBookingOpen(booking)
   const change = booking.pendingChange
   if (!change) {
     throw new RuleError('stale_change', 'the booking has no pending change')

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, LIMITS, SERVICE_UNITS } from '@rentlark/domain'
+import { BOOKING_STATUSES, ITEM_STATUSES, LIMITS, SERVICE_UNITS } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { createUniqueCheck, dateOrderCheck, dateSchema, idSchema, notesSchema, quantitySchema } from '../fields'
@@ -113,6 +113,8 @@ export type BookingDetail = z.output<typeof bookingDetailSchema>
 export const bookingQuoteSchema = assessmentSchema.extend({
   subtotal: z.number(),
   conflicts: z.array(bookingConflictSchema),
+  /** The items whose status would prevent the next save, Confirm or Start. */
+  unavailableItems: z.array(z.object({ itemId: z.string(), name: z.string(), status: z.enum(ITEM_STATUSES) })),
   /** Null if the request names no client. */
   eligibility: eligibilitySchema.nullable(),
 })

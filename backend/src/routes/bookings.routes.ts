@@ -1,0 +1,18 @@
+import * as changeController from '../controllers/booking-changes.controller'
+import * as statusController from '../controllers/booking-status.controller'
+import * as controller from '../controllers/bookings.controller'
+import { bindEndpoint } from './bind-endpoint'
+
+export const bookingRoutes = [
+  bindEndpoint('listBookings', controller.listBookings),
+  bindEndpoint('createBooking', controller.createBooking),
+  bindEndpoint('updateBooking', controller.updateBooking),
+  bindEndpoint('confirmBooking', statusController.confirmBooking),
+  bindEndpoint('startBooking', statusController.startBooking),
+  bindEndpoint('completeBooking', statusController.completeBooking),
+  bindEndpoint('cancelBooking', statusController.cancelBooking),
+  bindEndpoint('requestBookingChange', changeController.requestBookingChange),
+  bindEndpoint('withdrawBookingChange', changeController.withdrawBookingChange),
+  bindEndpoint('approveBookingChange', changeController.approveBookingChange),
+  bindEndpoint('rejectBookingChange', changeController.rejectBookingChange),
+]

@@ -1,0 +1,66 @@
+import { ADDONS } from '@rentlark/domain'
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchFilter } from '../db/conditions'
+import { bookingItems, bookings } from '../models/bookings.model'
+import { items } from '../models/items.model'
+import { memberships } from '../models/memberships.model'
+import { matchBookedItem } from './booking-conditions.service'
+
+interface SearchSources {
+  number: SQLWrapper
+  clientId: SQLWrapper
+  /** A relation with the `item_id`, `name` and `position` of the booking's items. */
+  lines: SQLWrapper
+  identifierKey: SQLWrapper | string | null
+}
+
+export const getIdentifierKey = ({ business }: BusinessContext): string | null =>
+  ADDONS[business.industryAddon].identifierKey
+
+/** The value of `bookings.searchText`. A renamed item is found by its name on the booking and by its current name. */
+export const buildBookingSearchText = ({ number, clientId, lines, identifierKey }: SearchSources): SQL<string> => sql`
+  normalize_search_text(concat_ws(
+    chr(31),
+    '#' || ${number},
+    (select ${memberships.name} from ${memberships} where ${memberships.id} = ${clientId}),
+    (
+      select string_agg(
+        concat_ws(
+          chr(31),
+          line.name,
+          nullif(${items.name}, line.name),
+          ${items.code},
+          ${items.attrs} ->> ${identifierKey}::text
+        ),
+        chr(31) order by line.position
+      )
+      from ${lines} as line join ${items} on ${items.id} = line.item_id
+    )
+  ))`
+
+/** Recomputes the search text of the bookings that `filter` names, by default all of the business's. */
+export const refreshBookingSearch = async (
+  context: BusinessContext,
+  filter: { bookingId?: string; clientId?: string; itemId?: string } = {},
+): Promise<void> => {
+  const { db, business } = context
+  const searchText = buildBookingSearchText({
+    number: bookings.number,
+    clientId: bookings.clientId,
+    lines: db.select().from(bookingItems).where(eq(bookingItems.bookingId, bookings.id)),
+    identifierKey: getIdentifierKey(context),
+  })
+  await db
+    .update(bookings)
+    .set({ searchText })
+    .where(
+      and(
+        eq(bookings.businessId, business.id),
+        matchFilter(bookings.id, filter.bookingId),
+        matchFilter(bookings.clientId, filter.clientId),
+        matchBookedItem(filter.itemId),
+        ne(bookings.searchText, searchText),
+      ),
+    )
+}

@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto'
+import type { EndpointOutput } from '@rentlark/contract'
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { defineStatement } from '../db/database'
+import { buildJsonObject } from '../db/json-rows'
+import { createFieldError, getSingleRow, requireRow } from '../errors'
+import { businesses } from '../models/businesses.model'
+import { items, type ItemRow } from '../models/items.model'
+import { serviceOptions, type ServiceOptionRow } from '../models/services.model'
+import type { BookingRecord } from './bookings.service'
+
+type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services'>
+type BookingLines = Pick<BookingRecord, 'items' | 'services'>
+type ItemSource = Pick<ItemRow, 'id' | 'name' | 'dailyRate' | 'deposit' | 'status' | 'archivedAt'>
+type ServiceSource = Pick<ServiceOptionRow, 'id' | 'name' | 'price' | 'per'>
+
+interface ResolvedSelection {
+  lines: BookingLines
+  /** The catalogue rows of the selected items that are not archived. */
+  itemSources: ItemSource[]
+  /** Those of `itemSources` that the booking does not have yet. */
+  addedItems: ItemSource[]
+}
+
+const selectCatalogueRows = <Row>(
+  table: typeof items | typeof serviceOptions,
+  ids: SQLWrapper,
+  columns: Record<string, SQLWrapper>,
+): SQL<Row[]> => {
+  const row = buildJsonObject({ id: table.id, name: table.name, ...columns })
+  const condition = and(sql`${table.id} = any(${ids})`, eq(table.businessId, businesses.id), isNull(table.archivedAt))
+  return sql`(select coalesce(json_agg(${row}), '[]') from ${table} where ${condition})`
+}
+
+const selectSources = defineStatement((db) =>
+  db
+    .select({
+      itemSources: selectCatalogueRows<ItemSource>(items, sql.placeholder('itemIds'), {
+        dailyRate: items.dailyRate,
+        deposit: items.deposit,
+        status: items.status,
+        archivedAt: items.archivedAt,
+      }),
+      serviceSources: selectCatalogueRows<ServiceSource>(serviceOptions, sql.placeholder('serviceIds'), {
+        price: serviceOptions.price,
+        per: serviceOptions.per,
+      }),
+    })
+    .from(businesses)
+    .where(eq(businesses.id, sql.placeholder('businessId')))
+    .prepare('select_booking_sources'),
+)
+
+/** Returns the client that a request names. A client's own id is the default. */
+export const resolveClientId = ({ membership }: BusinessContext, clientId: string | undefined): string | undefined =>
+  clientId ?? (membership?.role === 'client' ? membership.id : undefined)
+
+/** `itemId` names the first item, so a record that is read and sent back keeps its other items and quantities. */
+const listSelectedItems = ({ items, itemId }: Selection, current: BookingLines): NonNullable<Selection['items']> => {
+  const isReplaced = itemId !== undefined && itemId !== current.items[0]?.itemId
+  const selectedItems = items ?? (isReplaced ? [{ itemId, qty: 1 }] : current.items)
+  if (selectedItems.length === 0) {
+    throw createFieldError('items', 'required', 'either items or itemId is required')
+  }
+  return selectedItems
+}
+
+const requireSource = <Source extends { id: string }>(sources: Source[], field: string, sourceId: string): Source =>
+  requireRow(
+    sources.filter(({ id }) => id === sourceId),
+    `${field} ${sourceId}`,
+  )
+
+/**
+ * Resolves the ids of a request in one statement, or throws 404. A line that `current` already has keeps its id and its
+ * stored name and prices; a new line copies them from the catalogue.
+ */
+export const resolveSelection = async (
+  { db, business }: BusinessContext,
+  selection: Selection,
+  current: BookingLines = { items: [], services: [] },
+): Promise<ResolvedSelection> => {
+  const selectedServices = selection.services ?? current.services
+  const selectedItems = listSelectedItems(selection, current)
+  const { itemSources, serviceSources } = getSingleRow(
+    await selectSources(db).execute({
+      businessId: business.id,
+      itemIds: selectedItems.map(({ itemId }) => itemId),
+      serviceIds: selectedServices.map(({ serviceId }) => serviceId),
+    }),
+  )
+
+  const createItemLine = (itemId: string): Omit<BookingLines['items'][number], 'qty'> => {
+    const { name, dailyRate, deposit } = requireSource(itemSources, 'itemId', itemId)
+    return { id: randomUUID(), itemId, name, dailyRate, deposit, taxRate: 0 }
+  }
+  const createServiceLine = (serviceId: string): Omit<BookingLines['services'][number], 'qty'> => {
+    const { name, price, per } = requireSource(serviceSources, 'serviceId', serviceId)
+    return { id: randomUUID(), serviceId, name, price, per, taxRate: 0 }
+  }
+  const lines = {
+    items: selectedItems.map(({ itemId, qty }) => ({
+      ...(current.items.find((line) => line.itemId === itemId) ?? createItemLine(itemId)),
+      qty,
+    })),
+    services: selectedServices.map(({ serviceId, qty }) => ({
+      ...(current.services.find((line) => line.serviceId === serviceId) ?? createServiceLine(serviceId)),
+      qty,
+    })),
+  }
+  const addedItems = itemSources.filter(({ id }) => !current.items.some(({ itemId }) => itemId === id))
+  return { lines, itemSources, addedItems }
+}
