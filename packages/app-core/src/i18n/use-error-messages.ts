@@ -2,6 +2,7 @@ import { ApiError, type FieldIssue } from '@rentlark/contract'
 import { useMemo } from 'react'
 import { NetworkError } from '../api'
 import { useOptionalBusiness } from '../session/business-context'
+import { StorageError } from '../uploads/upload-storage'
 import { useTranslation } from './use-translation'
 
 export interface ErrorMessages {
@@ -21,6 +22,9 @@ export const useErrorMessages = (): ErrorMessages => {
       })
 
     const describeError = (error: unknown): string => {
+      if (error instanceof StorageError) {
+        return t('uploads.storageFailed')
+      }
       if (!(error instanceof ApiError)) {
         return t(error instanceof NetworkError ? 'errors.network' : 'errors.codes.internal_error')
       }

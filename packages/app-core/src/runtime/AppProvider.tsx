@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { TranslationContext, type Translation } from '../i18n/use-translation'
+import { useUploadToasts } from '../uploads/use-upload-toasts'
 import type { Runtime } from './runtime'
 import { RuntimeContext } from './runtime-context'
 
@@ -19,6 +20,7 @@ export const AppProvider = ({ runtime, fallback, children }: AppProviderProps): 
   const [translation, setTranslation] = useState<Translation | null>(null)
 
   useEffect(() => runtime.start(), [runtime])
+  useUploadToasts(runtime, translation?.t)
 
   useEffect(() => {
     let isCurrent = true

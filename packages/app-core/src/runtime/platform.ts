@@ -1,4 +1,4 @@
-import type { ApiOptions, RentalApi } from '../api'
+import type { ApiOptions, RentalApi, UploadFile } from '../api'
 
 /** Persistent text storage: IndexedDB on the web, AsyncStorage on the phone. */
 export interface KeyValueStorage {
@@ -15,6 +15,22 @@ export interface TokenStore {
   deleteToken: () => Promise<void>
 }
 
+/** Holds the bytes of queued images: IndexedDB on the web, the file system on the phone. */
+export interface ImageStore {
+  saveImage: (fileName: string, file: UploadFile) => Promise<void>
+  /** Returns null if there is no such image. */
+  readImage: (fileName: string) => Promise<UploadFile | null>
+  deleteImage: (fileName: string) => Promise<void>
+}
+
+/** Coordinates the browser tabs that share one storage. */
+export interface TabCoordinator {
+  runExclusively: <Result>(lockName: string, run: () => Promise<Result>) => Promise<Result>
+  notifyOtherTabs: () => void
+  /** Returns the unsubscribe function. */
+  subscribeToOtherTabs: (listener: () => void) => () => void
+}
+
 export interface Toast {
   message: string
   tone: 'success' | 'danger'
@@ -29,6 +45,9 @@ export interface Platform {
   /** BCP 47 tags in order of preference. */
   deviceLocales: readonly string[]
   storage: KeyValueStorage
+  imageStore: ImageStore
+  /** Null on the phone, where the app runs once. */
+  tabs: TabCoordinator | null
   /** Null on the web, where the session is an HttpOnly cookie. */
   tokenStore: TokenStore | null
   createApi: (options: ApiOptions) => RentalApi

@@ -1,6 +1,7 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query'
 import { forwardCall, hasErrorCode, implementApi, type RentalApi } from '../api'
 import { createSessionManager, type SessionManager } from '../session/session-manager'
+import { createUploadQueue, type UploadQueue } from '../uploads/upload-queue'
 import { createConnectivity, type Connectivity } from './connectivity'
 import { createDialogs, type Dialogs } from './dialogs'
 import { addIdempotencyKeys, addInvalidation } from './mutations'
@@ -15,6 +16,7 @@ export interface Runtime {
   session: SessionManager
   connectivityStore: Connectivity['store']
   dialogs: Dialogs
+  uploadQueue: UploadQueue
   /** Restores the session and subscribes to the platform's events. Returns the stop function. */
   start: () => () => void
 }
@@ -39,11 +41,18 @@ export const createRuntime = (platform: Platform): Runtime => {
   )
   const api = addInvalidation(addIdempotencyKeys(authenticatedApi), cache.queryClient)
   const session: SessionManager = createSessionManager(platform, api, cache)
+  const uploadQueue = createUploadQueue({
+    platform,
+    api,
+    sessionStore: session.store,
+    connectivityStore: connectivity.store,
+  })
 
   const start = (): (() => void) => {
     void session.restore()
     const stopFunctions = [
       connectivity.start(),
+      uploadQueue.start(),
       connectivity.store.subscribe(({ isOffline }) => {
         if (!isOffline) {
           void cache.queryClient.invalidateQueries({}, { cancelRefetch: false })
@@ -66,6 +75,7 @@ export const createRuntime = (platform: Platform): Runtime => {
     session,
     connectivityStore: connectivity.store,
     dialogs,
+    uploadQueue,
     start,
   }
 }

@@ -1,1 +1,50 @@
-export const media = {}
+export const media = {
+  photos: 'Fotos',
+  photoCount: { one: '{{count}} Foto', other: '{{count}} Fotos' },
+  photoNumber: 'Foto {{number}}',
+  position: '{{number}} von {{total}}',
+  takePhoto: 'Foto aufnehmen',
+  choosePhotos: 'Fotos auswählen',
+  chooseFromGallery: 'Aus Galerie wählen',
+  dropHint: 'oder hier ablegen',
+  truncated: 'Es ist Platz für {{limit}} Fotos. Die übrigen wurden ausgelassen.',
+  unreadable: 'Diese Datei lässt sich nicht als Foto öffnen. Wählen Sie eine andere.',
+  crop: {
+    title: 'Foto zuschneiden',
+    numberedTitle: 'Foto {{number}} von {{total}} zuschneiden',
+    hint: 'Ziehen Sie an den Ecken oder übernehmen Sie das Foto unverändert.',
+    rotate: 'Drehen',
+    accept: 'Foto verwenden',
+    area: 'Ausschnitt. Mit den Pfeiltasten verschieben.',
+    handle: 'Ziehpunkt. Mit den Pfeiltasten verschieben.',
+    uploading: 'Foto wird hochgeladen',
+  },
+  viewer: {
+    imageLabel: '{{label}}: Foto {{number}} von {{total}}',
+    previous: 'Vorheriges Foto',
+    next: 'Nächstes Foto',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    unavailable: 'Dieses Foto kann gerade nicht geladen werden.',
+  },
+  camera: { title: 'Kamera', shutter: 'Auslöser', flashOn: 'Blitz einschalten', flashOff: 'Blitz ausschalten' },
+  problems: {
+    cameraDenied: {
+      title: 'Kein Zugriff auf die Kamera',
+      message: 'Rentlark nutzt die Kamera nur für Fotos. Sie können stattdessen Fotos aus Ihrer Galerie wählen.',
+    },
+    cameraFailed: {
+      title: 'Die Kamera ist nicht verfügbar',
+      message: 'Sie können stattdessen Fotos aus Ihrer Galerie wählen.',
+    },
+    galleryDenied: {
+      title: 'Kein Zugriff auf Ihre Fotos',
+      message: 'Erlauben Sie Rentlark in den Einstellungen Ihres Telefons den Zugriff auf Fotos oder Kamera.',
+    },
+    galleryFailed: {
+      title: 'Die Fotos ließen sich nicht öffnen',
+      message: 'Wählen Sie Fotos, die auf diesem Telefon gespeichert sind.',
+    },
+  },
+  openSettings: 'Einstellungen öffnen',
+}

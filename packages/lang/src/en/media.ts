@@ -1,1 +1,44 @@
-export const media = {}
+export const media = {
+  photos: 'Photos',
+  photoCount: { one: '{{count}} photo', other: '{{count}} photos' },
+  photoNumber: 'Photo {{number}}',
+  position: '{{number}} of {{total}}',
+  takePhoto: 'Take photo',
+  choosePhotos: 'Choose photos',
+  chooseFromGallery: 'Choose from gallery',
+  dropHint: 'or drop them here',
+  truncated: 'There is room for {{limit}} photos, so the rest were left out.',
+  unreadable: 'This file cannot be opened as a photo. Choose another one.',
+  crop: {
+    title: 'Crop photo',
+    numberedTitle: 'Crop photo {{number}} of {{total}}',
+    hint: 'Drag the corners to crop, or use the photo as it is.',
+    rotate: 'Rotate',
+    accept: 'Use photo',
+    area: 'Crop area. Move it with the arrow keys.',
+    handle: 'Crop handle. Move it with the arrow keys.',
+    uploading: 'Uploading photo',
+  },
+  viewer: {
+    imageLabel: '{{label}}: photo {{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    unavailable: 'This photo cannot be loaded right now.',
+  },
+  camera: { title: 'Camera', shutter: 'Shutter', flashOn: 'Turn flash on', flashOff: 'Turn flash off' },
+  problems: {
+    cameraDenied: {
+      title: 'Camera access is off',
+      message: 'Rentlark uses the camera only to take photos. You can choose photos from your gallery instead.',
+    },
+    cameraFailed: { title: 'The camera is not available', message: 'You can choose photos from your gallery instead.' },
+    galleryDenied: {
+      title: 'Photo access is off',
+      message: 'To add photos, allow Rentlark to use your photos or camera in your phone’s settings.',
+    },
+    galleryFailed: { title: 'The photos could not be opened', message: 'Choose photos that are stored on this phone.' },
+  },
+  openSettings: 'Open settings',
+}

@@ -1,1 +1,26 @@
-export const uploads = {}
+export const uploads = {
+  title: 'Uploads',
+  view: 'View uploads',
+  emptyHint: 'Everything has been sent.',
+  explanation: 'Your uploads are saved on this device. They are sent when Rentlark is open and online.',
+  queued: 'Saved on this device. It will be sent automatically.',
+  sent: { document: 'Document sent', incident: 'Incident report sent', inspection: 'Inspection report sent' },
+  refused: {
+    document: 'Your document could not be sent. It is kept in Uploads.',
+    incident: 'Your incident report could not be sent. It is kept in Uploads.',
+    inspection: 'Your inspection report could not be sent. It is kept in Uploads.',
+  },
+  storageFailed: 'This could not be saved on your device. Free up some space and try again.',
+  waitingCount: { one: '{{count}} upload is waiting to be sent', other: '{{count}} uploads are waiting to be sent' },
+  refusedCount: { one: '{{count}} upload could not be sent', other: '{{count}} uploads could not be sent' },
+  states: { refused: 'Not sent', sending: 'Sending', offline: 'Waiting for connection', waiting: 'Queued' },
+  failures: {
+    image_missing: 'A photo is no longer on this device. Choose Edit and add it again.',
+    not_found: 'What this belongs to no longer exists, or you no longer have access to it.',
+    payload_too_large: 'A photo is too large for the server. Choose Edit and replace it with a smaller crop.',
+    unsupported_media_type: 'The server cannot read one of the photos. Choose Edit and replace it.',
+  },
+  discard: 'Discard',
+  discardTitle: 'Discard “{{label}}”?',
+  discardMessage: 'It has not been sent, and will be deleted from this device with its photos.',
+}

@@ -1,0 +1,2 @@
+export * from './image-geometry'
+export * from './use-image-field'

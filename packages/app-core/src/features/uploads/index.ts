@@ -1,0 +1,6 @@
+export * from './upload-schemas'
+export * from './use-queued-uploads'
+export * from './use-submit-upload'
+export * from './use-upload-draft'
+export * from './use-upload-list'
+export * from './use-upload-notice'

@@ -1,0 +1,109 @@
+import { ApiError } from '@rentlark/contract'
+import { useStore } from 'zustand'
+import {
+  compact,
+  useAccount,
+  useErrorMessages,
+  useFormatter,
+  useIsOffline,
+  useRuntime,
+  useTranslation,
+  type Action,
+  type Badge,
+  type IconName,
+  type UploadEntry,
+  type UploadFailure,
+  type UploadKind,
+} from '../..'
+import { useQueuedUploads } from './use-queued-uploads'
+
+const KINDS = {
+  document: { icon: 'documents', formRoute: 'newDocument' },
+  incident: { icon: 'incidents', formRoute: 'newIncident' },
+  inspection: { icon: 'inspections', formRoute: 'newInspection' },
+} as const
+
+const STATE_TONES = { refused: 'danger', sending: 'info', offline: 'warning', waiting: 'warning' } as const
+
+export interface UploadRow {
+  key: string
+  icon: IconName
+  title: string
+  lines: string[]
+  badge: Badge
+  /** From 0 to 1 while the entry is being sent, and otherwise null. */
+  progress: number | null
+  failureMessage: string | null
+  actions: Action[]
+}
+
+/** The rows of `useQueuedUploads(kind)`, each with its state and what the user can do about it. */
+export const useUploadList = (kind?: UploadKind): UploadRow[] => {
+  const { t } = useTranslation()
+  const { formatDateTime } = useFormatter()
+  const { describeError } = useErrorMessages()
+  const { memberships } = useAccount()
+  const { uploadQueue } = useRuntime()
+  const progress = useStore(uploadQueue.store, (state) => state.progress)
+  const idleState = useIsOffline() ? 'offline' : 'waiting'
+
+  const describeFailure = ({ code, details }: UploadFailure): string => {
+    switch (code) {
+      case 'image_missing':
+      case 'not_found':
+      case 'payload_too_large':
+      case 'unsupported_media_type':
+        return t(`uploads.failures.${code}`)
+      default:
+        return describeError(new ApiError(code, 'upload was refused', details))
+    }
+  }
+
+  const describeEntry = (entry: UploadEntry): UploadRow => {
+    const { id, businessId, failure, images } = entry
+    const membership = memberships.find((candidate) => candidate.businessId === businessId)
+    const isSending = progress?.entryId === id
+    const state = failure ? 'refused' : isSending ? 'sending' : idleState
+    return {
+      key: id,
+      icon: KINDS[entry.kind].icon,
+      title: entry.label,
+      lines: compact([
+        compact([
+          formatDateTime(entry.createdAt),
+          images.length > 0 && t('media.photoCount', { count: images.length }),
+        ]).join(' · '),
+        memberships.length > 1 && membership?.businessName,
+      ]),
+      badge: { label: t(`uploads.states.${state}`), tone: STATE_TONES[state] },
+      progress: isSending ? progress.fraction : null,
+      failureMessage: failure && describeFailure(failure),
+      actions: compact<Action>([
+        failure &&
+          membership && {
+            label: t('common.edit'),
+            icon: 'edit',
+            route: { name: KINDS[entry.kind].formRoute, businessId, query: { entryId: id } },
+          },
+        (state === 'refused' || state === 'waiting') && {
+          label: t('common.retry'),
+          icon: 'retry',
+          perform: () => uploadQueue.retryEntry(id),
+          isAvailableOffline: true,
+        },
+        state !== 'sending' && {
+          label: t('uploads.discard'),
+          variant: 'destructive',
+          confirmation: {
+            title: t('uploads.discardTitle', { label: entry.label }),
+            message: t('uploads.discardMessage'),
+          },
+          perform: () => uploadQueue.discardEntry(id),
+          isAvailableOffline: true,
+        },
+      ]),
+    }
+  }
+
+  return useQueuedUploads(kind).map(describeEntry)
+}
