@@ -22,6 +22,34 @@ CREATE TABLE "email_codes" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "identities_issuer_subject_pk" PRIMARY KEY("issuer","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "provider_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"code_challenge" text NOT NULL,
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"email" text NOT NULL,
+	"is_email_verified" boolean NOT NULL,
+	"display_name" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_requests" (
+	"state" text PRIMARY KEY NOT NULL,
+	"nonce" text NOT NULL,
+	"code_verifier" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"language" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -234,7 +262,8 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp(3) with time zone NOT NULL,
 	"archived_at" timestamp(3) with time zone,
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(legal_name, '') || chr(31) || coalesce(email, '') || chr(31) || coalesce(phone, '') || chr(31) || coalesce(regexp_replace(phone, '[^0-9+]', '', 'g'), ''))) STORED NOT NULL,
-	CONSTRAINT "memberships_id_businessId_unique" UNIQUE("id","business_id")
+	CONSTRAINT "memberships_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "memberships_id_name_unique" UNIQUE("id","name")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -318,6 +347,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY ("actor_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +383,7 @@ ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_busine
 CREATE INDEX "audit_events_record_id_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("parent_ids") WHERE "audit_events"."parent_ids" is not null;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "booking_items_booking_id_index" ON "booking_items" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "booking_items_item_id_index" ON "booking_items" USING btree ("item_id");--> statement-breakpoint
@@ -367,6 +398,7 @@ CREATE INDEX "bookings_pickup_index" ON "bookings" USING btree ("business_id","s
 CREATE INDEX "bookings_return_index" ON "bookings" USING btree ("business_id","end_date","number") WHERE "bookings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "bookings_pending_change_index" ON "bookings" USING btree ("business_id","number") WHERE "bookings"."pending_change" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "businesses_created_by_index" ON "businesses" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "documents_client_id_type_key_status_expiry_index" ON "documents" USING btree ("client_id","type_key","status","expiry");--> statement-breakpoint
 CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
@@ -374,6 +406,10 @@ CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree 
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_created_at_id_index" ON "invites" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_business_id_status_created_at_id_index" ON "invites" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_business_id_name_id_index" ON "invites" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "invites_membership_id_index" ON "invites" USING btree ("membership_id");--> statement-breakpoint
+CREATE INDEX "invites_search_text_index" ON "invites" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_draft_index" ON "invoices" USING btree ("booking_id") WHERE "invoices"."status" = 'draft';--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_created_at_id_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
@@ -387,6 +423,9 @@ CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--
 CREATE INDEX "media_attachments_record_id_index" ON "media_attachments" USING btree ("record_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_business_id_index" ON "memberships" USING btree ("user_id","business_id") WHERE "memberships"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "memberships_business_id_role_name_id_index" ON "memberships" USING btree ("business_id","role","name","id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_business_id_name_id_index" ON "memberships" USING btree ("business_id","name","id");--> statement-breakpoint
+CREATE INDEX "memberships_business_id_onboarding_name_id_index" ON "memberships" USING btree ("business_id","onboarding","name","id");--> statement-breakpoint
 CREATE INDEX "memberships_business_id_joined_at_id_index" ON "memberships" USING btree ("business_id","joined_at","id");--> statement-breakpoint
 CREATE INDEX "memberships_business_id_email_index" ON "memberships" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "memberships_search_text_index" ON "memberships" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint

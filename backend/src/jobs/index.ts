@@ -1,4 +1,5 @@
 import type { Context } from '../context'
+import { deleteExpiredCredentials } from './expired-credentials.job'
 import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
 import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
@@ -18,5 +19,6 @@ export interface ScheduledJob {
 }
 
 export const SCHEDULED_JOBS = {
+  deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
 } satisfies Record<string, ScheduledJob>

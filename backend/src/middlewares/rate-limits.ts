@@ -10,6 +10,7 @@ const MINUTE_SECONDS = 60
 const RATE_LIMITS = {
   emailCodesPerAddress: { points: 5, duration: 15 * MINUTE_SECONDS },
   emailCodesPerIpAddress: { points: 100, duration: 15 * MINUTE_SECONDS },
+  providerSignInsPerIpAddress: { points: 1000, duration: 15 * MINUTE_SECONDS },
   wrongInviteCodesPerUser: { points: 10, duration: 15 * MINUTE_SECONDS },
   invitesPerBusiness: { points: 500, duration: 24 * 60 * MINUTE_SECONDS },
 }

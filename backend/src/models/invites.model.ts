@@ -1,7 +1,7 @@
 import type { InviteStatus, Role } from '@rentlark/domain'
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
-import { buildSearchText, idColumn, instant, sortedText } from './columns'
+import { buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
 import { memberships } from './memberships.model'
 
 export const invites = pgTable(
@@ -27,6 +27,10 @@ export const invites = pgTable(
     referenceInBusiness(table.businessId, table.membershipId, memberships),
     referenceInBusiness(table.businessId, table.inviterId, memberships),
     index().on(table.businessId, table.createdAt, table.id),
+    index().on(table.businessId, table.status, table.createdAt, table.id),
+    index().on(table.businessId, table.name, table.id),
+    index().on(table.membershipId),
+    createSearchIndex(table.searchText),
   ],
 )
 

@@ -33,8 +33,13 @@ export const memberships = pgTable(
   },
   (table) => [
     unique().on(table.id, table.businessId),
+    // The target of the foreign keys that keep copies of a client's name current.
+    unique().on(table.id, table.name),
     uniqueIndex().on(table.userId, table.businessId).where(isNull(table.archivedAt)),
     index().on(table.businessId, table.role, table.name, table.id),
+    index().on(table.userId),
+    index().on(table.businessId, table.name, table.id),
+    index().on(table.businessId, table.onboarding, table.name, table.id),
     index().on(table.businessId, table.joinedAt, table.id),
     index().on(table.businessId, table.email),
     createSearchIndex(table.searchText),

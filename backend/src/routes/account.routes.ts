@@ -1,4 +1,7 @@
 import * as controller from '../controllers/account.controller'
 import { bindEndpoint } from './bind-endpoint'
 
-export const accountRoutes = [bindEndpoint('getAccount', controller.getAccount)]
+export const accountRoutes = [
+  bindEndpoint('getAccount', controller.getAccount),
+  bindEndpoint('updateAccount', controller.updateAccount),
+]

@@ -4,8 +4,10 @@ import { availabilityRoutes } from './availability.routes'
 import type { RouteBinding } from './bind-endpoint'
 import { bookingRoutes } from './bookings.routes'
 import { businessRoutes } from './businesses.routes'
-import { mediaRoutes } from './media.routes'
+import { inviteRoutes } from './invites.routes'
 import { itemRoutes } from './items.routes'
+import { mediaRoutes } from './media.routes'
+import { membershipRoutes } from './memberships.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -15,8 +17,10 @@ export const ROUTES: RouteBinding[] = [
   ...availabilityRoutes,
   ...bookingRoutes,
   ...businessRoutes,
-  ...mediaRoutes,
+  ...inviteRoutes,
   ...itemRoutes,
+  ...mediaRoutes,
+  ...membershipRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

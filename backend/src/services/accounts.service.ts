@@ -1,5 +1,5 @@
 import type { Account, Session } from '@rentlark/contract'
-import { DEFAULT_LANGUAGE, type Language } from '@rentlark/lang'
+import { DEFAULT_LANGUAGE, loadTranslator, type Language, type Translator } from '@rentlark/lang'
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm'
 import type { Context } from '../context'
 import { getSingleRow } from '../errors'
@@ -27,6 +27,16 @@ export const findOrCreateUser = async (
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning(),
   )
+
+/** Returns the translator for a mail to `email`. `fallbackLanguage` applies if the address has no account. */
+export const loadRecipientTranslator = async (
+  { db }: Context,
+  email: string,
+  fallbackLanguage: Language = DEFAULT_LANGUAGE,
+): Promise<Translator> => {
+  const [user] = await db.select({ language: users.language }).from(users).where(eq(users.email, email))
+  return loadTranslator(user?.language ?? fallbackLanguage)
+}
 
 export const loadAccount = async ({ db }: Context, userId: string): Promise<Account> => ({
   user: getSingleRow(await db.select().from(users).where(eq(users.id, userId))),

@@ -1,12 +1,12 @@
 import { createHmac } from 'node:crypto'
 import { ApiError, EMAIL_CODE_LENGTH } from '@rentlark/contract'
-import { DEFAULT_LANGUAGE, loadTranslator, type Language } from '@rentlark/lang'
+import type { Language } from '@rentlark/lang'
 import { and, eq, gt, lt, sql } from 'drizzle-orm'
 import { customAlphabet } from 'nanoid'
 import type { Context } from '../context'
 import { enqueueMail } from '../mail/enqueue-mail'
 import { emailCodes } from '../models/auth.model'
-import { users } from '../models/users.model'
+import { loadRecipientTranslator } from './accounts.service'
 
 const CODE_LIFETIME_MINUTES = 10
 const MAX_ATTEMPT_COUNT = 5
@@ -16,6 +16,9 @@ const generateCode = customAlphabet('0123456789', EMAIL_CODE_LENGTH)
 // The hash is keyed, because all 8-digit codes can be hashed in seconds.
 const hashCode = ({ config }: Context, email: string, code: string): string =>
   createHmac('sha256', config.sessionSecret).update(`email-code:${email}:${code}`).digest('base64url')
+
+/** Returns when a sign-in code that is issued now expires. */
+export const getCodeExpiry = ({ now }: Context): number => now + CODE_LIFETIME_MINUTES * 60_000
 
 interface EmailCodeRequest {
   email: string
@@ -31,10 +34,9 @@ export const sendEmailCode = async (
 ): Promise<void> => {
   await context.rateLimiter.consume('emailCodesPerIpAddress', ipAddress)
   await context.rateLimiter.consume('emailCodesPerAddress', email)
-  const [user] = await context.db.select({ language: users.language }).from(users).where(eq(users.email, email))
-  const translator = await loadTranslator(user?.language ?? language ?? DEFAULT_LANGUAGE)
+  const translator = await loadRecipientTranslator(context, email, language)
   const code = generateCode()
-  const expiresAt = context.now + CODE_LIFETIME_MINUTES * 60_000
+  const expiresAt = getCodeExpiry(context)
   await context.db.insert(emailCodes).values({ email, codeHash: hashCode(context, email, code), expiresAt })
   await enqueueMail(context, {
     to: email,

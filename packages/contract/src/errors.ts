@@ -37,6 +37,7 @@ export const ERROR_REASONS = [
   'cancellation_too_late',
   'card_processor_failed',
   'client_fixed',
+  'client_has_bookings',
   'currency_fixed',
   'has_balance',
   'has_open_booking',

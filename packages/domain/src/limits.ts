@@ -6,6 +6,7 @@ export const LIMITS = {
   documentImageCount: 4,
   reportImageCount: 8,
   itemImageCount: 8,
+  createdBusinessCount: 20,
   pageSize: 200,
   bookingItemCount: 500,
   bookingServiceCount: 100,

@@ -1,4 +1,4 @@
-import { ADDON_NAMES, CURRENCY_CODES } from '@rentlark/domain'
+import { ADDON_NAMES, CURRENCY_CODES, getDocumentTypeKey } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
@@ -10,6 +10,8 @@ export const businessSchema = z.object({
   id: z.string(),
   name: z.string(),
   currency: z.string(),
+  /** True once the business has a priced record. */
+  isCurrencyFixed: z.boolean(),
   timeZone: z.string(),
   /** The current date in `timeZone`. */
   today: z.string(),
@@ -51,7 +53,7 @@ export const businessInputSchema = z.object({
 /** A new `industryAddon` also replaces `requiredDocTypes` and `checklist` where they are the old add-on's defaults. */
 export const businessUpdateSchema = businessInputSchema
   .extend({
-    requiredDocTypes: z.array(documentTypeSchema).max(20).check(createUniqueCheck()),
+    requiredDocTypes: z.array(documentTypeSchema).max(20).check(createUniqueCheck(getDocumentTypeKey)),
     checklist: z.array(checklistLabelSchema).min(1).max(MAX_CHECKLIST_LENGTH).check(createUniqueCheck()),
     email: createClearableSchema(emailSchema),
     phone: createClearableSchema(phoneSchema),

@@ -14,7 +14,7 @@ export const inviteSchema = z.object({
   email: z.string(),
   phone: z.string().nullable(),
   role: z.enum(ROLES),
-  /** The existing client record that redeeming joins. */
+  /** The existing client record that redeeming joins. Once the invite is used, the resulting membership. */
   membershipId: z.string().nullable(),
   status: z.enum(INVITE_STATUSES),
   isExpired: z.boolean(),

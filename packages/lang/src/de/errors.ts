@@ -31,6 +31,8 @@ export const errors = {
       'Eine Buchung kann nur vor dem Starttag storniert werden. Bitte wenden Sie sich an den Vermieter.',
     client_fixed: 'Der Kunde kann nur bei einer Anfrage ohne Rechnung geändert werden.',
     card_processor_failed: 'Der Kartenzahlungsdienst antwortet nicht. Versuchen Sie es gleich noch einmal.',
+    client_has_bookings:
+      'Dieser Kunde hat laufende oder künftige Buchungen. Schließen oder stornieren Sie diese zuerst.',
     currency_fixed: 'Die Währung kann nicht mehr geändert werden, sobald Preise erfasst sind.',
     documents_missing: 'Laden Sie zuerst die erforderlichen Dokumente hoch.',
     has_balance: 'Bei {{businessName}} ist noch ein Betrag offen.',

@@ -1,1 +1,48 @@
-export const invites = {}
+export const invites = {
+  title: 'Einladungen',
+  emptyHint: 'Mit einer Einladung können Kunden sich selbst registrieren, buchen und bezahlen.',
+  create: { client: 'Kunde einladen', manager: 'Manager einladen' },
+  description: {
+    client: 'Wir senden einen Code und einen Link per E-Mail. Beides können Sie auch selbst teilen.',
+    manager: 'Manager können in dieser Firma alles sehen und ändern, auch das Team.',
+    record: 'Nach der Annahme sieht der Kunde seine eigenen Buchungen, Rechnungen und Dokumente.',
+  },
+  send: 'Einladung senden',
+  sentTitle: 'Einladung gesendet',
+  sentMessage: 'Eine E-Mail an {{email}} ist unterwegs. Sie können Code oder Link auch selbst weitergeben.',
+  anyAccount: 'Einmal verwendbar, bis {{date}}.',
+  matchingAccount: 'Einmal verwendbar, bis {{date}}, und nur mit dieser E-Mail-Adresse.',
+  code: 'Einladungscode',
+  link: 'Einladungslink',
+  copyCode: 'Code kopieren',
+  copyLink: 'Link kopieren',
+  share: 'Teilen',
+  shareText: 'Treten Sie {{businessName}} auf Rentlark mit dem Einladungscode {{code}} bei: {{url}}',
+  inviteAnother: 'Weitere Person einladen',
+  role: 'Rolle',
+  createdAt: 'Eingeladen',
+  validUntil: 'Gültig bis {{date}}',
+  statuses: { open: 'Offen', used: 'Angenommen', revoked: 'Widerrufen', expired: 'Abgelaufen' },
+  openInvites: 'Offene Einladungen',
+  resend: 'Erneut senden',
+  resent: 'Einladung erneut an {{email}} gesendet',
+  revoke: 'Widerrufen',
+  revokeTitle: 'Einladung für {{name}} widerrufen?',
+  revokeMessage: 'Code und Link funktionieren dann nicht mehr.',
+  revoked: 'Einladung widerrufen',
+  mail: {
+    subject: 'Ihre Einladung von {{businessName}}',
+    greeting: 'Guten Tag {{name}},',
+    body: {
+      client:
+        '{{businessName}} lädt Sie zu Rentlark ein. Dort können Sie buchen, Dokumente hochladen und Rechnungen bezahlen.',
+      manager: '{{inviterName}} lädt Sie ein, {{businessName}} auf Rentlark als Manager beizutreten.',
+    },
+    signIn: 'Öffnen Sie den Link unten, oder melden Sie sich an und geben Sie diesen Einladungscode ein.',
+    signInWithAddress:
+      'Öffnen Sie den Link unten oder geben Sie diesen Einladungscode ein, und melden Sie sich als {{email}} an.',
+    accept: 'Einladung annehmen',
+    footer:
+      'Die Einladung ist {{days}} Tage gültig. Wenn Sie sie nicht erwartet haben, können Sie diese E-Mail ignorieren.',
+  },
+}

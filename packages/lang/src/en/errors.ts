@@ -29,6 +29,7 @@ export const errors = {
     cancellation_too_late: 'A booking can only be cancelled before its start date. Please contact the business.',
     client_fixed: 'The client can only be changed on a request that has no invoice.',
     card_processor_failed: 'The card payment service is not responding. Try again in a moment.',
+    client_has_bookings: 'This client has current or upcoming bookings. Complete or cancel them first.',
     currency_fixed: 'The currency cannot be changed once there are prices in it.',
     documents_missing: 'Upload the required documents first.',
     has_balance: 'There is still an open balance with {{businessName}}.',

@@ -1,0 +1,103 @@
+import { ApiError, type EndpointOutput } from '@rentlark/contract'
+import { assertIdentityUnlocked, getOnboardingAfterEdit } from '@rentlark/domain'
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm'
+import type { BusinessContext, MemberContext } from '../context'
+import { matchFilter, matchScope, matchSearch } from '../db/conditions'
+import { fetchPage, resolveOrder } from '../db/pagination'
+import { createFieldError } from '../errors'
+import { bookings } from '../models/bookings.model'
+import { memberships, type MembershipRow } from '../models/memberships.model'
+import type { Handler } from '../routes/handler'
+import { matchOpenBookings } from '../services/booking-conditions.service'
+import { lockBusiness } from '../services/businesses.service'
+import { revokeInvitesToOtherAddresses } from '../services/invites.service'
+import {
+  archiveMembership,
+  assertOtherManager,
+  insertMembership,
+  loadMembership,
+  lockMembership,
+  MEMBERSHIP_SCOPE,
+  saveMembership,
+} from '../services/memberships.service'
+
+type MembershipUpdate = EndpointOutput<'updateMembership', 'body'>
+
+const assertDateOfBirth = ({ today }: BusinessContext, { dateOfBirth }: MembershipUpdate): void => {
+  if (dateOfBirth && dateOfBirth > today) {
+    throw createFieldError('dateOfBirth', 'in_future', `date must not be after ${today}`)
+  }
+}
+
+const assertUpdateAllowed = (context: MemberContext, membership: MembershipRow, update: MembershipUpdate): void => {
+  if (membership.userId && update.email !== undefined && update.email !== membership.email) {
+    throw createFieldError('email', 'read_only', 'a member with an account has the email of that account')
+  }
+  if (context.membership.role === 'client') {
+    assertIdentityUnlocked(membership, update)
+  }
+  assertDateOfBirth(context, update)
+}
+
+const assertNoOpenBooking = async (context: BusinessContext, clientId: string): Promise<void> => {
+  const bookingCount = await context.db.$count(
+    bookings,
+    and(eq(bookings.clientId, clientId), matchOpenBookings(context)),
+  )
+  if (bookingCount > 0) {
+    throw new ApiError('item_in_use', `clientId ${clientId} has ${bookingCount} open bookings`, {
+      reason: 'client_has_bookings',
+    })
+  }
+}
+
+export const listMemberships: Handler<'listMemberships'> = (context, { query }) =>
+  fetchPage(context.db, query, {
+    table: memberships,
+    columns: getTableColumns(memberships),
+    where: [
+      matchScope(context, MEMBERSHIP_SCOPE),
+      isNull(memberships.archivedAt),
+      matchFilter(memberships.role, query.role),
+      matchFilter(memberships.onboarding, query.onboarding),
+      matchSearch(memberships.searchText, query.search),
+    ],
+    order: resolveOrder(query.sort, {
+      name: [memberships.name, memberships.id],
+      joinedAt: [memberships.joinedAt, memberships.id],
+    }),
+  })
+
+/** Adds a client who has no account. */
+export const createMembership: Handler<'createMembership'> = async (context, { body }) => {
+  assertDateOfBirth(context, body)
+  const onboarding = getOnboardingAfterEdit('invited', body)
+  const { id } = await insertMembership(context, { ...body, role: 'client', onboarding })
+  return loadMembership(context, id)
+}
+
+export const getMembership: Handler<'getMembership'> = (context, { params }) =>
+  loadMembership(context, params.membershipId)
+
+export const updateMembership: Handler<'updateMembership'> = async (context, { params, body }) => {
+  const membership = await lockMembership(context, params.membershipId)
+  assertUpdateAllowed(context, membership, body)
+  const onboarding = getOnboardingAfterEdit(membership.onboarding, body)
+  const saved = await saveMembership(context, membership, { ...body, onboarding })
+  if (saved.email !== membership.email) {
+    await revokeInvitesToOtherAddresses(context, saved.id, saved.email)
+  }
+  return loadMembership(context, saved.id)
+}
+
+/** Removes a manager other than the last, or archives a client who has no open booking. */
+export const deleteMembership: Handler<'deleteMembership'> = async (context, { params }) => {
+  const membership = await lockMembership(context, params.membershipId)
+  if (membership.role === 'manager') {
+    await lockBusiness(context)
+    await assertOtherManager(context, membership)
+  } else {
+    await assertNoOpenBooking(context, membership.id)
+  }
+  await archiveMembership(context, membership)
+}

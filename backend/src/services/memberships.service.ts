@@ -1,0 +1,115 @@
+import { ApiError, type MembershipDetail } from '@rentlark/contract'
+import { assessEligibility, type AuditAction } from '@rentlark/domain'
+import { and, eq, getTableColumns, isNull, ne, or, type SQL } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchRecord } from '../db/conditions'
+import { getSingleRow, requireRow } from '../errors'
+import { invites } from '../models/invites.model'
+import { memberships, type MembershipRow } from '../models/memberships.model'
+import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
+import { selectClientDocuments } from './eligibility.service'
+import { revokeOpenInvites } from './invites.service'
+
+/** The columns that `matchScope` reads. A client's own record is the one whose id is their `clientId`. */
+export const MEMBERSHIP_SCOPE = { id: memberships.id, businessId: memberships.businessId, clientId: memberships.id }
+
+export type MembershipFields = Omit<typeof memberships.$inferInsert, 'id' | 'businessId' | 'joinedAt'>
+
+const describeMembership = ({ id, name }: MembershipRow): AuditSubject => ({
+  recordType: 'membership',
+  recordId: id,
+  recordLabel: name,
+})
+
+/** Returns the API record of a membership that the caller may read, archived or not. */
+export const loadMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipDetail> => {
+  const membership = requireRow(
+    await context.db
+      .select({ ...getTableColumns(memberships), documents: selectClientDocuments(memberships.id) })
+      .from(memberships)
+      .where(matchRecord(context, MEMBERSHIP_SCOPE, membershipId)),
+    `membershipId ${membershipId}`,
+  )
+  return { ...membership, eligibility: assessEligibility(membership, context.business.requiredDocTypes, context.today) }
+}
+
+/** Locks a membership that is not archived. */
+export const lockMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipRow> =>
+  requireRow(
+    await context.db
+      .select()
+      .from(memberships)
+      .where(and(matchRecord(context, MEMBERSHIP_SCOPE, membershipId), isNull(memberships.archivedAt)))
+      .for('no key update'),
+    `membershipId ${membershipId}`,
+  )
+
+/** If the context has no caller, the new member is the actor of the audit event. */
+export const insertMembership = async (context: BusinessContext, fields: MembershipFields): Promise<MembershipRow> => {
+  const membership = getSingleRow(
+    await context.db
+      .insert(memberships)
+      .values({ ...fields, businessId: context.business.id, joinedAt: context.now })
+      .returning(),
+  )
+  await recordAuditEvent(
+    { ...context, membership: context.membership ?? membership },
+    { ...describeMembership(membership), action: 'created' },
+  )
+  return membership
+}
+
+/** Writes and audits the changed fields of a locked membership, and returns the current row. */
+export const saveMembership = async (
+  context: BusinessContext,
+  membership: MembershipRow,
+  update: Partial<MembershipFields>,
+  action: AuditAction = 'updated',
+): Promise<MembershipRow> => {
+  const changes = diffFields(membership, update)
+  if (!changes) {
+    return membership
+  }
+  const saved = getSingleRow(
+    await context.db.update(memberships).set(update).where(eq(memberships.id, membership.id)).returning(),
+  )
+  await recordAuditEvent(context, { ...describeMembership(saved), action, changes })
+  return saved
+}
+
+/** Ends a member's access, and revokes the open invites that they sent or that lead to their record. */
+export const archiveMembership = async (context: BusinessContext, membership: MembershipRow): Promise<void> => {
+  await saveMembership(context, membership, { archivedAt: context.now }, 'archived')
+  await revokeOpenInvites(context, or(eq(invites.inviterId, membership.id), eq(invites.membershipId, membership.id)))
+}
+
+/** Whether the business has a current member other than `membership` who matches `condition`. */
+export const hasOtherMember = async (
+  { db }: BusinessContext,
+  membership: MembershipRow,
+  condition?: SQL,
+): Promise<boolean> => {
+  const rows = await db
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.businessId, membership.businessId),
+        ne(memberships.id, membership.id),
+        isNull(memberships.archivedAt),
+        condition,
+      ),
+    )
+    .limit(1)
+  return rows.length > 0
+}
+
+/** The caller holds the business's lock, so that two managers cannot remove each other at once. */
+export const assertOtherManager = async (context: BusinessContext, manager: MembershipRow): Promise<void> => {
+  if (!(await hasOtherMember(context, manager, eq(memberships.role, 'manager')))) {
+    throw new ApiError('invalid_transition', `membershipId ${manager.id} is the only manager of its business`, {
+      reason: 'last_manager',
+      businessName: context.business.name,
+    })
+  }
+}
