@@ -148,7 +148,8 @@ CREATE TABLE "documents" (
 	"reason" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"reviewed_at" timestamp(3) with time zone,
-	"reminded_at" timestamp(3) with time zone
+	"reminded_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(type, '') || chr(31) || coalesce(replace(type, '_', ' '), ''))) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "incidents" (
@@ -404,6 +405,7 @@ CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING bt
 CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
+CREATE INDEX "documents_search_text_index" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_created_at_id_index" ON "invites" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_status_created_at_id_index" ON "invites" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
@@ -430,6 +432,7 @@ CREATE INDEX "memberships_business_id_joined_at_id_index" ON "memberships" USING
 CREATE INDEX "memberships_business_id_email_index" ON "memberships" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "memberships_search_text_index" ON "memberships" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_created_at_id_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_at_id_index" ON "payments" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "payments_client_id_at_id_index" ON "payments" USING btree ("client_id","at","id");--> statement-breakpoint

@@ -18,7 +18,7 @@ export interface PageSource<Columns extends SelectedFields> {
   table: PgTable | Subquery
   columns: Columns
   /** Left joins on unique keys, which PostgreSQL skips when it counts. */
-  joins?: [table: PgTable, on: SQL | undefined][]
+  joins?: [table: PgTable | SQL, on: SQL | undefined][]
   where: (SQL | undefined)[]
   order: PageOrder
 }
@@ -35,7 +35,7 @@ export const resolveOrder = <Field extends string>(
 // PostgreSQL's text cannot hold NUL, so it separates the key values unambiguously.
 const CURSOR_SEPARATOR = '\0'
 
-const createCursorError = (): Error =>
+export const createCursorError = (): Error =>
   createFieldError('cursor', 'invalid', 'cursor is not a nextCursor of this list and sort order')
 
 const matchRowsAfter = (cursor: string, { keys, isDescending }: PageOrder): SQL => {

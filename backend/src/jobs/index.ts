@@ -1,8 +1,10 @@
 import type { Context } from '../context'
 import { deleteExpiredCredentials } from './expired-credentials.job'
+import { sendExpiryReminders } from './expiry-reminders.job'
 import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
 import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
+import { sendNotificationMail } from './notification-mail.job'
 
 /** A job that throws is retried with back-off. */
 export const QUEUED_JOBS: {
@@ -10,6 +12,7 @@ export const QUEUED_JOBS: {
 } = {
   deleteMediaFiles,
   sendMail,
+  sendNotificationMail,
 }
 
 /** Each run does all the work that is due at `context.now`, so a repeated run adds nothing and a missed run loses nothing. */
@@ -21,4 +24,5 @@ export interface ScheduledJob {
 export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
+  sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
 } satisfies Record<string, ScheduledJob>

@@ -8,11 +8,18 @@ import { describeError, type Logger } from '../setup/logger'
 export interface JobPayloads {
   deleteMediaFiles: { keys: string[] }
   sendMail: MailMessage
+  sendNotificationMail: { notificationId: string }
 }
 
 export interface JobQueue {
   /** Adds a job in the transaction of `db`. It runs at least once. */
   enqueueJob: <Name extends keyof JobPayloads>(db: Database, name: Name, payload: JobPayloads[Name]) => Promise<void>
+  /** Adds one job per payload, in one statement. */
+  enqueueJobs: <Name extends keyof JobPayloads>(
+    db: Database,
+    name: Name,
+    payloads: JobPayloads[Name][],
+  ) => Promise<void>
 }
 
 const wrapClient = (client: Database['$client']): PgBoss.Db => ({
@@ -26,8 +33,16 @@ export const startBoss = (pool: pg.Pool, logger: Logger): Promise<PgBoss> => {
   return boss.start()
 }
 
-export const createJobQueue = (boss: PgBoss): JobQueue => ({
-  enqueueJob: async (db, name, payload) => {
-    await boss.send(name, payload, { db: wrapClient(db.$client) })
-  },
-})
+export const createJobQueue = (boss: PgBoss): JobQueue => {
+  const enqueueJobs: JobQueue['enqueueJobs'] = async ({ $client }, name, payloads) => {
+    // The statement is on the path of every notification, so it is prepared once per connection.
+    const db: PgBoss.Db = { executeSql: (text, values) => $client.query({ name: 'insert_jobs', text, values }) }
+    if (payloads.length > 0) {
+      await boss.insert(
+        payloads.map((data) => ({ name, data })),
+        { db },
+      )
+    }
+  }
+  return { enqueueJobs, enqueueJob: (db, name, payload) => enqueueJobs(db, name, [payload]) }
+}

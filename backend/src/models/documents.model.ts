@@ -2,8 +2,11 @@ import type { DocumentStatus } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
-import { idColumn, instant } from './columns'
+import { buildSearchText, createSearchIndex, idColumn, instant } from './columns'
 import { memberships } from './memberships.model'
+
+/** The search text of a column named `type`, in which `driving_licence` is also "driving licence". */
+export const DOCUMENT_TYPE_SEARCH_TEXT = buildSearchText('type', "replace(type, '_', ' ')")
 
 export const documents = pgTable(
   'documents',
@@ -26,6 +29,7 @@ export const documents = pgTable(
     reviewedAt: instant(),
     /** When the expiry reminder was enqueued. */
     remindedAt: instant(),
+    searchText: text().notNull().generatedAlwaysAs(DOCUMENT_TYPE_SEARCH_TEXT),
   },
   (table) => [
     referenceInBusiness(table.businessId, table.clientId, memberships),
@@ -38,6 +42,7 @@ export const documents = pgTable(
     index()
       .on(table.businessId, table.typeKey, table.clientId)
       .where(sql`status = 'approved'`),
+    createSearchIndex(table.searchText),
   ],
 )
 

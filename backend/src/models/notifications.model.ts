@@ -1,4 +1,5 @@
 import type { NotificationParams, NotificationType } from '@rentlark/contract'
+import { isNull } from 'drizzle-orm'
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
 import { idColumn, instant } from './columns'
@@ -19,6 +20,7 @@ export const notifications = pgTable(
   (table) => [
     referenceInBusiness(table.businessId, table.recipientId, memberships),
     index().on(table.recipientId, table.createdAt, table.id),
+    index('notifications_unread_index').on(table.recipientId, table.createdAt, table.id).where(isNull(table.readAt)),
   ],
 )
 

@@ -4,10 +4,13 @@ import { availabilityRoutes } from './availability.routes'
 import type { RouteBinding } from './bind-endpoint'
 import { bookingRoutes } from './bookings.routes'
 import { businessRoutes } from './businesses.routes'
+import { complianceRoutes } from './compliance.routes'
+import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
 import { itemRoutes } from './items.routes'
 import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
+import { notificationRoutes } from './notifications.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -17,10 +20,13 @@ export const ROUTES: RouteBinding[] = [
   ...availabilityRoutes,
   ...bookingRoutes,
   ...businessRoutes,
+  ...complianceRoutes,
+  ...documentRoutes,
   ...inviteRoutes,
   ...itemRoutes,
   ...mediaRoutes,
   ...membershipRoutes,
+  ...notificationRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

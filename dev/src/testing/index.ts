@@ -1,6 +1,7 @@
 export * from './fixtures'
 export * from './free-port'
 export * from './test-clock'
+export * from './test-documents'
 export * from './test-images'
 export * from './test-server'
 export * from './test-users'

@@ -4,6 +4,7 @@ import { BUSINESS_PATH, MEMBERS, type EndpointGroup } from '../endpoint'
 import { idSchema } from '../fields'
 import { createFilterSchema, createPageSchema, flagSchema, listQuerySchema } from '../lists'
 
+/** The first word of a type decides which screen the notification opens. */
 export const NOTIFICATION_TYPES = [
   'booking_requested',
   'booking_confirmed',
@@ -19,11 +20,13 @@ export const NOTIFICATION_TYPES = [
   'document_approved',
   'document_rejected',
   'document_expiring',
+  'document_expired',
   'invoice_issued',
   'payment_reported',
   'payment_received',
   'payment_rejected',
   'incident_reported',
+  'incident_replied',
   'incident_closed',
 ] as const
 

@@ -1,1 +1,94 @@
-export const notifications = {}
+export const notifications = {
+  emptyHint: 'News about bookings, documents and invoices appears here, and so do expiry reminders.',
+  notification: 'Notification',
+  recent: 'Recent notifications',
+  unread: 'New',
+  unreadOnly: 'Unread only',
+  markRead: 'Mark as read',
+  markAllRead: 'Mark all as read',
+  dueDate: 'due {{date}}',
+  reason: 'Reason: {{reason}}',
+  reply: 'Reply: {{reason}}',
+  footer: {
+    withAccount: 'Sent on behalf of {{businessName}}. You can turn these emails off in Rentlark under Settings.',
+    withoutAccount: 'Sent on behalf of {{businessName}}. Please contact them directly with any questions.',
+  },
+  links: {
+    booking: 'Open booking',
+    change: 'Open booking',
+    document: 'Open document',
+    incident: 'Open report',
+    invoice: 'Open invoice',
+    onboarding: 'Open onboarding',
+    payment: 'Open invoice',
+  },
+  types: {
+    booking_requested: {
+      title: 'Booking #{{bookingNumber}} requested',
+      message: 'This booking is waiting for confirmation. Nothing is reserved yet.',
+    },
+    booking_confirmed: {
+      title: 'Booking #{{bookingNumber}} confirmed',
+      message: 'Your booking is confirmed and reserved for you.',
+    },
+    booking_changed: {
+      title: 'Booking #{{bookingNumber}} changed',
+      message: 'This booking has been changed. These are the current details.',
+    },
+    booking_cancelled: { title: 'Booking #{{bookingNumber}} cancelled', message: 'This booking has been cancelled.' },
+    change_requested: {
+      title: 'Change requested for booking #{{bookingNumber}}',
+      message: 'A client has asked for a change. It applies only once you approve it.',
+    },
+    change_approved: {
+      title: 'Change to booking #{{bookingNumber}} approved',
+      message: 'The change that you asked for has been made.',
+    },
+    change_rejected: {
+      title: 'Change to booking #{{bookingNumber}} declined',
+      message: 'The change that you asked for is not possible. Your booking stays as it was.',
+    },
+    onboarding_submitted: {
+      title: 'Onboarding to review',
+      message: 'A client has finished onboarding and is waiting for your approval.',
+    },
+    onboarding_approved: { title: 'Onboarding approved', message: 'Your details have been checked and approved.' },
+    onboarding_rejected: {
+      title: 'Onboarding needs changes',
+      message: 'Your onboarding could not be approved. Please correct it and submit it again.',
+    },
+    document_submitted: {
+      title: '{{documentType}} to review',
+      message: 'A client has uploaded a document that is waiting for your review.',
+    },
+    document_approved: { title: '{{documentType}} approved', message: 'Your document has been checked and approved.' },
+    document_rejected: {
+      title: '{{documentType}} rejected',
+      message: 'Your document could not be accepted. Please provide it again.',
+    },
+    document_expiring: {
+      title: '{{documentType}} expires on {{expiry}}',
+      message: 'Your document expires soon. Please provide a renewed one in good time.',
+    },
+    document_expired: {
+      title: '{{documentType}} expired on {{expiry}}',
+      message: 'Your document has expired. Please provide a renewed one.',
+    },
+    invoice_issued: { title: 'Invoice {{invoiceNumber}} issued', message: 'You have a new invoice.' },
+    payment_reported: {
+      title: 'Transfer reported for invoice {{invoiceNumber}}',
+      message: 'A client says that they have paid. Confirm the payment once the money has arrived.',
+    },
+    payment_received: {
+      title: 'Payment received for invoice {{invoiceNumber}}',
+      message: 'This payment has been received.',
+    },
+    payment_rejected: {
+      title: 'Payment for invoice {{invoiceNumber}} not confirmed',
+      message: 'The payment that you reported could not be confirmed.',
+    },
+    incident_reported: { title: 'Incident reported', message: 'Damage or an accident has been reported.' },
+    incident_replied: { title: 'Reply to your incident report', message: 'There is a reply to your report.' },
+    incident_closed: { title: 'Incident closed', message: 'The report has been reviewed and closed.' },
+  },
+}

@@ -1,0 +1,122 @@
+import { describe, expect, test } from '@jest/globals'
+import { createClient, createDocument, createManager, uploadTestImage } from '@rentlark/dev/testing'
+import { setUpServer } from './support/server'
+
+const server = setUpServer()
+const NOT_FOUND = { status: 404, code: 'not_found' }
+
+const createMembers = async () => {
+  const manager = await createManager(server, { industryAddon: 'vehicles' })
+  return { manager, client: await createClient(server, manager) }
+}
+
+describe('createDocument', () => {
+  test("stores a client's document as pending, and notifies the manager", async () => {
+    const { manager, client } = await createMembers()
+    const imageKeys = [await uploadTestImage(client), await uploadTestImage(client)]
+
+    const document = await createDocument(client, { expiry: '2131-05-01', imageKeys })
+
+    expect(document).toMatchObject({
+      clientId: client.membershipId,
+      clientName: 'Carl Client',
+      type: 'driving_licence',
+      expiry: '2131-05-01',
+      imageKeys,
+      status: 'pending',
+      reason: null,
+    })
+    expect(await manager.getDocument({ documentId: document.id })).toEqual(document)
+    expect((await manager.listNotifications({})).data).toMatchObject([
+      { type: 'document_submitted', recordId: document.id },
+    ])
+  })
+
+  test('returns 404 for another client, a manager, or a client of another business', async () => {
+    const { manager, client } = await createMembers()
+    const otherClient = await createClient(server, manager)
+    const otherManager = await createManager(server)
+
+    await expect(createDocument(client, { clientId: otherClient.membershipId })).rejects.toMatchObject(NOT_FOUND)
+    await expect(createDocument(manager)).rejects.toMatchObject(NOT_FOUND)
+    await expect(createDocument(otherManager, { clientId: client.membershipId })).rejects.toMatchObject(NOT_FOUND)
+  })
+
+  test("returns 404 and stores nothing for another member's image key", async () => {
+    const { manager, client } = await createMembers()
+    const imageKeys = [await uploadTestImage(manager)]
+
+    await expect(createDocument(client, { imageKeys })).rejects.toMatchObject(NOT_FOUND)
+    expect((await manager.listDocuments({})).data).toEqual([])
+  })
+
+  test.each([0, 5])('returns 422 for %i images', async (imageCount) => {
+    const { client } = await createMembers()
+    const imageKeys = Array.from({ length: imageCount }, () => crypto.randomUUID())
+
+    await expect(createDocument(client, { imageKeys })).rejects.toMatchObject({
+      status: 422,
+      details: { issues: [{ path: 'imageKeys' }] },
+    })
+  })
+})
+
+describe('review', () => {
+  test.each([
+    [{}, '2131-05-01'],
+    [{ expiry: '2131-01-05' }, '2131-01-05'],
+    [{ expiry: null }, null],
+  ])('approval with body %j stores expiry %s', async (body, expectedExpiry) => {
+    const { manager, client } = await createMembers()
+    const { id: documentId } = await createDocument(client, { expiry: '2131-05-01' })
+
+    const document = await manager.approveDocument({ documentId, body })
+
+    expect(document).toMatchObject({ status: 'approved', expiry: expectedExpiry })
+    expect(await client.getDocument({ documentId })).toEqual(document)
+  })
+
+  test('rejection requires a reason, which the client can read', async () => {
+    const { manager, client } = await createMembers()
+    const { id: documentId } = await createDocument(client)
+
+    await expect(manager.rejectDocument({ documentId, body: { reason: ' ' } })).rejects.toMatchObject({ status: 422 })
+    await manager.rejectDocument({ documentId, body: { reason: 'Blurred' } })
+
+    expect(await client.getDocument({ documentId })).toMatchObject({ status: 'rejected', reason: 'Blurred' })
+  })
+
+  test('accepts one of two concurrent decisions', async () => {
+    const { manager, client } = await createMembers()
+    const { id: documentId } = await createDocument(client)
+
+    const results = await Promise.allSettled([
+      manager.approveDocument({ documentId, body: {} }),
+      manager.rejectDocument({ documentId, body: { reason: 'Blurred' } }),
+    ])
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { status: 409, code: 'invalid_transition' } },
+    ])
+    expect((await client.listNotifications({})).data).toHaveLength(1)
+  })
+})
+
+test('filters and searches documents, and shows a client only their own', async () => {
+  const { manager, client } = await createMembers()
+  const otherClient = await createClient(server, manager, { name: 'Zoë Müller' })
+  const licence = await createDocument(client)
+  const permit = await createDocument(manager, { clientId: otherClient.membershipId, type: 'Boat permit' })
+  await manager.approveDocument({ documentId: permit.id, body: {} })
+  const listIds = async (query = {}, member = manager) =>
+    (await member.listDocuments({ query })).data.map(({ id }) => id)
+
+  expect(await listIds()).toEqual([permit.id, licence.id])
+  expect(await listIds({ status: 'pending' })).toEqual([licence.id])
+  expect(await listIds({ type: 'Driving Licence' })).toEqual([licence.id])
+  expect(await listIds({ search: 'driving lic' })).toEqual([licence.id])
+  expect(await listIds({ search: 'zoe mull' })).toEqual([permit.id])
+  expect(await listIds({}, client)).toEqual([licence.id])
+  expect(await listIds({ search: 'zoe' }, client)).toEqual([])
+  await expect(client.getDocument({ documentId: permit.id })).rejects.toMatchObject(NOT_FOUND)
+})

@@ -1,0 +1,57 @@
+import { buildRoutePath, describeNotification } from '@rentlark/contract'
+import { createFormatter } from '@rentlark/domain'
+import { DEFAULT_LANGUAGE, loadTranslator } from '@rentlark/lang'
+import { and, eq, isNull, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
+import type { Context } from '../context'
+import { defineStatement } from '../db/database'
+import { businesses } from '../models/businesses.model'
+import { memberships } from '../models/memberships.model'
+import { notifications } from '../models/notifications.model'
+import { users } from '../models/users.model'
+import type { JobPayloads } from './job-queue'
+
+const creators = alias(users, 'creators')
+
+const selectDelivery = defineStatement((db) =>
+  db
+    .select({
+      notification: notifications,
+      business: { name: businesses.name, email: businesses.email, currency: businesses.currency },
+      recipient: { role: memberships.role, email: memberships.email },
+      user: { email: users.email, language: users.language, emailNotifications: users.emailNotifications },
+      creatorLanguage: creators.language,
+    })
+    .from(notifications)
+    .innerJoin(memberships, eq(memberships.id, notifications.recipientId))
+    .innerJoin(businesses, eq(businesses.id, notifications.businessId))
+    .leftJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(creators, eq(creators.id, businesses.createdBy))
+    .where(and(eq(notifications.id, sql.placeholder('notificationId')), isNull(memberships.archivedAt)))
+    .prepare('select_notification_delivery'),
+)
+
+/** A client with no account gets the language of the business's creator, and no link, which they could not open. */
+export const sendNotificationMail = async (
+  { db, config, mailer }: Context,
+  payload: JobPayloads['sendNotificationMail'],
+): Promise<void> => {
+  const [delivery] = await selectDelivery(db).execute(payload)
+  const address = delivery?.user?.email ?? delivery?.recipient.email
+  if (!delivery || !address || delivery.user?.emailNotifications === false) {
+    return
+  }
+  const { notification, business, recipient, user, creatorLanguage } = delivery
+  const { language, t } = await loadTranslator(user?.language ?? creatorLanguage ?? DEFAULT_LANGUAGE)
+  const formatter = createFormatter(business.currency, language)
+  const content = describeNotification(notification, { role: recipient.role, t, formatter })
+  await mailer.sendMail({
+    to: address,
+    language,
+    subject: content.title,
+    paragraphs: [content.message, ...content.lines],
+    link: user ? { label: content.linkLabel, url: config.publicUrl + buildRoutePath(content.route) } : undefined,
+    footer: t(`notifications.footer.${user ? 'withAccount' : 'withoutAccount'}`, { businessName: business.name }),
+    sender: business,
+  })
+}
