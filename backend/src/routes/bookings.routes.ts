@@ -1,4 +1,5 @@
 import * as changeController from '../controllers/booking-changes.controller'
+import * as detailController from '../controllers/booking-details.controller'
 import * as statusController from '../controllers/booking-status.controller'
 import * as controller from '../controllers/bookings.controller'
 import { bindEndpoint } from './bind-endpoint'
@@ -6,6 +7,8 @@ import { bindEndpoint } from './bind-endpoint'
 export const bookingRoutes = [
   bindEndpoint('listBookings', controller.listBookings),
   bindEndpoint('createBooking', controller.createBooking),
+  bindEndpoint('quoteBooking', detailController.quoteBooking),
+  bindEndpoint('getBooking', detailController.getBooking),
   bindEndpoint('updateBooking', controller.updateBooking),
   bindEndpoint('confirmBooking', statusController.confirmBooking),
   bindEndpoint('startBooking', statusController.startBooking),

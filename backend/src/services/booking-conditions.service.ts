@@ -1,5 +1,5 @@
 import type { IsoDate } from '@rentlark/domain'
-import { and, eq, gte, inArray, isNotNull, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm'
+import { and, eq, gte, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { bookingItems, bookings } from '../models/bookings.model'
 
@@ -16,12 +16,11 @@ export const matchOpenBookings = ({ business, today }: BusinessContext): SQL | u
 // For the filters below, an undefined value gives no condition.
 
 /** Matches confirmed bookings that start, or active bookings that end, on `today` or earlier. */
-export const matchDueBookings = (due: 'pickup' | 'return' | undefined, today: IsoDate | Placeholder): SQL | undefined =>
-  // A literal status lets a prepared statement use the partial index.
+export const matchDueBookings = (due: 'pickup' | 'return' | undefined, today: IsoDate): SQL | undefined =>
   due &&
   {
-    pickup: sql`${bookings.status} = 'confirmed' and ${bookings.start} <= ${today}`,
-    return: sql`${bookings.status} = 'active' and ${bookings.end} <= ${today}`,
+    pickup: and(eq(bookings.status, 'confirmed'), lte(bookings.start, today)),
+    return: and(eq(bookings.status, 'active'), lte(bookings.end, today)),
   }[due]
 
 export const matchPendingChange = (hasPendingChange: boolean | undefined): SQL | undefined =>

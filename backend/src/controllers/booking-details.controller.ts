@@ -1,0 +1,84 @@
+import {
+  assessEligibility,
+  calculateDeposit,
+  calculatePriceLines,
+  isItemBookable,
+  isStartFixed,
+  listDocumentWarnings,
+  summarizeBilling,
+} from '@rentlark/domain'
+import { eq } from 'drizzle-orm'
+import { defineStatement } from '../db/database'
+import { requireRow } from '../errors'
+import { bookings } from '../models/bookings.model'
+import { memberships } from '../models/memberships.model'
+import type { Handler } from '../routes/handler'
+import { BILLED_DOCUMENTS } from '../services/billing.service'
+import { priceTerms } from '../services/booking-edits.service'
+import { resolveClientId, resolveSelection } from '../services/booking-sources.service'
+import {
+  BOOKING_RECORD_COLUMNS,
+  IDENTIFIED_BOOKING,
+  identifyBooking,
+  loadBooking,
+  presentBooking,
+} from '../services/bookings.service'
+import { loadClientWithDocuments, selectClientDocuments } from '../services/eligibility.service'
+import { findConflicts } from '../services/reservations.service'
+
+const selectBookingDetail = defineStatement((db) =>
+  db
+    .select({
+      ...BOOKING_RECORD_COLUMNS,
+      clientEmail: memberships.email,
+      clientPhone: memberships.phone,
+      onboarding: memberships.onboarding,
+      documents: selectClientDocuments(bookings.clientId),
+      billedDocuments: BILLED_DOCUMENTS,
+    })
+    .from(bookings)
+    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
+    .where(IDENTIFIED_BOOKING)
+    .prepare('select_booking_detail'),
+)
+
+export const getBooking: Handler<'getBooking'> = async (context, { params: { bookingId } }) => {
+  const { db, business, today } = context
+  const booking = requireRow(
+    await selectBookingDetail(db).execute(identifyBooking(context, bookingId)),
+    `bookingId ${bookingId}`,
+  )
+  const priceLines = calculatePriceLines(booking)
+  return {
+    ...booking,
+    ...presentBooking(context, booking),
+    ...summarizeBilling({ status: booking.status, priceLines }, booking.billedDocuments),
+    priceLines,
+    deposit: calculateDeposit(booking),
+    eligibility: assessEligibility(booking, business.requiredDocTypes, today),
+    documentWarnings: listDocumentWarnings(booking.documents, business.requiredDocTypes, booking.end),
+  }
+}
+
+export const quoteBooking: Handler<'quoteBooking'> = async (context, { body }) => {
+  const { requiredDocTypes } = context.business
+  const booking = body.bookingId ? await loadBooking(context, body.bookingId) : undefined
+  const clientId = resolveClientId(context, body.clientId)
+  const [{ lines, itemSources, addedItems }, client] = await Promise.all([
+    resolveSelection(context, body, booking),
+    clientId ? loadClientWithDocuments(context, clientId) : null,
+  ])
+  const terms = priceTerms({ start: body.start, end: body.end, ...lines })
+  const itemsToHandOver = booking && isStartFixed(booking) ? addedItems : itemSources
+  return {
+    subtotal: terms.subtotal,
+    priceLines: calculatePriceLines(terms),
+    deposit: calculateDeposit(terms),
+    conflicts: await findConflicts(context, { ...booking, ...terms }),
+    unavailableItems: itemsToHandOver
+      .filter((item) => !isItemBookable(item))
+      .map((item) => ({ ...item, itemId: item.id })),
+    eligibility: client && assessEligibility(client, requiredDocTypes, context.today),
+    documentWarnings: client ? listDocumentWarnings(client.documents, requiredDocTypes, terms.end) : [],
+  }
+}

@@ -1,0 +1,79 @@
+import type { Booking, Route } from '@rentlark/contract'
+import { countRentalDays, type BookingStatus, type DateRange } from '@rentlark/domain'
+import { useMemo } from 'react'
+import { compact, useBusiness, useTranslation, type Action, type Badge, type RecordSummary, type Tone } from '../..'
+
+export const BOOKING_STATUS_TONES: Record<BookingStatus, Tone> = {
+  requested: 'warning',
+  confirmed: 'info',
+  active: 'accent',
+  completed: 'success',
+  cancelled: 'neutral',
+}
+
+export const getBookingRoute = ({ id }: Pick<Booking, 'id'>): Route => ({ name: 'booking', bookingId: id })
+
+export interface BookingPresenter {
+  /** Returns "Marquee", or "120 × Chair". */
+  describeLine: (line: { name: string; qty: number }) => string
+  /** Names the first item, and counts the others. */
+  describeItems: (booking: Booking) => string
+  describeLength: (range: DateRange) => string
+  listBadges: (booking: Booking) => Badge[]
+  /** The badges of `listBadges` that call for attention. */
+  listAlertBadges: (booking: Booking) => Badge[]
+  getSummary: (booking: Booking, options?: { hasClientName?: boolean }) => RecordSummary
+  /** Returns the action that opens the booking form, filled in with `presets`. */
+  getCreateAction: (presets?: Route['query']) => Action
+}
+
+export const useBookingPresenter = (): BookingPresenter => {
+  const { t } = useTranslation()
+  const { business, membership, isManager, formatter } = useBusiness()
+
+  return useMemo(() => {
+    const describeLine: BookingPresenter['describeLine'] = ({ name, qty }) =>
+      qty === 1 ? name : t('bookings.quantityOf', { name, qty: formatter.formatNumber(qty) })
+
+    const describeItems = ({ items, itemName }: Booking): string => {
+      const name = describeLine({ name: itemName, qty: items[0]?.qty ?? 1 })
+      return items.length > 1 ? t('bookings.moreItems', { name, count: items.length - 1 }) : name
+    }
+
+    const listAlertBadges = ({ status, start, isOverdue, pendingChange }: Booking): Badge[] =>
+      compact<Badge>([
+        isOverdue && { label: t('bookings.overdue'), tone: 'danger' },
+        status === 'confirmed' && start < business.today && { label: t('bookings.latePickup'), tone: 'warning' },
+        pendingChange && { label: t('bookings.changeRequested'), tone: 'warning' },
+      ])
+
+    const listBadges = (booking: Booking): Badge[] => [
+      { label: t(`bookings.statuses.${booking.status}`), tone: BOOKING_STATUS_TONES[booking.status] },
+      ...listAlertBadges(booking),
+    ]
+
+    return {
+      describeLine,
+      describeItems,
+      describeLength: (range) => t('common.dayCount', { count: countRentalDays(range) }),
+      listBadges,
+      listAlertBadges,
+      getSummary: (booking, { hasClientName = isManager } = {}) => ({
+        key: booking.id,
+        title: hasClientName ? booking.clientName : describeItems(booking),
+        lines: compact([
+          hasClientName && describeItems(booking),
+          `#${booking.number} · ${formatter.formatDateRange(booking)}`,
+        ]),
+        trailingText: formatter.formatAmount(booking.subtotal),
+        badges: listBadges(booking),
+        route: getBookingRoute(booking),
+      }),
+      getCreateAction: (presets) => ({
+        label: t(`bookings.add.${membership.role}`),
+        icon: 'add',
+        route: { name: 'newBooking', query: presets },
+      }),
+    }
+  }, [business.today, formatter, isManager, membership.role, t])
+}

@@ -1,0 +1,45 @@
+import type { BookingQuote } from '@rentlark/contract'
+import type { BookingPriceLine } from '@rentlark/domain'
+import { compact, useFormatter, useTranslation, type AmountRow } from '../..'
+
+export interface PricePresenter {
+  /** Returns the factors of a line's amount, such as "2 × 3 days × $50.00". */
+  describePriceLine: (line: Pick<BookingPriceLine, 'qty' | 'dayCount' | 'unitAmount'>) => string
+  /** Returns the lines, the subtotal and any deposit. */
+  listPriceRows: (price: Pick<BookingQuote, 'priceLines' | 'subtotal' | 'deposit'>) => AmountRow[]
+  getDifferenceRow: (difference: number) => AmountRow
+}
+
+export const usePricePresenter = (): PricePresenter => {
+  const { t } = useTranslation()
+  const { formatAmount, formatNumber } = useFormatter()
+
+  const describePriceLine: PricePresenter['describePriceLine'] = ({ qty, dayCount, unitAmount }) =>
+    compact([
+      (qty !== 1 || dayCount === null) && formatNumber(qty),
+      dayCount !== null && t('common.dayCount', { count: dayCount }),
+      formatAmount(unitAmount),
+    ]).join(' × ')
+
+  return {
+    describePriceLine,
+    listPriceRows: ({ priceLines, subtotal, deposit }) =>
+      compact<AmountRow>([
+        ...priceLines.map((line) => ({
+          label: line.label,
+          description: describePriceLine(line),
+          amount: formatAmount(line.amount),
+        })),
+        { label: t('bookings.price.subtotal'), amount: formatAmount(subtotal), isTotal: true },
+        deposit > 0 && {
+          label: t('bookings.price.deposit'),
+          description: t('bookings.price.depositHint'),
+          amount: formatAmount(deposit),
+        },
+      ]),
+    getDifferenceRow: (difference) => ({
+      label: t('bookings.price.difference'),
+      amount: `${difference > 0 ? '+' : ''}${formatAmount(difference)}`,
+    }),
+  }
+}
