@@ -56,6 +56,7 @@ export const createRuntime = (platform: Platform): Runtime => {
       connectivity.store.subscribe(({ isOffline }) => {
         if (!isOffline) {
           void cache.queryClient.invalidateQueries({}, { cancelRefetch: false })
+          void session.synchronize()
         }
       }),
       platform.subscribeToFocus((isFocused) => {
