@@ -185,11 +185,18 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_counters" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"last_value" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
 	"booking_id" uuid NOT NULL,
+	"booking_number" integer NOT NULL,
 	"client_id" uuid NOT NULL,
+	"client_name" text COLLATE natural_order NOT NULL,
 	"number" text,
 	"lines" jsonb NOT NULL,
 	"tax_total" bigint DEFAULT 0 NOT NULL,
@@ -198,12 +205,15 @@ CREATE TABLE "invoices" (
 	"status" text DEFAULT 'draft' NOT NULL,
 	"issue_date" date,
 	"due_date" date NOT NULL,
-	"seller" jsonb,
-	"buyer" jsonb,
-	"rental_period" jsonb,
+	"has_fixed_due_date" boolean DEFAULT false NOT NULL,
+	"seller" jsonb NOT NULL,
+	"buyer" jsonb NOT NULL,
+	"rental_period" jsonb NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(number, '') || chr(31) || coalesce(client_name, ''))) STORED NOT NULL,
 	CONSTRAINT "invoices_id_businessId_unique" UNIQUE("id","business_id"),
-	CONSTRAINT "invoices_businessId_number_unique" UNIQUE("business_id","number"),
+	CONSTRAINT "invoices_number_unique" UNIQUE("business_id","number"),
+	CONSTRAINT "invoices_number_check" CHECK (("invoices"."status" = 'draft') = ("invoices"."number" is null)),
 	CONSTRAINT "invoices_paid_check" CHECK ("invoices"."paid" between 0 and "invoices"."total")
 );
 --> statement-breakpoint
@@ -282,14 +292,20 @@ CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
 	"invoice_id" uuid NOT NULL,
+	"invoice_number" text NOT NULL,
 	"booking_id" uuid NOT NULL,
 	"client_id" uuid NOT NULL,
+	"client_name" text COLLATE natural_order NOT NULL,
 	"amount" bigint NOT NULL,
 	"method" text NOT NULL,
 	"provider_ref" text,
 	"reference" text DEFAULT '' NOT NULL,
 	"status" text NOT NULL,
 	"at" timestamp(3) with time zone NOT NULL,
+	"checkout_status" text,
+	"checkout_url" text,
+	"return_url" text,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(invoice_number, '') || chr(31) || coalesce(client_name, '') || chr(31) || coalesce(reference, '') || chr(31) || coalesce(provider_ref, ''))) STORED NOT NULL,
 	CONSTRAINT "payments_id_businessId_unique" UNIQUE("id","business_id"),
 	CONSTRAINT "payments_amount_check" CHECK ("payments"."amount" > 0)
 );
@@ -365,8 +381,10 @@ ALTER TABLE "incidents" ADD CONSTRAINT "incidents_reporter_id_fk" FOREIGN KEY ("
 ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_membership_id_fk" FOREIGN KEY ("membership_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_fk" FOREIGN KEY ("inviter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_name_fk" FOREIGN KEY ("client_id","client_name") REFERENCES "public"."memberships"("id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_fk" FOREIGN KEY ("uploader_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_attachments" ADD CONSTRAINT "media_attachments_media_id_fk" FOREIGN KEY ("media_id","business_id") REFERENCES "public"."media"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +395,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_fk" FOREI
 ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_id_fk" FOREIGN KEY ("invoice_id","business_id") REFERENCES "public"."invoices"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_client_name_fk" FOREIGN KEY ("client_id","client_name") REFERENCES "public"."memberships"("id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +435,11 @@ CREATE UNIQUE INDEX "invoices_draft_index" ON "invoices" USING btree ("booking_i
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_created_at_id_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_client_id_created_at_id_index" ON "invoices" USING btree ("client_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_status_created_at_id_index" ON "invoices" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_due_date_id_index" ON "invoices" USING btree ("business_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "invoices_business_id_total_id_index" ON "invoices" USING btree ("business_id","total","id");--> statement-breakpoint
+CREATE INDEX "invoices_unpaid_index" ON "invoices" USING btree ("business_id","created_at","id","due_date") WHERE "invoices"."status" in ('issued', 'part_paid');--> statement-breakpoint
+CREATE INDEX "invoices_search_text_index" ON "invoices" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code_index" ON "items" USING btree ("business_id",lower("code")) WHERE "items"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "items_business_id_category_name_id_index" ON "items" USING btree ("business_id","category","name","id");--> statement-breakpoint
@@ -433,9 +457,14 @@ CREATE INDEX "memberships_business_id_email_index" ON "memberships" USING btree 
 CREATE INDEX "memberships_search_text_index" ON "memberships" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_created_at_id_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_pending_checkout_index" ON "payments" USING btree ("invoice_id") WHERE "payments"."checkout_status" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_at_id_index" ON "payments" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "payments_client_id_at_id_index" ON "payments" USING btree ("client_id","at","id");--> statement-breakpoint
+CREATE INDEX "payments_business_id_status_at_id_index" ON "payments" USING btree ("business_id","status","at","id");--> statement-breakpoint
+CREATE INDEX "payments_business_id_method_at_id_index" ON "payments" USING btree ("business_id","method","at","id");--> statement-breakpoint
+CREATE INDEX "payments_business_id_amount_id_index" ON "payments" USING btree ("business_id","amount","id");--> statement-breakpoint
+CREATE INDEX "payments_search_text_index" ON "payments" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "reservations_item_id_held_until_index" ON "reservations" USING btree ("item_id","held_until");--> statement-breakpoint
 CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

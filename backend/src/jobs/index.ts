@@ -1,4 +1,5 @@
 import type { Context } from '../context'
+import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
 import { sendExpiryReminders } from './expiry-reminders.job'
 import type { JobPayloads } from './job-queue'
@@ -25,4 +26,5 @@ export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
+  reconcileCheckouts: { cron: '* * * * *', run: reconcileCheckouts },
 } satisfies Record<string, ScheduledJob>

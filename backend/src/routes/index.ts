@@ -7,10 +7,12 @@ import { businessRoutes } from './businesses.routes'
 import { complianceRoutes } from './compliance.routes'
 import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
+import { invoiceRoutes } from './invoices.routes'
 import { itemRoutes } from './items.routes'
 import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
 import { notificationRoutes } from './notifications.routes'
+import { paymentRoutes } from './payments.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -23,10 +25,12 @@ export const ROUTES: RouteBinding[] = [
   ...complianceRoutes,
   ...documentRoutes,
   ...inviteRoutes,
+  ...invoiceRoutes,
   ...itemRoutes,
   ...mediaRoutes,
   ...membershipRoutes,
   ...notificationRoutes,
+  ...paymentRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

@@ -18,6 +18,8 @@ export const paymentSchema = z.object({
   /** Free text, such as a bank reference. */
   reference: z.string(),
   status: z.enum(PAYMENT_STATUSES),
+  /** Null unless the method is card. Tells a declined payment from a cancelled one. */
+  checkoutStatus: z.enum(CHECKOUT_STATUSES).nullable(),
   at: z.number(),
 })
 
@@ -43,6 +45,17 @@ export const paymentIntentSchema = z.object({ id: z.string(), amount: z.number()
 
 export type PaymentIntent = z.output<typeof paymentIntentSchema>
 
+/** The link with which the `checkoutReturn` page reopens the phone app. */
+export const PHONE_CHECKOUT_RETURN_URI = 'rentlark://checkout-return'
+
+const paymentIntentInputSchema = z.object({
+  invoiceId: idSchema,
+  /** The app to which a new checkout returns. The default is `web`. */
+  app: z.enum(['web', 'phone']).optional(),
+})
+
+export type PaymentIntentInput = z.output<typeof paymentIntentInputSchema>
+
 const checkoutResultSchema = z.object({ result: z.enum(CHECKOUT_STATUSES) })
 
 const COLLECTION = `${BUSINESS_PATH}/payments` as const
@@ -63,11 +76,12 @@ export const paymentEndpoints = {
   getPayment: { method: 'get', path: RECORD, access: MEMBERS, response },
   confirmPayment: { method: 'post', path: `${RECORD}/confirm`, access: MANAGERS, response },
   rejectPayment: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, response },
+  /** Opens a checkout for the invoice's balance, or returns the one that is still pending. */
   createPaymentIntent: {
     method: 'post',
     path: INTENTS,
     access: MEMBERS,
-    body: z.object({ invoiceId: idSchema }),
+    body: paymentIntentInputSchema,
     response: paymentIntentSchema,
     status: 201,
   },

@@ -1,0 +1,15 @@
+import { eq, getTableName, sql, type SQL } from 'drizzle-orm'
+import { foreignKey, type AnyPgColumn, type ForeignKeyBuilder } from 'drizzle-orm/pg-core'
+import { memberships } from './memberships.model'
+
+/** Makes PostgreSQL keep `clientName`, and so a search column that is generated from it, current after a rename. */
+export const referenceClientName = (clientId: AnyPgColumn, clientName: AnyPgColumn): ForeignKeyBuilder =>
+  foreignKey({
+    name: `${getTableName(clientName.table)}_client_name_fk`,
+    columns: [clientId, clientName],
+    foreignColumns: [memberships.id, memberships.name],
+  }).onUpdate('cascade')
+
+/** The `clientName` of a new row. The lock waits for a concurrent rename, which would violate the foreign key. */
+export const selectClientName = (clientId: string): SQL<string> =>
+  sql`(select ${memberships.name} from ${memberships} where ${eq(memberships.id, clientId)} for key share)`

@@ -1,0 +1,103 @@
+import type { NotificationType } from '@rentlark/contract'
+import { applyPayment } from '@rentlark/domain'
+import { eq } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchRecord } from '../db/conditions'
+import { getSingleRow, requireRow } from '../errors'
+import { selectClientName } from '../models/client-name'
+import type { InvoiceRow } from '../models/invoices.model'
+import { payments, type PaymentRow } from '../models/payments.model'
+import { diffFields, recordAuditEvent, type AuditEvent, type AuditSubject } from './audit.service'
+import { lockInvoice, saveInvoiceChanges } from './invoices.service'
+import { enqueueNotification, type NotificationInput } from './notifications.service'
+
+type NewPayment = Pick<
+  typeof payments.$inferInsert,
+  'id' | 'amount' | 'method' | 'status' | 'reference' | 'checkoutStatus' | 'returnUrl'
+>
+
+const describePayment = ({ id, invoiceNumber, invoiceId, bookingId }: PaymentRow): AuditSubject => ({
+  recordType: 'payment',
+  recordId: id,
+  recordLabel: invoiceNumber,
+  parentIds: [invoiceId, bookingId],
+})
+
+/** Returns a payment that the caller may read, or throws 404. */
+export const loadPayment = async (context: BusinessContext, paymentId: string): Promise<PaymentRow> =>
+  requireRow(
+    await context.db
+      .select()
+      .from(payments)
+      .where(matchRecord(context, payments, paymentId)),
+    `paymentId ${paymentId}`,
+  )
+
+/** Returns a payment and its invoice as they are under the lock of their booking. */
+export const lockPayment = async (
+  context: BusinessContext,
+  { id, invoiceId }: PaymentRow,
+): Promise<{ invoice: InvoiceRow; payment: PaymentRow }> => ({
+  invoice: await lockInvoice(context, invoiceId),
+  payment: await loadPayment(context, id),
+})
+
+/** Adds a payment to a locked, issued invoice, without changing the invoice. */
+export const insertPayment = async (
+  context: BusinessContext,
+  { id: invoiceId, number, businessId, bookingId, clientId }: InvoiceRow,
+  fields: NewPayment,
+): Promise<PaymentRow> => {
+  const payment = getSingleRow(
+    await context.db
+      .insert(payments)
+      .values({
+        ...fields,
+        businessId,
+        invoiceId,
+        invoiceNumber: number ?? '',
+        bookingId,
+        clientId,
+        clientName: selectClientName(clientId),
+        at: context.now,
+      })
+      .returning(),
+  )
+  const { amount, method, status } = payment
+  const changes = diffFields<Partial<PaymentRow>>({}, { amount, method, status })
+  await recordAuditEvent(context, { ...describePayment(payment), action: 'created', changes })
+  return payment
+}
+
+/** Gives a pending payment its final status. */
+export const finalizePayment = async (
+  context: BusinessContext,
+  payment: PaymentRow,
+  update: Pick<NewPayment, 'status' | 'checkoutStatus'>,
+  action: AuditEvent['action'],
+): Promise<PaymentRow> => {
+  await context.db.update(payments).set(update).where(eq(payments.id, payment.id))
+  await recordAuditEvent(context, { ...describePayment(payment), action, changes: diffFields(payment, update) })
+  return { ...payment, ...update }
+}
+
+export const notifyOfPayment = (
+  context: BusinessContext,
+  { invoiceId, invoiceNumber, clientName, amount }: PaymentRow,
+  type: NotificationType,
+  recipient: NotificationInput['recipient'],
+): Promise<void> =>
+  enqueueNotification(context, { recipient, type, recordId: invoiceId, params: { invoiceNumber, clientName, amount } })
+
+/** Adds a succeeded payment to the paid amount of its locked invoice, and notifies both parties. */
+export const receivePayment = async (
+  context: BusinessContext,
+  invoice: InvoiceRow,
+  payment: PaymentRow,
+): Promise<void> => {
+  await saveInvoiceChanges(context, invoice, applyPayment(invoice, payment.amount))
+  await notifyOfPayment(context, payment, 'payment_received', { clientId: payment.clientId })
+  if (payment.method === 'card') {
+    await notifyOfPayment(context, payment, 'payment_received', 'managers')
+  }
+}
