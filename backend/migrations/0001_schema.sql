@@ -165,7 +165,27 @@ CREATE TABLE "incidents" (
 	"occurred_at" timestamp(3) with time zone NOT NULL,
 	"description" text NOT NULL,
 	"status" text DEFAULT 'open' NOT NULL,
-	"resolution" text DEFAULT '' NOT NULL
+	"resolution" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(description, ''))) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"item_id" uuid,
+	"reporter_id" uuid NOT NULL,
+	"image_keys" uuid[] NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"checklist" jsonb NOT NULL,
+	"has_issue" boolean GENERATED ALWAYS AS (checklist @> '[{"result": "issue"}]') STORED NOT NULL,
+	"reading" double precision,
+	"previous_reading" double precision,
+	"notes" text DEFAULT '' NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"reviewed_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -378,6 +398,10 @@ ALTER TABLE "incidents" ADD CONSTRAINT "incidents_booking_id_fk" FOREIGN KEY ("b
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_reporter_id_fk" FOREIGN KEY ("reporter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_reporter_id_fk" FOREIGN KEY ("reporter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_membership_id_fk" FOREIGN KEY ("membership_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_fk" FOREIGN KEY ("inviter_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -425,7 +449,20 @@ CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" U
 CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_search_text_index" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "incidents_booking_id_index" ON "incidents" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_client_id_occurred_at_id_index" ON "incidents" USING btree ("client_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_item_id_occurred_at_id_index" ON "incidents" USING btree ("item_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_business_id_status_occurred_at_id_index" ON "incidents" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_business_id_type_occurred_at_id_index" ON "incidents" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_search_text_index" ON "incidents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "inspections_booking_id_index" ON "inspections" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_at_id_index" ON "inspections" USING btree ("business_id","at","id");--> statement-breakpoint
+CREATE INDEX "inspections_client_id_at_id_index" ON "inspections" USING btree ("client_id","at","id");--> statement-breakpoint
+CREATE INDEX "inspections_item_id_at_id_index" ON "inspections" USING btree ("item_id","at","id");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_kind_at_id_index" ON "inspections" USING btree ("business_id","kind","at","id");--> statement-breakpoint
+CREATE INDEX "inspections_business_id_has_issue_at_id_index" ON "inspections" USING btree ("business_id","has_issue","at","id");--> statement-breakpoint
+CREATE INDEX "inspections_unreviewed_index" ON "inspections" USING btree ("business_id","at","id") WHERE "inspections"."reviewed_at" is null;--> statement-breakpoint
 CREATE INDEX "invites_business_id_created_at_id_index" ON "invites" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_status_created_at_id_index" ON "invites" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_business_id_name_id_index" ON "invites" USING btree ("business_id","name","id");--> statement-breakpoint

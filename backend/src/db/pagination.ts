@@ -46,17 +46,30 @@ const matchRowsAfter = (cursor: string, { keys, isDescending }: PageOrder): SQL 
   return sql`${keys} ${sql.raw(isDescending ? '<' : '>')} ${values}`
 }
 
+const selectJoinedFields = (
+  db: Database,
+  { table, joins = [] }: Pick<PageSource<SelectedFields>, 'table' | 'joins'>,
+  fields: SelectedFields,
+): PgSelect =>
+  joins.reduce<PgSelect>(
+    (select, [joinedTable, on]) => select.leftJoin(joinedTable, on),
+    db.select(fields).from(table).$dynamic(),
+  )
+
+/** Reads all matching rows, so that a detail can share the columns and joins of its list. */
+export const fetchRows = async <Columns extends SelectedFields>(
+  db: Database,
+  source: Omit<PageSource<Columns>, 'order'>,
+): Promise<SelectResultFields<Columns>[]> =>
+  (await selectJoinedFields(db, source, source.columns).where(and(...source.where))) as SelectResultFields<Columns>[]
+
 /** Reads one page by keyset pagination, so that the last page costs what the first does. */
 export const fetchPage = async <Columns extends SelectedFields>(
   db: Database,
   { limit, cursor, includeTotal }: ListQuery,
-  { table, columns, joins = [], where, order }: PageSource<Columns>,
+  { table, columns, joins, where, order }: PageSource<Columns>,
 ): Promise<Page<SelectResultFields<Columns>>> => {
-  const selectFields = (fields: SelectedFields): PgSelect =>
-    joins.reduce<PgSelect>(
-      (select, [joinedTable, on]) => select.leftJoin(joinedTable, on),
-      db.select(fields).from(table).$dynamic(),
-    )
+  const selectFields = (fields: SelectedFields): PgSelect => selectJoinedFields(db, { table, joins }, fields)
   const cursorValues = sql<string[]>`json_build_array(${sql.join(
     order.keys.map((key) => sql`(${key})::text`),
     sql`, `,

@@ -1,34 +1,24 @@
 import type { IncidentStatus, IncidentType } from '@rentlark/domain'
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
-import { bookings } from './bookings.model'
-import { referenceInBusiness } from './business-scope'
-import { idColumn, instant } from './columns'
-import { items } from './items.model'
-import { memberships } from './memberships.model'
+import { index, pgTable, text } from 'drizzle-orm/pg-core'
+import { bookingReportColumns, defineBookingReportKeys } from './booking-report'
+import { buildSearchText, createSearchIndex, instant } from './columns'
 
 export const incidents = pgTable(
   'incidents',
   {
-    id: idColumn(),
-    businessId: uuid().notNull(),
-    bookingId: uuid().notNull(),
-    clientId: uuid().notNull(),
-    itemId: uuid(),
-    reporterId: uuid().notNull(),
-    imageKeys: uuid().array().notNull(),
-    createdAt: instant().notNull(),
+    ...bookingReportColumns,
     type: text().$type<IncidentType>().notNull(),
     occurredAt: instant().notNull(),
     description: text().notNull(),
     status: text().$type<IncidentStatus>().notNull().default('open'),
     resolution: text().notNull().default(''),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('description')),
   },
   (table) => [
-    referenceInBusiness(table.businessId, table.bookingId, bookings),
-    referenceInBusiness(table.businessId, table.clientId, memberships),
-    referenceInBusiness(table.businessId, table.itemId, items),
-    referenceInBusiness(table.businessId, table.reporterId, memberships),
-    index().on(table.businessId, table.occurredAt, table.id),
+    ...defineBookingReportKeys(table, table.occurredAt),
+    index().on(table.businessId, table.status, table.occurredAt, table.id),
+    index().on(table.businessId, table.type, table.occurredAt, table.id),
+    createSearchIndex(table.searchText),
   ],
 )
 

@@ -9,6 +9,8 @@ import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
 import { itemRoutes } from './items.routes'
+import { incidentRoutes } from './incidents.routes'
+import { inspectionRoutes } from './inspections.routes'
 import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
 import { notificationRoutes } from './notifications.routes'
@@ -27,6 +29,8 @@ export const ROUTES: RouteBinding[] = [
   ...inviteRoutes,
   ...invoiceRoutes,
   ...itemRoutes,
+  ...incidentRoutes,
+  ...inspectionRoutes,
   ...mediaRoutes,
   ...membershipRoutes,
   ...notificationRoutes,

@@ -22,6 +22,8 @@ export const bookingReportSchema = z.object({
   createdAt: z.number(),
 })
 
+export type BookingReport = z.output<typeof bookingReportSchema>
+
 export const bookingReportInputSchema = z.object({
   bookingId: idSchema,
   /** The default is the booking's item, if it has only one. */
@@ -34,3 +36,5 @@ export const bookingReportQuerySchema = listQuerySchema.extend({
   clientId: idSchema.optional(),
   itemId: idSchema.optional(),
 })
+
+export type BookingReportQuery = z.output<typeof bookingReportQuerySchema>

@@ -5,11 +5,11 @@ export const uploads = {
   explanation:
     'Ihre Uploads sind auf diesem Gerät gespeichert. Sie werden gesendet, sobald Rentlark geöffnet und online ist.',
   queued: 'Auf diesem Gerät gespeichert. Das Senden erfolgt automatisch.',
-  sent: { document: 'Dokument gesendet', incident: 'Meldung gesendet', inspection: 'Prüfbericht gesendet' },
+  sent: { document: 'Dokument gesendet', incident: 'Meldung gesendet', inspection: 'Inspektionsbericht gesendet' },
   refused: {
     document: 'Ihr Dokument konnte nicht gesendet werden. Sie finden es unter Uploads.',
     incident: 'Ihre Meldung konnte nicht gesendet werden. Sie finden sie unter Uploads.',
-    inspection: 'Ihr Prüfbericht konnte nicht gesendet werden. Sie finden ihn unter Uploads.',
+    inspection: 'Ihr Inspektionsbericht konnte nicht gesendet werden. Sie finden ihn unter Uploads.',
   },
   storageFailed:
     'Das Speichern auf Ihrem Gerät ist fehlgeschlagen. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',

@@ -1,0 +1,117 @@
+import type { Incident, NotificationParams } from '@rentlark/contract'
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
+import type { MemberContext } from '../context'
+import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
+import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { getSingleRow, requireRow } from '../errors'
+import { bookings } from '../models/bookings.model'
+import { incidents } from '../models/incidents.model'
+import type { Handler } from '../routes/handler'
+import { diffFields, recordAuditEvent } from '../services/audit.service'
+import {
+  describeReport,
+  listReportJoins,
+  matchReportFilters,
+  registerReport,
+  REPORT_NAME_COLUMNS,
+  resolveReportSubject,
+} from '../services/booking-reports.service'
+import { enqueueNotification } from '../services/notifications.service'
+
+const INCIDENT_SOURCE = {
+  table: incidents,
+  columns: { ...getTableColumns(incidents), ...REPORT_NAME_COLUMNS },
+  joins: listReportJoins(incidents),
+}
+
+const loadIncident = async (context: MemberContext, incidentId: string): Promise<Incident> =>
+  requireRow(
+    await fetchRows(context.db, { ...INCIDENT_SOURCE, where: [matchRecord(context, incidents, incidentId)] }),
+    `incidentId ${incidentId}`,
+  )
+
+/** Matches the description or the booking. Unlike OR across two tables, a union can use both trigram indexes. */
+const matchIncidentSearch = (context: MemberContext, search: string): SQL =>
+  inArray(
+    incidents.id,
+    context.db
+      .select({ id: incidents.id })
+      .from(incidents)
+      .where(and(matchScope(context, incidents), matchSearch(incidents.searchText, search)))
+      .unionAll(
+        context.db
+          .select({ id: incidents.id })
+          .from(incidents)
+          .innerJoin(bookings, eq(bookings.id, incidents.bookingId))
+          .where(and(matchScope(context, bookings), matchSearch(bookings.searchText, search))),
+      ),
+  )
+
+const buildNotificationParams = ({
+  bookingNumber,
+  clientName,
+  itemName,
+  resolution,
+}: Incident): NotificationParams => ({
+  bookingNumber,
+  clientName,
+  itemName: itemName ?? undefined,
+  reason: resolution || undefined,
+})
+
+export const listIncidents: Handler<'listIncidents'> = (context, { query }) =>
+  fetchPage(context.db, query, {
+    ...INCIDENT_SOURCE,
+    where: [
+      ...matchReportFilters(context, incidents, query),
+      matchFilter(incidents.status, query.status),
+      matchFilter(incidents.type, query.type),
+      query.search ? matchIncidentSearch(context, query.search) : undefined,
+    ],
+    order: resolveOrder(query.sort, { occurredAt: [incidents.occurredAt, incidents.id] }),
+  })
+
+export const createIncident: Handler<'createIncident'> = async (context, { body }) => {
+  const subject = await resolveReportSubject(context, body)
+  const row = getSingleRow(
+    await context.db
+      .insert(incidents)
+      .values({ ...body, ...subject })
+      .returning(),
+  )
+  const incident = { ...subject, ...row }
+  await registerReport(context, 'incident', incident)
+  await enqueueNotification(context, {
+    recipient: 'managers',
+    type: 'incident_reported',
+    recordId: incident.id,
+    params: buildNotificationParams(incident),
+  })
+  return incident
+}
+
+export const getIncident: Handler<'getIncident'> = (context, { params }) => loadIncident(context, params.incidentId)
+
+/** Changes the status or the reply. The client is notified of a new reply, and when the incident closes. */
+export const updateIncident: Handler<'updateIncident'> = async (context, { params: { incidentId }, body }) => {
+  const matchIncident = matchRecord(context, incidents, incidentId)
+  await context.db.select({ id: incidents.id }).from(incidents).where(matchIncident).for('no key update')
+  const previousIncident = await loadIncident(context, incidentId)
+  const incident = { ...previousIncident, ...body }
+  const changes = diffFields(previousIncident, body)
+  if (!changes) {
+    return incident
+  }
+  await context.db.update(incidents).set(body).where(matchIncident)
+  await recordAuditEvent(context, { ...describeReport('incident', incident), action: 'updated', changes })
+  const hasClosed = changes.status?.to === 'closed'
+  if (hasClosed || changes.resolution?.to) {
+    await enqueueNotification(context, {
+      recipient: { clientId: incident.clientId },
+      type: hasClosed ? 'incident_closed' : 'incident_replied',
+      recordId: incident.id,
+      params: buildNotificationParams(incident),
+    })
+  }
+  return incident
+}

@@ -1,0 +1,99 @@
+import type { Inspection } from '@rentlark/contract'
+import { applyMeterReading, getMeterValue } from '@rentlark/domain'
+import { and, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm'
+import type { MemberContext } from '../context'
+import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
+import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { createFieldError, getSingleRow, requireRow } from '../errors'
+import { bookings } from '../models/bookings.model'
+import { inspections } from '../models/inspections.model'
+import { items } from '../models/items.model'
+import type { Handler } from '../routes/handler'
+import { recordAuditEvent } from '../services/audit.service'
+import {
+  describeReport,
+  listReportJoins,
+  matchReportFilters,
+  registerReport,
+  REPORT_NAME_COLUMNS,
+  resolveReportSubject,
+} from '../services/booking-reports.service'
+
+const INSPECTION_SOURCE = {
+  table: inspections,
+  columns: { ...getTableColumns(inspections), ...REPORT_NAME_COLUMNS },
+  joins: listReportJoins(inspections),
+}
+
+const loadInspection = async (context: MemberContext, inspectionId: string): Promise<Inspection> =>
+  requireRow(
+    await fetchRows(context.db, { ...INSPECTION_SOURCE, where: [matchRecord(context, inspections, inspectionId)] }),
+    `inspectionId ${inspectionId}`,
+  )
+
+/** Writes `reading` to the item's meter, unless that has a newer value. Returns the value that it replaced. */
+const updateMeter = async (
+  { db, business: { industryAddon }, now }: MemberContext,
+  { itemId, reading, at }: Pick<Inspection, 'itemId' | 'reading' | 'at'>,
+): Promise<number | null> => {
+  if (reading === null) {
+    return null
+  }
+  if (itemId === null) {
+    throw createFieldError('itemId', 'required', 'a reading on a multi-item booking requires itemId')
+  }
+  const item = getSingleRow(await db.select().from(items).where(eq(items.id, itemId)).for('no key update'))
+  const meter = applyMeterReading(industryAddon, item, { reading, at }, now)
+  if (!meter) {
+    return null
+  }
+  await db.update(items).set(meter).where(eq(items.id, itemId))
+  return getMeterValue(industryAddon, item)
+}
+
+export const listInspections: Handler<'listInspections'> = (context, { query }) =>
+  fetchPage(context.db, query, {
+    ...INSPECTION_SOURCE,
+    where: [
+      ...matchReportFilters(context, inspections, query),
+      matchFilter(inspections.kind, query.kind),
+      matchFilter(inspections.hasIssue, query.hasIssue),
+      query.reviewed === undefined ? undefined : (query.reviewed ? isNotNull : isNull)(inspections.reviewedAt),
+      query.search ? and(matchScope(context, bookings), matchSearch(bookings.searchText, query.search)) : undefined,
+    ],
+    order: resolveOrder(query.sort, { at: [inspections.at, inspections.id] }),
+  })
+
+/** A manager's own inspection needs no review. */
+export const createInspection: Handler<'createInspection'> = async (context, { body }) => {
+  const { db, membership, now } = context
+  const subject = await resolveReportSubject(context, body)
+  const fields = { ...body, ...subject, reading: body.reading ?? null, at: body.at ?? now }
+  const previousReading = await updateMeter(context, fields)
+  const reviewedAt = membership.role === 'manager' ? now : null
+  const row = getSingleRow(
+    await db
+      .insert(inspections)
+      .values({ ...fields, previousReading, reviewedAt })
+      .returning(),
+  )
+  const inspection = { ...subject, ...row }
+  await registerReport(context, 'inspection', inspection)
+  return inspection
+}
+
+export const getInspection: Handler<'getInspection'> = (context, { params }) =>
+  loadInspection(context, params.inspectionId)
+
+/** A repeat keeps the time of the first review. */
+export const reviewInspection: Handler<'reviewInspection'> = async (context, { params: { inspectionId } }) => {
+  const { rowCount } = await context.db
+    .update(inspections)
+    .set({ reviewedAt: context.now })
+    .where(and(matchRecord(context, inspections, inspectionId), isNull(inspections.reviewedAt)))
+  const inspection = await loadInspection(context, inspectionId)
+  if (rowCount) {
+    await recordAuditEvent(context, { ...describeReport('inspection', inspection), action: 'reviewed' })
+  }
+  return inspection
+}

@@ -1,0 +1,102 @@
+import type { BookingReport, BookingReportQuery } from '@rentlark/contract'
+import { eq, sql, type SQL } from 'drizzle-orm'
+import { alias, type PgTable } from 'drizzle-orm/pg-core'
+import type { MemberContext } from '../context'
+import { matchFilter, matchRecord, matchScope } from '../db/conditions'
+import { createFieldError, requireRow } from '../errors'
+import { bookingItems, bookings } from '../models/bookings.model'
+import type { incidents } from '../models/incidents.model'
+import type { inspections } from '../models/inspections.model'
+import { items } from '../models/items.model'
+import { memberships } from '../models/memberships.model'
+import { recordAuditEvent, type AuditSubject } from './audit.service'
+import { attachMedia } from './media.service'
+
+// The steps that incidents and inspections share.
+
+type ReportTable = typeof incidents | typeof inspections
+type ReportType = 'incident' | 'inspection'
+
+const reporters = alias(memberships, 'reporters')
+
+/** The names that `listReportJoins` supplies. The foreign keys guarantee those that are not nullable. */
+export const REPORT_NAME_COLUMNS = {
+  bookingNumber: sql<number>`${bookings.number}`,
+  clientName: sql<string>`${memberships.name}`,
+  reporterName: sql<string>`${reporters.name}`,
+  itemName: sql<string | null>`${items.name}`,
+}
+
+export const listReportJoins = (table: ReportTable): [PgTable, SQL][] => [
+  [bookings, eq(bookings.id, table.bookingId)],
+  [memberships, eq(memberships.id, table.clientId)],
+  [reporters, eq(reporters.id, table.reporterId)],
+  [items, eq(items.id, table.itemId)],
+]
+
+export const matchReportFilters = (
+  context: MemberContext,
+  table: ReportTable,
+  query: BookingReportQuery,
+): (SQL | undefined)[] => [
+  matchScope(context, table),
+  matchFilter(table.bookingId, query.bookingId),
+  matchFilter(table.clientId, query.clientId),
+  matchFilter(table.itemId, query.itemId),
+]
+
+/** Returns the fields of a new report that follow from its booking, whose status may have changed while it was queued. */
+export const resolveReportSubject = async (
+  context: MemberContext,
+  { bookingId, itemId }: { bookingId: string; itemId?: string | null },
+): Promise<Omit<BookingReport, 'id' | 'imageKeys'>> => {
+  const { db, business, membership, now } = context
+  const rows = await db
+    .select({
+      booking: { bookingNumber: bookings.number, clientId: bookings.clientId, clientName: memberships.name },
+      item: { itemId: items.id, itemName: items.name },
+    })
+    .from(bookings)
+    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
+    .innerJoin(bookingItems, eq(bookingItems.bookingId, bookings.id))
+    .innerJoin(items, eq(items.id, bookingItems.itemId))
+    .where(matchRecord(context, bookings, bookingId))
+  const { booking } = requireRow(rows, `bookingId ${bookingId}`)
+  const item = rows.find((row) => (itemId ? row.item.itemId === itemId : rows.length === 1))?.item
+  if (itemId && !item) {
+    requireRow(
+      await db
+        .select({ id: items.id })
+        .from(items)
+        .where(matchRecord(context, items, itemId)),
+      `itemId ${itemId}`,
+    )
+    throw createFieldError('itemId', 'invalid', `itemId ${itemId} is not part of bookingId ${bookingId}`)
+  }
+  return {
+    ...booking,
+    ...(item ?? { itemId: null, itemName: null }),
+    bookingId,
+    businessId: business.id,
+    reporterId: membership.id,
+    reporterName: membership.name,
+    createdAt: now,
+  }
+}
+
+export const describeReport = (recordType: ReportType, report: BookingReport): AuditSubject => ({
+  recordType,
+  recordId: report.id,
+  recordLabel: `#${report.bookingNumber}`,
+  parentIds: [report.bookingId, report.clientId, ...(report.itemId ? [report.itemId] : [])],
+})
+
+/** Attaches the images of a report that was just inserted, and records its creation. */
+export const registerReport = async (
+  context: MemberContext,
+  recordType: ReportType,
+  report: BookingReport,
+): Promise<void> => {
+  await attachMedia(context, { recordType, recordId: report.id, clientId: report.clientId }, report.imageKeys)
+  await recordAuditEvent(context, { ...describeReport(recordType, report), action: 'created' })
+}

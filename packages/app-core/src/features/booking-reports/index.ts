@@ -1,0 +1,3 @@
+export * from './report-cells'
+export * from './use-report-filters'
+export * from './use-report-subject'

@@ -1,0 +1,96 @@
+import { incidentUpdateSchema, type Incident } from '@rentlark/contract'
+import { INCIDENT_STATUSES, type IncidentStatus } from '@rentlark/domain'
+import {
+  compact,
+  defineForm,
+  useApi,
+  useApiQuery,
+  useBusiness,
+  useRouteParam,
+  useTranslation,
+  type Action,
+  type AnyFormDefinition,
+  type Badge,
+  type DetailRow,
+  type QueryModel,
+} from '../..'
+import { listReportRows } from '../booking-reports'
+import { getIncidentBadge } from './incident-options'
+
+export interface IncidentDetail {
+  title: string
+  badges: Badge[]
+  steps: string[]
+  stepIndex: number
+  rows: DetailRow[]
+  /** Null while a manager has nothing to read there. */
+  reply: { title: string; text: string; isPlaceholder: boolean } | null
+  actions: Action[]
+}
+
+export const useIncident = (): QueryModel<Incident> =>
+  useApiQuery('getIncident', { incidentId: useRouteParam('incidentId') })
+
+export const useIncidentDetail = (incident: Incident): IncidentDetail => {
+  const { t } = useTranslation()
+  const { business, isManager, formatter } = useBusiness()
+  const api = useApi()
+  const { id: incidentId, status, resolution } = incident
+
+  const defineReplyForm = (step: 'reply' | 'close', nextStatus: IncidentStatus | undefined): AnyFormDefinition =>
+    defineForm({
+      title: t(`incidents.${step}.title`),
+      submitLabel: t(`incidents.${step}.submit`),
+      schema: incidentUpdateSchema,
+      initialValues: { resolution },
+      fields: {
+        resolution: {
+          type: 'multiline',
+          label: t('incidents.reply.label'),
+          hint: t('incidents.reply.hint', { name: incident.clientName }),
+          isOptional: step === 'close',
+        },
+      },
+      validate: (values) => ({ resolution: step === 'reply' && !values.resolution.trim() && t('validation.required') }),
+      submit: (body) => api.updateIncident({ incidentId, body: { ...body, status: nextStatus } }),
+      successMessage: t(`incidents.${step}.done`),
+    })
+  const startReview = (): Promise<Incident> => api.updateIncident({ incidentId, body: { status: 'reviewing' } })
+
+  const managerActions = compact<Action>([
+    status === 'open' && { label: t('incidents.startReview'), variant: 'primary', perform: startReview },
+    status === 'closed'
+      ? { label: t('incidents.reopen'), perform: startReview }
+      : {
+          label: t('incidents.close.title'),
+          variant: status === 'reviewing' ? 'primary' : undefined,
+          form: defineReplyForm('close', 'closed'),
+        },
+    {
+      label: t(resolution ? 'incidents.reply.edit' : 'incidents.reply.action'),
+      form: defineReplyForm('reply', status === 'open' ? 'reviewing' : undefined),
+    },
+  ])
+  const isAwaitingReply = !resolution && !isManager && status !== 'closed'
+
+  return {
+    title: t(`incidents.titles.${incident.type}`),
+    badges: [getIncidentBadge(t, status)],
+    steps: INCIDENT_STATUSES.map((step) => t(`incidents.statuses.${step}`)),
+    stepIndex: INCIDENT_STATUSES.indexOf(status),
+    rows: [
+      { label: t('incidents.happened'), text: formatter.formatDateTime(incident.occurredAt) },
+      ...listReportRows(t, isManager, incident),
+      { label: t('incidents.received'), text: formatter.formatDateTime(incident.createdAt) },
+    ],
+    reply:
+      resolution || isAwaitingReply
+        ? {
+            title: t('incidents.reply.from', { name: business.name }),
+            text: resolution || t('incidents.reply.awaited'),
+            isPlaceholder: isAwaitingReply,
+          }
+        : null,
+    actions: isManager ? managerActions : [],
+  }
+}

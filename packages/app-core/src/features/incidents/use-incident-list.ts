@@ -1,0 +1,99 @@
+import type { Incident, Route } from '@rentlark/contract'
+import { INCIDENT_STATUSES } from '@rentlark/domain'
+import {
+  compact,
+  useBusiness,
+  useList,
+  useRelatedList,
+  useTranslation,
+  type ListModel,
+  type RecordSummary,
+  type RelatedListModel,
+} from '../..'
+import { describeReportSubject, listReportColumns, useReportFilters, type ReportParent } from '../booking-reports'
+import { getIncidentBadge, listIncidentTypeOptions } from './incident-options'
+
+const getIncidentRoute = ({ id }: Incident): Route => ({ name: 'incident', incidentId: id })
+
+const useIncidentSummary = (parent: ReportParent): ((incident: Incident) => RecordSummary) => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+  return (incident) => ({
+    key: incident.id,
+    title: t(`incidents.types.${incident.type}`),
+    lines: compact([describeReportSubject(incident, isManager, parent), formatter.formatDateTime(incident.occurredAt)]),
+    badges: [getIncidentBadge(t, incident.status)],
+    imageKey: incident.imageKeys[0] ?? null,
+    route: getIncidentRoute(incident),
+  })
+}
+
+export const useIncidentList = (): ListModel<Incident> => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+
+  return useList('listIncidents', {
+    title: t('navigation.incidents'),
+    icon: 'incidents',
+    emptyHint: t(isManager ? 'incidents.managerEmptyHint' : 'incidents.clientEmptyHint'),
+    actions: [{ label: t('incidents.report'), icon: 'add', variant: 'primary', route: { name: 'newIncident' } }],
+    filters: [
+      {
+        name: 'status',
+        type: 'multiple',
+        label: t('common.status'),
+        options: INCIDENT_STATUSES.map((status) => ({ value: status, label: t(`incidents.statuses.${status}`) })),
+      },
+      { name: 'type', type: 'single', label: t('common.type'), options: listIncidentTypeOptions(t) },
+      ...useReportFilters(),
+    ],
+    defaultSort: '-occurredAt',
+    columns: [
+      {
+        key: 'type',
+        label: t('incidents.incident'),
+        flex: 2,
+        getCell: (incident) => ({
+          text: t(`incidents.types.${incident.type}`),
+          secondaryText: incident.description,
+          imageKey: incident.imageKeys[0] ?? null,
+          route: getIncidentRoute(incident),
+        }),
+      },
+      ...listReportColumns(t, isManager),
+      {
+        key: 'occurredAt',
+        label: t('common.date'),
+        isSortable: true,
+        flex: 1.3,
+        getCell: ({ occurredAt }) => ({ text: formatter.formatDateTime(occurredAt) }),
+      },
+      {
+        key: 'status',
+        label: t('common.status'),
+        flex: 0.8,
+        getCell: ({ status }) => ({ badges: [getIncidentBadge(t, status)] }),
+      },
+    ],
+    getSummary: useIncidentSummary({}),
+  })
+}
+
+/** The incidents of a booking, a client or an item. A booking's section offers a new report, unless `canReport` is false. */
+export const useRelatedIncidents = (
+  parent: ReportParent,
+  { canReport = true }: { canReport?: boolean } = {},
+): RelatedListModel => {
+  const { t } = useTranslation()
+  return useRelatedList('listIncidents', {
+    title: t('navigation.incidents'),
+    emptyHint: canReport ? t('incidents.relatedEmptyHint') : undefined,
+    actions:
+      canReport && parent.bookingId
+        ? [{ label: t('incidents.report'), icon: 'incidents', route: { name: 'newIncident', query: parent } }]
+        : [],
+    query: parent,
+    getSummary: useIncidentSummary(parent),
+    viewAllRoute: { name: 'incidents', query: parent },
+  })
+}

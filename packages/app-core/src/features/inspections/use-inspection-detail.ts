@@ -1,0 +1,86 @@
+import type { Inspection } from '@rentlark/contract'
+import {
+  compact,
+  useApi,
+  useApiQuery,
+  useBusiness,
+  useRouteParam,
+  useTranslation,
+  type Action,
+  type Badge,
+  type DetailRow,
+  type Notice,
+  type QueryModel,
+  type RecordSummary,
+} from '../..'
+import { listReportRows } from '../booking-reports'
+import { CHECKLIST_TONES, listInspectionBadges } from './inspection-options'
+import { useMeterLabel } from './use-meter-label'
+
+export interface InspectionDetail {
+  title: string
+  badges: Badge[]
+  /** Warns of a reading that is lower than the one before it. */
+  notice: Notice | null
+  rows: DetailRow[]
+  checklist: RecordSummary[]
+  actions: Action[]
+}
+
+export const useInspection = (): QueryModel<Inspection> =>
+  useApiQuery('getInspection', { inspectionId: useRouteParam('inspectionId') })
+
+export const useInspectionDetail = (inspection: Inspection): InspectionDetail => {
+  const { t, translateValue } = useTranslation()
+  const {
+    isManager,
+    formatter: { formatDateTime, formatNumber },
+  } = useBusiness()
+  const meterLabel = useMeterLabel()
+  const api = useApi()
+  const { reading, previousReading, reviewedAt } = inspection
+
+  return {
+    title: t(`inspections.titles.${inspection.kind}`),
+    badges: listInspectionBadges(t, inspection),
+    notice:
+      reading !== null && previousReading !== null && reading < previousReading
+        ? {
+            tone: 'warning',
+            title: t('inspections.lowerReading.title'),
+            lines: [
+              t('inspections.lowerReading.message', {
+                value: formatNumber(reading),
+                previousValue: formatNumber(previousReading),
+              }),
+            ],
+          }
+        : null,
+    rows: compact<DetailRow>([
+      { label: t('inspections.inspected'), text: formatDateTime(inspection.at) },
+      reading !== null && {
+        label: meterLabel,
+        text: formatNumber(reading),
+        secondaryText:
+          previousReading === null ? null : t('inspections.previousReading', { value: formatNumber(previousReading) }),
+      },
+      ...listReportRows(t, isManager, inspection),
+      reviewedAt !== null && { label: t('inspections.reviewed'), text: formatDateTime(reviewedAt) },
+    ]),
+    checklist: inspection.checklist.map(({ label, result }, index) => ({
+      key: String(index),
+      title: translateValue('addons.checklist', label),
+      badges: [{ label: t(`inspections.results.${result}`), tone: CHECKLIST_TONES[result] }],
+    })),
+    actions: compact<Action>([
+      isManager &&
+        reviewedAt === null && {
+          label: t('inspections.markReviewed'),
+          icon: 'approve',
+          variant: 'primary',
+          perform: () => api.reviewInspection({ inspectionId: inspection.id }),
+          successMessage: t('inspections.markedReviewed'),
+        },
+    ]),
+  }
+}

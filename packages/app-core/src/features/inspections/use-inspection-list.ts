@@ -1,0 +1,112 @@
+import type { Inspection, Route } from '@rentlark/contract'
+import {
+  compact,
+  useBusiness,
+  useList,
+  useRelatedList,
+  useTranslation,
+  type ListModel,
+  type RecordSummary,
+  type RelatedListModel,
+} from '../..'
+import { describeReportSubject, listReportColumns, useReportFilters, type ReportParent } from '../booking-reports'
+import { listInspectionBadges, listInspectionKindOptions } from './inspection-options'
+import { useMeterLabel } from './use-meter-label'
+
+const getInspectionRoute = ({ id }: Inspection): Route => ({ name: 'inspection', inspectionId: id })
+
+const useReadingText = (): ((inspection: Inspection) => string | null) => {
+  const { formatter } = useBusiness()
+  const meterLabel = useMeterLabel()
+  return ({ reading }) => (reading === null ? null : `${meterLabel}: ${formatter.formatNumber(reading)}`)
+}
+
+const useInspectionSummary = (parent: ReportParent): ((inspection: Inspection) => RecordSummary) => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+  const describeReading = useReadingText()
+  return (inspection) => ({
+    key: inspection.id,
+    title: t(`inspections.titles.${inspection.kind}`),
+    lines: compact([
+      describeReportSubject(inspection, isManager, parent),
+      compact([formatter.formatDateTime(inspection.at), describeReading(inspection)]).join(' · '),
+    ]),
+    badges: listInspectionBadges(t, inspection),
+    route: getInspectionRoute(inspection),
+  })
+}
+
+export const useInspectionList = (): ListModel<Inspection> => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+  const describeReading = useReadingText()
+
+  return useList('listInspections', {
+    title: t('navigation.inspections'),
+    icon: 'inspections',
+    emptyHint: t('inspections.emptyHint'),
+    actions: [{ label: t('inspections.add'), icon: 'add', variant: 'primary', route: { name: 'newInspection' } }],
+    filters: [
+      {
+        name: 'reviewed',
+        type: 'single',
+        label: t('common.status'),
+        options: [
+          { value: 'false', label: t('inspections.unreviewed') },
+          { value: 'true', label: t('inspections.reviewed') },
+        ],
+      },
+      { name: 'hasIssue', type: 'flag', label: t('inspections.withIssues') },
+      { name: 'kind', type: 'multiple', label: t('common.type'), options: listInspectionKindOptions(t) },
+      ...useReportFilters(),
+    ],
+    defaultSort: '-at',
+    columns: [
+      {
+        key: 'kind',
+        label: t('inspections.inspection'),
+        flex: 1.3,
+        getCell: (inspection) => ({
+          text: t(`inspections.titles.${inspection.kind}`),
+          secondaryText: describeReading(inspection),
+          route: getInspectionRoute(inspection),
+        }),
+      },
+      ...listReportColumns(t, isManager),
+      {
+        key: 'at',
+        label: t('common.date'),
+        isSortable: true,
+        flex: 1.3,
+        getCell: ({ at }) => ({ text: formatter.formatDateTime(at) }),
+      },
+      {
+        key: 'result',
+        label: t('inspections.result'),
+        flex: 1.6,
+        getCell: (inspection) => ({ badges: listInspectionBadges(t, inspection) }),
+      },
+    ],
+    getSummary: useInspectionSummary({}),
+  })
+}
+
+/** The inspections of a booking, a client or an item. A booking's section offers a new one, unless `canReport` is false. */
+export const useRelatedInspections = (
+  parent: ReportParent,
+  { canReport = true }: { canReport?: boolean } = {},
+): RelatedListModel => {
+  const { t } = useTranslation()
+  return useRelatedList('listInspections', {
+    title: t('navigation.inspections'),
+    emptyHint: canReport ? t('inspections.relatedEmptyHint') : undefined,
+    actions:
+      canReport && parent.bookingId
+        ? [{ label: t('inspections.add'), icon: 'inspections', route: { name: 'newInspection', query: parent } }]
+        : [],
+    query: parent,
+    getSummary: useInspectionSummary(parent),
+    viewAllRoute: { name: 'inspections', query: parent },
+  })
+}
