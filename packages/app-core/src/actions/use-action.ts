@@ -18,6 +18,10 @@ export const useOfflineReason = (): string | null => {
   return useIsOffline() ? t('common.offline.disabledReason') : null
 }
 
+/** Returns why `action` is disabled, or null. `offlineReason` is the result of `useOfflineReason`. */
+export const getDisabledReason = (action: Action, offlineReason: string | null): string | null =>
+  action.disabledReason ?? ((action.form ?? action.perform) && !action.isAvailableOffline ? offlineReason : null)
+
 /** The behaviour of the button that renders `action`. */
 export const useAction = (action: Action): ActionState => {
   const { platform, dialogs } = useRuntime()
@@ -27,7 +31,6 @@ export const useAction = (action: Action): ActionState => {
   const [isPending, setIsPending] = useState(false)
   const isRunning = useRef(false)
   const { label, variant, route, form, perform, confirmation, successMessage } = action
-  const requiresConnection = Boolean(form ?? perform) && !action.isAvailableOffline
 
   const dispatchAction = async (): Promise<void> => {
     if (route) {
@@ -66,5 +69,5 @@ export const useAction = (action: Action): ActionState => {
     }
   }
 
-  return { isPending, disabledReason: action.disabledReason ?? (requiresConnection ? offlineReason : null), run }
+  return { isPending, disabledReason: getDisabledReason(action, offlineReason), run }
 }

@@ -1,7 +1,7 @@
 import type { Account, Route } from '@rentlark/contract'
 import { useApiQuery } from '../data/use-api-query'
 import { useTranslation } from '../i18n/use-translation'
-import { useAccount } from '../runtime/runtime-context'
+import { useAccount, useSession } from '../runtime/runtime-context'
 import { useOptionalBusiness } from '../session/business-context'
 import type { IconName } from '../view/icons'
 
@@ -46,6 +46,8 @@ export const getStartRoute = ({ memberships }: Account, activeBusinessId: string
   const membership = memberships.find(({ businessId }) => businessId === activeBusinessId) ?? memberships[0]
   return membership ? { name: 'home', businessId: membership.businessId } : { name: 'welcome' }
 }
+
+export const useStartRoute = (): Route => getStartRoute(useAccount(), useSession().activeBusinessId)
 
 /** Returns the content of the drawer. */
 export const useMenu = (): Menu => {

@@ -48,13 +48,6 @@ export const auth = {
     timeZoneHint: 'Bestimmt, welche Abholungen und Rückgaben heute fällig sind.',
     addon: 'Branchenpaket',
   },
-  addons: {
-    none: { label: 'Keines', description: 'Für Mietobjekte aller Art. Kunden brauchen keine Dokumente.' },
-    vehicles: { label: 'Fahrzeuge', description: 'Kennzeichen, Kilometerstand, Fahrzeugprüfung und Führerschein.' },
-    equipment: { label: 'Geräte', description: 'Seriennummern, Betriebsstunden, Sicherheitsprüfung und Ausweis.' },
-    property: { label: 'Immobilien', description: 'Zimmer, Zählerstände, Ausweis und Einkommensnachweis.' },
-    events: { label: 'Veranstaltungen', description: 'Maße, Aufbauzeiten, Zählung bei der Rückgabe und Ausweis.' },
-  },
   invite: {
     description: 'Den 8-stelligen Code finden Sie in der Einladung der Firma.',
     linkDescription: 'Der Code aus Ihrem Link ist bereits eingetragen. Nehmen Sie die Einladung an, um beizutreten.',

@@ -46,13 +46,6 @@ export const auth = {
     timeZoneHint: 'Decides which pickups and returns are due today.',
     addon: 'Industry add-on',
   },
-  addons: {
-    none: { label: 'None', description: 'For any kind of item. Clients need no documents.' },
-    vehicles: { label: 'Vehicles', description: 'Registration, odometer, vehicle checks and driving licences.' },
-    equipment: { label: 'Equipment', description: 'Serial numbers, running hours, safety checks and photo ID.' },
-    property: { label: 'Property', description: 'Rooms, meter readings, photo ID and proof of income.' },
-    events: { label: 'Events', description: 'Dimensions, setup times, counts on return and photo ID.' },
-  },
   invite: {
     description: 'You will find the 8-character code in the invite from the business.',
     linkDescription: 'The code from your link is filled in. Accept the invite to join the business.',

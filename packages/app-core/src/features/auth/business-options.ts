@@ -55,6 +55,6 @@ export const getRegionDefaults = (deviceTimeZone: string): { timeZone: string; c
 export const listAddonOptions = (t: Translate): Option[] =>
   ADDON_NAMES.map((name) => ({
     value: name,
-    label: t(`auth.addons.${name}.label`),
-    description: t(`auth.addons.${name}.description`),
+    label: t(`addons.names.${name}`),
+    description: t(`addons.descriptions.${name}`),
   }))

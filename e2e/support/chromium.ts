@@ -1,0 +1,32 @@
+import which from 'which'
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+]
+
+/** Keeps Chromium from contacting any host but this machine. */
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-domain-reliability',
+  '--disable-sync',
+  '--no-pings',
+  '--no-proxy-server',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+]
+
+/** Returns the path of Chromium, or ends the process with a one-line message. */
+export const findChromium = (): string => {
+  const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : EXECUTABLE_NAMES
+  const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
+  if (!executablePath) {
+    console.error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.')
+    process.exit(1)
+  }
+  return executablePath
+}

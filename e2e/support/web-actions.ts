@@ -1,0 +1,39 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { expect, type Locator, type Page } from '@playwright/test'
+import type { IsoDate } from '@rentlark/domain'
+
+const getPage = (scope: Page | Locator): Page => ('page' in scope ? scope.page() : scope)
+
+/** Opens the dropdown or picker named `label`, and selects an option. */
+export const selectOption = async (
+  scope: Page | Locator,
+  label: string,
+  optionName: string | RegExp,
+): Promise<void> => {
+  await scope.getByRole('combobox', { name: label }).click()
+  await getPage(scope).getByRole('option', { name: optionName }).click()
+}
+
+/** Types `date` into the date field named `label`, in any order of its sections. */
+export const fillDate = async (scope: Page | Locator, label: string, date: IsoDate): Promise<void> => {
+  const field = scope.getByRole('group', { name: label })
+  const sectionNames = [/Year|Jahr/, /Month|Monat/, /Day|Tag/]
+  for (const [index, digits] of date.split('-').entries()) {
+    await field.getByRole('spinbutton', { name: sectionNames[index] }).pressSequentially(digits)
+  }
+}
+
+/** Waits until the app can reload offline. Requires `test.use({ serviceWorkers: 'allow' })`. */
+export const waitForServiceWorker = (page: Page): Promise<void> =>
+  expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated')
+
+/** Checks the page against WCAG 2.2 AA, and for sideways scroll. */
+export const expectAccessible = async (page: Page): Promise<void> => {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze()
+  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([])
+  expect(await page.evaluate(() => document.documentElement.scrollWidth - document.documentElement.clientWidth)).toBe(0)
+}

@@ -1,0 +1,39 @@
+import type { BrowserContextOptions, Page } from '@playwright/test'
+import { createWebAppRouter } from '@rentlark/backend/middlewares/web-app'
+import { API_PREFIX, buildRoutePath, type Route } from '@rentlark/contract'
+import { startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import { baseTest } from './base-test'
+
+export { expect } from '@playwright/test'
+
+export const NARROW_VIEWPORT = { width: 360, height: 740 }
+
+interface WebFixtures {
+  /** Opens `route` as `user`, in a browser profile of its own. The default route is the user's start page. */
+  openPage: (user: TestUser | TestMember, route?: Route, options?: BrowserContextOptions) => Promise<Page>
+}
+
+/** Tests of the built web app, which the real server serves. The `page` fixture is signed out. */
+export const test = baseTest.extend<WebFixtures, { server: TestServer }>({
+  server: [
+    // Playwright reads a fixture's dependencies from this pattern, and ESLint refuses an empty one.
+    async ({ browserName: _browserName }, use) => {
+      const server = await startTestServer({ createAdapters: (config) => ({ webApp: createWebAppRouter(config) }) })
+      await use(server)
+      await server.stop()
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ server }, use) => use(server.url),
+  openPage: ({ server, createContext }, use) =>
+    use(async (user, route, options) => {
+      const context = await createContext(options)
+      const { hostname } = new URL(server.url)
+      await context.addCookies([
+        { name: 'rentlark_session', value: user.token, domain: hostname, path: API_PREFIX, httpOnly: true },
+      ])
+      const page = await context.newPage()
+      await page.goto(route ? buildRoutePath(route, 'business' in user ? user.business.id : undefined) : '/')
+      return page
+    }),
+})

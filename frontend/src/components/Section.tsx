@@ -1,0 +1,43 @@
+import { Box, Paper, Stack, Typography } from '@mui/material'
+import type { Action } from '@rentlark/app-core'
+import { useId, type ReactNode } from 'react'
+import { ActionBar } from './ActionBar'
+
+interface SectionProps {
+  title?: string
+  description?: string
+  actions?: Action[]
+  /** Removes the padding around `children`, for rows that span the panel. */
+  isFlush?: boolean
+  children?: ReactNode
+}
+
+/** A panel with a column of `children`. With a `title`, it is a named region. */
+export const Section = ({ title, description, actions = [], isFlush, children }: SectionProps): ReactNode => {
+  const titleId = useId()
+  return (
+    <Paper
+      component="section"
+      variant="outlined"
+      aria-labelledby={title && titleId}
+      sx={{ minWidth: 0, overflow: 'clip' }}
+    >
+      {title && (
+        <Box sx={{ px: 2, pt: 0.75, pb: description ? 1.5 : 0.75 }}>
+          <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 2, mr: -1 }}>
+            <Typography id={titleId} variant="h2" sx={{ minWidth: 0, py: 1.375 }}>
+              {title}
+            </Typography>
+            <ActionBar actions={actions} variant="text" />
+          </Box>
+          {description && (
+            <Typography variant="body2" color="textSecondary">
+              {description}
+            </Typography>
+          )}
+        </Box>
+      )}
+      <Stack sx={isFlush ? undefined : { gap: 2, p: 2, pt: title ? 0.5 : 2 }}>{children}</Stack>
+    </Paper>
+  )
+}

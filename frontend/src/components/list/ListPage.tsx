@@ -1,0 +1,89 @@
+import { Skeleton } from '@mui/material'
+import { useTranslation, type ListModel } from '@rentlark/app-core'
+import { lazy, Suspense, type ReactNode } from 'react'
+import { useIsNarrow } from '@/hooks/use-is-narrow'
+import { EmptyState } from '../EmptyState'
+import { SelectInput } from '../form/SelectInput'
+import { Page, type PageProps } from '../Page'
+import { QueryView } from '../QueryView'
+import { RecordList } from '../RecordList'
+import { Section } from '../Section'
+import { FilterLayout } from './FilterLayout'
+import type { ListGrid as ListGridComponent } from './ListGrid'
+import { ShowMoreButton } from './ShowMoreButton'
+
+// A phone's browser never needs the data grid. The cast restores the type parameter, which `lazy` drops.
+const ListGrid = lazy(async () => ({ default: (await import('./ListGrid')).ListGrid })) as typeof ListGridComponent
+
+interface ListProps<Row> {
+  list: ListModel<Row>
+}
+
+const SortSelect = <Row,>({ list }: ListProps<Row>): ReactNode => {
+  const { t } = useTranslation()
+  const options = list.columns
+    .filter(({ isSortable }) => isSortable)
+    .flatMap(({ key, label }) => [
+      { value: key, label: t('web.sort.ascending', { label }) },
+      { value: `-${key}`, label: t('web.sort.descending', { label }) },
+    ])
+  return <SelectInput label={t('common.sortBy')} options={options} value={list.sort ?? ''} onChange={list.setSort} />
+}
+
+const EmptyList = <Row,>({ list }: ListProps<Row>): ReactNode => {
+  const { t } = useTranslation()
+  return list.isFiltered ? (
+    <EmptyState
+      icon={list.icon}
+      hint={t('common.noMatches')}
+      action={{ label: t('common.clearFilters'), perform: list.clearFilters, isAvailableOffline: true }}
+    />
+  ) : (
+    <EmptyState icon={list.icon} hint={list.emptyHint} action={list.actions[0]} />
+  )
+}
+
+const SummaryRows = <Row,>({ list }: ListProps<Row>): ReactNode => (
+  <>
+    <Section isFlush>
+      <QueryView query={list.query}>
+        {(rows) =>
+          rows.length > 0 ? (
+            <RecordList
+              records={rows.map((row) => ({ ...list.getSummary(row), menuActions: list.getRowActions?.(row) }))}
+            />
+          ) : (
+            <EmptyList list={list} />
+          )
+        }
+      </QueryView>
+    </Section>
+    <ShowMoreButton query={list.query} />
+  </>
+)
+
+type ListPageProps<Row> = ListProps<Row> & Pick<PageProps, 'subtitle' | 'backRoute' | 'menuActions' | 'children'>
+
+/** A list with search, filters, sorting and paging. `children` are shown above it. */
+export const ListPage = <Row,>({ list, children, ...pageProps }: ListPageProps<Row>): ReactNode => {
+  const isNarrow = useIsNarrow('md')
+  const isEmpty = list.query.data?.length === 0
+  const hasSortSelect = isNarrow && list.columns.some(({ isSortable }) => isSortable)
+  // The empty state shows the first action.
+  const actions = isEmpty && !list.isFiltered ? list.actions.slice(1) : list.actions
+
+  return (
+    <Page {...pageProps} title={list.title} actions={actions} width="wide">
+      {children}
+      <FilterLayout model={list} extraControls={hasSortSelect && <SortSelect list={list} />}>
+        {isNarrow || isEmpty || list.query.errorMessage ? (
+          <SummaryRows list={list} />
+        ) : (
+          <Suspense fallback={<Skeleton variant="rounded" height={240} />}>
+            <ListGrid list={list} />
+          </Suspense>
+        )}
+      </FilterLayout>
+    </Page>
+  )
+}

@@ -1,0 +1,72 @@
+import { Box, Button } from '@mui/material'
+import { BusinessContext, useBusinessScope, useTranslation } from '@rentlark/app-core'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { Outlet, useLocation, useParams } from 'react-router'
+import { useIsNarrow } from '@/hooks/use-is-narrow'
+import { useCurrentBusinessId } from '@/hooks/use-route-path'
+import { useServiceWorker } from '@/hooks/use-service-worker'
+import { useUnsavedChangesPrompt } from '@/hooks/use-unsaved-changes'
+import { QueryView } from '../QueryView'
+import { DialogHost } from './DialogHost'
+import { Header } from './Header'
+import { NavigationDrawer } from './NavigationDrawer'
+import { OfflineBanner } from './OfflineBanner'
+
+/** The frame of every signed-in page. */
+export const AppShell = (): ReactNode => {
+  const { t } = useTranslation()
+  const { pathname } = useLocation()
+  const isBusinessPage = useParams().businessId !== undefined
+  const scope = useBusinessScope(useCurrentBusinessId())
+  const isDrawerPermanent = !useIsNarrow('lg')
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false)
+  const mainRef = useRef<HTMLElement>(null)
+  const focusedPathname = useRef(pathname)
+  useUnsavedChangesPrompt()
+  useServiceWorker()
+
+  // A toast is often first needed when the network has just failed.
+  useEffect(() => void import('./toasts').catch(() => undefined), [])
+
+  useEffect(() => {
+    if (pathname !== focusedPathname.current && !mainRef.current?.contains(document.activeElement)) {
+      mainRef.current?.focus({ preventScroll: true })
+    }
+    focusedPathname.current = pathname
+  }, [pathname])
+
+  // The key keeps one record's state from carrying over to the next.
+  const page = <Outlet key={pathname} />
+
+  return (
+    <BusinessContext value={scope.data ?? null}>
+      <Button
+        variant="contained"
+        color="secondary"
+        href="#main"
+        onClick={(event) => {
+          event.preventDefault()
+          mainRef.current?.focus()
+        }}
+        sx={{ position: 'fixed', top: -100, left: 8, zIndex: 'tooltip', '&:focus': { top: 6 } }}
+      >
+        {t('web.skipToContent')}
+      </Button>
+      <Header onOpenMenu={isDrawerPermanent ? undefined : () => setIsDrawerOpen(true)} />
+      <Box sx={{ display: 'flex' }}>
+        <NavigationDrawer
+          isPermanent={isDrawerPermanent}
+          isOpen={isDrawerOpen}
+          onClose={() => setIsDrawerOpen(false)}
+        />
+        <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={{ flex: 1, minWidth: 0, outline: 0 }}>
+          <OfflineBanner />
+          <Box sx={{ px: { xs: 2, sm: 3 }, pt: { xs: 2, sm: 3 }, pb: 8 }}>
+            {isBusinessPage ? <QueryView query={scope}>{() => page}</QueryView> : page}
+          </Box>
+        </Box>
+      </Box>
+      <DialogHost />
+    </BusinessContext>
+  )
+}

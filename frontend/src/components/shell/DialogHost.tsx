@@ -1,0 +1,96 @@
+import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle } from '@mui/material'
+import {
+  useAppForm,
+  useOpenDialogs,
+  useRuntime,
+  useTranslation,
+  type AnyFormDefinition,
+  type Confirmation,
+} from '@rentlark/app-core'
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react'
+import { NavigationType, useLocation, useNavigationType } from 'react-router'
+import { FormView } from '../form/FormView'
+
+const DIALOG_PROPS = {
+  open: true,
+  maxWidth: 'xs',
+  slotProps: { paper: { sx: { width: '100%', m: 2, maxHeight: 'calc(100% - 32px)' } } },
+} as const
+
+interface CloseProps {
+  close: (isAccepted: boolean) => void
+}
+
+const ConfirmationDialog = ({ confirmation, close }: CloseProps & { confirmation: Confirmation }): ReactNode => {
+  const { t } = useTranslation()
+  const messageId = useId()
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), isDestructive } = confirmation
+  return (
+    <Dialog {...DIALOG_PROPS} aria-describedby={message && messageId} onClose={() => close(false)}>
+      <DialogTitle>{title}</DialogTitle>
+      {message && (
+        <DialogContent>
+          <DialogContentText id={messageId} sx={{ whiteSpace: 'pre-line' }}>
+            {message}
+          </DialogContentText>
+        </DialogContent>
+      )}
+      <DialogActions disableSpacing sx={{ flexWrap: 'wrap', gap: 1, px: 3, pb: 2.5 }}>
+        <Button variant="outlined" onClick={() => close(false)}>
+          {cancelLabel}
+        </Button>
+        <Button variant="contained" color={isDestructive ? 'error' : 'primary'} onClick={() => close(true)}>
+          {confirmLabel}
+        </Button>
+      </DialogActions>
+    </Dialog>
+  )
+}
+
+const FormDialog = ({ definition, close }: CloseProps & { definition: AnyFormDefinition }): ReactNode => {
+  const form = useAppForm(definition)
+  const submit = async (intent?: string): Promise<boolean> => {
+    const isSaved = await form.submit(intent)
+    if (isSaved) {
+      close(true)
+    }
+    return isSaved
+  }
+  const requestClose = async (): Promise<void> => {
+    if (!form.isSubmitting && (await form.confirmDiscard())) {
+      close(false)
+    }
+  }
+  return (
+    <Dialog {...DIALOG_PROPS} onClose={requestClose}>
+      <DialogTitle sx={{ pb: 1 }}>{form.title}</DialogTitle>
+      <DialogContent sx={{ '& form': { mt: 2 } }}>
+        {form.description && (
+          <DialogContentText sx={{ pb: 1, whiteSpace: 'pre-line' }}>{form.description}</DialogContentText>
+        )}
+        <FormView form={{ ...form, submit }} onCancel={requestClose} />
+      </DialogContent>
+    </Dialog>
+  )
+}
+
+/** Renders the dialogs that the shared hooks open. */
+export const DialogHost = (): ReactNode => {
+  const { dialogs } = useRuntime()
+  const { pathname } = useLocation()
+  const navigationType = useNavigationType()
+  const closeAfterBack = useEffectEvent(() => {
+    if (navigationType === NavigationType.Pop) {
+      dialogs.closeAll()
+    }
+  })
+  useEffect(() => closeAfterBack(), [pathname])
+
+  return useOpenDialogs().map((dialog) =>
+    dialog.kind === 'form' ? (
+      <FormDialog key={dialog.id} definition={dialog.form} close={dialog.close} />
+    ) : (
+      <ConfirmationDialog key={dialog.id} confirmation={dialog.confirmation} close={dialog.close} />
+    ),
+  )
+}

@@ -1,0 +1,88 @@
+import AccountBalanceIcon from '@mui/icons-material/AccountBalanceOutlined'
+import AddIcon from '@mui/icons-material/Add'
+import AddBusinessIcon from '@mui/icons-material/AddBusinessOutlined'
+import BadgeIcon from '@mui/icons-material/BadgeOutlined'
+import CallIcon from '@mui/icons-material/CallOutlined'
+import CheckIcon from '@mui/icons-material/Check'
+import CloseIcon from '@mui/icons-material/Close'
+import ConfirmationNumberIcon from '@mui/icons-material/ConfirmationNumberOutlined'
+import ContentCopyIcon from '@mui/icons-material/ContentCopyOutlined'
+import CreditCardIcon from '@mui/icons-material/CreditCardOutlined'
+import DateRangeIcon from '@mui/icons-material/DateRangeOutlined'
+import DeleteIcon from '@mui/icons-material/DeleteOutlined'
+import EditIcon from '@mui/icons-material/EditOutlined'
+import EmailIcon from '@mui/icons-material/EmailOutlined'
+import EventNoteIcon from '@mui/icons-material/EventNoteOutlined'
+import FactCheckIcon from '@mui/icons-material/FactCheckOutlined'
+import FileDownloadIcon from '@mui/icons-material/FileDownloadOutlined'
+import FileUploadIcon from '@mui/icons-material/FileUploadOutlined'
+import HomeIcon from '@mui/icons-material/HomeOutlined'
+import ImageIcon from '@mui/icons-material/ImageOutlined'
+import Inventory2Icon from '@mui/icons-material/Inventory2Outlined'
+import LogoutIcon from '@mui/icons-material/Logout'
+import NorthEastIcon from '@mui/icons-material/NorthEast'
+import NotificationsIcon from '@mui/icons-material/NotificationsOutlined'
+import PaymentsIcon from '@mui/icons-material/PaymentsOutlined'
+import PeopleAltIcon from '@mui/icons-material/PeopleAltOutlined'
+import PersonAddAltIcon from '@mui/icons-material/PersonAddAltOutlined'
+import PhotoCameraIcon from '@mui/icons-material/PhotoCameraOutlined'
+import PrintIcon from '@mui/icons-material/PrintOutlined'
+import ReceiptLongIcon from '@mui/icons-material/ReceiptLongOutlined'
+import RefreshIcon from '@mui/icons-material/Refresh'
+import ReportProblemIcon from '@mui/icons-material/ReportProblemOutlined'
+import RoomServiceIcon from '@mui/icons-material/RoomServiceOutlined'
+import SearchIcon from '@mui/icons-material/Search'
+import SendIcon from '@mui/icons-material/SendOutlined'
+import SettingsIcon from '@mui/icons-material/SettingsOutlined'
+import ShareIcon from '@mui/icons-material/ShareOutlined'
+import SouthWestIcon from '@mui/icons-material/SouthWest'
+import SpaceDashboardIcon from '@mui/icons-material/SpaceDashboardOutlined'
+import StorefrontIcon from '@mui/icons-material/StorefrontOutlined'
+import VerifiedUserIcon from '@mui/icons-material/VerifiedUserOutlined'
+import type { SvgIcon } from '@mui/material'
+import type { IconName } from '@rentlark/app-core'
+
+export const ICONS: Record<IconName, typeof SvgIcon> = {
+  add: AddIcon,
+  approve: CheckIcon,
+  availability: DateRangeIcon,
+  bookings: EventNoteIcon,
+  browse: SearchIcon,
+  business: StorefrontIcon,
+  businessSettings: StorefrontIcon,
+  call: CallIcon,
+  camera: PhotoCameraIcon,
+  cancel: CloseIcon,
+  card: CreditCardIcon,
+  clients: PeopleAltIcon,
+  compliance: VerifiedUserIcon,
+  copy: ContentCopyIcon,
+  createBusiness: AddBusinessIcon,
+  dashboard: SpaceDashboardIcon,
+  delete: DeleteIcon,
+  documents: BadgeIcon,
+  download: FileDownloadIcon,
+  edit: EditIcon,
+  email: EmailIcon,
+  enterInvite: ConfirmationNumberIcon,
+  gallery: ImageIcon,
+  home: HomeIcon,
+  incidents: ReportProblemIcon,
+  inspections: FactCheckIcon,
+  invite: PersonAddAltIcon,
+  invoices: ReceiptLongIcon,
+  items: Inventory2Icon,
+  notifications: NotificationsIcon,
+  payments: PaymentsIcon,
+  pickup: NorthEastIcon,
+  print: PrintIcon,
+  retry: RefreshIcon,
+  return: SouthWestIcon,
+  send: SendIcon,
+  services: RoomServiceIcon,
+  settings: SettingsIcon,
+  share: ShareIcon,
+  signOut: LogoutIcon,
+  transfer: AccountBalanceIcon,
+  upload: FileUploadIcon,
+}

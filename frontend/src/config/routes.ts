@@ -1,0 +1,21 @@
+import type { RouteName } from '@rentlark/contract'
+import type { ComponentType } from 'react'
+
+/** Anyone, a signed-out user, a signed-in user, either role in the path's business, or one role. */
+export type Audience = 'public' | 'guest' | 'user' | 'member' | 'manager' | 'client'
+
+export type PageLoaders = Partial<Record<Audience, () => Promise<{ default: ComponentType }>>>
+
+/** The page of each route, by audience. A member of another role gets the not-found page. */
+export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
+  signIn: { guest: () => import('@/pages/auth/SignIn') },
+  signInCallback: { guest: () => import('@/pages/auth/SignInCallback') },
+  welcome: { user: () => import('@/pages/auth/Welcome') },
+  createBusiness: { user: () => import('@/pages/auth/CreateBusiness') },
+  enterInvite: { user: () => import('@/pages/auth/EnterInvite') },
+  invite: { user: () => import('@/pages/auth/EnterInvite') },
+
+  services: { manager: () => import('@/pages/manager/Services') },
+  newService: { manager: () => import('@/pages/manager/ServiceEditor') },
+  editService: { manager: () => import('@/pages/manager/ServiceEditor') },
+}

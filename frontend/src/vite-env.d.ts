@@ -1,0 +1,6 @@
+/// <reference types="vite-plugin-pwa/react" />
+
+interface ImportMetaEnv {
+  /** Differs between builds. */
+  readonly BUILD_ID: string
+}
