@@ -8,6 +8,7 @@ import type { UserRow } from '../models/users.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
 import { createBookingNumberSequence } from '../services/booking-numbers.service'
+import { refreshBookingSearch } from '../services/booking-search.service'
 import { createBusinessContext, lockBusiness, presentBusiness } from '../services/businesses.service'
 import { insertMembership } from '../services/memberships.service'
 import { assertTimeZone } from '../services/time-zones.service'
@@ -79,12 +80,16 @@ export const updateBusiness: Handler<'updateBusiness'> = async (context, { body:
   const termsVersion = business.termsVersion + (hasNewTerms ? 1 : 0)
   const update = { ...switchAddon(business, fields.industryAddon ?? business.industryAddon), ...fields, termsVersion }
   const changes = diffFields(business, update)
+  const updatedContext = createBusinessContext(context, { ...business, ...update })
   if (hasNewTerms) {
     await context.db.insert(termsVersions).values({ businessId: business.id, version: termsVersion, text: terms })
   }
   if (changes) {
     await context.db.update(businesses).set(update).where(eq(businesses.id, business.id))
-    await recordAuditEvent(context, { ...describeBusiness(context), action: 'updated', changes })
+    await recordAuditEvent(context, { ...describeBusiness(updatedContext), action: 'updated', changes })
   }
-  return presentBusiness(createBusinessContext(context, { ...business, ...update }))
+  if (changes?.industryAddon) {
+    await refreshBookingSearch(updatedContext)
+  }
+  return presentBusiness(updatedContext)
 }

@@ -22,13 +22,16 @@ export interface JobQueue {
   ) => Promise<void>
 }
 
-const wrapClient = (client: Database['$client']): PgBoss.Db => ({
-  executeSql: (text, values) => client.query(text, values),
-})
+/**
+ * Ignores statements once the pool is closed, as pg-boss's own adapter does. A worker can outlast `boss.stop()`, and
+ * nothing handles the rejection of its last statement.
+ */
+const wrapPool = (pool: pg.Pool): PgBoss.Db =>
+  ({ executeSql: async (text, values) => (pool.ending ? undefined : pool.query(text, values)) }) as PgBoss.Db
 
 export const startBoss = (pool: pg.Pool, logger: Logger): Promise<PgBoss> => {
   // Maintenance returns the jobs of a replica that died to their queue.
-  const boss = new PgBoss({ db: wrapClient(pool), maintenanceIntervalSeconds: 15 })
+  const boss = new PgBoss({ db: wrapPool(pool), maintenanceIntervalSeconds: 15 })
   boss.on('error', (error) => logger.warn('job queue failed', describeError(error)))
   return boss.start()
 }

@@ -4,4 +4,5 @@ import { bindEndpoint } from './bind-endpoint'
 export const accountRoutes = [
   bindEndpoint('getAccount', controller.getAccount),
   bindEndpoint('updateAccount', controller.updateAccount),
+  bindEndpoint('deleteAccount', controller.deleteAccount),
 ]

@@ -7,6 +7,7 @@ import { getSingleRow, requireRow } from '../errors'
 import { invites } from '../models/invites.model'
 import { memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
+import { refreshBookingSearch } from './booking-search.service'
 import { selectClientDocuments } from './eligibility.service'
 import { revokeOpenInvites } from './invites.service'
 
@@ -73,6 +74,9 @@ export const saveMembership = async (
   const saved = getSingleRow(
     await context.db.update(memberships).set(update).where(eq(memberships.id, membership.id)).returning(),
   )
+  if (changes.name) {
+    await refreshBookingSearch(context, { clientId: saved.id })
+  }
   await recordAuditEvent(context, { ...describeMembership(saved), action, changes })
   return saved
 }

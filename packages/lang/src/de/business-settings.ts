@@ -1,1 +1,57 @@
-export const businessSettings = {}
+export const businessSettings = {
+  details: {
+    title: 'Stammdaten',
+    summary: 'Name, Kontakt, Zeitzone und Währung',
+    description: 'Kunden sehen Ihren Namen und Ihre Kontaktdaten auf Rechnungen und in E-Mails.',
+    emailHint: 'Antworten auf Einladungen und Benachrichtigungen gehen an diese Adresse.',
+  },
+  addon: {
+    title: 'Branche und Prüfungen',
+    summary: 'Branche, Pflichtdokumente und Checkliste',
+    description: 'Die Branche bestimmt die Felder Ihrer Mietobjekte und schlägt Dokumente und eine Checkliste vor.',
+    requiredDocuments: 'Pflichtdokumente',
+    requiredDocumentsHint:
+      'Jeder Kunde braucht sie vor seiner nächsten Buchung. Wählen Sie aus, oder geben Sie eigene ein.',
+    checklist: 'Checkliste für Inspektionen',
+    checklistHint: 'Jeder Punkt wird einzeln bewertet. Frühere Inspektionen ändern sich nicht.',
+  },
+  terms: {
+    title: 'Mietbedingungen',
+    summary: 'Was Kunden bei der Registrierung akzeptieren',
+    description: 'Kunden akzeptieren sie bei der Registrierung. Jede Änderung wird zu einer neuen Version.',
+    label: 'Text der Mietbedingungen',
+    versionHint: 'Version {{version}}',
+    defaultHint:
+      'Version {{version}}. Dies ist der Standardtext. Bis Sie ihn ändern, erscheint er in der Sprache des Kunden.',
+    publishTitle: 'Version {{version}} veröffentlichen?',
+    publishMessage:
+      'Ihre Kunden werden gebeten, die neuen Bedingungen zu akzeptieren. Frühere Zustimmungen bleiben gespeichert.',
+    publish: 'Veröffentlichen',
+  },
+  invoicing: {
+    title: 'Abrechnung',
+    summary: 'Bankverbindung, Zahlungsziel und Nummern',
+    description: 'Wie Kunden Sie bezahlen, und die Vorgaben für neue Rechnungen.',
+    transferInstructions: 'Angaben zur Überweisung',
+    transferInstructionsHint: 'Kontoinhaber, IBAN und Bank. Kunden sehen diese Angaben beim Bezahlen.',
+    paymentTerm: 'Zahlungsziel',
+    paymentTermHint: 'Bei 0 ist eine Rechnung am Tag der Ausstellung fällig.',
+    days: 'Tage',
+    prefix: 'Präfix der Rechnungsnummer',
+    prefixHint: 'Nummern sehen so aus: {{example}}.',
+  },
+  team: {
+    title: 'Team',
+    summary: 'Manager einladen und entfernen',
+    description: 'Alle Manager können in dieser Firma alles sehen und ändern.',
+    managers: 'Manager',
+    you: 'Sie',
+    removeTitle: '{{name}} aus dem Team entfernen?',
+    removeMessage: 'Der Zugang endet sofort, und die offenen Einladungen dieser Person werden widerrufen.',
+    removed: 'Manager entfernt',
+    leave: 'Verlassen',
+    leaveTitle: '{{name}} verlassen?',
+    leaveMessage:
+      'Ihr Zugang endet sofort, und Ihre offenen Einladungen werden widerrufen. Für eine Rückkehr brauchen Sie eine neue Einladung.',
+  },
+}

@@ -1,3 +1,7 @@
 export * from './client-source'
 export * from './onboarding-badge'
+export * from './use-accepted-terms'
+export * from './use-client-detail'
+export * from './use-client-form'
+export * from './use-client-list'
 export * from './use-contact-actions'

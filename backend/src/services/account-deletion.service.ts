@@ -1,0 +1,126 @@
+import { ApiError, type ErrorReason } from '@rentlark/contract'
+import { UNPAID_INVOICE_STATUSES } from '@rentlark/domain'
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import { auditEvents } from '../models/audit.model'
+import { bookings } from '../models/bookings.model'
+import { documents } from '../models/documents.model'
+import { incidents } from '../models/incidents.model'
+import { invites } from '../models/invites.model'
+import { invoices } from '../models/invoices.model'
+import { notifications } from '../models/notifications.model'
+import { saveBooking } from './booking-writes.service'
+import { lockBooking } from './bookings.service'
+import { lockBusiness } from './businesses.service'
+import { deleteDocumentImages } from './media.service'
+import { archiveMembership, assertOtherManager, hasOtherMember, saveMembership } from './memberships.service'
+import type { OwnMembershipContext } from './user-profiles.service'
+
+interface Obligation {
+  reason: ErrorReason
+  table: PgTable & { clientId: PgColumn }
+  condition: SQL
+}
+
+/** The records that keep a client from deleting their account. */
+const OBLIGATIONS: Obligation[] = [
+  { reason: 'has_open_booking', table: bookings, condition: inArray(bookings.status, ['confirmed', 'active']) },
+  { reason: 'has_balance', table: invoices, condition: inArray(invoices.status, UNPAID_INVOICE_STATUSES) },
+  { reason: 'has_open_incident', table: incidents, condition: ne(incidents.status, 'closed') },
+]
+
+const ERASED_PROFILE = {
+  email: null,
+  phone: null,
+  legalName: null,
+  dateOfBirth: null,
+  address: null,
+  rejectionReason: null,
+}
+
+const assertNoObligations = async ({ db, business, membership }: OwnMembershipContext): Promise<void> => {
+  for (const { reason, table, condition } of OBLIGATIONS) {
+    if ((await db.$count(table, and(eq(table.clientId, membership.id), condition))) > 0) {
+      throw new ApiError('invalid_transition', `account cannot be deleted: ${reason} in businessId ${business.id}`, {
+        reason,
+        businessName: business.name,
+      })
+    }
+  }
+}
+
+const cancelRequestedBookings = async (context: OwnMembershipContext): Promise<void> => {
+  const requestedBookings = await context.db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.clientId, context.membership.id), eq(bookings.status, 'requested')))
+    .for('no key update')
+  for (const { id } of requestedBookings) {
+    await saveBooking(context, await lockBooking(context, id), 'cancelled', {
+      status: 'cancelled',
+      pendingChange: null,
+    })
+  }
+}
+
+/** Ends a membership of an account that is being deleted, or throws 409 with what prevents that. */
+export const closeMembership = async (context: OwnMembershipContext): Promise<void> => {
+  const { membership } = context
+  // The writes come before the checks, so that a concurrent Confirm or redemption is either seen or refused.
+  await cancelRequestedBookings(context)
+  await assertNoObligations(context)
+  if (membership.archivedAt !== null) {
+    return
+  }
+  await archiveMembership(context, membership)
+  if (membership.role === 'manager') {
+    await lockBusiness(context)
+    if (await hasOtherMember(context, membership)) {
+      await assertOtherManager(context, membership)
+    }
+  }
+}
+
+const eraseNotifications = async (
+  { db, business, membership }: OwnMembershipContext,
+  erasedRecordIds: string[],
+  name: string,
+): Promise<void> => {
+  const isInBusiness = eq(notifications.businessId, business.id)
+  const recordConditions = [bookings, invoices, incidents].map((table) =>
+    inArray(notifications.recordId, db.select({ id: table.id }).from(table).where(eq(table.clientId, membership.id))),
+  )
+  await db
+    .delete(notifications)
+    .where(
+      and(
+        isInBusiness,
+        or(eq(notifications.recipientId, membership.id), inArray(notifications.recordId, erasedRecordIds)),
+      ),
+    )
+  await db
+    .update(notifications)
+    .set({ params: sql`jsonb_set(${notifications.params}, '{clientName}', to_jsonb(${name}::text), false)` })
+    .where(and(isInBusiness, or(...recordConditions)))
+}
+
+/**
+ * Removes a member's profile, documents and invites, and their copies in the history and in notifications. Bookings stay
+ * under `name`, and an issued invoice keeps its own copy of the buyer.
+ */
+export const erasePersonalData = async (context: OwnMembershipContext, name: string): Promise<void> => {
+  const { db, membership } = context
+  await saveMembership(context, membership, { ...ERASED_PROFILE, name }, 'deleted')
+  await deleteDocumentImages(context, [membership.id])
+  const deletedDocuments = await db
+    .delete(documents)
+    .where(eq(documents.clientId, membership.id))
+    .returning({ id: documents.id })
+  const deletedInvites = await db
+    .delete(invites)
+    .where(eq(invites.membershipId, membership.id))
+    .returning({ id: invites.id })
+  const recordIds = [membership, ...deletedDocuments, ...deletedInvites].map(({ id }) => id)
+  await db.update(auditEvents).set({ recordLabel: name, changes: null }).where(inArray(auditEvents.recordId, recordIds))
+  await eraseNotifications(context, recordIds, name)
+}
