@@ -10,7 +10,7 @@ import {
   type ItemStock,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, exists, gte, isNull, lt, ne, not, or, type SQL } from 'drizzle-orm'
+import { and, eq, gt, gte, inArray, isNull, lt, ne, not, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
@@ -37,18 +37,15 @@ const matchBookableItems = async (
   filter: SQL | undefined,
   range: DateRange,
 ): Promise<SQL | undefined> => {
-  const period = matchReservationPeriod(range)
-  const hasReservations = exists(
-    context.db
-      .select({ qty: reservations.qty })
-      .from(reservations)
-      .where(and(eq(reservations.itemId, items.id), period)),
-  )
+  const reservedItemIds = context.db
+    .select({ itemId: reservations.itemId })
+    .from(reservations)
+    .where(and(matchScope(context, reservations), matchReservationPeriod(range, sql`0`)))
   const { id, stockQuantity, bufferDays } = STOCK_COLUMNS
   const reservedItems = await context.db
-    .select({ id, stockQuantity, bufferDays, reservations: selectReservations(period) })
+    .select({ id, stockQuantity, bufferDays, reservations: selectReservations(matchReservationPeriod(range)) })
     .from(items)
-    .where(and(filter, hasReservations))
+    .where(and(filter, or(gt(bufferDays, 0), inArray(id, reservedItemIds))))
   const fullItemIds = reservedItems
     .filter((item) => countBookableUnits(context, item, range) === 0)
     .map((item) => item.id)

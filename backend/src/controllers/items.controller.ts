@@ -7,6 +7,7 @@ import { bookingItems } from '../models/bookings.model'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
+import { refreshBookingSearch } from '../services/booking-search.service'
 import {
   assertNoOpenBookings,
   assertStockCoversReservations,
@@ -104,6 +105,9 @@ export const updateItem: Handler<'updateItem'> = async (context, { params, body 
       .where(eq(items.id, item.id))
       .catch(rethrowDuplicateCode)
     await recordAuditEvent(context, { ...describeItem(updatedItem), action: 'updated', changes })
+  }
+  if (changes?.name || changes?.code || changes?.attrs) {
+    await refreshBookingSearch(context, { itemId: item.id })
   }
   return updatedItem
 }

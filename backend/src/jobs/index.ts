@@ -1,4 +1,5 @@
 import type { Context } from '../context'
+import { deleteExpiredReservations } from '../services/reservations.service'
 import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
 import { sendExpiryReminders } from './expiry-reminders.job'
@@ -25,6 +26,7 @@ export interface ScheduledJob {
 export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
+  deleteExpiredReservations: { cron: '50 3 * * *', run: deleteExpiredReservations },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
   reconcileCheckouts: { cron: '* * * * *', run: reconcileCheckouts },
 } satisfies Record<string, ScheduledJob>

@@ -25,17 +25,21 @@ export const STOCK_COLUMNS = {
   bufferDays: items.bufferDays,
 }
 
-/** Matches any of `ids` with one parameter, whatever their count. */
+/**
+ * Matches any of `ids` with one parameter. The subquery hides their count from the planner, which otherwise plans a
+ * prepared statement again on every execution.
+ */
 export const matchIds = (column: SQLWrapper, ids: readonly string[] | Placeholder): SQL =>
-  sql`${column} = any(${sql.param(ids)}::uuid[])`
+  sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`
 
 /** Matches a superset of the reservations that hold units during `period` or the buffer days after it. */
-export const matchReservationPeriod = ({ start, end }: UsagePeriod): SQL | undefined =>
+export const matchReservationPeriod = (
+  { start, end }: UsagePeriod,
+  bufferDays: SQLWrapper = items.bufferDays,
+): SQL | undefined =>
   and(
-    sql`${reservations.heldUntil} > ${start}::date - ${items.bufferDays}`,
-    end
-      ? sql`least(${reservations.start}, ${reservations.pickupDate}) < ${end}::date + ${items.bufferDays}`
-      : undefined,
+    sql`${reservations.heldUntil} > ${start}::date - ${bufferDays}`,
+    end ? sql`least(${reservations.start}, ${reservations.pickupDate}) < ${end}::date + ${bufferDays}` : undefined,
   )
 
 /** A column for a query of `items`: the item's reservations that match `condition`, in date order. */

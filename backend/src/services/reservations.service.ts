@@ -1,15 +1,18 @@
 import { ApiError, type BookingConflict } from '@rentlark/contract'
 import {
+  DAY_MS,
+  formatIsoDate,
   getPlannedRange,
   isItemBookable,
   listUnavailableItems,
+  MAX_BUFFER_DAY_COUNT,
   type BookableItem,
   type ReservableBooking,
   type Reservation,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, ne, not, sql } from 'drizzle-orm'
-import type { BusinessContext } from '../context'
+import { and, eq, lt, ne, not, sql } from 'drizzle-orm'
+import type { BusinessContext, Context } from '../context'
 import { defineStatement } from '../db/database'
 import { items } from '../models/items.model'
 import { reservations } from '../models/reservations.model'
@@ -151,4 +154,10 @@ export const findConflicts = async (
   const booking = { ...draft, id, status, pickupDate }
   const rows = await selectUsage(context.db).execute(buildParameters(context, booking))
   return describeConflicts(context, booking, rows.map(mergeOwnReservations))
+}
+
+/** Deletes the completed reservations that no value of `bufferDays` can extend to today, in any time zone. */
+export const deleteExpiredReservations = async ({ db, now }: Context): Promise<void> => {
+  const expiryDate = formatIsoDate(new Date(now - (MAX_BUFFER_DAY_COUNT + 2) * DAY_MS))
+  await db.delete(reservations).where(and(eq(reservations.status, 'completed'), lt(reservations.end, expiryDate)))
 }

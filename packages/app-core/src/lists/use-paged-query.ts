@@ -1,7 +1,7 @@
 import type { EndpointInput, EndpointName, Page } from '@rentlark/contract'
 import { useInfiniteQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query'
 import { forwardCall, type ApiResult } from '../api'
-import { TRANSIENT_QUERY_OPTIONS, useQueryModel, type QueryModel } from '../data/use-api-query'
+import { TRANSIENT_QUERY_OPTIONS, useQueryModel, type QueryModel, type QueryOptions } from '../data/use-api-query'
 import { useRuntime } from '../runtime/runtime-context'
 import { useBusiness } from '../session/business-context'
 
@@ -25,6 +25,7 @@ const flattenPages = ({ pages }: InfiniteData<Page<unknown>>): unknown[] => page
 export const usePagedQuery = <Name extends ListEndpointName>(
   name: Name,
   query: EndpointInput<Name, 'query'>,
+  { isTransient }: Pick<QueryOptions, 'isTransient'> = {},
 ): PagedQueryModel<ListRow<Name>> => {
   const { api } = useRuntime()
   const businessId = useBusiness().business.id
@@ -38,7 +39,7 @@ export const usePagedQuery = <Name extends ListEndpointName>(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
     select: flattenPages,
-    ...(listQuery.search && TRANSIENT_QUERY_OPTIONS),
+    ...((isTransient || listQuery.search) && TRANSIENT_QUERY_OPTIONS),
   })
   return {
     ...useQueryModel(result as UseQueryResult<ListRow<Name>[]>),

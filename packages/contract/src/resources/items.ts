@@ -1,4 +1,4 @@
-import { ITEM_STATUSES, LIMITS } from '@rentlark/domain'
+import { ITEM_STATUSES, LIMITS, MAX_BUFFER_DAY_COUNT } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
@@ -54,7 +54,7 @@ export const itemInputSchema = z.object({
     )
     .optional(),
   stockQuantity: quantitySchema.optional(),
-  bufferDays: z.int().min(0).max(365).optional(),
+  bufferDays: z.int().min(0).max(MAX_BUFFER_DAY_COUNT).optional(),
   imageKeys: createImageKeysSchema(0, LIMITS.itemImageCount).optional(),
 })
 

@@ -2,6 +2,8 @@ import { isBookingOverdue } from '../bookings'
 import { addDays, getEarlierDate, getLaterDate, type DateRange, type IsoDate } from '../dates'
 import type { BookingStatus } from '../enums'
 
+export const MAX_BUFFER_DAY_COUNT = 365
+
 /** The fields of a booking that decide which days it occupies. */
 export interface BookingTerm extends DateRange {
   status: BookingStatus

@@ -1,2 +1,5 @@
 export * from './item-sources'
+export * from './use-item-detail'
+export * from './use-item-form'
 export * from './use-item-labels'
+export * from './use-item-list'

@@ -1,7 +1,7 @@
 import type { Item } from '@rentlark/contract'
 import { ADDONS, getItemIdentifier, type Addon, type ItemStatus } from '@rentlark/domain'
 import { useMemo } from 'react'
-import { useBusiness, useTranslation, type Badge, type Tone } from '../..'
+import { compact, useBusiness, useTranslation, type Badge, type Tone } from '../..'
 
 const STATUS_TONES: Record<ItemStatus, Tone> = { available: 'success', maintenance: 'warning', retired: 'neutral' }
 
@@ -10,6 +10,8 @@ type ItemState = Pick<Item, 'status'> & Partial<Pick<Item, 'archivedAt'>>
 export interface ItemLabels {
   addon: Addon
   getIdentifier: (item: Pick<Item, 'attrs' | 'code'>) => string | null
+  /** Returns the identifier and the stock of more than one unit. The text can be empty. */
+  describeUnits: (item: Pick<Item, 'attrs' | 'code' | 'stockQuantity'>) => string
   formatRate: (item: Pick<Item, 'dailyRate'>) => string
   getStatusBadge: (item: ItemState) => Badge
   /** Returns the status badge of an item that cannot be booked, and otherwise none. */
@@ -29,6 +31,11 @@ export const useItemLabels = (): ItemLabels => {
     return {
       addon,
       getIdentifier: (item) => getItemIdentifier(addon, item),
+      describeUnits: (item) =>
+        compact([
+          getItemIdentifier(addon, item),
+          item.stockQuantity > 1 && t('items.stockCount', { quantity: formatter.formatNumber(item.stockQuantity) }),
+        ]).join(' · '),
       formatRate: ({ dailyRate }) => t('items.ratePerDay', { amount: formatter.formatAmount(dailyRate) }),
       getStatusBadge,
       listBadges: (item) => (item.archivedAt || item.status !== 'available' ? [getStatusBadge(item)] : []),

@@ -1,0 +1,82 @@
+import { countRentalDays, type DateRange, type IsoDate } from '@rentlark/domain'
+import { useState } from 'react'
+import { useBusiness, useNavigation, useTranslation, type Action } from '../..'
+import { clampToFreeDays, spanDays, type SelectableRow } from './day-selection'
+
+interface Selection extends DateRange {
+  itemId: string
+  anchor: IsoDate
+}
+
+/** What is selected, and the ways to finish. */
+export interface SelectionPrompt {
+  title: string
+  hint: string
+  actions: Action[]
+}
+
+export interface DaySelectionModel {
+  prompt: SelectionPrompt | null
+  isSelected: (row: SelectableRow, date: IsoDate) => boolean
+  /** A click, a tap or Enter. The first on a row begins a selection, and the second opens the booking form. */
+  pressDay: (row: SelectableRow, date: IsoDate) => void
+  /** A hover, a drag or a focus move. `anchor` begins a new selection. */
+  extendSelection: (row: SelectableRow, date: IsoDate, anchor?: IsoDate) => void
+  /** The end of a drag. */
+  bookDays: (row: SelectableRow, date: IsoDate, anchor: IsoDate) => void
+  clearSelection: () => void
+}
+
+const createSelection = (row: SelectableRow, date: IsoDate, anchor: IsoDate): Selection => ({
+  itemId: row.itemId,
+  anchor,
+  ...clampToFreeDays(row, anchor, spanDays(anchor, date)),
+})
+
+/** Selects free days of one item, and opens the booking form with them. */
+export const useDaySelection = (): DaySelectionModel => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+  const { navigate } = useNavigation()
+  const [selection, setSelection] = useState<Selection | null>(null)
+
+  const clearSelection = (): void => setSelection(null)
+  const getAnchor = (row: SelectableRow): IsoDate | undefined =>
+    selection?.itemId === row.itemId ? selection.anchor : undefined
+  const openForm = ({ itemId, start, end }: Selection): void => {
+    clearSelection()
+    navigate({ name: 'newBooking', query: { itemId, start, end } })
+  }
+
+  return {
+    prompt: selection && {
+      title: `${formatter.formatDateRange(selection)} · ${t('common.dayCount', { count: countRentalDays(selection) })}`,
+      hint: t('availability.lastDayHint'),
+      actions: [
+        { label: t('common.cancel'), perform: clearSelection, isAvailableOffline: true },
+        {
+          label: t(isManager ? 'availability.bookDays' : 'availability.requestDays'),
+          variant: 'primary',
+          perform: () => openForm(selection),
+          isAvailableOffline: true,
+        },
+      ],
+    },
+    isSelected: (row, date) => selection?.itemId === row.itemId && date >= selection.start && date < selection.end,
+    pressDay: (row, date) => {
+      const anchor = getAnchor(row)
+      if (anchor) {
+        openForm(createSelection(row, date, anchor))
+      } else if (row.days.some((day) => day.date === date && day.isFree)) {
+        setSelection(createSelection(row, date, date))
+      }
+    },
+    extendSelection: (row, date, anchor = getAnchor(row)) => {
+      if (anchor) {
+        setSelection(createSelection(row, date, anchor))
+      }
+    },
+    bookDays: (row, date, anchor) => openForm(createSelection(row, date, anchor)),
+    clearSelection,
+  }
+}

@@ -1,0 +1,127 @@
+import { itemInputSchema, type Item } from '@rentlark/contract'
+import { LIMITS } from '@rentlark/domain'
+import { useState } from 'react'
+import {
+  useApi,
+  useAppForm,
+  useEditedRecord,
+  useFormatter,
+  useNavigation,
+  useTranslation,
+  type Action,
+  type Field,
+  type FormModel,
+  type QueryModel,
+} from '../..'
+import { listItemStatusOptions } from './item-options'
+import { CATEGORY_SOURCE } from './item-sources'
+import { useAttributeFields } from './use-attribute-fields'
+
+export interface ItemFormModel extends FormModel {
+  /** The first section has no title. */
+  sections: { title?: string; fields: Field[] }[]
+  /** Reveals the stock section, which a business of single items does not need. Null once it shows. */
+  stockAction: Action | null
+}
+
+export const useEditedItem = (): QueryModel<Item | null> => {
+  const { itemId } = useNavigation().params
+  return useEditedRecord('getItem', itemId ? { itemId } : null)
+}
+
+/** Edits `item`, or creates one if it is null. */
+export const useItemForm = (item: Item | null): ItemFormModel => {
+  const { t } = useTranslation()
+  const { formatAmountInput, formatNumberInput } = useFormatter()
+  const { goBack } = useNavigation()
+  const api = useApi()
+  const attributes = useAttributeFields(item?.attrs)
+  const [hasStockSection, setHasStockSection] = useState(
+    item !== null && (item.stockQuantity > 1 || item.bufferDays > 0 || item.code !== null),
+  )
+
+  const form = useAppForm({
+    title: t(item ? 'items.edit' : 'items.add'),
+    schema: itemInputSchema,
+    initialValues: {
+      name: item?.name ?? '',
+      category: item?.category ?? '',
+      dailyRate: formatAmountInput(item?.dailyRate),
+      deposit: formatAmountInput(item?.deposit || null),
+      status: item?.status ?? 'available',
+      attrs: attributes.initialTexts,
+      description: item?.description ?? '',
+      imageKeys: item?.imageKeys ?? [],
+      stockQuantity: formatNumberInput(item?.stockQuantity ?? 1),
+      bufferDays: formatNumberInput(item?.bufferDays ?? 0),
+      code: item?.code ?? '',
+    },
+    fields: ({ status }) => ({
+      name: { type: 'text', label: t('common.name') },
+      category: { type: 'suggest', label: t('items.category'), hint: t('items.categoryHint'), source: CATEGORY_SOURCE },
+      dailyRate: { type: 'amount', label: t('items.dailyRate') },
+      deposit: { type: 'amount', label: t('items.deposit'), isOptional: true },
+      status: {
+        type: 'choice',
+        label: t('common.status'),
+        hint: status === 'available' ? undefined : t('items.statusHint'),
+        options: listItemStatusOptions(t),
+      },
+      ...attributes.specs,
+      description: {
+        type: 'multiline',
+        label: t('items.description'),
+        hint: t('items.descriptionHint'),
+        isOptional: true,
+      },
+      imageKeys: {
+        type: 'images',
+        label: t('items.photos'),
+        maxCount: LIMITS.itemImageCount,
+        isUploadedDirectly: true,
+        isOptional: true,
+      },
+      stockQuantity: hasStockSection && {
+        type: 'integer',
+        label: t('items.stockQuantity'),
+        hint: t('items.stockHint'),
+      },
+      bufferDays: hasStockSection && { type: 'integer', label: t('items.bufferDays'), hint: t('items.bufferHint') },
+      code: hasStockSection && { type: 'text', label: t('items.code'), hint: t('items.codeHint'), isOptional: true },
+    }),
+    toInput: (values, { parseAmount, parseNumber }) => ({
+      ...values,
+      dailyRate: parseAmount(values.dailyRate),
+      deposit: parseAmount(values.deposit) ?? 0,
+      attrs: attributes.parseEdits(values.attrs),
+      stockQuantity: parseNumber(values.stockQuantity) ?? 1,
+      bufferDays: parseNumber(values.bufferDays) ?? 0,
+    }),
+    validate: ({ attrs }) => attributes.validateEdits(attrs),
+    submit: async (body) => {
+      await (item ? api.updateItem({ itemId: item.id, body }) : api.createItem({ body }))
+      goBack(item ? { name: 'item', itemId: item.id } : { name: 'items' })
+    },
+    successMessage: t('items.saved'),
+  })
+
+  const pickFields = (...names: (keyof typeof form.values)[]): Field[] =>
+    form.fields.filter((field) => names.some((name) => name === field.name.split('.')[0]))
+
+  return {
+    ...form,
+    sections: [
+      { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'status') },
+      { title: t('items.details'), fields: pickFields('attrs', 'description', 'imageKeys') },
+      { title: t('items.stock'), fields: pickFields('stockQuantity', 'bufferDays', 'code') },
+    ].filter(({ fields }) => fields.length > 0),
+    stockAction: hasStockSection
+      ? null
+      : {
+          label: t('items.stockSection'),
+          icon: 'add',
+          perform: () => setHasStockSection(true),
+          isAvailableOffline: true,
+        },
+  }
+}

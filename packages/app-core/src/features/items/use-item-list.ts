@@ -1,0 +1,62 @@
+import type { Item, Route } from '@rentlark/contract'
+import { compact, useFormatter, useList, useTranslation, type ListModel } from '../..'
+import { listItemStatusOptions } from './item-options'
+import { CATEGORY_SOURCE } from './item-sources'
+import { useItemLabels } from './use-item-labels'
+
+const getItemRoute = ({ id }: Item): Route => ({ name: 'item', itemId: id })
+
+export const useItemList = (): ListModel<Item> => {
+  const { t } = useTranslation()
+  const { formatAmount } = useFormatter()
+  const { describeUnits, getStatusBadge, listBadges } = useItemLabels()
+
+  return useList('listItems', {
+    title: t('navigation.items'),
+    icon: 'items',
+    emptyHint: t('items.emptyHint'),
+    actions: [{ label: t('items.add'), icon: 'add', variant: 'primary', route: { name: 'newItem' } }],
+    filters: [
+      { name: 'category', type: 'picker', label: t('items.category'), source: CATEGORY_SOURCE },
+      { name: 'status', type: 'multiple', label: t('common.status'), options: listItemStatusOptions(t) },
+    ],
+    defaultSort: 'name',
+    columns: [
+      {
+        key: 'name',
+        label: t('common.name'),
+        isSortable: true,
+        flex: 2.5,
+        getCell: (item) => ({
+          text: item.name,
+          secondaryText: describeUnits(item),
+          imageKey: item.imageKeys[0] ?? null,
+          route: getItemRoute(item),
+        }),
+      },
+      {
+        key: 'category',
+        label: t('items.category'),
+        isSortable: true,
+        getCell: ({ category }) => ({ text: category }),
+      },
+      { key: 'status', label: t('common.status'), getCell: (item) => ({ badges: [getStatusBadge(item)] }) },
+      {
+        key: 'dailyRate',
+        label: t('items.dailyRate'),
+        isSortable: true,
+        isNumeric: true,
+        getCell: ({ dailyRate }) => ({ text: formatAmount(dailyRate) }),
+      },
+    ],
+    getSummary: (item) => ({
+      key: item.id,
+      title: item.name,
+      lines: [compact([describeUnits(item), item.category]).join(' · ')],
+      trailingText: formatAmount(item.dailyRate),
+      badges: listBadges(item),
+      imageKey: item.imageKeys[0] ?? null,
+      route: getItemRoute(item),
+    }),
+  })
+}
