@@ -121,6 +121,7 @@ test('pages through exactly the issues that listComplianceIssues returns', async
       }
 
       const rows = await listAllRows(manager, { limit })
+      await server.runJob('markRenewedDocuments')
       const { totalCount } = await manager.listCompliance({ query: { limit, includeTotal: true } })
 
       expect(rows.map((row) => describeIssue(row.clientId, row)).sort()).toEqual(expectedIssues.sort())

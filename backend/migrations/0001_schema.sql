@@ -149,6 +149,7 @@ CREATE TABLE "documents" (
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"reviewed_at" timestamp(3) with time zone,
 	"reminded_at" timestamp(3) with time zone,
+	"is_renewed" boolean DEFAULT false NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(type, '') || chr(31) || coalesce(replace(type, '_', ' '), ''))) STORED NOT NULL
 );
 --> statement-breakpoint
@@ -446,7 +447,7 @@ CREATE INDEX "businesses_created_by_index" ON "businesses" USING btree ("created
 CREATE INDEX "documents_client_id_type_key_status_expiry_index" ON "documents" USING btree ("client_id","type_key","status","expiry");--> statement-breakpoint
 CREATE INDEX "documents_business_id_created_at_id_index" ON "documents" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" USING btree ("business_id","status","created_at","id");--> statement-breakpoint
-CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved';--> statement-breakpoint
+CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved' and not is_renewed;--> statement-breakpoint
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_search_text_index" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "incidents_booking_id_index" ON "incidents" USING btree ("booking_id");--> statement-breakpoint

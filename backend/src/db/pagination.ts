@@ -15,10 +15,10 @@ export interface PageOrder {
 }
 
 export interface PageSource<Columns extends SelectedFields> {
-  table: PgTable | Subquery
+  table: PgTable | Subquery | SQL
   columns: Columns
   /** Left joins on unique keys, which PostgreSQL skips when it counts. */
-  joins?: [table: PgTable | SQL, on: SQL | undefined][]
+  joins?: [table: PgTable, on: SQL | undefined][]
   where: (SQL | undefined)[]
   order: PageOrder
 }

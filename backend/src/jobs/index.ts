@@ -1,4 +1,5 @@
 import type { Context } from '../context'
+import { markRenewedDocuments } from '../services/documents.service'
 import { deleteExpiredReservations } from '../services/reservations.service'
 import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
@@ -27,6 +28,7 @@ export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
   deleteExpiredReservations: { cron: '50 3 * * *', run: deleteExpiredReservations },
+  markRenewedDocuments: { cron: '20 3 * * *', run: markRenewedDocuments },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
   reconcileCheckouts: { cron: '* * * * *', run: reconcileCheckouts },
 } satisfies Record<string, ScheduledJob>

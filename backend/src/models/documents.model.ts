@@ -1,6 +1,6 @@
 import type { DocumentStatus } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
-import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
 import { buildSearchText, createSearchIndex, idColumn, instant } from './columns'
 import { memberships } from './memberships.model'
@@ -29,6 +29,8 @@ export const documents = pgTable(
     reviewedAt: instant(),
     /** When the expiry reminder was enqueued. */
     remindedAt: instant(),
+    /** Set some time after a renewal is approved. It only keeps years of old documents out of the expiry index. */
+    isRenewed: boolean().notNull().default(false),
     searchText: text().notNull().generatedAlwaysAs(DOCUMENT_TYPE_SEARCH_TEXT),
   },
   (table) => [
@@ -38,7 +40,7 @@ export const documents = pgTable(
     index().on(table.businessId, table.status, table.createdAt, table.id),
     index()
       .on(table.businessId, table.expiry, table.id)
-      .where(sql`status = 'approved'`),
+      .where(sql`status = 'approved' and not is_renewed`),
     index()
       .on(table.businessId, table.typeKey, table.clientId)
       .where(sql`status = 'approved'`),

@@ -7,7 +7,7 @@ import {
   listDistinctDocumentTypes,
   type ComplianceState,
 } from '@rentlark/domain'
-import { eq, gte, isNull, lt, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, gte, isNull, lt, lte, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
@@ -24,9 +24,9 @@ const EMPTY_PAGE: Page<ComplianceRow> = { data: [], nextCursor: null, totalCount
 
 const pendingDocuments = alias(documents, 'pending_documents')
 
-const selectPendingDocumentId = (typeKey: SQLWrapper): SQL<string | null> => sql`(
+const selectPendingDocumentId = (clientId: SQLWrapper, typeKey: SQLWrapper): SQL<string | null> => sql`(
   select ${pendingDocuments.id} from ${documents} ${pendingDocuments}
-  where ${pendingDocuments.clientId} = ${memberships.id}
+  where ${pendingDocuments.clientId} = ${clientId}
     and ${pendingDocuments.typeKey} = ${typeKey}
     and ${pendingDocuments.status} = 'pending'
   limit 1
@@ -56,7 +56,7 @@ export const fetchExpiryIssues = async (
       documentType: documents.type,
       state: sql<ComplianceState>`case when ${lt(documents.expiry, today)} then 'expired' else 'expiring' end`,
       expiry: documents.expiry,
-      pendingDocumentId: selectPendingDocumentId(documents.typeKey),
+      pendingDocumentId: selectPendingDocumentId(documents.clientId, documents.typeKey),
     },
     where: [
       matchScope(context, documents),
@@ -78,6 +78,25 @@ export const fetchExpiryIssues = async (
   return { ...page, data }
 }
 
+/** Selects the clients who have no approved document of `type`. */
+const selectClientsWithout = (context: BusinessContext, query: ComplianceQuery, type: string): SQL => {
+  const typeSearchText = sql`(select ${DOCUMENT_TYPE_SEARCH_TEXT} from (values (${type}::text)) required (type))`
+  const approvedDocuments = sql`
+    select from ${documents}
+    where ${and(matchScope(context, documents), matchDocumentType(type), eq(documents.clientId, memberships.id))}
+      and ${documents.status} = 'approved'`
+  const condition = and(
+    ...matchClients(context, query),
+    or(matchSearch(memberships.searchText, query.search), matchSearch(typeSearchText, query.search)),
+    sql`not exists (${approvedDocuments})`,
+  )
+  // Without OFFSET 0, PostgreSQL looks up one client after another in name order, which is slow when few are missing.
+  return sql`(
+    select ${memberships.id}, ${memberships.name}, ${type}::text as type, ${getDocumentTypeKey(type)}::text as type_key
+    from ${memberships} where ${condition} offset 0
+  )`
+}
+
 /** Reads the required types of which a client has no approved document, in order of client name. */
 export const fetchMissingIssues = async (
   context: BusinessContext,
@@ -89,36 +108,22 @@ export const fetchMissingIssues = async (
   if (requiredTypes.length === 0 || !includesState(query, 'missing')) {
     return EMPTY_PAGE
   }
-  const requiredRows = requiredTypes.map((type) => sql`(${type}::text, ${getDocumentTypeKey(type)}::text)`)
-  const requiredTable = sql`(values ${sql.join(requiredRows, sql`, `)}) required (type, type_key)`
-  const matchingTypes = sql`select type from ${requiredTable} where ${matchSearch(DOCUMENT_TYPE_SEARCH_TEXT, query.search)}`
-  const requiredType = sql<string>`required.type`
-  const requiredTypeKey = sql`required.type_key`
+  const selects = requiredTypes.map((type) => selectClientsWithout(context, query, type))
+  const clientId = sql<string>`missing.id`
+  const clientName = sql<string>`missing.name`
+  const documentType = sql<string>`missing.type`
 
   return fetchPage(context.db, query, {
-    table: memberships,
-    joins: [[requiredTable, sql`true`]],
+    table: sql`(${sql.join(selects, sql` union all `)}) missing`,
     columns: {
-      clientId: memberships.id,
-      clientName: memberships.name,
-      documentType: requiredType,
+      clientId,
+      clientName,
+      documentType,
       state: sql<ComplianceState>`'missing'`,
       expiry: sql<null>`null`,
-      pendingDocumentId: selectPendingDocumentId(requiredTypeKey),
+      pendingDocumentId: selectPendingDocumentId(clientId, sql`missing.type_key`),
     },
-    where: [
-      ...matchClients(context, query),
-      sql`not exists (
-        select from ${documents}
-        where ${matchScope(context, documents)}
-          and ${documents.clientId} = ${memberships.id}
-          and ${documents.typeKey} = ${requiredTypeKey}
-          and ${documents.status} = 'approved'
-      )`,
-      query.search
-        ? or(matchSearch(memberships.searchText, query.search), sql`${requiredType} in (${matchingTypes})`)
-        : undefined,
-    ],
-    order: { keys: [memberships.name, memberships.id, requiredType], isDescending: false },
+    where: [],
+    order: { keys: [clientName, clientId, documentType], isDescending: false },
   })
 }

@@ -1,22 +1,30 @@
 import { getDocumentTypeKey } from '@rentlark/domain'
-import { and, eq, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import type { BusinessContext } from '../context'
+import type { BusinessContext, Context } from '../context'
 import { matchScope, matchSearch } from '../db/conditions'
 import { documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 
 const renewals = alias(documents, 'renewals')
 
+const IS_APPROVED_AND_UNMARKED = sql`${documents.status} = 'approved' and not ${documents.isRenewed}`
+
+const HAS_APPROVED_RENEWAL = sql`exists (
+  select from ${documents} ${renewals}
+  where ${renewals.clientId} = ${documents.clientId}
+    and ${renewals.typeKey} = ${documents.typeKey}
+    and ${renewals.status} = 'approved'
+    and (coalesce(${renewals.expiry}, 'infinity'), ${renewals.id}) > (coalesce(${documents.expiry}, 'infinity'), ${documents.id})
+)`
+
 /** Matches, per client and type, the approved document that is valid longest, as `findLatestApprovedDocument` does. */
-export const matchLatestApprovedDocuments = (): SQL => sql`
-  ${documents.status} = 'approved' and not exists (
-    select from ${documents} ${renewals}
-    where ${renewals.clientId} = ${documents.clientId}
-      and ${renewals.typeKey} = ${documents.typeKey}
-      and ${renewals.status} = 'approved'
-      and (coalesce(${renewals.expiry}, 'infinity'), ${renewals.id}) > (coalesce(${documents.expiry}, 'infinity'), ${documents.id})
-  )`
+export const matchLatestApprovedDocuments = (): SQL => sql`${IS_APPROVED_AND_UNMARKED} and not ${HAS_APPROVED_RENEWAL}`
+
+/** Sets `isRenewed` in every business. An approval is final, so the mark never has to be removed. */
+export const markRenewedDocuments = async ({ db }: Context): Promise<void> => {
+  await db.update(documents).set({ isRenewed: true }).where(and(IS_APPROVED_AND_UNMARKED, HAS_APPROVED_RENEWAL))
+}
 
 export const matchDocumentType = (type: string | undefined): SQL | undefined =>
   type === undefined ? undefined : eq(documents.typeKey, getDocumentTypeKey(type))
@@ -30,6 +38,5 @@ export const matchDocumentSearch = (context: BusinessContext, search: string | u
     .select({ id: memberships.id })
     .from(memberships)
     .where(and(matchScope(context, memberships), matchSearch(memberships.searchText, search)))
-  // Unlike a join or IN, an array lets both sides of the OR use an index of documents.
-  return or(matchSearch(documents.searchText, search), sql`${documents.clientId} = any(array${clientIds})`)
+  return or(matchSearch(documents.searchText, search), inArray(documents.clientId, clientIds))
 }
