@@ -1,10 +1,10 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals'
 import { createInMemoryCardProcessor } from '@rentlark/dev/payment-gateway'
-import { createClient, type TestMember } from '@rentlark/dev/testing'
+import { createClient, createInvoicedBusiness, type TestMember } from '@rentlark/dev/testing'
 import { reconcileCheckouts } from '../src/jobs/checkouts.job'
 import { createProcessorClient } from '../src/payment/processor-client'
 import { createLogger } from '../src/setup/logger'
-import { createInvoicedBusiness, listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
+import { listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
 import { setUpServer } from './support/server'
 
 const MINUTE_MS = 60_000

@@ -2,6 +2,7 @@ import { describe, expect, test } from '@jest/globals'
 import {
   createBooking,
   createClient,
+  createInvoicedBusiness,
   createConfirmedBooking,
   createIssuedInvoice,
   createTestBusiness,
@@ -10,7 +11,7 @@ import {
 } from '@rentlark/dev/testing'
 import { eq } from 'drizzle-orm'
 import { invoiceCounters } from '../src/models/invoices.model'
-import { createInvoicedBusiness, listOutcomes, recordCash } from './support/invoices'
+import { listOutcomes, recordCash } from './support/invoices'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

@@ -1,8 +1,8 @@
 import { describe, expect, test } from '@jest/globals'
-import { createBooking, createClient, type TestMember } from '@rentlark/dev/testing'
+import { createBooking, createClient, createInvoicedBusiness, type TestMember } from '@rentlark/dev/testing'
 import { arrayContains } from 'drizzle-orm'
 import { auditEvents } from '../src/models/audit.model'
-import { createInvoicedBusiness, listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
+import { listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

@@ -1,4 +1,5 @@
 import { expect, test, type BrowserContext, type BrowserContextOptions } from '@playwright/test'
+import { startFakeCardProcessor, type FakeCardProcessor } from '@rentlark/dev/card-processor'
 import { collectBrowserErrors } from './browser-errors'
 
 interface BaseFixtures {
@@ -8,8 +9,23 @@ interface BaseFixtures {
   createContext: (options?: BrowserContextOptions) => Promise<BrowserContext>
 }
 
+interface BaseWorkerFixtures {
+  /** A file that sets this to false runs on a server of its own. */
+  hasCardProcessor: boolean
+  cardProcessor: FakeCardProcessor | null
+}
+
 /** The fixtures that the tests of both apps share. */
-export const baseTest = test.extend<BaseFixtures>({
+export const baseTest = test.extend<BaseFixtures, BaseWorkerFixtures>({
+  hasCardProcessor: [true, { scope: 'worker', option: true }],
+  cardProcessor: [
+    async ({ hasCardProcessor }, use) => {
+      const cardProcessor = hasCardProcessor ? await startFakeCardProcessor() : null
+      await use(cardProcessor)
+      await cardProcessor?.stop()
+    },
+    { scope: 'worker' },
+  ],
   browserErrors: [
     async ({ context }, use) => {
       const errors: string[] = []

@@ -16,9 +16,10 @@ interface WebFixtures {
 /** Tests of the built web app, which the real server serves. The `page` fixture is signed out. */
 export const test = baseTest.extend<WebFixtures, { server: TestServer }>({
   server: [
-    // Playwright reads a fixture's dependencies from this pattern, and ESLint refuses an empty one.
-    async ({ browserName: _browserName }, use) => {
-      const server = await startTestServer({ createAdapters: (config) => ({ webApp: createWebAppRouter(config) }) })
+    async ({ cardProcessor }, use) => {
+      const server = await startTestServer({
+        createAdapters: (config) => ({ cardProcessor, webApp: createWebAppRouter(config) }),
+      })
       await use(server)
       await server.stop()
     },

@@ -1,25 +1,4 @@
-import type { EndpointInput } from '@rentlark/contract'
-import {
-  createBooking,
-  createIssuedInvoice,
-  createItem,
-  createTestBusiness,
-  type TestMember,
-  type TestServer,
-} from '@rentlark/dev/testing'
-
-/** Creates a business with a one-day booking and its issued invoice of `total`. */
-export const createInvoicedBusiness = async (
-  server: TestServer,
-  total = 18_000,
-  fields?: Partial<EndpointInput<'createBusiness', 'body'>>,
-) => {
-  const business = await createTestBusiness(server, fields)
-  const item = await createItem(business.manager, { dailyRate: total })
-  const { id: bookingId } = await createBooking({ ...business, item }, { end: '2131-03-02' })
-  const invoice = await createIssuedInvoice(business.manager, { bookingId })
-  return { ...business, bookingId, invoice, invoiceId: invoice.id }
-}
+import type { TestMember } from '@rentlark/dev/testing'
 
 export const recordCash = (manager: TestMember, invoiceId: string, amount: number) =>
   manager.createPayment({ body: { invoiceId, amount, method: 'cash' } })

@@ -7,10 +7,12 @@ import { loadPayment } from '../services/payments.service'
 
 // Each step around a processor call commits by itself, so the last stage only stores the response.
 
-export const createPaymentIntent: StagedHandler<'createPaymentIntent'> = async (context, { body }) => {
+export const createPaymentIntent: StagedHandler<'createPaymentIntent'> = async (context, { body, http }) => {
   // An invoice that the caller may not read is 404, also on a server with no processor.
   await loadInvoice(context, body.invoiceId)
-  const intent = await openCheckout(context, body)
+  const { allowedOrigins, publicUrl } = context.config
+  const returnOrigin = allowedOrigins.find((origin) => origin === http.request.get('Origin')) ?? publicUrl
+  const intent = await openCheckout(context, { ...body, returnOrigin })
   return async () => intent
 }
 

@@ -18,7 +18,5 @@ export const createSecurityHeaders = ({ publicUrl }: Config): RequestHandler =>
         frameAncestors: ["'none'"],
       },
     },
-    // The web app opens a card checkout in a window, and needs to know when that closes.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
   })

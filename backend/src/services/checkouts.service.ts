@@ -13,8 +13,16 @@ import { insertPayment, lockPayment } from './payments.service'
 
 const MAX_ATTEMPT_COUNT = 3
 
+export interface CheckoutRequest extends PaymentIntentInput {
+  /** The origin that serves the `checkoutReturn` page. */
+  returnOrigin: string
+}
+
 /** Returns the invoice's pending card payment, and commits one first if it has none. */
-const reservePayment = (context: BusinessContext, { invoiceId, app }: PaymentIntentInput): Promise<PaymentRow> =>
+const reservePayment = (
+  context: BusinessContext,
+  { invoiceId, app, returnOrigin }: CheckoutRequest,
+): Promise<PaymentRow> =>
   runTransaction(context, async (transaction) => {
     const invoice = await lockInvoice(transaction, invoiceId)
     const amount = getCheckoutAmount(invoice)
@@ -28,7 +36,7 @@ const reservePayment = (context: BusinessContext, { invoiceId, app }: PaymentInt
         method: 'card',
         status: 'pending',
         checkoutStatus: 'pending',
-        returnUrl: context.config.publicUrl + buildRoutePath({ name: 'checkoutReturn', query }),
+        returnUrl: returnOrigin + buildRoutePath({ name: 'checkoutReturn', query }),
       })
     )
   })
@@ -70,7 +78,7 @@ const createCheckout = async (
 }
 
 /** Returns the invoice's pending checkout, or a new one. `context` must have no open transaction. */
-export const openCheckout = async (context: BusinessContext, input: PaymentIntentInput): Promise<PaymentIntent> => {
+export const openCheckout = async (context: BusinessContext, input: CheckoutRequest): Promise<PaymentIntent> => {
   const processor = createProcessorClient(context)
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     const payment = await reservePayment(context, input)

@@ -20,7 +20,7 @@ import { memberships } from '../models/memberships.model'
 import { recordAuditEvent } from './audit.service'
 import { BILLED_DOCUMENTS } from './billing.service'
 import { BOOKING_RECORD_COLUMNS, type BookingRecord } from './bookings.service'
-import { describeInvoice, saveInvoiceChanges } from './invoices.service'
+import { describeInvoice, saveInvoiceChanges, type CurrentInvoice } from './invoices.service'
 import { enqueueNotification } from './notifications.service'
 
 /** Returns what the next invoice of each booking would hold, by booking id. */
@@ -59,7 +59,7 @@ const getDraftDueDate = (context: BusinessContext, draft: InvoiceRow): IsoDate =
   draft.hasFixedDueDate ? draft.dueDate : getDefaultDueDate(context)
 
 /** Returns `rows` with each draft as it would be issued now. Stores nothing. */
-export const recomputeDrafts = async (context: BusinessContext, rows: InvoiceRow[]): Promise<InvoiceRow[]> => {
+export const recomputeDrafts = async (context: BusinessContext, rows: InvoiceRow[]): Promise<CurrentInvoice[]> => {
   const bookingIds = rows.filter(({ status }) => status === 'draft').map(({ bookingId }) => bookingId)
   if (bookingIds.length === 0) {
     return rows

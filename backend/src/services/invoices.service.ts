@@ -8,6 +8,9 @@ import { bookings } from '../models/bookings.model'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
 import type { AuditSubject } from './audit.service'
 
+/** A stored invoice, or a draft that is recomputed from its booking. */
+export type CurrentInvoice = InvoiceRow & { isInvoiceable?: boolean }
+
 /** Matches the invoices that the caller may read. A client never reads a draft. */
 export const matchVisibleInvoices = (context: BusinessContext): SQL =>
   context.membership?.role === 'client'
@@ -36,10 +39,11 @@ export const saveInvoiceChanges = async (
 ): Promise<InvoiceRow> => getSingleRow(await db.update(invoices).set(changes).where(eq(invoices.id, id)).returning())
 
 /** Adds the fields of the API's Invoice that are computed when read. */
-export const presentInvoice = ({ today }: BusinessContext, invoice: InvoiceRow): InvoiceDetail => ({
+export const presentInvoice = ({ today }: BusinessContext, invoice: CurrentInvoice): InvoiceDetail => ({
   ...invoice,
   balance: calculateBalance(invoice),
   isOverdue: isInvoiceOverdue(invoice, today),
+  isIssuable: invoice.status === 'draft' && invoice.isInvoiceable !== false,
 })
 
 /** A draft is labelled with its booking's number. */

@@ -1,1 +1,2 @@
+export * from './fake-payment-gateway'
 export * from './in-memory-card-processor'

@@ -74,3 +74,22 @@ export const createIssuedInvoice = async (
   manager: TestMember,
   body: EndpointInput<'createInvoice', 'body'>,
 ): Promise<InvoiceDetail> => manager.issueInvoice({ invoiceId: (await manager.createInvoice({ body })).id })
+
+export interface InvoicedBusiness extends TestBusiness {
+  bookingId: string
+  invoiceId: string
+  invoice: InvoiceDetail
+}
+
+/** Creates a business with a one-day booking and its issued invoice of `total`. */
+export const createInvoicedBusiness = async (
+  server: RunningServer,
+  total = 18_000,
+  fields?: Parameters<typeof createManager>[1],
+): Promise<InvoicedBusiness> => {
+  const business = await createTestBusiness(server, fields)
+  const item = await createItem(business.manager, { dailyRate: total })
+  const { id: bookingId } = await createBooking({ ...business, item }, { end: '2131-03-02' })
+  const invoice = await createIssuedInvoice(business.manager, { bookingId })
+  return { ...business, bookingId, invoice, invoiceId: invoice.id }
+}

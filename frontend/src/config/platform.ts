@@ -1,8 +1,9 @@
 import type { Platform } from '@rentlark/app-core'
-import { createHttpApi } from '@rentlark/app-core/api'
+import { createCheckoutGateway, createHttpApi } from '@rentlark/app-core/api'
 import { del, get, set } from 'idb-keyval'
 import { imageStore } from '@/media/image-store'
 import { tabCoordinator } from '@/media/tab-coordinator'
+import { paymentSheet } from './payment-sheet'
 
 const subscribeToEvents = (target: EventTarget, eventNames: string[], listener: () => void): (() => void) => {
   const controller = new AbortController()
@@ -23,6 +24,7 @@ export const createWebPlatform = (): Platform => ({
   tabs: tabCoordinator,
   tokenStore: null,
   createApi: createHttpApi,
+  createPaymentGateway: (api) => createCheckoutGateway(api, paymentSheet),
   subscribeToNetwork: (listener) => {
     listener(navigator.onLine)
     return subscribeToEvents(window, ['online', 'offline'], () => listener(navigator.onLine))

@@ -15,6 +15,12 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   enterInvite: { user: () => import('@/pages/auth/EnterInvite') },
   invite: { user: () => import('@/pages/auth/EnterInvite') },
 
+  invoices: { member: () => import('@/pages/shared/Invoices') },
+  invoice: { member: () => import('@/pages/shared/Invoice') },
+  payments: { member: () => import('@/pages/shared/Payments') },
+  payment: { member: () => import('@/pages/shared/Receipt') },
+  checkoutReturn: { public: () => import('@/pages/shared/CheckoutReturn') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

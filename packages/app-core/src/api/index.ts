@@ -1,4 +1,6 @@
 export * from './business-api'
+export * from './checkout-gateway'
 export * from './errors'
 export * from './http-api'
+export * from './payment-gateway'
 export * from './rental-api'

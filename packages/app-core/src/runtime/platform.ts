@@ -1,4 +1,4 @@
-import type { ApiOptions, RentalApi, UploadFile } from '../api'
+import type { ApiOptions, BusinessApi, PaymentGateway, RentalApi, UploadFile } from '../api'
 
 /** Persistent text storage: IndexedDB on the web, AsyncStorage on the phone. */
 export interface KeyValueStorage {
@@ -51,6 +51,7 @@ export interface Platform {
   /** Null on the web, where the session is an HttpOnly cookie. */
   tokenStore: TokenStore | null
   createApi: (options: ApiOptions) => RentalApi
+  createPaymentGateway: (api: BusinessApi) => PaymentGateway
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToNetwork: (listener: (isConnected: boolean) => void) => () => void
   /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscribe function. */

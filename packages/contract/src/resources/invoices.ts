@@ -50,6 +50,8 @@ export const invoiceDetailSchema = invoiceSchema.extend({
   seller: invoicePartySchema,
   buyer: invoicePartySchema,
   rentalPeriod: z.object({ start: z.string(), end: z.string() }),
+  /** Whether this is a draft whose booking still has an unbilled amount. */
+  isIssuable: z.boolean(),
 })
 
 export type InvoiceDetail = z.output<typeof invoiceDetailSchema>

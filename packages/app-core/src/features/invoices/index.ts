@@ -1,2 +1,5 @@
 export * from './use-create-invoice-action'
+export * from './use-invoice-detail'
+export * from './use-invoice-document'
+export * from './use-invoice-list'
 export * from './use-related-invoices'

@@ -1,0 +1,60 @@
+import { Box } from '@mui/material'
+import { useInvoice, useInvoiceDetail } from '@rentlark/app-core/invoices'
+import { useInvoicePayment, useRelatedPayments } from '@rentlark/app-core/payments'
+import type { InvoiceDetail } from '@rentlark/contract'
+import type { ReactNode } from 'react'
+import { Columns, NoticeView, Page, QueryView, RelatedList } from '@/components'
+import { InvoiceDocument } from '@/components/invoices/InvoiceDocument'
+import { PaymentPanel } from '@/components/invoices/PaymentPanel'
+import { useIsNarrow } from '@/hooks/use-is-narrow'
+import { usePrintAction } from '@/hooks/use-print-action'
+
+const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
+  const { notice, menuActions, ...heading } = useInvoiceDetail(invoice)
+  const payment = useInvoicePayment(invoice)
+  const payments = useRelatedPayments(invoice)
+  const printAction = usePrintAction()
+  const isNarrow = useIsNarrow('md')
+  const hasAside = !isNarrow && (payment !== null || invoice.paid > 0)
+  const paymentPanel = payment && <PaymentPanel payment={payment} />
+  const paymentList = (
+    <Box sx={{ displayPrint: 'none', '&:empty': { display: 'none' } }}>
+      <RelatedList list={payments} />
+    </Box>
+  )
+
+  return (
+    <Page
+      {...heading}
+      menuActions={[printAction, ...menuActions]}
+      backRoute={{ name: 'invoices' }}
+      width={hasAside ? 'medium' : 'narrow'}
+    >
+      <NoticeView notice={notice} />
+      {hasAside ? (
+        <Columns
+          aside={
+            <>
+              {paymentPanel}
+              {paymentList}
+            </>
+          }
+        >
+          <InvoiceDocument invoice={invoice} />
+        </Columns>
+      ) : (
+        <>
+          {paymentPanel}
+          <InvoiceDocument invoice={invoice} />
+          {paymentList}
+        </>
+      )}
+    </Page>
+  )
+}
+
+const Invoice = (): ReactNode => (
+  <QueryView query={useInvoice()}>{(invoice) => <InvoiceView invoice={invoice} />}</QueryView>
+)
+
+export default Invoice

@@ -1,0 +1,113 @@
+import { invoiceUpdateSchema, type InvoiceDetail } from '@rentlark/contract'
+import { canTransition, INVOICE_TRANSITIONS } from '@rentlark/domain'
+import {
+  compact,
+  defineForm,
+  useApi,
+  useApiQuery,
+  useBusiness,
+  useNavigation,
+  useRouteParam,
+  useTranslation,
+  type Action,
+  type Badge,
+  type Notice,
+  type QueryModel,
+} from '../..'
+import { useInvoicePresenter } from './use-invoice-presenter'
+
+export interface InvoiceDetailModel {
+  title: string
+  badges: Badge[]
+  notice: Notice | null
+  actions: Action[]
+  menuActions: Action[]
+}
+
+export const useInvoice = (): QueryModel<InvoiceDetail> =>
+  useApiQuery('getInvoice', { invoiceId: useRouteParam('invoiceId') })
+
+const useInvoiceActions = (invoice: InvoiceDetail): Record<'issue' | 'changeDueDate' | 'delete' | 'void', Action> => {
+  const { t } = useTranslation()
+  const { formatAmount } = useBusiness().formatter
+  const { goBack } = useNavigation()
+  const api = useApi()
+  const { id: invoiceId, bookingId } = invoice
+
+  return {
+    issue: {
+      label: t('invoices.issue'),
+      icon: 'send',
+      variant: 'primary',
+      confirmation: {
+        title: t('invoices.issueTitle', { amount: formatAmount(invoice.total) }),
+        message: t('invoices.issueMessage', { name: invoice.buyer.name }),
+      },
+      perform: () => api.issueInvoice({ invoiceId }),
+      successMessage: t('invoices.issued'),
+    },
+    changeDueDate: {
+      label: t('invoices.changeDueDate'),
+      form: defineForm({
+        title: t('invoices.changeDueDate'),
+        schema: invoiceUpdateSchema,
+        initialValues: { dueDate: invoice.dueDate },
+        fields: { dueDate: { type: 'date', label: t('invoices.dueDate') } },
+        submit: (body) => api.updateInvoice({ invoiceId, body }),
+        successMessage: t('common.saved'),
+      }),
+    },
+    delete: {
+      label: t('invoices.deleteDraft'),
+      icon: 'delete',
+      variant: 'destructive',
+      confirmation: { title: t('invoices.deleteTitle'), message: t('invoices.deleteMessage') },
+      perform: async () => {
+        await api.deleteInvoice({ invoiceId })
+        goBack({ name: 'booking', bookingId })
+      },
+      successMessage: t('invoices.deleted'),
+    },
+    void: {
+      label: t('invoices.void'),
+      icon: 'cancel',
+      variant: 'destructive',
+      disabledReason: invoice.paid > 0 ? t('errors.reasons.invoice_has_payments') : null,
+      confirmation: {
+        title: t('invoices.voidTitle', { number: invoice.number ?? '' }),
+        message: t('invoices.voidMessage'),
+      },
+      perform: () => api.voidInvoice({ invoiceId }),
+      successMessage: t('invoices.voided'),
+    },
+  }
+}
+
+/** The heading of an invoice screen, and what a manager can do to the invoice itself. */
+export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => {
+  const { t } = useTranslation()
+  const { isManager } = useBusiness()
+  const { getBadges } = useInvoicePresenter()
+  const actions = useInvoiceActions(invoice)
+  const { status, number, isIssuable } = invoice
+  const isDraft = status === 'draft'
+  const draftNoticeName = isIssuable ? 'draft' : 'emptyDraft'
+  const noticeName = isDraft ? draftNoticeName : status === 'void' && status
+
+  return {
+    title: number ? t('invoices.title', { number }) : t('invoices.draftTitle'),
+    badges: getBadges(invoice),
+    notice: noticeName
+      ? {
+          tone: noticeName === 'emptyDraft' ? 'warning' : 'neutral',
+          title: t(`invoices.notices.${noticeName}Title`),
+          lines: [t(`invoices.notices.${noticeName}Message`)],
+        }
+      : null,
+    actions: isIssuable ? [actions.issue, actions.changeDueDate] : [],
+    menuActions: compact([
+      isDraft && actions.delete,
+      isManager && canTransition(INVOICE_TRANSITIONS, status, 'void') && actions.void,
+    ]),
+  }
+}

@@ -1,0 +1,114 @@
+import { invoiceInputSchema, type Invoice } from '@rentlark/contract'
+import { INVOICE_STATUSES, isInvoiceUnpaid } from '@rentlark/domain'
+import {
+  compact,
+  defineForm,
+  useApi,
+  useBusiness,
+  useList,
+  useNavigation,
+  useTranslation,
+  type AnyFormDefinition,
+  type ListColumn,
+  type ListModel,
+} from '../..'
+import { useBookingSource } from '../bookings/use-booking-source'
+import { CLIENT_SOURCE } from '../clients/client-source'
+import { getInvoiceRoute, useInvoicePresenter } from './use-invoice-presenter'
+
+const useInvoiceForm = (): AnyFormDefinition => {
+  const { t } = useTranslation()
+  const { business } = useBusiness()
+  const { navigate } = useNavigation()
+  const source = useBookingSource()
+  const api = useApi()
+
+  return defineForm({
+    title: t('invoices.create'),
+    description: t('invoices.createDescription'),
+    submitLabel: t('invoices.createDraft'),
+    schema: invoiceInputSchema,
+    initialValues: { bookingId: '', dueDate: '' },
+    fields: {
+      bookingId: { type: 'picker', label: t('common.booking'), source },
+      dueDate: {
+        type: 'date',
+        label: t('invoices.dueDate'),
+        hint: t('invoices.dueDateHint', { count: business.paymentTermDays }),
+        isOptional: true,
+      },
+    },
+    toInput: ({ bookingId, dueDate }) => ({ bookingId, dueDate: dueDate || undefined }),
+    errorField: 'bookingId',
+    submit: async (body) => navigate(getInvoiceRoute(await api.createInvoice({ body }))),
+  })
+}
+
+export const useInvoiceList = (): ListModel<Invoice> => {
+  const { t } = useTranslation()
+  const { isManager, formatter } = useBusiness()
+  const { formatAmount, formatDate } = formatter
+  const { getTitle, getBadges, getSummary } = useInvoicePresenter()
+  const bookingSource = useBookingSource()
+  const form = useInvoiceForm()
+  const statuses = INVOICE_STATUSES.filter((status) => isManager || status !== 'draft')
+
+  return useList('listInvoices', {
+    title: t('navigation.invoices'),
+    icon: 'invoices',
+    emptyHint: t(isManager ? 'invoices.emptyHint' : 'invoices.clientEmptyHint'),
+    actions: isManager ? [{ label: t('invoices.create'), icon: 'add', variant: 'primary', form }] : [],
+    filters: compact([
+      {
+        name: 'status',
+        type: 'multiple',
+        label: t('common.status'),
+        options: statuses.map((value) => ({ value, label: t(`invoices.statuses.${value}`) })),
+      },
+      { name: 'overdue', type: 'flag', label: t('invoices.overdueOnly') },
+      isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
+      { name: 'bookingId', type: 'picker', label: t('common.booking'), source: bookingSource },
+    ]),
+    defaultSort: '-createdAt',
+    columns: compact<ListColumn<Invoice>>([
+      {
+        key: 'createdAt',
+        label: t('invoices.invoice'),
+        isSortable: true,
+        flex: 1.3,
+        getCell: (invoice) => ({
+          text: getTitle(invoice),
+          secondaryText: invoice.issueDate && formatDate(invoice.issueDate),
+          route: getInvoiceRoute(invoice),
+        }),
+      },
+      isManager && {
+        key: 'client',
+        label: t('common.client'),
+        flex: 1.6,
+        getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
+      },
+      { key: 'status', label: t('common.status'), flex: 1.5, getCell: (invoice) => ({ badges: getBadges(invoice) }) },
+      {
+        key: 'dueDate',
+        label: t('invoices.dueDate'),
+        isSortable: true,
+        getCell: ({ dueDate }) => ({ text: formatDate(dueDate) }),
+      },
+      {
+        key: 'total',
+        label: t('common.total'),
+        isSortable: true,
+        isNumeric: true,
+        getCell: ({ total }) => ({ text: formatAmount(total) }),
+      },
+      {
+        key: 'balance',
+        label: t('invoices.balance'),
+        isNumeric: true,
+        getCell: (invoice) => ({ text: isInvoiceUnpaid(invoice) ? formatAmount(invoice.balance) : null }),
+      },
+    ]),
+    getSummary: (invoice) => getSummary(invoice, { hasClientName: isManager }),
+  })
+}

@@ -1,0 +1,6 @@
+export * from './use-invoice-payment'
+export * from './use-payment-list'
+export * from './use-receipt'
+export * from './use-related-payments'
+export * from './use-reported-payments'
+export * from './use-transfer-payment'
