@@ -5,6 +5,7 @@ import type { RouteBinding } from './bind-endpoint'
 import { bookingRoutes } from './bookings.routes'
 import { businessRoutes } from './businesses.routes'
 import { complianceRoutes } from './compliance.routes'
+import { dashboardRoutes } from './dashboard.routes'
 import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
@@ -25,6 +26,7 @@ export const ROUTES: RouteBinding[] = [
   ...bookingRoutes,
   ...businessRoutes,
   ...complianceRoutes,
+  ...dashboardRoutes,
   ...documentRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { EndpointOutput } from '@rentlark/contract'
-import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, isNull, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
 import { buildJsonObject } from '../db/json-rows'
@@ -9,6 +9,7 @@ import { businesses } from '../models/businesses.model'
 import { items, type ItemRow } from '../models/items.model'
 import { serviceOptions, type ServiceOptionRow } from '../models/services.model'
 import type { BookingRecord } from './bookings.service'
+import { matchIds } from './item-usage.service'
 
 type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services'>
 type BookingLines = Pick<BookingRecord, 'items' | 'services'>
@@ -25,11 +26,11 @@ interface ResolvedSelection {
 
 const selectCatalogueRows = <Row>(
   table: typeof items | typeof serviceOptions,
-  ids: SQLWrapper,
+  ids: Placeholder,
   columns: Record<string, SQLWrapper>,
 ): SQL<Row[]> => {
   const row = buildJsonObject({ id: table.id, name: table.name, ...columns })
-  const condition = and(sql`${table.id} = any(${ids})`, eq(table.businessId, businesses.id), isNull(table.archivedAt))
+  const condition = and(matchIds(table.id, ids), eq(table.businessId, businesses.id), isNull(table.archivedAt))
   return sql`(select coalesce(json_agg(${row}), '[]') from ${table} where ${condition})`
 }
 

@@ -21,6 +21,13 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   payment: { member: () => import('@/pages/shared/Receipt') },
   checkoutReturn: { public: () => import('@/pages/shared/CheckoutReturn') },
 
+  home: { manager: () => import('@/pages/manager/Dashboard') },
+  bookings: { member: () => import('@/pages/shared/Bookings') },
+  newBooking: { member: () => import('@/pages/shared/BookingEditor') },
+  booking: { member: () => import('@/pages/shared/Booking') },
+  editBooking: { manager: () => import('@/pages/shared/BookingEditor') },
+  changeBooking: { client: () => import('@/pages/client/BookingChange') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

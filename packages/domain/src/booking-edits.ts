@@ -23,7 +23,7 @@ export const areLinesEqual = (first: Line[], second: Line[]): boolean =>
   first.length === second.length &&
   first.every(({ id, qty }, index) => id === second[index]?.id && qty === second[index].qty)
 
-const areRangesEqual = (first: DateRange, second: DateRange): boolean =>
+export const areRangesEqual = (first: DateRange, second: DateRange): boolean =>
   first.start === second.start && first.end === second.end
 
 export const areTermsEqual = (first: BookingTerms, second: BookingTerms): boolean =>

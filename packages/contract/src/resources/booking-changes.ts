@@ -8,8 +8,9 @@ export const changeRequestSchema = bookingFieldsSchema
   .pick({ start: true, end: true, services: true })
   .check(dateOrderCheck)
 
-const body = z.object({ changeId: idSchema, reason: createTextSchema(0, 1000).optional() })
+export const changeDecisionSchema = z.object({ changeId: idSchema, reason: createTextSchema(0, 1000).optional() })
 
+const body = changeDecisionSchema
 const PATH = `${BOOKING_PATH}/pending-change` as const
 
 export const bookingChangeEndpoints = {

@@ -147,10 +147,14 @@ export const bookingFieldsSchema = z.object({
 })
 
 /** With `confirm`, a manager creates and confirms the booking atomically. */
-const bookingCreationSchema = bookingFieldsSchema.extend({ confirm: z.boolean().optional() }).check(dateOrderCheck)
+export const bookingCreationSchema = bookingFieldsSchema
+  .extend({ confirm: z.boolean().optional() })
+  .check(dateOrderCheck)
 
 /** With `bookingId`, the quote keeps that booking's stored prices and ignores its reservations. */
-const quoteRequestSchema = bookingFieldsSchema.extend({ bookingId: idSchema.optional() }).check(dateOrderCheck)
+export const quoteRequestSchema = bookingFieldsSchema.extend({ bookingId: idSchema.optional() }).check(dateOrderCheck)
+
+export const bookingCompletionSchema = z.object({ shortenEnd: z.boolean().optional() })
 
 const bookingQuerySchema = listQuerySchema.extend({
   status: createFilterSchema(BOOKING_STATUSES),
@@ -219,7 +223,7 @@ export const bookingEndpoints = {
     method: 'post',
     path: `${BOOKING_PATH}/complete`,
     access: MANAGERS,
-    body: z.object({ shortenEnd: z.boolean().optional() }),
+    body: bookingCompletionSchema,
     ...bookingResponses,
   },
   cancelBooking: { method: 'post', path: `${BOOKING_PATH}/cancel`, access: MEMBERS, ...bookingResponses },

@@ -25,6 +25,7 @@ export interface BookingPresenter {
   getSummary: (booking: Booking, options?: { hasClientName?: boolean }) => RecordSummary
   /** Returns the action that opens the booking form, filled in with `presets`. */
   getCreateAction: (presets?: Route['query']) => Action
+  getReportAction: (booking: Booking) => Action
 }
 
 export const useBookingPresenter = (): BookingPresenter => {
@@ -73,6 +74,10 @@ export const useBookingPresenter = (): BookingPresenter => {
         label: t(`bookings.add.${membership.role}`),
         icon: 'add',
         route: { name: 'newBooking', query: presets },
+      }),
+      getReportAction: ({ id }) => ({
+        label: t('incidents.report'),
+        route: { name: 'newIncident', query: { bookingId: id } },
       }),
     }
   }, [business.today, formatter, isManager, membership.role, t])

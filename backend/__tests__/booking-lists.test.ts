@@ -1,0 +1,79 @@
+import { beforeEach, expect, test } from '@jest/globals'
+import type { EndpointInput } from '@rentlark/contract'
+import {
+  createBooking,
+  createClient,
+  createConfirmedBooking,
+  createItem,
+  createTestBusiness,
+  type TestMember,
+} from '@rentlark/dev/testing'
+import { setUpServer } from './support/server'
+
+type BookingQuery = EndpointInput<'listBookings', 'query'>
+
+const server = setUpServer()
+
+beforeEach(() => {
+  server.clock.setTime('2026-05-10T12:00:00Z')
+})
+
+const listNumbers = async (member: TestMember, query: BookingQuery) =>
+  (await member.listBookings({ query })).data.map(({ number }) => number)
+
+test('filters, sorts and pages', async () => {
+  const business = await createTestBusiness(server)
+  const { manager, item } = business
+  const client = await createClient(server, manager)
+  const trailer = await createItem(manager, { dailyRate: 100 })
+  const active = await createConfirmedBooking(business, { start: '2026-05-01', end: '2026-05-10' })
+  await manager.startBooking({ bookingId: active.id })
+  await createConfirmedBooking({ ...business, item: trailer }, { start: '2026-05-10', end: '2026-05-30' })
+  const dates = { start: '2026-05-10', end: '2026-05-12' }
+  const request = await createBooking(
+    { ...business, client },
+    { ...dates, items: [{ itemId: item.id }, { itemId: trailer.id }] },
+  )
+  await client.requestBookingChange({ bookingId: request.id, body: { ...dates, end: '2026-05-13' } })
+  const { nextCursor } = await manager.listBookings({ query: { sort: 'start', limit: 2 } })
+
+  const cases: [BookingQuery, number[]][] = [
+    [{}, [1003, 1002, 1001]],
+    [{ status: 'requested,active' }, [1003, 1001]],
+    [{ clientId: client.membershipId }, [1003]],
+    [{ itemId: trailer.id }, [1003, 1002]],
+    [{ due: 'pickup' }, [1002]],
+    [{ due: 'return' }, [1001]],
+    [{ hasPendingChange: true }, [1003]],
+    [{ hasPendingChange: false }, [1002, 1001]],
+    [{ from: '2026-05-12' }, [1003, 1002]],
+    [{ to: '2026-05-09' }, [1001]],
+    [{ sort: '-end' }, [1002, 1003, 1001]],
+    [{ sort: 'subtotal' }, [1002, 1003, 1001]],
+    [{ sort: 'start', cursor: nextCursor ?? '' }, [1003]],
+  ]
+  for (const [query, expectedNumbers] of cases) {
+    expect([query, await listNumbers(manager, query)]).toEqual([query, expectedNumbers])
+  }
+})
+
+test('searches number, client, item name, code and identifier, and follows renames', async () => {
+  const { manager } = await createTestBusiness(server, { industryAddon: 'vehicles' })
+  await manager.updateBusiness({ body: { requiredDocTypes: [] } })
+  const client = await createClient(server, manager, { name: 'Zoë Müller' })
+  const item = await createItem(manager, { name: 'Sprinter', code: 'V-77', attrs: { registration: 'AB12 CDE' } })
+  await createBooking({ manager, client, item })
+  const filterMatches = async (searches: string[]) => {
+    const results = await Promise.all(searches.map((search) => listNumbers(manager, { search })))
+    return searches.filter((_, index) => results[index]?.length)
+  }
+  const searches = ['#1001', 'zoe mul', 'PRINT', 'v-77', 'b12 c', 'Nakamura', 'Crafter', 'XY99', '%']
+
+  expect(await filterMatches(searches)).toEqual(['#1001', 'zoe mul', 'PRINT', 'v-77', 'b12 c'])
+
+  await manager.updateMembership({ membershipId: client.membershipId, body: { name: 'Zoë Nakamura' } })
+  expect(await filterMatches(['zoe mul', 'Nakamura'])).toEqual(['Nakamura'])
+
+  await manager.updateItem({ itemId: item.id, body: { name: 'Crafter', code: null, attrs: { registration: 'XY99' } } })
+  expect(await filterMatches(searches)).toEqual(['#1001', 'PRINT', 'Nakamura', 'Crafter', 'XY99'])
+})

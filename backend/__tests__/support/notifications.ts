@@ -1,0 +1,5 @@
+import type { TestMember } from '@rentlark/dev/testing'
+
+/** Returns the types of the member's notifications, in alphabetical order. */
+export const listNotificationTypes = async (member: TestMember) =>
+  (await member.listNotifications({})).data.map(({ type }) => type).sort()

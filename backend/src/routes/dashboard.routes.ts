@@ -1,0 +1,4 @@
+import * as controller from '../controllers/dashboard.controller'
+import { bindEndpoint } from './bind-endpoint'
+
+export const dashboardRoutes = [bindEndpoint('getDashboard', controller.getDashboard)]

@@ -1,0 +1,60 @@
+import { Box, Stack, Typography } from '@mui/material'
+import type { BookingFormModel, PriceModel } from '@rentlark/app-core/bookings'
+import type { Route } from '@rentlark/contract'
+import type { ReactNode } from 'react'
+import { AmountList, Form, FormField, FormFields, FormFooter, Page, Section } from '@/components'
+import { HEADER_HEIGHT } from '@/config/theme'
+import { ItemRows } from './ItemRows'
+import { NoticeList } from './NoticeList'
+import { ServiceChoices } from './ServiceChoices'
+
+const PriceSection = ({ price: { title, rows, hint, isStale } }: { price: PriceModel }): ReactNode => (
+  <Section title={title}>
+    <Box aria-live="polite" aria-busy={isStale} sx={{ color: isStale ? 'text.secondary' : undefined }}>
+      {hint ? (
+        <Typography variant="body2" color="textSecondary">
+          {hint}
+        </Typography>
+      ) : (
+        <AmountList rows={rows} />
+      )}
+    </Box>
+  </Section>
+)
+
+/** The fields beside the live price and the submit buttons, which stay in view. */
+export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; backRoute: Route }): ReactNode => (
+  <Page title={form.title} subtitle={form.description} backRoute={backRoute}>
+    <Form form={form}>
+      <Box
+        sx={{
+          display: 'grid',
+          gap: 2,
+          alignItems: 'start',
+          gridTemplateColumns: { xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 380px' },
+        }}
+      >
+        <Stack sx={{ gap: 2 }}>
+          {form.dateFields.length > 0 && (
+            <Section>
+              {form.clientField && <FormField field={form.clientField} />}
+              <FormFields fields={form.dateFields} columnCount={2} />
+              {form.items && <ItemRows items={form.items} />}
+            </Section>
+          )}
+          <NoticeList notices={form.notices} />
+          {form.services && <ServiceChoices services={form.services} />}
+          {form.fields.length > 0 && (
+            <Section>
+              <FormFields fields={form.fields} />
+            </Section>
+          )}
+        </Stack>
+        <Stack sx={{ gap: 2, position: { md: 'sticky' }, top: HEADER_HEIGHT + 16 }}>
+          {form.price && <PriceSection price={form.price} />}
+          <FormFooter form={form} secondaryActions={form.secondaryActions} fullWidth />
+        </Stack>
+      </Box>
+    </Form>
+  </Page>
+)

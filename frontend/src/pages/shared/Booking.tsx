@@ -1,0 +1,74 @@
+import { Divider } from '@mui/material'
+import { useBookingRecords } from '@rentlark/app-core/booking-records'
+import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
+import type { BookingDetail } from '@rentlark/contract'
+import type { ReactNode } from 'react'
+import {
+  ActionButton,
+  AmountList,
+  Columns,
+  DetailList,
+  Page,
+  QueryView,
+  RelatedList,
+  Section,
+  Stepper,
+} from '@/components'
+import { NoticeList } from '@/components/bookings/NoticeList'
+import { PendingChangeSection } from '@/components/bookings/PendingChangeSection'
+import { useIsNarrow } from '@/hooks/use-is-narrow'
+
+const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
+  const { title, badges, actions, cancelAction, notices, stepper, rental, contact, price } = useBookingDetail(booking)
+  const { invoices, incidents, inspections } = useBookingRecords(booking)
+  const isNarrow = useIsNarrow('md')
+  const reports = (
+    <>
+      <RelatedList list={incidents} />
+      <RelatedList list={inspections} />
+    </>
+  )
+  const aside = (
+    <>
+      <Section title={price.title}>
+        <AmountList rows={price.rows} />
+        {price.billingRows.length > 0 && (
+          <>
+            <Divider />
+            <AmountList rows={price.billingRows} />
+          </>
+        )}
+      </Section>
+      <RelatedList list={invoices} />
+      {isNarrow && reports}
+      {cancelAction && <ActionButton action={cancelAction} fullWidth />}
+    </>
+  )
+
+  return (
+    <Page title={title} badges={badges} actions={actions} backRoute={{ name: 'bookings' }}>
+      <NoticeList notices={notices} />
+      <Columns aside={aside}>
+        {stepper && (
+          <Section>
+            <Stepper {...stepper} />
+          </Section>
+        )}
+        {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
+        <Section title={rental.title}>
+          <DetailList rows={rental.rows} />
+        </Section>
+        <Section title={contact.title} actions={contact.actions}>
+          <DetailList rows={contact.rows} />
+        </Section>
+        {!isNarrow && reports}
+      </Columns>
+    </Page>
+  )
+}
+
+const Booking = (): ReactNode => (
+  <QueryView query={useBooking()}>{(booking) => <BookingView booking={booking} />}</QueryView>
+)
+
+export default Booking

@@ -1,0 +1,24 @@
+import type { BookingDetail } from '@rentlark/contract'
+import { compact, useBusiness, type RelatedListModel } from '../..'
+import { useRelatedIncidents } from '../incidents'
+import { useRelatedInspections } from '../inspections'
+import { useCreateInvoiceAction, useRelatedInvoices } from '../invoices'
+
+/** The sections that other features add to a booking's screen. Those features import `bookings`, so this one is apart. */
+export const useBookingRecords = (
+  booking: BookingDetail,
+): Record<'invoices' | 'incidents' | 'inspections', RelatedListModel> => {
+  const { isManager } = useBusiness()
+  const parent = { bookingId: booking.id }
+  const options = { canReport: booking.status !== 'requested' && booking.status !== 'cancelled' }
+  const invoices = useRelatedInvoices(parent)
+  return {
+    invoices: {
+      ...invoices,
+      emptyHint: isManager ? invoices.emptyHint : undefined,
+      actions: compact([useCreateInvoiceAction(booking)]),
+    },
+    incidents: useRelatedIncidents(parent, options),
+    inspections: useRelatedInspections(parent, options),
+  }
+}

@@ -1,0 +1,139 @@
+import type { BookingDetail } from '@rentlark/contract'
+import { BOOKING_STATUSES, isBookingClosed } from '@rentlark/domain'
+import {
+  compact,
+  useApiQuery,
+  useBusiness,
+  useRouteParam,
+  useTranslation,
+  type Action,
+  type AmountRow,
+  type Badge,
+  type DetailRow,
+  type Notice,
+  type QueryModel,
+} from '../..'
+import { useContactActions } from '../clients'
+import { useBookingActions } from './use-booking-actions'
+import { useBookingNotices } from './use-booking-notices'
+import { useBookingPresenter } from './use-booking-presenter'
+import { usePricePresenter } from './use-price-presenter'
+
+const STEP_STATUSES = BOOKING_STATUSES.filter((status) => status !== 'cancelled')
+
+export interface BookingDetailModel {
+  title: string
+  badges: Badge[]
+  actions: Action[]
+  cancelAction: Action | null
+  notices: Notice[]
+  /** Null for a cancelled booking. */
+  stepper: { steps: string[]; activeIndex: number } | null
+  rental: { title: string; rows: DetailRow[] }
+  /** The client for a manager, and the business for a client. */
+  contact: { title: string; rows: DetailRow[]; actions: Action[] }
+  price: { title: string; rows: AmountRow[]; billingRows: AmountRow[] }
+}
+
+export const useBooking = (): QueryModel<BookingDetail> =>
+  useApiQuery('getBooking', { bookingId: useRouteParam('bookingId') })
+
+const useContact = ({
+  clientId,
+  clientName,
+  clientPhone,
+  clientEmail,
+}: BookingDetail): BookingDetailModel['contact'] => {
+  const { t } = useTranslation()
+  const { business, isManager } = useBusiness()
+  const contact = isManager ? { name: clientName, phone: clientPhone, email: clientEmail, address: null } : business
+  return {
+    title: t(isManager ? 'common.client' : 'bookings.detail.contact'),
+    rows: compact<DetailRow>([
+      {
+        label: t('common.name'),
+        text: contact.name,
+        secondaryText: contact.address,
+        route: isManager ? { name: 'client', clientId } : undefined,
+      },
+      contact.phone && { label: t('common.phone'), text: contact.phone },
+      contact.email && { label: t('common.email'), text: contact.email },
+    ]),
+    actions: useContactActions(contact),
+  }
+}
+
+const useRentalRows = (booking: BookingDetail): DetailRow[] => {
+  const { t } = useTranslation()
+  const { formatDate, formatDateRange } = useBusiness().formatter
+  const { describeLine, describeLength } = useBookingPresenter()
+  const { items, pickupDate, returnDate, notes, internalNotes } = booking
+  return compact<DetailRow>([
+    { label: t('common.dates'), text: formatDateRange(booking), secondaryText: describeLength(booking) },
+    ...items.map((item, index): DetailRow => ({
+      label: items.length > 1 ? t('bookings.form.numberedItem', { number: index + 1 }) : t('common.item'),
+      text: describeLine(item),
+      route: { name: 'item', itemId: item.itemId },
+    })),
+    pickupDate && { label: t('bookings.detail.pickedUp'), text: formatDate(pickupDate) },
+    returnDate && { label: t('bookings.detail.returned'), text: formatDate(returnDate) },
+    notes && { label: t('common.notes'), text: notes },
+    internalNotes && { label: t('bookings.form.internalNotes'), text: internalNotes },
+  ])
+}
+
+const useBillingRows = ({ billedAmount, paidAmount, unbilledAmount }: BookingDetail): AmountRow[] => {
+  const { t } = useTranslation()
+  const { formatAmount } = useBusiness().formatter
+  if (billedAmount === 0) {
+    return []
+  }
+  return compact<AmountRow>([
+    { label: t('bookings.price.billed'), amount: formatAmount(billedAmount) },
+    { label: t('bookings.price.paid'), amount: formatAmount(paidAmount) },
+    unbilledAmount !== 0 && {
+      label: t(`bookings.price.${unbilledAmount > 0 ? 'unbilled' : 'overbilled'}`),
+      amount: formatAmount(Math.abs(unbilledAmount)),
+    },
+  ])
+}
+
+export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => {
+  const { t } = useTranslation()
+  const { isManager } = useBusiness()
+  const { listBadges, getReportAction } = useBookingPresenter()
+  const { listPriceRows } = usePricePresenter()
+  const { getNextAction, getCancelAction, refusal } = useBookingActions()
+  const { id: bookingId, status, pendingChange } = booking
+  const nextAction = getNextAction(booking)
+
+  return {
+    title: t('bookings.title', { number: booking.number }),
+    badges: listBadges(booking),
+    actions: compact<Action>([
+      isManager && { label: t('common.edit'), icon: 'edit', route: { name: 'editBooking', bookingId } },
+      // While a change is pending, its approval is the main action.
+      nextAction && { ...nextAction, variant: pendingChange ? undefined : 'primary' },
+      !isManager && status === 'active' && getReportAction(booking),
+      !isManager &&
+        !isBookingClosed(booking) &&
+        !pendingChange && {
+          label: t('bookings.change.request'),
+          variant: 'primary',
+          route: { name: 'changeBooking', bookingId },
+        },
+    ]),
+    cancelAction: getCancelAction(booking),
+    notices: useBookingNotices(booking, refusal),
+    stepper:
+      status === 'cancelled'
+        ? null
+        : {
+            steps: STEP_STATUSES.map((step) => t(`bookings.statuses.${step}`)),
+            activeIndex: status === 'completed' ? STEP_STATUSES.length : STEP_STATUSES.indexOf(status),
+          },
+    rental: { title: t('bookings.detail.rental'), rows: useRentalRows(booking) },
+    contact: useContact(booking),
+    price: { title: t('bookings.price.title'), rows: listPriceRows(booking), billingRows: useBillingRows(booking) },
+  }
+}

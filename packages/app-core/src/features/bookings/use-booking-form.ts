@@ -1,0 +1,190 @@
+import { bookingCreationSchema, dateSchema, type BookingDetail } from '@rentlark/contract'
+import { addDays, getLaterDate, isBookingClosed, isExtension, isStartFixed } from '@rentlark/domain'
+import { useEffect, useRef, useState } from 'react'
+import {
+  compact,
+  useApi,
+  useAppForm,
+  useBusiness,
+  useEditedRecord,
+  useInputParsers,
+  useNavigation,
+  useTranslation,
+  type Action,
+  type AppForm,
+  type Field,
+  type FormModel,
+  type Notice,
+  type QueryModel,
+} from '../..'
+import { CLIENT_SOURCE } from '../clients'
+import { createBookingValues, parseTerms, type BookingValues } from './booking-values'
+import { getBookingRoute } from './use-booking-presenter'
+import { useDateFields } from './use-date-fields'
+import { useItemRows, type ItemRowsModel } from './use-item-rows'
+import { useObstacleNotices, type ConflictFixes } from './use-obstacle-notices'
+import { useQuote, type PriceModel } from './use-quote'
+import { useServiceChoices, type ServiceChoicesModel } from './use-service-choices'
+
+const SAVE_ONLY_INTENT = 'save'
+
+/** The booking form or the change request. `fields` holds the notes; a part that is null is hidden. */
+export interface BookingFormModel extends FormModel {
+  clientField: Field | null
+  items: ItemRowsModel | null
+  dateFields: Field[]
+  notices: Notice[]
+  services: ServiceChoicesModel | null
+  price: PriceModel | null
+  /** Submit buttons beside the main one. */
+  secondaryActions: Action[]
+}
+
+export const useEditedBooking = (): QueryModel<BookingDetail | null> => {
+  const { bookingId } = useNavigation().params
+  return useEditedRecord('getBooking', bookingId ? { bookingId } : null)
+}
+
+/** The values of a new booking: the presets in the route's query, or else one day from today. */
+const usePresetValues = (): BookingValues => {
+  const { business, membership, isManager } = useBusiness()
+  const { query } = useNavigation()
+  const start = dateSchema.safeParse(query.start).data ?? business.today
+  return {
+    clientId: isManager ? (query.clientId ?? '') : membership.id,
+    start,
+    end: getLaterDate(start, dateSchema.safeParse(query.end).data ?? addDays(start, 1)),
+    items: [{ itemId: query.itemId ?? '', qty: '1' }],
+    services: [],
+    notes: '',
+    internalNotes: '',
+  }
+}
+
+/** Keeps `end` one day after `start` until the user chooses an end. */
+const useDefaultEnd = ({ values: { start }, methods }: AppForm<BookingValues>, isEnabled: boolean): void => {
+  const defaultEnd = useRef(methods.getValues('end'))
+  useEffect(() => {
+    if (isEnabled && dateSchema.safeParse(start).success && methods.getValues('end') === defaultEnd.current) {
+      defaultEnd.current = addDays(start, 1)
+      methods.setValue('end', defaultEnd.current, { shouldDirty: true })
+    }
+  }, [isEnabled, methods, start])
+}
+
+/** Edits `booking`, or creates one if it is null. A client's new booking is a request. */
+export const useBookingForm = (booking: BookingDetail | null): BookingFormModel => {
+  const { t } = useTranslation()
+  const { business, membership, isManager } = useBusiness()
+  const { goBack, replace } = useNavigation()
+  const api = useApi()
+  const presetValues = usePresetValues()
+  const [isCreated, setIsCreated] = useState(false)
+  const canConfirm = isManager && !booking
+  const isClosed = booking !== null && isBookingClosed(booking)
+  const businessName = business.name
+
+  const form = useAppForm({
+    title: booking ? t('bookings.form.editTitle', { number: booking.number }) : t(`bookings.add.${membership.role}`),
+    description: isManager ? undefined : t('bookings.form.requestHint', { businessName }),
+    submitLabel: booking ? undefined : t(`bookings.form.${isManager ? 'saveAndConfirm' : 'sendRequest'}`),
+    schema: bookingCreationSchema,
+    initialValues: booking ? createBookingValues(booking) : presetValues,
+    fields: {
+      notes: {
+        type: 'multiline',
+        rowCount: 2,
+        label: t('common.notes'),
+        hint: t(`bookings.form.notesHint.${membership.role}`, { businessName }),
+        isOptional: true,
+      },
+      internalNotes: isManager && {
+        type: 'multiline',
+        rowCount: 2,
+        label: t('bookings.form.internalNotes'),
+        hint: t('bookings.form.internalNotesHint'),
+        isOptional: true,
+      },
+    },
+    toInput: (values, parsers) => ({ ...values, ...parseTerms(values, parsers) }),
+    validate: ({ items }) =>
+      Object.fromEntries(
+        items.map(({ itemId }, index) => [
+          `items.${index}.itemId`,
+          itemId && items.findIndex((item) => item.itemId === itemId) < index && t('bookings.form.duplicateItem'),
+        ]),
+      ),
+    submit: async (body, { intent }) => {
+      if (booking) {
+        goBack(getBookingRoute(await api.updateBooking({ bookingId: booking.id, body })))
+        return
+      }
+      const newBooking = await api.createBooking({
+        body: { ...body, confirm: canConfirm && intent !== SAVE_ONLY_INTENT },
+      })
+      setIsCreated(true)
+      replace(getBookingRoute(newBooking))
+    },
+    successMessage: t(`bookings.form.${isManager ? 'saved' : 'requestSent'}`),
+  })
+
+  const { values, methods, bindField } = form
+  const hasPresetEnd = useNavigation().query.end !== undefined
+  useDefaultEnd(form, !booking && !hasPresetEnd)
+  const items = useItemRows(form)
+  const services = useServiceChoices(form, booking?.services ?? [])
+  const { dateFields, moveDates } = useDateFields(form, booking)
+  const { quote, price } = useQuote(
+    {
+      ...parseTerms(values, useInputParsers()),
+      bookingId: booking?.id,
+      // The client of a closed booking may be archived.
+      clientId: (!isClosed && values.clientId) || undefined,
+    },
+    booking?.subtotal,
+  )
+
+  const replaceItem: ConflictFixes['replaceItem'] = (itemId, replacementId) => ({
+    perform: () =>
+      methods.getValues('items').forEach((item, index) => {
+        if (item.itemId === itemId) {
+          methods.setValue(`items.${index}.itemId`, replacementId, { shouldDirty: true })
+        }
+      }),
+  })
+  const needsEligibility = !booking || !isStartFixed(booking) || isExtension(booking, values)
+  const obstacles = needsEligibility ? quote : { ...quote, eligibility: null }
+  // Until the next screen opens, the quote reports the new booking as a conflict.
+  const obstacleNotices = useObstacleNotices(isCreated ? undefined : obstacles, values.clientId, {
+    moveDates,
+    replaceItem,
+  })
+  const isClientFixed = booking !== null && (booking.status !== 'requested' || booking.billedAmount > 0)
+
+  return {
+    ...form,
+    clientField:
+      isManager && !isClosed
+        ? bindField('clientId', {
+            type: 'picker',
+            label: t('common.client'),
+            source: CLIENT_SOURCE,
+            isDisabled: isClientFixed,
+            hint: isClientFixed ? t('errors.reasons.client_fixed') : undefined,
+          })
+        : null,
+    items: isClosed ? null : items,
+    dateFields,
+    notices: compact<Notice>([
+      ...obstacleNotices,
+      booking?.pendingChange && {
+        tone: 'info',
+        title: t('bookings.change.supersedeTitle'),
+        lines: [t('bookings.change.supersedeHint')],
+      },
+    ]),
+    services: isClosed ? null : services,
+    price: booking?.status === 'cancelled' ? null : price,
+    secondaryActions: canConfirm ? [{ label: t('common.save'), perform: () => form.submit(SAVE_ONLY_INTENT) }] : [],
+  }
+}

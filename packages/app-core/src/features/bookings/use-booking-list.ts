@@ -1,0 +1,94 @@
+import type { Booking } from '@rentlark/contract'
+import { BOOKING_STATUSES } from '@rentlark/domain'
+import {
+  compact,
+  useBusiness,
+  useList,
+  useTranslation,
+  type ListColumn,
+  type ListDefinition,
+  type ListModel,
+} from '../..'
+import { CLIENT_SOURCE } from '../clients'
+import { useItemSource } from '../items'
+import { getBookingRoute, useBookingPresenter } from './use-booking-presenter'
+
+type BookingFilter = ListDefinition<'listBookings'>['filters'][number]
+
+export const useBookingList = (): ListModel<Booking> => {
+  const { t } = useTranslation()
+  const { isManager, membership, formatter } = useBusiness()
+  const { describeItems, describeLength, listBadges, getSummary, getCreateAction } = useBookingPresenter()
+  const itemSource = useItemSource()
+
+  return useList('listBookings', {
+    title: t('navigation.bookings'),
+    icon: 'bookings',
+    emptyHint: t(`bookings.emptyHint.${membership.role}`),
+    actions: [{ ...getCreateAction(), variant: 'primary' }],
+    filters: compact<BookingFilter>([
+      {
+        name: 'status',
+        type: 'multiple',
+        label: t('common.status'),
+        options: BOOKING_STATUSES.map((value) => ({ value, label: t(`bookings.statuses.${value}`) })),
+      },
+      isManager && {
+        name: 'due',
+        type: 'single',
+        label: t('bookings.filters.due'),
+        options: (['pickup', 'return'] as const).map((value) => ({ value, label: t(`bookings.filters.${value}`) })),
+      },
+      isManager && { name: 'hasPendingChange', type: 'flag', label: t('bookings.changeRequested') },
+      isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
+      { name: 'itemId', type: 'picker', label: t('common.item'), source: itemSource },
+      { name: 'from', type: 'date', label: t('bookings.filters.from') },
+      { name: 'to', type: 'date', label: t('bookings.filters.to') },
+    ]),
+    defaultSort: '-number',
+    columns: compact<ListColumn<Booking>>([
+      {
+        key: 'number',
+        label: t('bookings.number'),
+        isSortable: true,
+        flex: 0.9,
+        getCell: (booking) => ({ text: `#${booking.number}`, route: getBookingRoute(booking) }),
+      },
+      isManager && {
+        key: 'client',
+        label: t('common.client'),
+        flex: 1.4,
+        getCell: ({ clientId, clientName }) => ({ text: clientName, route: { name: 'client', clientId } }),
+      },
+      {
+        key: 'item',
+        label: t('common.item'),
+        flex: 1.5,
+        getCell: (booking) => ({ text: describeItems(booking), route: { name: 'item', itemId: booking.itemId } }),
+      },
+      {
+        key: 'start',
+        label: t('bookings.start'),
+        isSortable: true,
+        flex: 1.1,
+        getCell: ({ start }) => ({ text: formatter.formatDate(start) }),
+      },
+      {
+        key: 'end',
+        label: t('bookings.end'),
+        isSortable: true,
+        flex: 1.1,
+        getCell: (booking) => ({ text: formatter.formatDate(booking.end), secondaryText: describeLength(booking) }),
+      },
+      { key: 'status', label: t('common.status'), flex: 1.4, getCell: (booking) => ({ badges: listBadges(booking) }) },
+      {
+        key: 'subtotal',
+        label: t('bookings.price.subtotal'),
+        isSortable: true,
+        isNumeric: true,
+        getCell: ({ subtotal }) => ({ text: formatter.formatAmount(subtotal) }),
+      },
+    ]),
+    getSummary,
+  })
+}

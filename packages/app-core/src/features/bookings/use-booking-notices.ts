@@ -1,0 +1,73 @@
+import type { BookingDetail, EndpointInput } from '@rentlark/contract'
+import { areTermsEqual, countDays, isBookingClosed, isStartFixed } from '@rentlark/domain'
+import { compact, useApi, useApiQuery, useBusiness, useTranslation, type Action, type Notice } from '../..'
+import type { BookingRefusal } from './use-booking-actions'
+import { useObstacleNotices } from './use-obstacle-notices'
+
+/** The notices of the booking screen: what is late, what is awaited, and what stands in the way of the next status. */
+export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusal | null): Notice[] => {
+  const { t } = useTranslation()
+  const { business, isManager, formatter } = useBusiness()
+  const api = useApi()
+  const { id: bookingId, status, start, end, changeRejection } = booking
+  const isBeforePickup = !isStartFixed(booking)
+  const quoteInput = isManager && isBeforePickup ? { body: { bookingId, start, end } } : null
+  const quote = useApiQuery('quoteBooking', quoteInput, { isTransient: true })
+  const currentQuote = quote.isPreviousData ? undefined : quote.data
+  // A refused Start can name conflicts that the quote does not, such as units that are still out.
+  const isRefusalCurrent = refusal?.booking.status === status && areTermsEqual(refusal.booking, booking)
+  const refusedConflicts = isRefusalCurrent ? refusal.error.details?.conflicts : undefined
+
+  const createFix = (body: EndpointInput<'updateBooking', 'body'>): Omit<Action, 'label'> => ({
+    confirmation: {
+      title: t('bookings.conflict.fixTitle', { number: booking.number }),
+      message: t('bookings.conflict.fixMessage', { clientName: booking.clientName }),
+    },
+    perform: () => api.updateBooking({ bookingId, body }),
+    successMessage: t('bookings.form.saved'),
+  })
+  const obstacleNotices = useObstacleNotices(
+    {
+      conflicts: refusedConflicts ?? currentQuote?.conflicts,
+      isRefused: refusedConflicts !== undefined,
+      unavailableItems: currentQuote?.unavailableItems,
+      eligibility: isBeforePickup ? booking.eligibility : null,
+      documentWarnings: isBookingClosed(booking) ? [] : booking.documentWarnings,
+    },
+    booking.clientId,
+    {
+      moveDates: createFix,
+      replaceItem: (replacedId, replacementId) =>
+        createFix({
+          items: booking.items.map(({ itemId, qty }) => ({
+            itemId: itemId === replacedId ? replacementId : itemId,
+            qty,
+          })),
+        }),
+    },
+  )
+
+  return compact<Notice>([
+    booking.isOverdue && {
+      tone: 'danger',
+      title: t('bookings.detail.overdueTitle', { count: countDays(end, business.today) }),
+      lines: [t('bookings.detail.overdueHint', { date: formatter.formatDate(end) })],
+      actions: [
+        { label: t('bookings.detail.extend'), route: { name: isManager ? 'editBooking' : 'changeBooking', bookingId } },
+      ],
+    },
+    ...obstacleNotices,
+    !isManager &&
+      changeRejection && {
+        tone: 'warning',
+        title: t('bookings.change.rejectionTitle'),
+        lines: compact([changeRejection.reason]),
+      },
+    !isManager &&
+      status === 'requested' && {
+        tone: 'info',
+        title: t('bookings.detail.awaitingConfirmation', { businessName: business.name }),
+        lines: [t('bookings.detail.awaitingConfirmationHint')],
+      },
+  ])
+}

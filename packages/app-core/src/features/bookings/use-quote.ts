@@ -1,0 +1,41 @@
+import { quoteRequestSchema, type BookingQuote } from '@rentlark/contract'
+import { compact, useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type AmountRow } from '../..'
+import { usePricePresenter } from './use-price-presenter'
+
+/** The live price of a form. */
+export interface PriceModel {
+  title: string
+  rows: AmountRow[]
+  /** Shown while there are no rows. */
+  hint: string | null
+  /** Whether `rows` belong to earlier values, while the current price loads. */
+  isStale: boolean
+}
+
+/** Prices the values of a form once they are complete. `currentSubtotal` adds the difference to it. */
+export const useQuote = (
+  request: object,
+  currentSubtotal?: number,
+): { quote: BookingQuote | undefined; price: PriceModel } => {
+  const { t } = useTranslation()
+  const { listPriceRows, getDifferenceRow } = usePricePresenter()
+  const offlineReason = useOfflineReason()
+  const requestText = JSON.stringify(request)
+  const debouncedText = useDebouncedValue(requestText)
+  const body = quoteRequestSchema.safeParse(JSON.parse(debouncedText)).data
+  const query = useApiQuery('quoteBooking', body ? { body } : null, { isTransient: true })
+  const quote = offlineReason ? undefined : query.data
+  const difference = quote ? quote.subtotal - (currentSubtotal ?? quote.subtotal) : 0
+
+  return {
+    quote,
+    price: {
+      title: t('bookings.price.title'),
+      rows: quote ? compact([...listPriceRows(quote), difference !== 0 && getDifferenceRow(difference)]) : [],
+      hint: quote
+        ? null
+        : (offlineReason ?? query.errorMessage ?? t(body ? 'common.loading' : 'bookings.price.emptyHint')),
+      isStale: requestText !== debouncedText || query.isPreviousData,
+    },
+  }
+}

@@ -1,0 +1,2 @@
+export * from './use-dashboard'
+export * from './use-due-bookings'

@@ -1,0 +1,112 @@
+import type { Dashboard, Route } from '@rentlark/contract'
+import { useApiQuery, useBusiness, useTranslation, type Action, type IconName, type QueryModel, type Tone } from '../..'
+import { useBookingPresenter } from '../bookings'
+
+/** A count that links to the list it counts. */
+export interface DashboardCount {
+  label: string
+  value: string
+  icon: IconName
+  /** Neutral at zero. */
+  tone: Tone
+  route: Route
+}
+
+export interface SetupStep {
+  label: string
+  hint: string
+  isDone: boolean
+  route: Route
+}
+
+export interface SetupChecklistModel {
+  title: string
+  description: string
+  steps: SetupStep[]
+}
+
+export interface DashboardSummary {
+  counts: DashboardCount[]
+  /** Only the counts above zero. */
+  review: { title: string; emptyHint: string; counts: DashboardCount[] }
+  /** Null once the business has a booking. */
+  checklist: SetupChecklistModel | null
+}
+
+export interface DashboardModel {
+  title: string
+  subtitle: string
+  actions: Action[]
+  query: QueryModel<DashboardSummary>
+}
+
+type CountSpec = [name: Exclude<keyof Dashboard, 'setup'>, icon: IconName, tone: Tone, route: Route]
+
+const MAIN_COUNTS: CountSpec[] = [
+  ['pickupCount', 'pickup', 'accent', { name: 'bookings', query: { due: 'pickup' } }],
+  ['returnCount', 'return', 'accent', { name: 'bookings', query: { due: 'return' } }],
+  ['overdueInvoiceCount', 'invoices', 'danger', { name: 'invoices', query: { overdue: 'true' } }],
+  ['pendingDocumentCount', 'documents', 'warning', { name: 'documents', query: { status: 'pending' } }],
+  ['openIncidentCount', 'incidents', 'danger', { name: 'incidents', query: { status: 'open,reviewing' } }],
+]
+
+const REVIEW_COUNTS: CountSpec[] = [
+  ['requestCount', 'bookings', 'warning', { name: 'bookings', query: { status: 'requested' } }],
+  ['pendingChangeCount', 'edit', 'warning', { name: 'bookings', query: { hasPendingChange: 'true' } }],
+  ['submittedOnboardingCount', 'clients', 'warning', { name: 'clients', query: { onboarding: 'submitted' } }],
+  [
+    'pendingTransferCount',
+    'transfer',
+    'warning',
+    { name: 'payments', query: { status: 'pending', method: 'transfer' } },
+  ],
+]
+
+const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [
+  ['hasItem', { name: 'newItem' }],
+  ['hasClient', { name: 'newInvite' }],
+  ['hasTransferInstructions', { name: 'businessSettings' }],
+  ['hasBooking', { name: 'newBooking' }],
+]
+
+export const useDashboard = (): DashboardModel => {
+  const { t } = useTranslation()
+  const { business, formatter } = useBusiness()
+  const { getCreateAction } = useBookingPresenter()
+  const query = useApiQuery('getDashboard', {})
+
+  const summarizeDashboard = (dashboard: Dashboard): DashboardSummary => {
+    const describeCount = ([name, icon, tone, route]: CountSpec): DashboardCount => ({
+      label: t(`dashboard.counts.${name}`),
+      value: formatter.formatNumber(dashboard[name]),
+      icon,
+      tone: dashboard[name] > 0 ? tone : 'neutral',
+      route,
+    })
+    const steps = SETUP_STEPS.map(([name, route]) => ({
+      label: t(`dashboard.setup.steps.${name}.label`),
+      hint: t(dashboard.setup[name] ? 'common.done' : `dashboard.setup.steps.${name}.hint`),
+      isDone: dashboard.setup[name],
+      route,
+    }))
+    const progress = { doneCount: steps.filter(({ isDone }) => isDone).length, stepCount: steps.length }
+    return {
+      counts: MAIN_COUNTS.map(describeCount),
+      review: {
+        title: t('dashboard.review.title'),
+        emptyHint: t('dashboard.review.emptyHint'),
+        counts: REVIEW_COUNTS.filter(([name]) => dashboard[name] > 0).map(describeCount),
+      },
+      checklist: dashboard.setup.hasBooking
+        ? null
+        : { title: t('dashboard.setup.title'), description: t('dashboard.setup.progress', progress), steps },
+    }
+  }
+
+  return {
+    title: t('navigation.dashboard'),
+    subtitle: t('dashboard.today', { date: formatter.formatDate(business.today) }),
+    actions: [{ ...getCreateAction(), variant: 'primary' }],
+    query: { ...query, data: query.data && summarizeDashboard(query.data) },
+  }
+}
