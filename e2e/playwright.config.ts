@@ -17,5 +17,8 @@ export default defineConfig({
     // Each new browser context would download the whole app. The offline tests allow the service worker.
     serviceWorkers: 'block',
   },
-  projects: [{ name: 'web', testDir: 'web', use: { viewport: { width: 1440, height: 900 } } }],
+  projects: [
+    { name: 'web', testDir: 'web', use: { viewport: { width: 1440, height: 900 } } },
+    { name: 'phone', testDir: 'phone', use: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true } },
+  ],
 })

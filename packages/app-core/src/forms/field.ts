@@ -14,7 +14,7 @@ export interface OptionSource {
 
 /** An input control. Its value is a string, empty when unset, unless a comment says otherwise. */
 export type InputSpec =
-  | { type: 'text'; autoComplete?: 'name' | 'organization' | 'street-address' }
+  | { type: 'text'; autoComplete?: 'name' | 'organization' | 'street-address' | 'url' }
   | { type: 'multiline'; rowCount?: number }
   | { type: 'email' | 'phone' | 'amount' }
   | { type: 'code'; isNumeric?: boolean }

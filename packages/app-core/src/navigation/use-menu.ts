@@ -47,7 +47,11 @@ export const getStartRoute = ({ memberships }: Account, activeBusinessId: string
   return membership ? { name: 'home', businessId: membership.businessId } : { name: 'welcome' }
 }
 
-export const useStartRoute = (): Route => getStartRoute(useAccount(), useSession().activeBusinessId)
+/** Returns the home of the active business, or else Welcome or Sign-in. */
+export const useStartRoute = (): Route => {
+  const { account, activeBusinessId } = useSession()
+  return account ? getStartRoute(account, activeBusinessId) : { name: 'signIn' }
+}
 
 /** Returns the content of the drawer. */
 export const useMenu = (): Menu => {

@@ -1,1 +1,20 @@
-export const phone = {}
+export const phone = {
+  addOwn: 'Add your own',
+  choose: 'Choose',
+  dismiss: 'Dismiss',
+  noAppForLink: 'No app on this device can open this.',
+  server: {
+    title: 'Your server',
+    description: 'Enter the web address at which your rental business runs Rentlark.',
+    address: 'Server address',
+    hint: 'For example, rentals.example.com',
+    invalid: 'Enter a web address, such as rentals.example.com.',
+    connect: 'Connect',
+    change: 'Change server: {{server}}',
+    switchTitle: 'Connect to {{server}}?',
+    switchMessage: 'This link belongs to another Rentlark server. Connect only if you know and trust this address.',
+  },
+  signInForInvite: 'Sign in to accept your invite.',
+  sort: { ascending: '{{label}}, ascending', descending: '{{label}}, descending' },
+  step: 'Step {{number}} of {{total}}: {{name}}',
+}

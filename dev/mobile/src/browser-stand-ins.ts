@@ -1,0 +1,18 @@
+import type { AppDependencies } from '@rentlark/mobile/app'
+import { browserImageStore, createBrowserApi } from './browser-file-store'
+import { BrowserDatePicker } from './BrowserDatePicker'
+
+/** Replacements for the modules that exist only on a device. */
+export const BROWSER_STAND_INS: Partial<AppDependencies> = {
+  createApi: createBrowserApi,
+  imageStore: browserImageStore,
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  shareText: async (text) => {
+    prompt('Share sheet', text)
+  },
+  DatePicker: BrowserDatePicker,
+}

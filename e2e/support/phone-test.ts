@@ -1,0 +1,80 @@
+import { once } from 'node:events'
+import type { AddressInfo } from 'node:net'
+import { fileURLToPath } from 'node:url'
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test'
+import { buildRoutePath, ROUTE_PATHS, type Route } from '@rentlark/contract'
+import { startAccountProvider } from '@rentlark/dev/account-provider'
+import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import { getTokenKey, SERVER_URL_KEY } from '@rentlark/mobile/storage-keys'
+import express from 'express'
+import { baseTest } from './base-test'
+
+export { expect } from '@playwright/test'
+
+const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url))
+
+interface PhoneFixtures {
+  /** Starts the app as `user` on a phone of its own, from a link to `route`. The default is the user's start screen. */
+  openPage: (user: TestUser | TestMember, route?: Route, options?: BrowserContextOptions) => Promise<Page>
+}
+
+interface PhoneWorkerFixtures {
+  /** The origin that serves the export of dev/mobile. */
+  appUrl: string
+  server: TestServer
+}
+
+const createStorageState = (
+  origin: string,
+  entries: Record<string, string>,
+): Awaited<ReturnType<BrowserContext['storageState']>> => ({
+  cookies: [],
+  origins: [{ origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) }],
+})
+
+/** Tests of the phone app in Chromium, against the real server. The `page` fixture is signed out. */
+export const test = baseTest.extend<PhoneFixtures, PhoneWorkerFixtures>({
+  appUrl: [
+    async ({ browserName: _browserName }, use) => {
+      const listener = express()
+        .use(express.static(EXPORT_DIRECTORY), (_request, response) =>
+          response.sendFile('index.html', { root: EXPORT_DIRECTORY }),
+        )
+        .listen(0, '127.0.0.1')
+      await once(listener, 'listening')
+      await use(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`)
+      listener.close().closeAllConnections()
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ appUrl, cardProcessor }, use) => {
+      const port = await findFreePort()
+      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}` })
+      const server = await startTestServer({
+        port,
+        createAdapters: () => ({ cardProcessor }),
+        config: {
+          provider: provider.config,
+          allowedOrigins: [appUrl],
+          redirectUris: [appUrl + ROUTE_PATHS.signInCallback],
+        },
+      })
+      await use(server)
+      await Promise.all([server.stop(), provider.stop()])
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ appUrl }, use) => use(appUrl),
+  storageState: ({ appUrl, server }, use) => use(createStorageState(appUrl, { [SERVER_URL_KEY]: server.url })),
+  openPage: ({ appUrl, server, createContext }, use) =>
+    use(async (user, route, options) => {
+      const storageState = createStorageState(appUrl, {
+        [SERVER_URL_KEY]: server.url,
+        [getTokenKey(server.url)]: user.token,
+      })
+      const page = await (await createContext({ storageState, ...options })).newPage()
+      await page.goto(route ? buildRoutePath(route, 'business' in user ? user.business.id : undefined) : '/')
+      return page
+    }),
+})

@@ -1,0 +1,69 @@
+import { useRuntime, useSession } from '@rentlark/app-core'
+import { API_PREFIX, buildPath, ENDPOINTS } from '@rentlark/contract'
+import { Image, type ImageContentFit } from 'expo-image'
+import { useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View, type DimensionValue } from 'react-native'
+import { createStylesHook, RADIUS } from '../config/theme'
+import { Icon } from './Icon'
+
+interface MediaImageProps {
+  /** Null shows a placeholder. */
+  imageKey: string | null
+  size?: 'thumbnail' | 'full'
+  /** Read by screen readers. Without it the image is decorative. */
+  alt?: string
+  fit?: ImageContentFit
+  width?: DimensionValue
+  aspectRatio?: number
+}
+
+/** An image on the server, read with the session's token. */
+export const MediaImage = ({
+  imageKey,
+  size = 'thumbnail',
+  alt,
+  fit = 'cover',
+  width = '100%',
+  aspectRatio = 1,
+}: MediaImageProps): ReactNode => {
+  const { serverUrl } = useRuntime().platform
+  const { token } = useSession()
+  const styles = useStyles()
+  const [loadedUri, setLoadedUri] = useState<string>()
+  const source = useMemo(
+    () =>
+      imageKey && token
+        ? {
+            uri: `${serverUrl}${API_PREFIX}${buildPath(ENDPOINTS.getMedia.path, { key: imageKey })}?size=${size}`,
+            headers: { Authorization: `Bearer ${token}` },
+          }
+        : null,
+    [imageKey, serverUrl, size, token],
+  )
+  return (
+    <View style={[styles.frame, { width, aspectRatio }]}>
+      {(!source || source.uri !== loadedUri) && <Icon name="image-outline" />}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          alt={alt ?? ''}
+          accessible={Boolean(alt)}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUri(source.uri)}
+        />
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((palette) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS,
+    backgroundColor: palette.surfaceVariant,
+  },
+}))

@@ -1,0 +1,70 @@
+import { createContext, useCallback, useRef, useState, type ReactNode } from 'react'
+import { View, type ScrollViewProps } from 'react-native'
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createStylesHook, GUTTER } from '../config/theme'
+
+/** The space below the focused input's caret, which also holds its hint or error. */
+const FOCUS_MARGIN = 64
+
+/** Scrolls the enclosing `ScrollBody` to a view. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null)
+
+interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'> {
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** Scrolling content that keeps the focused input, and `footer`, above the keyboard. */
+export const ScrollBody = ({ footer, refreshControl, contentContainerStyle, children }: ScrollBodyProps): ReactNode => {
+  const { bottom } = useSafeAreaInsets()
+  const styles = useStyles()
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const contentRef = useRef<View>(null)
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  const scrollToView = useCallback((view: View): void => {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top - GUTTER }))
+    }
+  }, [])
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={(footer ? footerHeight : 0) + FOCUS_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.container}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, contentContainerStyle, { paddingBottom: GUTTER + (footer ? 0 : bottom) }]}
+        >
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={styles.footerContent} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  )
+}
+
+const useStyles = createStylesHook((palette) => ({
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
+  footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  footerContent: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
+}))

@@ -1,0 +1,42 @@
+import { useTranslation } from '@rentlark/app-core'
+import type { ReactNode } from 'react'
+import { TextInput, View } from 'react-native'
+import { CONTROL_HEIGHT, createStylesHook, RADIUS, usePalette } from '../config/theme'
+import { Icon } from './Icon'
+import { IconButton } from './IconButton'
+
+export const SearchInput = ({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactNode => {
+  const { t } = useTranslation()
+  const { textSecondary, accent } = usePalette()
+  const styles = useStyles()
+  return (
+    <View style={styles.frame}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={t('common.search')}
+        placeholder={t('common.search')}
+        placeholderTextColor={textSecondary}
+        cursorColor={accent}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={value}
+        style={styles.input}
+        onChangeText={onChange}
+      />
+      {value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((palette) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    borderRadius: RADIUS,
+    backgroundColor: palette.surfaceVariant,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT, paddingHorizontal: 8, fontSize: 16, color: palette.text },
+}))

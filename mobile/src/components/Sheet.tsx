@@ -1,0 +1,66 @@
+import { useTranslation } from '@rentlark/app-core'
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { Text } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createStylesHook, GUTTER } from '../config/theme'
+import { IconButton } from './IconButton'
+import { Overlay } from './Overlay'
+
+interface SheetProps {
+  title: string
+  /** `form` and `menu` scroll, and are as high as their content. `full` has the full height, for a list of its own. */
+  layout?: 'form' | 'menu' | 'full'
+  /** Stays below the scrolling content. */
+  footer?: ReactNode
+  onClose: () => void
+  /** The state of a text input belongs in a child: a parent's state reaches the portal one render late. */
+  children: ReactNode
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export const Sheet = ({ title, layout = 'form', footer, onClose, children }: SheetProps): ReactNode => {
+  const { t } = useTranslation()
+  const { bottom, left, right } = useSafeAreaInsets()
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible)
+  const styles = useStyles()
+  const isFull = layout === 'full'
+  return (
+    <Overlay label={title} style={styles.overlay} isFullHeight={isFull} onClose={onClose}>
+      <View
+        style={[
+          styles.sheet,
+          isFull && styles.full,
+          { paddingBottom: isKeyboardVisible ? 0 : bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="titleLarge" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {isFull ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  )
+}
+
+const useStyles = createStylesHook((palette) => ({
+  overlay: { justifyContent: 'flex-end', paddingTop: 24 },
+  sheet: { flexShrink: 1, backgroundColor: palette.surface, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
+  full: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },
+  title: { flex: 1 },
+  form: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  menu: { paddingHorizontal: 4, paddingBottom: GUTTER },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.border },
+}))

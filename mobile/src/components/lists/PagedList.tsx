@@ -1,0 +1,57 @@
+import { useTranslation, type PagedQueryModel } from '@rentlark/app-core'
+import type { ReactNode } from 'react'
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { GUTTER } from '../../config/theme'
+import { Button } from '../Button'
+import { LoadingState } from '../EmptyState'
+import { QueryView } from '../QueryView'
+import { useRefreshControl } from '../use-refresh-control'
+
+interface PagedListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
+  query: PagedQueryModel<Row>
+  /** Space below the last row, in addition to the safe area. */
+  bottomSpace?: number
+}
+
+/** A virtualized list that pulls to refresh and loads the next page near its end. */
+export const PagedList = <Row,>({
+  query,
+  bottomSpace = GUTTER,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Row>): ReactNode => {
+  const { t } = useTranslation()
+  const { bottom } = useSafeAreaInsets()
+  const refreshControl = useRefreshControl(query.refetch)
+  const { hasNextPage, hasNextPageFailed, isFetchingNextPage, fetchNextPage } = query
+  const nextPageButton = (
+    <Button
+      label={t(hasNextPageFailed ? 'common.retry' : 'common.showMore')}
+      style={styles.nextPage}
+      onPress={fetchNextPage}
+    />
+  )
+  return (
+    <QueryView query={query}>
+      {(rows) => (
+        <FlatList
+          data={rows}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          initialNumToRender={12}
+          windowSize={7}
+          onEndReachedThreshold={1}
+          onEndReached={hasNextPage && !hasNextPageFailed ? () => void fetchNextPage() : undefined}
+          ListFooterComponent={<>{isFetchingNextPage ? <LoadingState /> : hasNextPage && nextPageButton}</>}
+          style={query.isPreviousData && styles.outdated}
+          contentContainerStyle={[styles.content, contentContainerStyle, { paddingBottom: bottom + bottomSpace }]}
+          {...listProps}
+        />
+      )}
+    </QueryView>
+  )
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, outdated: { opacity: 0.6 }, nextPage: { margin: GUTTER } })

@@ -1,0 +1,28 @@
+import type { RouteName } from '@rentlark/contract'
+import type { ComponentType } from 'react'
+import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen'
+import { EnterInviteScreen } from '../screens/auth/EnterInviteScreen'
+import { SignInCallbackScreen } from '../screens/auth/SignInCallbackScreen'
+import { SignInScreen } from '../screens/auth/SignInScreen'
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen'
+import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
+import { ServicesScreen } from '../screens/manager/ServicesScreen'
+
+/** `user` is anyone who is signed in, on a route without a business. `member` is either role. */
+type Audience = 'signedOut' | 'user' | 'member' | 'manager' | 'client'
+
+/** The component of each route, by who may open it. */
+export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, ComponentType>>>> = {
+  signIn: { signedOut: SignInScreen },
+  signInCallback: { signedOut: SignInCallbackScreen },
+  welcome: { user: WelcomeScreen },
+  createBusiness: { user: CreateBusinessScreen },
+  enterInvite: { user: EnterInviteScreen },
+  invite: { user: EnterInviteScreen },
+
+  services: { manager: ServicesScreen },
+  newService: { manager: ServiceFormScreen },
+  editService: { manager: ServiceFormScreen },
+}
+
+export const isSignedOutRoute = (name: RouteName): boolean => SCREENS[name]?.signedOut !== undefined
