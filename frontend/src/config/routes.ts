@@ -28,6 +28,14 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   editBooking: { manager: () => import('@/pages/shared/BookingEditor') },
   changeBooking: { client: () => import('@/pages/client/BookingChange') },
 
+  incidents: { member: () => import('@/pages/shared/Incidents') },
+  newIncident: { member: () => import('@/pages/shared/NewIncident') },
+  incident: { member: () => import('@/pages/shared/Incident') },
+  inspections: { member: () => import('@/pages/shared/Inspections') },
+  newInspection: { member: () => import('@/pages/shared/NewInspection') },
+  inspection: { member: () => import('@/pages/shared/Inspection') },
+  uploads: { member: () => import('@/pages/shared/Uploads') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

@@ -1,12 +1,14 @@
-import { Box } from '@mui/material'
+import { Box, Skeleton } from '@mui/material'
 import type { Field } from '@rentlark/app-core'
-import type { ReactNode } from 'react'
+import { lazy, Suspense, type ReactNode } from 'react'
 import { BooleanField } from './BooleanField'
 import { ChoiceField } from './ChoiceField'
 import { DateInput, DateTimeInput } from './DateInput'
 import { PickerField, SelectField, SuggestField, TagsField } from './option-fields'
 import { TextFormField } from './TextFormField'
 import { useInputProps } from './use-input-props'
+
+const ImageField = lazy(async () => ({ default: (await import('../media/ImageField')).ImageField }))
 
 const DateField = ({ field }: { field: Field<'date'> }): ReactNode => (
   <DateInput {...useInputProps(field)} minDate={field.minDate} maxDate={field.maxDate} />
@@ -33,6 +35,12 @@ export const FormField = ({ field }: { field: Field }): ReactNode => {
       return <SuggestField field={field} />
     case 'tags':
       return <TagsField field={field} />
+    case 'images':
+      return (
+        <Suspense fallback={<Skeleton variant="rounded" height={112} />}>
+          <ImageField field={field} />
+        </Suspense>
+      )
     case 'checkbox':
     case 'switch':
       return <BooleanField field={field} />

@@ -7,6 +7,7 @@ import { HEADER_HEIGHT, TOUCH_TARGET_SIZE } from '@/config/theme'
 import { Icon } from '../Icon'
 import { Logo } from '../Logo'
 import { RouteAnchor } from '../RouteLink'
+import { UploadIndicator } from '../uploads/UploadIndicator'
 
 // The header is dark in both colour schemes.
 const { accent, onAccent, border } = PALETTES.dark
@@ -67,6 +68,7 @@ export const Header = ({ onOpenMenu }: { onOpenMenu?: () => void }): ReactNode =
         <Logo size={32} color={accent} />
         {t('common.appName')}
       </Link>
+      {scope && <UploadIndicator />}
       {scope && <NotificationButton />}
     </Box>
   )

@@ -1,4 +1,5 @@
 export const media = {
+  photo: 'Foto',
   photos: 'Fotos',
   photoCount: { one: '{{count}} Foto', other: '{{count}} Fotos' },
   photoNumber: 'Foto {{number}}',

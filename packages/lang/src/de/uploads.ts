@@ -1,5 +1,6 @@
 export const uploads = {
   title: 'Uploads',
+  unsent: 'Noch nicht gesendet',
   view: 'Uploads ansehen',
   emptyHint: 'Alles wurde gesendet.',
   explanation:

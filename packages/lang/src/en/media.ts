@@ -1,4 +1,5 @@
 export const media = {
+  photo: 'Photo',
   photos: 'Photos',
   photoCount: { one: '{{count}} photo', other: '{{count}} photos' },
   photoNumber: 'Photo {{number}}',

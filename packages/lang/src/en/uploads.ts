@@ -1,5 +1,6 @@
 export const uploads = {
   title: 'Uploads',
+  unsent: 'Not sent yet',
   view: 'View uploads',
   emptyHint: 'Everything has been sent.',
   explanation: 'Your uploads are saved on this device. They are sent when Rentlark is open and online.',

@@ -77,7 +77,7 @@ export const useIncidentDetail = (incident: Incident): IncidentDetail => {
     title: t(`incidents.titles.${incident.type}`),
     badges: [getIncidentBadge(t, status)],
     steps: INCIDENT_STATUSES.map((step) => t(`incidents.statuses.${step}`)),
-    stepIndex: INCIDENT_STATUSES.indexOf(status),
+    stepIndex: status === 'closed' ? INCIDENT_STATUSES.length : INCIDENT_STATUSES.indexOf(status),
     rows: [
       { label: t('incidents.happened'), text: formatter.formatDateTime(incident.occurredAt) },
       ...listReportRows(t, isManager, incident),

@@ -11,7 +11,6 @@ import {
   type DetailRow,
   type Notice,
   type QueryModel,
-  type RecordSummary,
 } from '../..'
 import { listReportRows } from '../booking-reports'
 import { CHECKLIST_TONES, listInspectionBadges } from './inspection-options'
@@ -23,7 +22,7 @@ export interface InspectionDetail {
   /** Warns of a reading that is lower than the one before it. */
   notice: Notice | null
   rows: DetailRow[]
-  checklist: RecordSummary[]
+  checklist: DetailRow[]
   actions: Action[]
 }
 
@@ -67,9 +66,8 @@ export const useInspectionDetail = (inspection: Inspection): InspectionDetail =>
       ...listReportRows(t, isManager, inspection),
       reviewedAt !== null && { label: t('inspections.reviewed'), text: formatDateTime(reviewedAt) },
     ]),
-    checklist: inspection.checklist.map(({ label, result }, index) => ({
-      key: String(index),
-      title: translateValue('addons.checklist', label),
+    checklist: inspection.checklist.map(({ label, result }) => ({
+      label: translateValue('addons.checklist', label),
       badges: [{ label: t(`inspections.results.${result}`), tone: CHECKLIST_TONES[result] }],
     })),
     actions: compact<Action>([

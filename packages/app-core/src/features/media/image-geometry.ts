@@ -18,6 +18,19 @@ export interface Rectangle extends Size {
 /** A crop is a rectangle in fractions of the image's sides. */
 export const FULL_CROP: Rectangle = { x: 0, y: 0, width: 1, height: 1 }
 
+/** A clockwise rotation by a multiple of 90 degrees, and then a crop. */
+export interface ImageEdit {
+  rotationDegrees: number
+  crop: Rectangle
+}
+
+export const INITIAL_EDIT: ImageEdit = { rotationDegrees: 0, crop: FULL_CROP }
+
+export const rotateEdit = ({ rotationDegrees, crop }: ImageEdit): ImageEdit => ({
+  rotationDegrees: (rotationDegrees + 90) % 360,
+  crop: { x: 1 - crop.y - crop.height, y: crop.x, width: crop.height, height: crop.width },
+})
+
 /** The edges of one axis that a drag moves. */
 export type CropEdges = 'start' | 'end' | 'both'
 

@@ -1,2 +1,3 @@
 export * from './image-geometry'
+export * from './use-gallery-images'
 export * from './use-image-field'

@@ -12,7 +12,14 @@ import {
 } from '../..'
 
 /** A media key, or an image that is not uploaded yet. */
-export type FieldImage = string | LocalImage
+type FieldImage = string | LocalImage
+
+export interface ImageTile {
+  key: string
+  image: FieldImage
+  label: string
+  remove: () => void
+}
 
 /** The crop step of one chosen picture. */
 export interface CropStep<Source> {
@@ -31,7 +38,7 @@ export interface CropStep<Source> {
 }
 
 export interface ImageFieldState<Source> extends Pick<FieldState<unknown>, 'label' | 'errorMessage' | 'ref'> {
-  images: { key: string; image: FieldImage; label: string; remove: () => void }[]
+  images: ImageTile[]
   /** Such as "2 of 8". */
   countLabel: string
   remainingCount: number
