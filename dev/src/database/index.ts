@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { userInfo } from 'node:os'
+import { getDatabaseError } from '@rentlark/backend/db/errors'
 import { connectDatabase } from '@rentlark/backend/setup/migrate'
 import { StartupError } from '@rentlark/backend/setup/startup-error'
 import pg from 'pg'
@@ -67,4 +68,22 @@ export const createTemporaryDatabase = async (): Promise<TemporaryDatabase> => {
     url: replaceDatabaseName(postgresUrl, databaseName),
     drop: () => runMaintenanceStatement(postgresUrl, `drop database ${pg.escapeIdentifier(databaseName)} with (force)`),
   }
+}
+
+const DEV_DATABASE_NAME = 'rentlark_dev'
+const INVALID_CATALOG_NAME = '3D000'
+
+/** Returns the address of the dev database, after creating it if it does not exist. */
+export const prepareDevDatabase = async (): Promise<string> => {
+  const databaseUrl = process.env.DATABASE_URL || replaceDatabaseName(await findPostgresUrl(), DEV_DATABASE_NAME)
+  try {
+    await (await connectDatabase(databaseUrl)).end()
+  } catch (error) {
+    if (getDatabaseError((error as Error).cause)?.code !== INVALID_CATALOG_NAME) {
+      throw error
+    }
+    const databaseName = decodeURIComponent(new URL(databaseUrl).pathname.slice(1))
+    await runMaintenanceStatement(databaseUrl, `create database ${pg.escapeIdentifier(databaseName)}`)
+  }
+  return databaseUrl
 }
