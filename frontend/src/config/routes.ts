@@ -39,4 +39,8 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },
+
+  onboarding: { client: () => import('@/pages/client/Onboarding') },
+  compliance: { manager: () => import('@/pages/manager/Compliance') },
+  notifications: { member: () => import('@/pages/shared/Notifications') },
 }

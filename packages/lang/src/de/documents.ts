@@ -57,7 +57,6 @@ export const documents = {
       other: '{{count}} weitere Dokumente warten auf Prüfung.',
     },
     skip: 'Nächstes Dokument',
-    notProvided: 'Nicht angegeben',
   },
   notices: {
     pending: '{{businessName}} prüft dieses Dokument',

@@ -21,6 +21,7 @@ export const onboarding = {
   },
   defaultTerms:
     'Ich bestätige, dass meine Angaben und Dokumente richtig sind.\n\nIch behandle die Mietobjekte sorgfältig, gebe sie pünktlich zurück und melde Schäden oder Unfälle sofort.\n\nIch zahle den vereinbarten Preis bis zum Fälligkeitsdatum.\n\n{{businessName}} darf meine Angaben und Dokumente zur Abwicklung meiner Mieten speichern.',
+  browse: 'Zum Katalog',
   notices: {
     unfinished: {
       title: 'Schließen Sie Ihre Registrierung ab',
@@ -45,7 +46,6 @@ export const onboarding = {
     approved: {
       title: 'Sie sind freigeschaltet',
       line: '{{businessName}} hat Ihre Registrierung freigegeben.',
-      action: 'Zum Katalog',
     },
   },
 }

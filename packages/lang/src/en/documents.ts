@@ -54,7 +54,6 @@ export const documents = {
     rejected: 'Document rejected',
     remaining: { one: '{{count}} more document awaits review.', other: '{{count}} more documents await review.' },
     skip: 'Next document',
-    notProvided: 'Not provided',
   },
   notices: {
     pending: '{{businessName}} is checking this document',

@@ -21,6 +21,7 @@ export const onboarding = {
   },
   defaultTerms:
     'I confirm that my details and documents are correct.\n\nI will treat what I rent with care, return it on time, and report any damage or accident straight away.\n\nI will pay the agreed price by the due date.\n\n{{businessName}} may store my details and documents in order to manage my rentals.',
+  browse: 'Browse items',
   notices: {
     unfinished: {
       title: 'Finish your onboarding',
@@ -45,7 +46,6 @@ export const onboarding = {
     approved: {
       title: 'You are approved',
       line: '{{businessName}} has approved your onboarding.',
-      action: 'Browse items',
     },
   },
 }

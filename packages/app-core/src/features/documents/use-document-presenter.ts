@@ -1,6 +1,14 @@
 import { getDocumentTypeName, type ClientDocument, type Route } from '@rentlark/contract'
 import { getDocumentValidity, type IsoDate } from '@rentlark/domain'
-import { useBusiness, useTranslation, type Badge, type RecordSummary, type Tone } from '../..'
+import {
+  useBusiness,
+  useTranslation,
+  type Action,
+  type Badge,
+  type Confirmation,
+  type RecordSummary,
+  type Tone,
+} from '../..'
 
 const STATE_TONES = {
   missing: 'neutral',
@@ -14,13 +22,29 @@ const STATE_TONES = {
 /** What a chip says of a document, or of a required type that has none. */
 export type DocumentState = keyof typeof STATE_TONES
 
+const UPLOAD_LABEL_KEYS = {
+  missing: 'documents.uploadSubmit',
+  rejected: 'documents.uploadAgain',
+  approved: 'documents.renew',
+  expiring: 'documents.renew',
+  expired: 'documents.renew',
+} as const
+
+interface UploadPresets {
+  clientId?: string
+  type?: string
+}
+
 export interface DocumentPresenter {
   getTypeName: (type: string) => string
   getState: (document: ClientDocument) => DocumentState
   getBadge: (state: DocumentState) => Badge
   describeExpiry: (expiry: IsoDate | null) => string
   getSummary: (document: ClientDocument) => RecordSummary
-  getUploadRoute: (presets: { clientId?: string; type?: string }) => Route
+  getUploadRoute: (presets: UploadPresets) => Route
+  getUploadAction: (state: keyof typeof UPLOAD_LABEL_KEYS, presets: UploadPresets) => Action
+  /** Returns the question to ask before a typed `expiry` in the past is saved. */
+  getExpiryConfirmation: (expiry: string | null | undefined) => Confirmation | null
 }
 
 export const useDocumentPresenter = (): DocumentPresenter => {
@@ -38,13 +62,19 @@ export const useDocumentPresenter = (): DocumentPresenter => {
     return status === 'approved' && validity !== 'valid' ? validity : status
   }
 
+  const isExpired = (expiry: IsoDate): boolean => getDocumentValidity(expiry, business.today) === 'expired'
+
   const describeExpiry = (expiry: IsoDate | null): string => {
     if (expiry === null) {
       return t('documents.noExpiry')
     }
-    const isExpired = getDocumentValidity(expiry, business.today) === 'expired'
-    return t(isExpired ? 'documents.expiredOn' : 'documents.validUntil', { date: formatter.formatDate(expiry) })
+    return t(isExpired(expiry) ? 'documents.expiredOn' : 'documents.validUntil', { date: formatter.formatDate(expiry) })
   }
+
+  const getUploadRoute = ({ clientId, type }: UploadPresets): Route => ({
+    name: 'newDocument',
+    query: { clientId: isManager ? clientId : undefined, type },
+  })
 
   return {
     getTypeName,
@@ -58,9 +88,19 @@ export const useDocumentPresenter = (): DocumentPresenter => {
       badges: [getBadge(getState(document))],
       route: { name: 'document', documentId: document.id },
     }),
-    getUploadRoute: ({ clientId, type }) => ({
-      name: 'newDocument',
-      query: { clientId: isManager ? clientId : undefined, type },
+    getUploadRoute,
+    getUploadAction: (state, presets) => ({
+      label: t(UPLOAD_LABEL_KEYS[state]),
+      icon: 'upload',
+      route: getUploadRoute(presets),
     }),
+    getExpiryConfirmation: (expiry) =>
+      expiry && isExpired(expiry)
+        ? {
+            title: t('documents.alreadyExpired.title'),
+            message: t('documents.alreadyExpired.message'),
+            confirmLabel: t('documents.alreadyExpired.confirm'),
+          }
+        : null,
   }
 }

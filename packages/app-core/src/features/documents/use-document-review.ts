@@ -1,0 +1,78 @@
+import { ENDPOINTS, reasonBodySchema, type ClientDocument } from '@rentlark/contract'
+import {
+  defineForm,
+  useApi,
+  useApiQuery,
+  useAppForm,
+  useNavigation,
+  useTranslation,
+  type Action,
+  type FormModel,
+} from '../..'
+import { useDocumentPresenter } from './use-document-presenter'
+
+export interface DocumentReviewModel {
+  /** Approves the document, with the expiry as corrected. */
+  form: FormModel
+  rejectAction: Action
+  /** Opens the next pending document without a decision; empty if there is none. */
+  skipActions: Action[]
+}
+
+/** A decision leads to the next pending document, of the route's `clientId` if it has one, and after the last, back. */
+export const useDocumentReview = (document: ClientDocument): DocumentReviewModel => {
+  const { t } = useTranslation()
+  const { query, goBack, replace } = useNavigation()
+  const { getExpiryConfirmation } = useDocumentPresenter()
+  const api = useApi()
+  const { id: documentId, clientId } = document
+
+  const pendingPage = useApiQuery('listDocuments', {
+    query: { status: 'pending', clientId: query.clientId, sort: 'createdAt', includeTotal: true },
+  }).data
+  const otherDocuments = pendingPage?.data.filter(({ id }) => id !== documentId) ?? []
+  const nextDocument = otherDocuments.find(({ createdAt }) => createdAt > document.createdAt) ?? otherDocuments[0]
+  const remainingCount = Math.max(otherDocuments.length, (pendingPage?.totalCount ?? 0) - 1)
+
+  const openNextDocument = (): void =>
+    nextDocument
+      ? replace({ name: 'document', documentId: nextDocument.id, query: { clientId: query.clientId } })
+      : goBack({ name: 'client', clientId })
+
+  const form = useAppForm({
+    title: t('documents.review.decision'),
+    description: remainingCount > 0 ? t('documents.review.remaining', { count: remainingCount }) : undefined,
+    submitLabel: t('common.approve'),
+    schema: ENDPOINTS.approveDocument.body,
+    initialValues: { expiry: document.expiry ?? '' },
+    fields: { expiry: { type: 'date', label: t('documents.expiry'), hint: t('documents.review.expiryHint') } },
+    getConfirmation: ({ expiry }) => getExpiryConfirmation(expiry),
+    submit: async (body) => {
+      await api.approveDocument({ documentId, body })
+      openNextDocument()
+    },
+    successMessage: t('documents.review.approved'),
+  })
+
+  const rejectForm = defineForm({
+    title: t('documents.review.rejectTitle'),
+    description: t('documents.review.rejectDescription', { name: document.clientName }),
+    submitLabel: t('common.reject'),
+    schema: reasonBodySchema,
+    initialValues: { reason: '' },
+    fields: { reason: { type: 'multiline', rowCount: 3, label: t('common.reason') } },
+    submit: async (body) => {
+      await api.rejectDocument({ documentId, body })
+      openNextDocument()
+    },
+    successMessage: t('documents.review.rejected'),
+  })
+
+  return {
+    form,
+    rejectAction: { label: t('common.reject'), variant: 'destructive', form: rejectForm },
+    skipActions: nextDocument
+      ? [{ label: t('documents.review.skip'), perform: openNextDocument, isAvailableOffline: true }]
+      : [],
+  }
+}

@@ -1,0 +1,2 @@
+export * from './use-notification-list'
+export * from './use-recent-notifications'
