@@ -505,5 +505,4 @@ CREATE INDEX "payments_business_id_amount_id_index" ON "payments" USING btree ("
 CREATE INDEX "payments_search_text_index" ON "payments" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "reservations_item_id_held_until_index" ON "reservations" USING btree ("item_id","held_until");--> statement-breakpoint
-CREATE INDEX "reservations_business_id_held_until_index" ON "reservations" USING btree ("business_id","held_until");--> statement-breakpoint
 CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

@@ -1,23 +1,20 @@
-import type { Occupancy } from '@rentlark/contract'
+import type { ListQuery, Occupancy } from '@rentlark/contract'
 import {
-  addBufferDays,
-  countFreeUnits,
+  countBookableUnits,
   extendToOneDay,
   hasOverlap,
   listDates,
   listDayAvailability,
   type DateRange,
-  type ItemStock,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, gt, gte, inArray, isNull, lt, ne, not, or, sql, type SQL } from 'drizzle-orm'
+import { and, eq, gte, isNull, lt, ne, or, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
 import { requireRow } from '../errors'
 import { bookingItems, bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
-import { reservations } from '../models/reservations.model'
 import type { Handler } from '../routes/handler'
 import {
   loadOccupancies,
@@ -27,29 +24,35 @@ import {
   STOCK_COLUMNS,
 } from '../services/item-usage.service'
 
-/** Returns the units that a booking of `range` could take, which also need its buffer days free. */
-const countBookableUnits = ({ today }: BusinessContext, stock: ItemStock, range: DateRange): number =>
-  countFreeUnits(stock, addBufferDays(range, stock.bufferDays), today)
+const ITEM_ORDER = { keys: [items.name, items.id], isDescending: false }
+const BATCH_GROWTH_FACTOR = 3
 
-/** Matches the items of `filter` that can be booked for `range`, as a condition, so that paging and counts stay exact. */
-const matchBookableItems = async (
+/**
+ * Returns the ids of the items of `filter` that can be booked for `range`. It reads growing batches until it has more
+ * than the requested page holds, or all items if `query` asks for their total.
+ */
+const findBookableItemIds = async (
   context: BusinessContext,
+  query: ListQuery,
   filter: SQL | undefined,
   range: DateRange,
-): Promise<SQL | undefined> => {
-  const reservedItemIds = context.db
-    .select({ itemId: reservations.itemId })
-    .from(reservations)
-    .where(and(matchScope(context, reservations), matchReservationPeriod(range, sql`0`)))
-  const { id, stockQuantity, bufferDays } = STOCK_COLUMNS
-  const reservedItems = await context.db
-    .select({ id, stockQuantity, bufferDays, reservations: selectReservations(matchReservationPeriod(range)) })
-    .from(items)
-    .where(and(filter, or(gt(bufferDays, 0), inArray(id, reservedItemIds))))
-  const fullItemIds = reservedItems
-    .filter((item) => countBookableUnits(context, item, range) === 0)
-    .map((item) => item.id)
-  return and(eq(items.status, 'available'), not(matchIds(items.id, fullItemIds)))
+): Promise<string[]> => {
+  const source = {
+    table: items,
+    columns: { ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(range)) },
+    where: [filter],
+    order: ITEM_ORDER,
+  }
+  const itemIds: string[] = []
+  let cursor = query.includeTotal ? undefined : query.cursor
+  let { limit } = query
+  do {
+    limit *= BATCH_GROWTH_FACTOR
+    const batch = await fetchPage(context.db, { limit, cursor }, source)
+    itemIds.push(...batch.data.filter((item) => countBookableUnits(item, range, context.today) > 0).map(({ id }) => id))
+    cursor = batch.nextCursor ?? undefined
+  } while (cursor && (query.includeTotal || itemIds.length <= query.limit))
+  return itemIds
 }
 
 /** Returns the requested, confirmed and active bookings of `pageItems` that overlap `range`. */
@@ -95,8 +98,11 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
       imageKeys: items.imageKeys,
       reservations: selectReservations(matchReservationPeriod(range)),
     },
-    where: [filter, query.availableOnly ? await matchBookableItems(context, filter, range) : undefined],
-    order: { keys: [items.name, items.id], isDescending: false },
+    where: [
+      filter,
+      query.availableOnly ? matchIds(items.id, await findBookableItemIds(context, query, filter, range)) : undefined,
+    ],
+    order: ITEM_ORDER,
   })
   if (query.itemId && page.data.length === 0) {
     const rows = await db
@@ -114,7 +120,7 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
     data: page.data.map((item) => ({
       ...item,
       itemId: item.id,
-      bookableQuantity: item.status === 'available' ? countBookableUnits(context, item, range) : 0,
+      bookableQuantity: countBookableUnits(item, range, today),
       days: listDayAvailability(item, dates, today),
       bookings: occupancies?.filter(({ itemId }) => itemId === item.id),
     })),

@@ -29,7 +29,6 @@ export const reservations = pgTable(
     referenceInBusiness(table.businessId, table.bookingId, bookings),
     referenceInBusiness(table.businessId, table.itemId, items),
     index().on(table.itemId, table.heldUntil),
-    index().on(table.businessId, table.heldUntil),
     check('reservations_values_check', sql`${table.qty} > 0 and ${table.end} >= ${table.start}`),
   ],
 )

@@ -33,13 +33,12 @@ export const matchIds = (column: SQLWrapper, ids: readonly string[] | Placeholde
   sql`${column} = any((select ${sql.param(ids)}::uuid[])::uuid[])`
 
 /** Matches a superset of the reservations that hold units during `period` or the buffer days after it. */
-export const matchReservationPeriod = (
-  { start, end }: UsagePeriod,
-  bufferDays: SQLWrapper = items.bufferDays,
-): SQL | undefined =>
+export const matchReservationPeriod = ({ start, end }: UsagePeriod): SQL | undefined =>
   and(
-    sql`${reservations.heldUntil} > ${start}::date - ${bufferDays}`,
-    end ? sql`least(${reservations.start}, ${reservations.pickupDate}) < ${end}::date + ${bufferDays}` : undefined,
+    sql`${reservations.heldUntil} > ${start}::date - ${items.bufferDays}`,
+    end
+      ? sql`least(${reservations.start}, ${reservations.pickupDate}) < ${end}::date + ${items.bufferDays}`
+      : undefined,
   )
 
 /** A column for a query of `items`: the item's reservations that match `condition`, in date order. */

@@ -65,10 +65,7 @@ export const rethrowDuplicateCode = (error: unknown): never => {
 }
 
 /** Throws `item_in_use` if the locked item's new `stockQuantity` is below what is reserved. */
-export const assertStockCoversReservations = async (
-  context: BusinessContext,
-  item: Pick<ItemRow, 'id' | 'stockQuantity' | 'bufferDays'>,
-): Promise<void> => {
+export const assertStockCoversReservations = async (context: BusinessContext, item: ItemRow): Promise<void> => {
   const { reservations } = getSingleRow(
     await loadReservedItems(context, eq(items.id, item.id), { start: context.today }),
   )

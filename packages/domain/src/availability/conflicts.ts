@@ -9,7 +9,7 @@ import {
   type ReservableBooking,
   type Reservation,
 } from './reservations'
-import { countActiveUnits, countFreeUnits, findNextFreeRange, listUsageSegments, type ItemStock } from './usage'
+import { countActiveUnits, countBookableUnits, findNextFreeRange, listUsageSegments, type ItemStock } from './usage'
 
 const MAX_ALTERNATIVE_COUNT = 3
 const MAX_HOLDING_BOOKING_COUNT = 5
@@ -173,7 +173,7 @@ export const createAlternativeFinder = (
     .map((item) => ({
       item,
       freeQuantity: Math.min(
-        countFreeUnits(item, addBufferDays(range, item.bufferDays), today),
+        countBookableUnits(item, range, today),
         item.stockQuantity - (booking.status === 'active' ? countActiveUnits(item.reservations) : 0),
       ),
     }))

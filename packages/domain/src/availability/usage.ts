@@ -1,10 +1,11 @@
 import { addDays, countDays, countRentalDays, getLaterDate, type DateRange, type IsoDate } from '../dates'
 import type { ItemStatus } from '../enums'
 import { LIMITS } from '../limits'
-import { getHeldRange, hasOverlap, type Reservation } from './reservations'
+import { addBufferDays, getHeldRange, hasOverlap, type Reservation } from './reservations'
 
 /** An item's units, with the reservations on them. */
 export interface ItemStock {
+  status: ItemStatus
   stockQuantity: number
   bufferDays: number
   reservations: readonly Reservation[]
@@ -43,14 +44,16 @@ export const listUsageSegments = ({ reservations, bufferDays }: ItemStock, today
   return segments
 }
 
+const getCapacity = ({ status, stockQuantity }: ItemStock): number => (status === 'available' ? stockQuantity : 0)
+
 const getPeakUsage = (segments: UsageSegment[]): number => segments.reduce((peak, { qty }) => Math.max(peak, qty), 0)
 
-/** Returns the units that are free on every day of `range`. */
-export const countFreeUnits = (stock: ItemStock, range: DateRange, today: IsoDate): number =>
-  Math.max(
-    0,
-    stock.stockQuantity - getPeakUsage(listUsageSegments(stock, today).filter((segment) => hasOverlap(segment, range))),
-  )
+/** Returns the units that a booking which occupies `range` could take. Its buffer days must be free too. */
+export const countBookableUnits = (stock: ItemStock, range: DateRange, today: IsoDate): number => {
+  const heldRange = addBufferDays(range, stock.bufferDays)
+  const segments = listUsageSegments(stock, today).filter((segment) => hasOverlap(segment, heldRange))
+  return Math.max(0, getCapacity(stock) - getPeakUsage(segments))
+}
 
 /** Returns the units that clients have picked up and not returned. */
 export const countActiveUnits = (reservations: readonly Reservation[]): number =>
@@ -64,12 +67,8 @@ export const countReservedUnits = (stock: ItemStock, today: IsoDate): number => 
 }
 
 /** Returns the free units on each of `dates`, which are in ascending order. */
-export const listDayAvailability = (
-  item: ItemStock & { status: ItemStatus },
-  dates: readonly IsoDate[],
-  today: IsoDate,
-): DayAvailability[] => {
-  const capacity = item.status === 'available' ? item.stockQuantity : 0
+export const listDayAvailability = (item: ItemStock, dates: readonly IsoDate[], today: IsoDate): DayAvailability[] => {
+  const capacity = getCapacity(item)
   const segments = listUsageSegments(item, today).reverse()
   let segment = segments.pop()
   return dates.map((date) => {

@@ -1,6 +1,8 @@
 export const availability = {
   from: 'Von',
   to: 'Bis',
+  minDateHint: 'Wählen Sie frühestens den {{date}}.',
+  maxDateHint: 'Wählen Sie spätestens den {{date}}.',
   today: 'Heute',
   previous: 'Früherer Zeitraum',
   next: 'Späterer Zeitraum',

@@ -1,6 +1,8 @@
 export const availability = {
   from: 'From',
   to: 'To',
+  minDateHint: 'Choose {{date}} or later.',
+  maxDateHint: 'Choose {{date}} or earlier.',
   today: 'Today',
   previous: 'Earlier dates',
   next: 'Later dates',

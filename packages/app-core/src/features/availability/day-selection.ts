@@ -6,6 +6,9 @@ export interface SelectableRow {
   days: readonly { date: IsoDate; isFree: boolean }[]
 }
 
+export const includesDate = (range: DateRange | null, date: IsoDate): boolean =>
+  range !== null && date >= range.start && date < range.end
+
 /** Returns the booking dates that occupy both days and those between them. */
 export const spanDays = (first: IsoDate, second: IsoDate): DateRange => ({
   start: getEarlierDate(first, second),

@@ -7,13 +7,12 @@ import {
   useTranslation,
   type Action,
   type Badge,
-  type Filter,
   type FilterModel,
   type PagedQueryModel,
 } from '../..'
 import { CATEGORY_SOURCE, useItemLabels } from '../items'
 import { groupRuns, type IndexRange } from './timeline-layout'
-import { useRouteRange } from './use-route-range'
+import { useRouteRange, type RangeInput } from './use-route-range'
 
 const MAX_LISTED_RUN_COUNT = 2
 
@@ -35,7 +34,7 @@ export interface BrowseCard {
 export interface BrowseModel extends FilterModel {
   title: string
   emptyHint: string
-  dateFilters: Filter[]
+  dateInputs: RangeInput[]
   query: PagedQueryModel<BrowseCard>
 }
 
@@ -48,7 +47,7 @@ export const useBrowse = (): BrowseModel => {
     { name: 'category', type: 'picker', label: t('items.category'), source: CATEGORY_SOURCE },
     { name: 'availableOnly', type: 'flag', label: t('availability.availableOnly') },
   ])
-  const { start, end, isDefault, dateFilters } = useRouteRange({
+  const { start, end, isDefault, dateInputs } = useRouteRange({
     defaultRange: { start: business.today, end: addDays(business.today, 1) },
     minDate: business.today,
     maxDayCount: LIMITS.availabilityDayCount,
@@ -120,7 +119,7 @@ export const useBrowse = (): BrowseModel => {
     ...filterModel,
     title: t('navigation.browse'),
     emptyHint: t('availability.browseEmptyHint', { businessName: business.name }),
-    dateFilters,
+    dateInputs,
     query: { ...query, data: query.data?.map(createCard) },
   }
 }

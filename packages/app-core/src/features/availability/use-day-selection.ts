@@ -17,7 +17,7 @@ export interface SelectionPrompt {
 
 export interface DaySelectionModel {
   prompt: SelectionPrompt | null
-  isSelected: (row: SelectableRow, date: IsoDate) => boolean
+  getSelectedRange: (row: SelectableRow) => DateRange | null
   /** A click, a tap or Enter. The first on a row begins a selection, and the second opens the booking form. */
   pressDay: (row: SelectableRow, date: IsoDate) => void
   /** A hover, a drag or a focus move. `anchor` begins a new selection. */
@@ -62,7 +62,7 @@ export const useDaySelection = (): DaySelectionModel => {
         },
       ],
     },
-    isSelected: (row, date) => selection?.itemId === row.itemId && date >= selection.start && date < selection.end,
+    getSelectedRange: (row) => (selection?.itemId === row.itemId ? selection : null),
     pressDay: (row, date) => {
       const anchor = getAnchor(row)
       if (anchor) {

@@ -2,6 +2,7 @@ import { dateSchema, type Item } from '@rentlark/contract'
 import { addDays, getLaterDate, listDates, type IsoDate } from '@rentlark/domain'
 import { useState } from 'react'
 import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type QueryModel } from '../..'
+import { includesDate } from './day-selection'
 import { useCalendarLabels, type CalendarDay, type PeriodNavigation } from './use-calendar-labels'
 import { useDaySelection, type SelectionPrompt } from './use-day-selection'
 
@@ -77,7 +78,7 @@ export const useItemCalendar = ({ id: itemId, stockQuantity }: Item): ItemCalend
       (_, index) => describeDay(addDays(start, index - leadingDayCount)).weekday,
     ),
     leadingDayCount,
-    days: days.map((day) => ({ ...day, isSelected: selection.isSelected(row, day.date) })),
+    days: days.map((day) => ({ ...day, isSelected: includesDate(selection.getSelectedRange(row), day.date) })),
     query,
     hint: t(stockQuantity > 1 ? 'availability.stockCalendarHint' : 'availability.calendarHint'),
     prompt: selection.prompt,

@@ -8,7 +8,16 @@ import {
   type DateRange,
   type IsoDate,
 } from '@rentlark/domain'
-import { useNavigation, type Filter } from '../..'
+import { useNavigation } from '../..'
+
+/** One date of a range. `onChange` expects a date from `minDate` to `maxDate`. */
+export interface RangeInput {
+  label: string
+  value: IsoDate
+  minDate: IsoDate
+  maxDate: IsoDate
+  onChange: (date: IsoDate) => void
+}
 
 interface RouteRangeOptions {
   defaultRange: DateRange
@@ -20,7 +29,7 @@ interface RouteRangeOptions {
 
 interface RouteRange extends DateRange {
   isDefault: boolean
-  dateFilters: Filter[]
+  dateInputs: RangeInput[]
   /** Moves both dates, so that the range keeps its length. */
   moveStart: (start: IsoDate) => void
 }
@@ -39,7 +48,8 @@ export const useRouteRange = ({
   const maxDate = addDays(LIMITS.maxDate, -1)
   const start = readDate(query.start, defaultRange.start, minDate, maxDate)
   const defaultEnd = addDays(start, countDays(defaultRange.start, defaultRange.end))
-  const end = readDate(query.end, defaultEnd, start, getEarlierDate(addDays(start, maxDayCount), maxDate))
+  const maxEnd = getEarlierDate(addDays(start, maxDayCount), maxDate)
+  const end = readDate(query.end, defaultEnd, start, maxEnd)
 
   const moveStart = (text: string): void => {
     const nextStart = readDate(text, defaultRange.start, minDate, maxDate)
@@ -50,14 +60,14 @@ export const useRouteRange = ({
     start,
     end,
     isDefault: start === defaultRange.start && end === defaultRange.end,
-    dateFilters: [
-      { name: 'start', type: 'date', label: labels.start, value: start, setValue: moveStart },
+    dateInputs: [
+      { label: labels.start, value: start, minDate, maxDate, onChange: moveStart },
       {
-        name: 'end',
-        type: 'date',
         label: labels.end,
         value: end,
-        setValue: (text) => updateQuery({ start, end: text || undefined }),
+        minDate: start,
+        maxDate: maxEnd,
+        onChange: (date) => updateQuery({ start, end: date }),
       },
     ],
     moveStart,

@@ -2,7 +2,7 @@ import type { ItemAvailability, Occupancy, Route } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import type { Translate } from '@rentlark/lang'
 import { useMemo } from 'react'
-import { compact, useFormatter, useTranslation, type Badge } from '../..'
+import { compact, useFormatter, useTranslation, type Badge, type Tone } from '../..'
 import { BOOKING_STATUS_TONES } from '../bookings'
 import { useItemLabels } from '../items'
 import { layOutRow, type BarLayout, type DayState } from './timeline-layout'
@@ -30,7 +30,6 @@ export interface TimelineRow {
   itemId: string
   title: string
   subtitle: string
-  badges: Badge[]
   route: Route
   days: TimelineDay[]
   bars: TimelineBar[]
@@ -43,6 +42,10 @@ export const getBarBadge = (t: Translate, { status, isOverdue }: Pick<Occupancy,
   isOverdue
     ? { label: t('bookings.overdue'), tone: 'danger' }
     : { label: t(`bookings.statuses.${status}`), tone: BOOKING_STATUS_TONES[status] }
+
+/** A request reserves nothing, so its bar has a dashed outline. */
+export const getBarBorderStyle = (tone: Tone): 'dashed' | 'solid' =>
+  tone === BOOKING_STATUS_TONES.requested ? 'dashed' : 'solid'
 
 export const useTimelineRows = (items: ItemAvailability[] | undefined): TimelineRow[] | undefined => {
   const { t } = useTranslation()
@@ -79,8 +82,7 @@ export const useTimelineRows = (items: ItemAvailability[] | undefined): Timeline
       return {
         itemId,
         title: item.name,
-        subtitle: describeUnits(item) || item.category,
-        badges: listBadges(item),
+        subtitle: [...listBadges(item).map(({ label }) => label), describeUnits(item) || item.category].join(' · '),
         route: { name: 'item', itemId },
         days: days.map(({ date, availableQuantity }, index) => {
           const state = dayStates[index] ?? 'free'

@@ -7,13 +7,12 @@ import {
   useTranslation,
   type Action,
   type Badge,
-  type Filter,
   type FilterModel,
   type PagedQueryModel,
 } from '../..'
 import { CATEGORY_SOURCE, useItemSource } from '../items'
 import { useCalendarLabels, type CalendarDay, type PeriodNavigation } from './use-calendar-labels'
-import { useRouteRange } from './use-route-range'
+import { useRouteRange, type RangeInput } from './use-route-range'
 import { getBarBadge, useTimelineRows, type TimelineRow } from './use-timeline-rows'
 
 const DEFAULT_DAY_COUNT = 21
@@ -23,7 +22,7 @@ export interface TimelineModel extends FilterModel {
   actions: Action[]
   emptyHint: string
   emptyAction: Action
-  dateFilters: Filter[]
+  dateInputs: RangeInput[]
   period: PeriodNavigation
   /** The days of the loaded rows, which lag behind the dates while those load. */
   columns: CalendarDay[]
@@ -42,7 +41,7 @@ export const useTimeline = (): TimelineModel => {
   ])
   // Yesterday is the last occupied day of the bookings that are due back today.
   const defaultStart = addDays(business.today, -1)
-  const { start, end, isDefault, dateFilters, moveStart } = useRouteRange({
+  const { start, end, isDefault, dateInputs, moveStart } = useRouteRange({
     defaultRange: { start: defaultStart, end: addDays(defaultStart, DEFAULT_DAY_COUNT - 1) },
     maxDayCount: LIMITS.availabilityDayCount - 1,
     labels: { start: t('availability.from'), end: t('availability.to') },
@@ -69,7 +68,7 @@ export const useTimeline = (): TimelineModel => {
     ],
     emptyHint: t('availability.emptyHint'),
     emptyAction: { label: t('items.add'), icon: 'add', route: { name: 'newItem' } },
-    dateFilters,
+    dateInputs,
     period: {
       label: formatter.formatDateRange({ start, end }),
       showPrevious: () => moveStart(addDays(start, -dayCount)),

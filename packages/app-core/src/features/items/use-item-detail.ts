@@ -25,6 +25,7 @@ export interface ItemDetailModel {
   badges: Badge[]
   rows: DetailRow[]
   actions: Action[]
+  menuActions: Action[]
   /** Why the deletion was refused. */
   notice: Notice | null
 }
@@ -86,7 +87,6 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
       disabledReason: item.status === 'available' ? null : t('items.notBookable'),
     },
     isManager && { label: t('common.edit'), icon: 'edit', route: { name: 'editItem', itemId: item.id } },
-    isManager && deletion.action,
   ])
 
   return {
@@ -103,6 +103,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
       isManager && item.code && { label: t('items.code'), text: item.code },
     ]),
     actions: item.archivedAt === null ? actions : [],
+    menuActions: isManager && item.archivedAt === null ? [deletion.action] : [],
     notice: deletion.notice,
   }
 }
