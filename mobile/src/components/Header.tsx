@@ -21,6 +21,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook, usePalette } from '../config/theme'
 import { ActionMenu } from './ActionMenu'
 import { IconButton } from './IconButton'
+import { UploadIndicator } from './uploads/UploadIndicator'
 
 const MAX_UNREAD_COUNT = 99
 
@@ -83,6 +84,7 @@ export const Header = ({ title, menuActions }: { title: string; menuActions: Act
       <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
+      {isTopLevel && hasBusiness && <UploadIndicator />}
       {isTopLevel && hasBusiness && <NotificationButton />}
       <ActionMenu actions={menuActions} color={onHeader} />
     </View>

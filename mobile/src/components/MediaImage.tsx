@@ -1,15 +1,32 @@
 import { useRuntime, useSession } from '@rentlark/app-core'
 import { API_PREFIX, buildPath, ENDPOINTS } from '@rentlark/contract'
-import { Image, type ImageContentFit } from 'expo-image'
+import { Image, type ImageContentFit, type ImageSource } from 'expo-image'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type DimensionValue } from 'react-native'
 import { createStylesHook, RADIUS } from '../config/theme'
 import { Icon } from './Icon'
 
+type ImageSize = 'thumbnail' | 'full'
+
+export const useMediaSource = (imageKey: string | null, size: ImageSize): ImageSource | null => {
+  const { serverUrl } = useRuntime().platform
+  const { token } = useSession()
+  return useMemo(
+    () =>
+      imageKey && token
+        ? {
+            uri: `${serverUrl}${API_PREFIX}${buildPath(ENDPOINTS.getMedia.path, { key: imageKey })}?size=${size}`,
+            headers: { Authorization: `Bearer ${token}` },
+          }
+        : null,
+    [imageKey, serverUrl, size, token],
+  )
+}
+
 interface MediaImageProps {
   /** Null shows a placeholder. */
   imageKey: string | null
-  size?: 'thumbnail' | 'full'
+  size?: ImageSize
   /** Read by screen readers. Without it the image is decorative. */
   alt?: string
   fit?: ImageContentFit
@@ -26,20 +43,9 @@ export const MediaImage = ({
   width = '100%',
   aspectRatio = 1,
 }: MediaImageProps): ReactNode => {
-  const { serverUrl } = useRuntime().platform
-  const { token } = useSession()
   const styles = useStyles()
   const [loadedUri, setLoadedUri] = useState<string>()
-  const source = useMemo(
-    () =>
-      imageKey && token
-        ? {
-            uri: `${serverUrl}${API_PREFIX}${buildPath(ENDPOINTS.getMedia.path, { key: imageKey })}?size=${size}`,
-            headers: { Authorization: `Bearer ${token}` },
-          }
-        : null,
-    [imageKey, serverUrl, size, token],
-  )
+  const source = useMediaSource(imageKey, size)
   return (
     <View style={[styles.frame, { width, aspectRatio }]}>
       {(!source || source.uri !== loadedUri) && <Icon name="image-outline" />}

@@ -7,6 +7,13 @@ import { SignInScreen } from '../screens/auth/SignInScreen'
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
+import { IncidentScreen } from '../screens/shared/IncidentScreen'
+import { IncidentFormScreen } from '../screens/shared/IncidentFormScreen'
+import { IncidentsScreen } from '../screens/shared/IncidentsScreen'
+import { InspectionScreen } from '../screens/shared/InspectionScreen'
+import { InspectionFormScreen } from '../screens/shared/InspectionFormScreen'
+import { InspectionsScreen } from '../screens/shared/InspectionsScreen'
+import { UploadsScreen } from '../screens/shared/UploadsScreen'
 
 /** `user` is anyone who is signed in, on a route without a business. `member` is either role. */
 type Audience = 'signedOut' | 'user' | 'member' | 'manager' | 'client'
@@ -19,6 +26,14 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   createBusiness: { user: CreateBusinessScreen },
   enterInvite: { user: EnterInviteScreen },
   invite: { user: EnterInviteScreen },
+
+  incidents: { member: IncidentsScreen },
+  newIncident: { member: IncidentFormScreen },
+  incident: { member: IncidentScreen },
+  inspections: { member: InspectionsScreen },
+  newInspection: { member: InspectionFormScreen },
+  inspection: { member: InspectionScreen },
+  uploads: { member: UploadsScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },

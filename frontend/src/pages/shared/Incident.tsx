@@ -7,9 +7,9 @@ import { Columns, DetailList, ImageGallery, Page, QueryView, Section, Stepper } 
 
 const IncidentView = ({ incident }: { incident: IncidentRecord }): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, steps, stepIndex, rows, reply } = useIncidentDetail(incident)
+  const { title, badges, actions, menuActions, steps, stepIndex, rows, reply } = useIncidentDetail(incident)
   return (
-    <Page title={title} badges={badges} actions={actions} backRoute={{ name: 'incidents' }}>
+    <Page title={title} badges={badges} actions={actions} menuActions={menuActions} backRoute={{ name: 'incidents' }}>
       <Columns
         aside={
           <Section title={t('incidents.details')}>

@@ -2,6 +2,7 @@ import type { Field, InputSpec } from '@rentlark/app-core'
 import { createElement, type ComponentType, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../config/theme'
+import { ImageField } from '../media/ImageField'
 import { ChoiceField, DateField, DateTimeField, PickerField, SelectField } from './PickerFields'
 import { TagsField } from './TagsField'
 import { SuggestField, TextField } from './TextField'
@@ -16,7 +17,7 @@ const FIELD_COMPONENTS: { [Type in InputSpec['type']]: ComponentType<{ field: Fi
   dateTime: DateTimeField,
   decimal: TextField,
   email: TextField,
-  images: () => null,
+  images: ImageField,
   integer: TextField,
   multiline: TextField,
   phone: TextField,

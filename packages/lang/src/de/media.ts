@@ -24,6 +24,7 @@ export const media = {
     imageLabel: '{{label}}: Foto {{number}} von {{total}}',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
+    zoomHint: 'Zum Vergrößern aufziehen oder doppelt tippen',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',
     unavailable: 'Dieses Foto kann gerade nicht geladen werden.',

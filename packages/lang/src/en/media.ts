@@ -24,6 +24,7 @@ export const media = {
     imageLabel: '{{label}}: photo {{number}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
+    zoomHint: 'Pinch or double-tap to zoom',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     unavailable: 'This photo cannot be loaded right now.',

@@ -1,7 +1,6 @@
 import { incidentUpdateSchema, type Incident } from '@rentlark/contract'
 import { INCIDENT_STATUSES, type IncidentStatus } from '@rentlark/domain'
 import {
-  compact,
   defineForm,
   useApi,
   useApiQuery,
@@ -23,9 +22,10 @@ export interface IncidentDetail {
   steps: string[]
   stepIndex: number
   rows: DetailRow[]
-  /** Null while a manager has nothing to read there. */
+  /** The manager's reply, or a placeholder while a client awaits one. */
   reply: { title: string; text: string; isPlaceholder: boolean } | null
   actions: Action[]
+  menuActions: Action[]
 }
 
 export const useIncident = (): QueryModel<Incident> =>
@@ -57,20 +57,19 @@ export const useIncidentDetail = (incident: Incident): IncidentDetail => {
     })
   const startReview = (): Promise<Incident> => api.updateIncident({ incidentId, body: { status: 'reviewing' } })
 
-  const managerActions = compact<Action>([
-    status === 'open' && { label: t('incidents.startReview'), variant: 'primary', perform: startReview },
-    status === 'closed'
-      ? { label: t('incidents.reopen'), perform: startReview }
-      : {
-          label: t('incidents.close.title'),
-          variant: status === 'reviewing' ? 'primary' : undefined,
-          form: defineReplyForm('close', 'closed'),
-        },
-    {
-      label: t(resolution ? 'incidents.reply.edit' : 'incidents.reply.action'),
-      form: defineReplyForm('reply', status === 'open' ? 'reviewing' : undefined),
+  const closeAction: Action = { label: t('incidents.close.title'), form: defineReplyForm('close', 'closed') }
+  const replyAction: Action = {
+    label: t(resolution ? 'incidents.reply.edit' : 'incidents.reply.action'),
+    form: defineReplyForm('reply', status === 'open' ? 'reviewing' : undefined),
+  }
+  const actionsByStatus: Record<IncidentStatus, Pick<IncidentDetail, 'actions' | 'menuActions'>> = {
+    open: {
+      actions: [{ label: t('incidents.startReview'), variant: 'primary', perform: startReview }, replyAction],
+      menuActions: [closeAction],
     },
-  ])
+    reviewing: { actions: [{ ...closeAction, variant: 'primary' }, replyAction], menuActions: [] },
+    closed: { actions: [], menuActions: [{ label: t('incidents.reopen'), perform: startReview }, replyAction] },
+  }
   const isAwaitingReply = !resolution && !isManager && status !== 'closed'
 
   return {
@@ -91,6 +90,6 @@ export const useIncidentDetail = (incident: Incident): IncidentDetail => {
             isPlaceholder: isAwaitingReply,
           }
         : null,
-    actions: isManager ? managerActions : [],
+    ...(isManager ? actionsByStatus[status] : { actions: [], menuActions: [] }),
   }
 }
