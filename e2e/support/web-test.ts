@@ -1,7 +1,8 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import { createWebAppRouter } from '@rentlark/backend/middlewares/web-app'
 import { API_PREFIX, buildRoutePath, type Route } from '@rentlark/contract'
-import { startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import { startAccountProvider } from '@rentlark/dev/account-provider'
+import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
 import { baseTest } from './base-test'
 
 export { expect } from '@playwright/test'
@@ -17,11 +18,15 @@ interface WebFixtures {
 export const test = baseTest.extend<WebFixtures, { server: TestServer }>({
   server: [
     async ({ cardProcessor }, use) => {
+      const port = await findFreePort()
+      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}`, logins: [] })
       const server = await startTestServer({
+        port,
+        config: { provider: provider.config },
         createAdapters: (config) => ({ cardProcessor, webApp: createWebAppRouter(config) }),
       })
       await use(server)
-      await server.stop()
+      await Promise.all([server.stop(), provider.stop()])
     },
     { scope: 'worker' },
   ],
