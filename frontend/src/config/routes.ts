@@ -41,6 +41,9 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },
 
   onboarding: { client: () => import('@/pages/client/Onboarding') },
+  documents: { member: () => import('@/pages/shared/Documents') },
+  newDocument: { member: () => import('@/pages/shared/DocumentUpload') },
+  document: { member: () => import('@/pages/shared/DocumentDetail') },
   compliance: { manager: () => import('@/pages/manager/Compliance') },
   notifications: { member: () => import('@/pages/shared/Notifications') },
 }

@@ -25,6 +25,7 @@ export const documents = {
   expiredOn: 'Abgelaufen am {{date}}',
   images: 'Fotos',
   imagesHint: 'Fügen Sie Vorder- und Rückseite hinzu. Alle vier Ecken und der ganze Text müssen zu sehen sein.',
+  imagesDeleted: 'Die Fotos wurden zusammen mit dem Konto gelöscht.',
   uploadedAt: 'Hochgeladen',
   reviewedAt: 'Geprüft',
   requiredDocuments: 'Erforderliche Dokumente',

@@ -25,6 +25,7 @@ export const documents = {
   expiredOn: 'Expired on {{date}}',
   images: 'Photos',
   imagesHint: 'Add the front and the back. All four corners and all text must be visible.',
+  imagesDeleted: 'The photos were deleted together with the account.',
   uploadedAt: 'Uploaded',
   reviewedAt: 'Reviewed',
   requiredDocuments: 'Required documents',
