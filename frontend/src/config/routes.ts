@@ -21,7 +21,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   payment: { member: () => import('@/pages/shared/Receipt') },
   checkoutReturn: { public: () => import('@/pages/shared/CheckoutReturn') },
 
-  home: { manager: () => import('@/pages/manager/Dashboard') },
+  home: { manager: () => import('@/pages/manager/Dashboard'), client: () => import('@/pages/client/Home') },
   bookings: { member: () => import('@/pages/shared/Bookings') },
   newBooking: { member: () => import('@/pages/shared/BookingEditor') },
   booking: { member: () => import('@/pages/shared/Booking') },

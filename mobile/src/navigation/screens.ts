@@ -5,18 +5,24 @@ import { EnterInviteScreen } from '../screens/auth/EnterInviteScreen'
 import { SignInCallbackScreen } from '../screens/auth/SignInCallbackScreen'
 import { SignInScreen } from '../screens/auth/SignInScreen'
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen'
+import { BookingChangeScreen } from '../screens/client/BookingChangeScreen'
+import { HomeScreen } from '../screens/client/HomeScreen'
 import { OnboardingScreen } from '../screens/client/OnboardingScreen'
 import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
+import { DashboardScreen } from '../screens/manager/DashboardScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
+import { BookingFormScreen } from '../screens/shared/BookingFormScreen'
+import { BookingScreen } from '../screens/shared/BookingScreen'
+import { BookingsScreen } from '../screens/shared/BookingsScreen'
 import { DocumentFormScreen } from '../screens/shared/DocumentFormScreen'
 import { DocumentScreen } from '../screens/shared/DocumentScreen'
 import { DocumentsScreen } from '../screens/shared/DocumentsScreen'
-import { IncidentScreen } from '../screens/shared/IncidentScreen'
 import { IncidentFormScreen } from '../screens/shared/IncidentFormScreen'
+import { IncidentScreen } from '../screens/shared/IncidentScreen'
 import { IncidentsScreen } from '../screens/shared/IncidentsScreen'
-import { InspectionScreen } from '../screens/shared/InspectionScreen'
 import { InspectionFormScreen } from '../screens/shared/InspectionFormScreen'
+import { InspectionScreen } from '../screens/shared/InspectionScreen'
 import { InspectionsScreen } from '../screens/shared/InspectionsScreen'
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen'
 import { UploadsScreen } from '../screens/shared/UploadsScreen'
@@ -40,6 +46,13 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   newInspection: { member: InspectionFormScreen },
   inspection: { member: InspectionScreen },
   uploads: { member: UploadsScreen },
+
+  home: { manager: DashboardScreen, client: HomeScreen },
+  bookings: { member: BookingsScreen },
+  newBooking: { member: BookingFormScreen },
+  booking: { member: BookingScreen },
+  editBooking: { manager: BookingFormScreen },
+  changeBooking: { client: BookingChangeScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },

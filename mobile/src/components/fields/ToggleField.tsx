@@ -3,24 +3,26 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Switch, Text, TouchableRipple } from 'react-native-paper'
 import { CONTROL_HEIGHT, usePalette } from '../../config/theme'
+import { Caption } from '../Caption'
 import { Icon } from '../Icon'
 import { FieldFrame } from './FieldFrame'
 
 interface ToggleRowProps {
   role: 'checkbox' | 'switch'
   label: string
+  description?: string
   value: boolean
   isDisabled?: boolean
   onChange: (value: boolean) => void
 }
 
 /** A checkbox or a switch whose whole row is the touch target. */
-export const ToggleRow = ({ role, label, value, isDisabled, onChange }: ToggleRowProps): ReactNode => {
+export const ToggleRow = ({ role, label, description, value, isDisabled, onChange }: ToggleRowProps): ReactNode => {
   const { accent } = usePalette()
   return (
     <TouchableRipple
       role={role}
-      aria-label={label}
+      aria-label={description ? `${label}, ${description}` : label}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
@@ -33,9 +35,10 @@ export const ToggleRow = ({ role, label, value, isDisabled, onChange }: ToggleRo
             color={value ? accent : undefined}
           />
         )}
-        <Text variant="bodyLarge" style={styles.label}>
-          {label}
-        </Text>
+        <View style={styles.label}>
+          <Text variant="bodyLarge">{label}</Text>
+          <Caption>{description}</Caption>
+        </View>
         {role === 'switch' && <Switch value={value} />}
       </View>
     </TouchableRipple>

@@ -1,0 +1,52 @@
+import { usePendingChange } from '@rentlark/app-core/bookings'
+import type { BookingDetail, PendingChange } from '@rentlark/contract'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { AmountList, Section } from '..'
+import { RADIUS, usePalette } from '../../config/theme'
+import { NoticeList } from './NoticeList'
+
+/** The booking as it is, beside the booking as requested. */
+export const PendingChangeSection = ({
+  booking,
+  change,
+}: {
+  booking: BookingDetail
+  change: PendingChange
+}): ReactNode => {
+  const { columns, differenceRow, notices, ...section } = usePendingChange(booking, change)
+  const { surfaceVariant, textSecondary, tones } = usePalette()
+  return (
+    <Section {...section}>
+      <View style={styles.columns}>
+        {columns.map(({ title, fields }, index) => {
+          const { background, text: color } =
+            index === 0 ? { background: surfaceVariant, text: textSecondary } : tones.accent
+          return (
+            <View key={title} role="group" aria-label={title} style={[styles.column, { backgroundColor: background }]}>
+              <Text variant="titleSmall" style={{ color }}>
+                {title}
+              </Text>
+              {fields.map(({ label, lines }) => (
+                <View key={label}>
+                  <Text variant="bodySmall" style={{ color }}>
+                    {label}
+                  </Text>
+                  <Text variant="bodyMedium">{lines.join('\n')}</Text>
+                </View>
+              ))}
+            </View>
+          )
+        })}
+      </View>
+      <AmountList rows={[differenceRow]} />
+      <NoticeList notices={notices} />
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: 8 },
+  column: { flex: 1, gap: 8, padding: 12, borderRadius: RADIUS },
+})

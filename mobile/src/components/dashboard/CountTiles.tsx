@@ -1,0 +1,63 @@
+import { useNavigation } from '@rentlark/app-core'
+import type { DashboardCount } from '@rentlark/app-core/dashboard'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Text, TouchableRipple } from 'react-native-paper'
+import { Caption, Icon } from '..'
+import { createStylesHook, RADIUS, usePalette } from '../../config/theme'
+
+/** Today's two counts share the first row, and the other three share the second. */
+export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode => {
+  const { navigate } = useNavigation()
+  const { tones } = usePalette()
+  const styles = useStyles()
+  return (
+    <View style={styles.tiles}>
+      {counts.map(({ label, value, icon, tone, route }, index) => (
+        <TouchableRipple
+          key={label}
+          borderless
+          role="link"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, index < 2 && styles.wideTile]}
+          onPress={() => navigate(route)}
+        >
+          <View>
+            <View style={styles.heading}>
+              <Text variant="headlineSmall" style={styles.value}>
+                {value}
+              </Text>
+              <View style={[styles.icon, { backgroundColor: tones[tone].background }]}>
+                <Icon name={icon} size={20} color={tones[tone].text} />
+              </View>
+            </View>
+            <Caption>{label}</Caption>
+          </View>
+        </TouchableRipple>
+      ))}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((palette) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    padding: 12,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  wideTile: { flexBasis: '45%' },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: 6,
+  },
+  value: { fontWeight: '600' },
+  icon: { padding: 6, borderRadius: RADIUS },
+}))

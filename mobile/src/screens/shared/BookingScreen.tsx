@@ -1,0 +1,55 @@
+import { useTranslation } from '@rentlark/app-core'
+import { useBookingRecords } from '@rentlark/app-core/booking-records'
+import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
+import type { BookingDetail } from '@rentlark/contract'
+import type { ReactNode } from 'react'
+import { Divider } from 'react-native-paper'
+import {
+  ActionButton,
+  AmountList,
+  DetailList,
+  QueryView,
+  RelatedList,
+  Screen,
+  Section,
+  Stepper,
+} from '../../components'
+import { NoticeList } from '../../components/bookings/NoticeList'
+import { PendingChangeSection } from '../../components/bookings/PendingChangeSection'
+
+const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
+  const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
+  const records = useBookingRecords(booking)
+  return (
+    <Screen {...heading}>
+      {stepper && <Stepper {...stepper} />}
+      <NoticeList notices={notices} />
+      {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
+      <Section title={rental.title}>
+        <DetailList rows={rental.rows} />
+      </Section>
+      <Section title={contact.title} actions={contact.actions}>
+        <DetailList rows={contact.rows} />
+      </Section>
+      <Section title={price.title}>
+        <AmountList rows={price.rows} />
+        {price.billingRows.length > 0 && (
+          <>
+            <Divider />
+            <AmountList rows={price.billingRows} />
+          </>
+        )}
+      </Section>
+      <RelatedList list={records.invoices} />
+      <RelatedList list={records.incidents} />
+      <RelatedList list={records.inspections} />
+      {cancelAction && <ActionButton action={cancelAction} />}
+    </Screen>
+  )
+}
+
+export const BookingScreen = (): ReactNode => (
+  <QueryView query={useBooking()} title={useTranslation().t('common.booking')}>
+    {(booking) => <BookingView booking={booking} />}
+  </QueryView>
+)
