@@ -36,6 +36,13 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   inspection: { member: () => import('@/pages/shared/Inspection') },
   uploads: { member: () => import('@/pages/shared/Uploads') },
 
+  availability: { manager: () => import('@/pages/manager/Availability') },
+  browse: { client: () => import('@/pages/client/Browse') },
+  items: { manager: () => import('@/pages/manager/Items') },
+  newItem: { manager: () => import('@/pages/manager/ItemEditor') },
+  item: { member: () => import('@/pages/shared/ItemDetail') },
+  editItem: { manager: () => import('@/pages/manager/ItemEditor') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

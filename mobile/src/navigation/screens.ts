@@ -10,6 +10,10 @@ import { HomeScreen } from '../screens/client/HomeScreen'
 import { OnboardingScreen } from '../screens/client/OnboardingScreen'
 import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
 import { DashboardScreen } from '../screens/manager/DashboardScreen'
+import { BrowseScreen } from '../screens/client/BrowseScreen'
+import { AvailabilityScreen } from '../screens/manager/AvailabilityScreen'
+import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
+import { ItemsScreen } from '../screens/manager/ItemsScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
 import { BookingFormScreen } from '../screens/shared/BookingFormScreen'
@@ -53,6 +57,12 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   booking: { member: BookingScreen },
   editBooking: { manager: BookingFormScreen },
   changeBooking: { client: BookingChangeScreen },
+
+  availability: { manager: AvailabilityScreen },
+  browse: { client: BrowseScreen },
+  items: { manager: ItemsScreen },
+  newItem: { manager: ItemFormScreen },
+  editItem: { manager: ItemFormScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },
