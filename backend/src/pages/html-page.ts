@@ -8,7 +8,7 @@ const STYLES = `
 }
 * { box-sizing: border-box }
 body { margin: 0; background: var(--page); color: var(--text); font: 16px/1.5 system-ui, -apple-system, 'Segoe UI', Roboto, sans-serif; overflow-wrap: anywhere }
-header { padding: 14px 24px; background: #1a1a1a; color: #fff; font-size: 18px; font-weight: 600 }
+header { display: flex; gap: 8px; align-items: center; min-height: 56px; padding: 0 24px; background: #1a1a1a; color: #fff; font-size: 18px; font-weight: 600 }
 main { width: min(480px, 100% - 32px); margin: clamp(16px, 6vh, 64px) auto; padding: 24px; border: 1px solid var(--border); border-radius: 8px; background: var(--panel) }
 h1 { margin: 0 0 8px; font-size: 22px; font-weight: 600; line-height: 1.3 }
 p { margin: 0 0 16px; color: var(--secondary) }
@@ -25,6 +25,7 @@ interface HtmlPage {
   /** Plain text. */
   title: string
   bodyHtml: string
+  iconUrl?: string
   extraStyles?: string
 }
 
@@ -34,6 +35,7 @@ export const renderHtmlPage = ({
   siteName,
   title,
   bodyHtml,
+  iconUrl,
   extraStyles = '',
 }: HtmlPage): string => `<!doctype html>
 <html lang="${language}">
@@ -41,11 +43,11 @@ export const renderHtmlPage = ({
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
-<link rel="icon" href="data:,">
+<link rel="icon" href="${iconUrl ?? 'data:,'}">
 <style>${STYLES}${extraStyles}</style>
 </head>
 <body>
-<header>${escapeHtml(siteName)}</header>
+<header>${iconUrl ? `<img src="${iconUrl}" alt="" width="32" height="32">` : ''}${escapeHtml(siteName)}</header>
 <main>
 <h1>${escapeHtml(title)}</h1>
 ${bodyHtml}

@@ -3,6 +3,8 @@ import type { Translator } from '@rentlark/lang'
 import escapeHtml from 'escape-html'
 import { renderHtmlPage } from './html-page'
 
+const WEB_APP_ICON_PATH = '/favicon.svg'
+
 const renderLink = (label: string, url: string, className: string): string =>
   `<a class="${className}" href="${escapeHtml(url)}">${escapeHtml(label)}</a>`
 
@@ -14,6 +16,7 @@ export const renderConfirmationPage = (
   renderHtmlPage({
     language,
     siteName: t('common.appName'),
+    iconUrl: WEB_APP_ICON_PATH,
     title: t('signInPages.confirmation.title'),
     bodyHtml: `<p>${escapeHtml(t('signInPages.confirmation.account'))}</p>
 <p class="highlight">${escapeHtml(email)}</p>
@@ -26,6 +29,7 @@ export const renderExpiredPage = ({ language, t }: Translator): string =>
   renderHtmlPage({
     language,
     siteName: t('common.appName'),
+    iconUrl: WEB_APP_ICON_PATH,
     title: t('signInPages.expired.title'),
     bodyHtml: `<p>${escapeHtml(t('signInPages.expired.message'))}</p>
 ${renderLink(t('signInPages.expired.restart'), ROUTE_PATHS.signIn, 'button primary')}`,

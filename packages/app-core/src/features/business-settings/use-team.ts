@@ -49,6 +49,7 @@ export const useTeam = (): RelatedListModel => {
 
   const team = useRelatedList('listMemberships', {
     title: t('businessSettings.team.managers'),
+    emptyHint: t('businessSettings.team.summary'),
     actions: [
       {
         label: t('invites.create.manager'),

@@ -1,8 +1,13 @@
 import { reasonBodySchema, type Membership } from '@rentlark/contract'
 import { compact, defineForm, useApi, useNavigation, useTranslation, type Action } from '../..'
 
-/** Returns what a manager can do with `client`, the next step first. */
-export const useClientActions = ({ id: membershipId, name, userId, onboarding }: Membership): Action[] => {
+/** Returns what a manager can do with a client, by the part of the screen that offers it. */
+export const useClientActions = ({
+  id: membershipId,
+  name,
+  userId,
+  onboarding,
+}: Membership): Record<'main' | 'menu' | 'contact' | 'profile', Action[]> => {
   const { t } = useTranslation()
   const { goBack } = useNavigation()
   const api = useApi()
@@ -45,23 +50,19 @@ export const useClientActions = ({ id: membershipId, name, userId, onboarding }:
     successMessage: t('clients.archivedMessage'),
   }
 
-  return compact<Action>([
-    isApproved
-      ? {
-          label: t('clients.newBooking'),
-          icon: 'add',
-          variant: 'primary',
-          route: { name: 'newBooking', query: { clientId: membershipId } },
-        }
-      : approveAction,
-    onboarding === 'submitted' && rejectAction,
-    !userId && {
-      label: t('invites.create.client'),
-      icon: 'invite',
-      route: { name: 'newInvite', query: { membershipId } },
-    },
-    { label: t('common.edit'), icon: 'edit', route: { name: 'editClient', clientId: membershipId } },
-    isApproved && rejectAction,
-    archiveAction,
-  ])
+  const bookAction: Action = {
+    label: t('clients.newBooking'),
+    icon: 'add',
+    variant: 'primary',
+    route: { name: 'newBooking', query: { clientId: membershipId } },
+  }
+
+  return {
+    main: compact([isApproved ? bookAction : approveAction, onboarding === 'submitted' && rejectAction]),
+    menu: compact([isApproved && rejectAction, archiveAction]),
+    contact: userId
+      ? []
+      : [{ label: t('invites.create.client'), icon: 'invite', route: { name: 'newInvite', query: { membershipId } } }],
+    profile: [{ label: t('common.edit'), icon: 'edit', route: { name: 'editClient', clientId: membershipId } }],
+  }
 }

@@ -1,4 +1,4 @@
-import type { Eligibility, MembershipDetail } from '@rentlark/contract'
+import type { Membership, MembershipDetail } from '@rentlark/contract'
 import { formatIsoDate } from '@rentlark/domain'
 import {
   compact,
@@ -15,16 +15,23 @@ import { getOnboardingBadge } from './onboarding-badge'
 import { useClientActions } from './use-client-actions'
 import { useContactActions } from './use-contact-actions'
 
+interface ClientSection {
+  title: string
+  rows: DetailRow[]
+  actions: Action[]
+}
+
 export interface ClientDetailModel {
   title: string
   subtitle: string
   badges: Badge[]
   actions: Action[]
-  /** Null for a record that can no longer book at all. */
-  eligibility: Eligibility | null
-  contact: { title: string; rows: DetailRow[]; actions: Action[] }
-  profile: { title: string; rows: DetailRow[] }
+  menuActions: Action[]
+  contact: ClientSection
+  profile: ClientSection
 }
+
+export const isCurrentClient = ({ role, archivedAt }: Membership): boolean => role === 'client' && archivedAt === null
 
 export const useClient = (): QueryModel<MembershipDetail> =>
   useApiQuery('getMembership', { membershipId: useRouteParam('clientId') })
@@ -32,9 +39,9 @@ export const useClient = (): QueryModel<MembershipDetail> =>
 export const useClientDetail = (client: MembershipDetail): ClientDetailModel => {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
-  const actions = useClientActions(client)
+  const clientActions = useClientActions(client)
   const contactActions = useContactActions(client)
-  const isCurrentClient = client.role === 'client' && client.archivedAt === null
+  const actions = isCurrentClient(client) ? clientActions : { main: [], menu: [], contact: [], profile: [] }
   const createRow = (label: string, text: string | null): DetailRow =>
     text ? { label, text } : { label, secondaryText: t('clients.notProvided') }
 
@@ -47,15 +54,16 @@ export const useClientDetail = (client: MembershipDetail): ClientDetailModel => 
           getOnboardingBadge(t, client),
           !client.userId && { label: t('clients.noAccount'), tone: 'neutral' },
         ]),
-    actions: isCurrentClient ? actions : [],
-    eligibility: isCurrentClient ? client.eligibility : null,
+    actions: actions.main,
+    menuActions: actions.menu,
     contact: {
       title: t('clients.contact'),
       rows: [createRow(t('common.phone'), client.phone), createRow(t('common.email'), client.email)],
-      actions: contactActions,
+      actions: [...contactActions, ...actions.contact],
     },
     profile: {
       title: t('clients.profile'),
+      actions: actions.profile,
       rows: compact([
         createRow(t('clients.legalName'), client.legalName),
         createRow(t('clients.dateOfBirth'), client.dateOfBirth && formatDate(client.dateOfBirth)),

@@ -10,6 +10,7 @@ import {
   useTranslation,
   type Action,
   type FormModel,
+  type Notice,
   type QueryModel,
 } from '../..'
 import { useInvitePresenter } from './use-invite-presenter'
@@ -21,13 +22,13 @@ export interface CopyableValue {
 }
 
 export interface SentInviteModel {
-  title: string
-  message: string
+  notice: Notice
   code: CopyableValue
   link: CopyableValue
   /** How long the invite works, and for whom. */
   validity: string
   actions: Action[]
+  secondaryActions: Action[]
 }
 
 export interface InviteFormModel {
@@ -74,8 +75,11 @@ export const useInviteForm = (client: Membership | null): InviteFormModel => {
   return {
     form,
     sentInvite: invite && {
-      title: t('invites.sentTitle'),
-      message: t('invites.sentMessage', { email: invite.email }),
+      notice: {
+        tone: 'success',
+        title: t('invites.sentTitle'),
+        lines: [t('invites.sentMessage', { email: invite.email })],
+      },
       code: {
         label: t('invites.code'),
         text: invite.code,
@@ -97,8 +101,8 @@ export const useInviteForm = (client: Membership | null): InviteFormModel => {
           isAvailableOffline: true,
         },
         createShareAction(invite),
-        !client && { label: t('invites.inviteAnother'), icon: 'invite', perform: restartForm },
       ]),
+      secondaryActions: client ? [] : [{ label: t('invites.inviteAnother'), icon: 'invite', perform: restartForm }],
     },
   }
 }

@@ -10,6 +10,6 @@ export const useOpenInvites = (filter: { role: 'manager' } | { membershipId: str
     title: t('invites.openInvites'),
     viewAllRoute: { name: 'invites', query: { ...filter, status: 'open' } },
     query: { ...filter, status: 'open' },
-    getSummary: (invite) => ({ ...getSummary(invite), route: undefined, actions: getRowActions(invite) }),
+    getSummary: (invite) => ({ ...getSummary(invite), route: undefined, menuActions: getRowActions(invite) }),
   })
 }

@@ -1,0 +1,63 @@
+import { useNavigation, useTranslation } from '@rentlark/app-core'
+import {
+  useAddonForm,
+  useBusinessDetailsForm,
+  useInvoicingForm,
+  useSettingsSections,
+  useTeam,
+  useTermsForm,
+  type SettingsSectionName,
+} from '@rentlark/app-core/business-settings'
+import { useOpenInvites } from '@rentlark/app-core/invites'
+import { Fragment, type ComponentType, type ReactNode } from 'react'
+import { Divider } from 'react-native-paper'
+import { FormScreen, MenuRow, RelatedList, Screen, Section } from '../../components'
+
+const DetailsScreen = (): ReactNode => <FormScreen form={useBusinessDetailsForm()} />
+const AddonScreen = (): ReactNode => <FormScreen form={useAddonForm()} />
+const TermsScreen = (): ReactNode => <FormScreen form={useTermsForm()} />
+const InvoicingScreen = (): ReactNode => <FormScreen form={useInvoicingForm()} />
+
+const TeamScreen = (): ReactNode => {
+  const { t } = useTranslation()
+  const { actions, ...team } = useTeam()
+  return (
+    <Screen
+      title={t('businessSettings.team.title')}
+      subtitle={t('businessSettings.team.description')}
+      actions={actions}
+    >
+      <RelatedList list={team} />
+      <RelatedList list={useOpenInvites({ role: 'manager' })} />
+    </Screen>
+  )
+}
+
+const SECTION_SCREENS: Record<SettingsSectionName, ComponentType> = {
+  details: DetailsScreen,
+  addon: AddonScreen,
+  terms: TermsScreen,
+  invoicing: InvoicingScreen,
+  team: TeamScreen,
+}
+
+export const BusinessSettingsScreen = (): ReactNode => {
+  const { title, sections, activeSection } = useSettingsSections()
+  const { navigate } = useNavigation()
+  if (activeSection) {
+    const SectionScreen = SECTION_SCREENS[activeSection.name]
+    return <SectionScreen />
+  }
+  return (
+    <Screen title={title}>
+      <Section isFlush>
+        {sections.map(({ name, route, ...entry }, index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider />}
+            <MenuRow {...entry} onPress={() => navigate(route)} />
+          </Fragment>
+        ))}
+      </Section>
+    </Screen>
+  )
+}
