@@ -113,7 +113,12 @@ export const useAppForm = <Values extends FieldValues, Input>(
     await definition.submit(input, { values: validValues, intent })
     savedValuesText.current = JSON.stringify(validValues)
     // The saved fields are no longer edits, and follow `initialValues` again.
-    methods.reset(undefined, { keepValues: true, keepDirtyValues: false, keepErrors: false, keepIsSubmitted: false })
+    methods.reset(methods.getValues(), {
+      keepValues: true,
+      keepDirtyValues: false,
+      keepErrors: false,
+      keepIsSubmitted: false,
+    })
     if (definition.successMessage) {
       platform.showToast({ tone: 'success', message: definition.successMessage })
     }

@@ -30,15 +30,18 @@ export const createRuntime = (platform: Platform): Runtime => {
   })
   const connectivity = createConnectivity(platform, serverApi)
 
-  const authenticatedApi = implementApi((call) =>
-    forwardCall(connectivity.api, call).catch(async (error: unknown) => {
-      if (call.endpoint.access !== 'public' && hasErrorCode(error, 'unauthenticated')) {
+  const authenticatedApi = implementApi((call) => {
+    const { signInCount } = session.store.getState()
+    return forwardCall(connectivity.api, call).catch(async (error: unknown) => {
+      const isOfCurrentSession =
+        call.endpoint.access !== 'public' && signInCount === session.store.getState().signInCount
+      if (isOfCurrentSession && hasErrorCode(error, 'unauthenticated')) {
         dialogs.closeAll()
         await session.clear()
       }
       throw error
-    }),
-  )
+    })
+  })
   const api = addInvalidation(addIdempotencyKeys(authenticatedApi), cache.queryClient)
   const session: SessionManager = createSessionManager(platform, api, cache)
   const uploadQueue = createUploadQueue({

@@ -17,6 +17,8 @@ export interface SessionState extends StoredSession {
   isRestored: boolean
   /** The bearer token. Always null on the web. */
   token: string | null
+  /** Tells a late response of an earlier session from one of the current session. */
+  signInCount: number
 }
 
 export interface SessionManager {
@@ -44,18 +46,35 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
   const store = createStore<SessionState>(() => ({
     isRestored: false,
     token: null,
+    signInCount: 0,
     account: null,
     activeBusinessId: null,
     language: selectLanguage(platform.deviceLocales),
   }))
 
-  const saveState = (changes: Partial<SessionState>): Promise<void> => {
+  // Numbers the sources of the account in the order in which they started, so that a late response is ignored.
+  let lastSequenceNumber = 0
+  let appliedSequenceNumber = 0
+
+  const readStoredSession = (): Promise<Partial<StoredSession>> =>
+    storage
+      .getItem(storageKey)
+      .then((text) => JSON.parse(text ?? '{}') as Partial<StoredSession>)
+      .catch(() => ({}))
+
+  const saveState = async (changes: Partial<SessionState>): Promise<void> => {
     store.setState(changes)
     const { account, activeBusinessId, language } = store.getState()
-    return storage.setItem(storageKey, JSON.stringify({ account, activeBusinessId, language } satisfies StoredSession))
+    const text = JSON.stringify({ account, activeBusinessId, language } satisfies StoredSession)
+    // With full or blocked storage, the app still works online.
+    await storage.setItem(storageKey, text).catch(() => undefined)
   }
 
-  const setAccount = async (account: Account): Promise<void> => {
+  const setAccount = async (account: Account, sequenceNumber = ++lastSequenceNumber): Promise<void> => {
+    if (sequenceNumber < appliedSequenceNumber) {
+      return
+    }
+    appliedSequenceNumber = sequenceNumber
     if (account.user.id !== store.getState().account?.user.id) {
       await cache.clear()
       await cache.open(account.user.id)
@@ -63,9 +82,13 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
     await saveState({ account, language: account.user.language })
   }
 
-  const refreshAccount = async (): Promise<void> => setAccount(await api.getAccount())
+  const refreshAccount = async (): Promise<void> => {
+    const sequenceNumber = ++lastSequenceNumber
+    await setAccount(await api.getAccount(), sequenceNumber)
+  }
 
   const clear = async (): Promise<void> => {
+    appliedSequenceNumber = ++lastSequenceNumber
     await Promise.all([saveState({ account: null, token: null }), cache.clear(), tokenStore?.deleteToken()])
   }
 
@@ -85,8 +108,7 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
   }
 
   const restore = async (): Promise<void> => {
-    const [storedText, token = null] = await Promise.all([storage.getItem(storageKey), tokenStore?.readToken()])
-    const stored = JSON.parse(storedText ?? '{}') as Partial<StoredSession>
+    const [stored, token = null] = await Promise.all([readStoredSession(), tokenStore?.readToken()])
     store.setState({ ...stored, token })
     if (!stored.account) {
       await synchronize()
@@ -105,6 +127,7 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
       await tokenStore.writeToken(token)
       store.setState({ token })
     }
+    store.setState(({ signInCount }) => ({ signInCount: signInCount + 1 }))
     await setAccount(account)
   }
 
