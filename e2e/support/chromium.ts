@@ -9,8 +9,9 @@ const EXECUTABLE_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ]
 
-/** Keeps Chromium from contacting any host but this machine. */
+/** Gives Chromium a synthetic camera, and keeps it from contacting any host but this machine. */
 export const CHROMIUM_ARGUMENTS = [
+  '--use-fake-device-for-media-stream',
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-domain-reliability',

@@ -1,4 +1,5 @@
 import type { KeyValueStorage, TokenStore } from '@rentlark/app-core'
+import { Image } from 'expo-image'
 import { decodeJwt } from 'jose/jwt/decode'
 import { getTokenKey } from '../config/storage-keys'
 
@@ -20,6 +21,9 @@ export const createTokenStore = (secureStorage: KeyValueStorage, serverUrl: stri
       return token && isTokenCurrent(token) ? token : null
     },
     writeToken: (token) => secureStorage.setItem(key, token),
-    deleteToken: () => secureStorage.removeItem(key),
+    deleteToken: async () => {
+      // Images that the token authorized, such as a licence, must not outlive it on the device.
+      await Promise.all([secureStorage.removeItem(key), Image.clearDiskCache(), Image.clearMemoryCache()])
+    },
   }
 }
