@@ -16,6 +16,7 @@ import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
 import { ItemsScreen } from '../screens/manager/ItemsScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
+import { ItemScreen } from '../screens/shared/ItemScreen'
 import { BookingFormScreen } from '../screens/shared/BookingFormScreen'
 import { BookingScreen } from '../screens/shared/BookingScreen'
 import { BookingsScreen } from '../screens/shared/BookingsScreen'
@@ -62,6 +63,7 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   browse: { client: BrowseScreen },
   items: { manager: ItemsScreen },
   newItem: { manager: ItemFormScreen },
+  item: { member: ItemScreen },
   editItem: { manager: ItemFormScreen },
 
   services: { manager: ServicesScreen },
