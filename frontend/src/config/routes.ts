@@ -43,6 +43,16 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   item: { member: () => import('@/pages/shared/ItemDetail') },
   editItem: { manager: () => import('@/pages/manager/ItemEditor') },
 
+  settings: { user: () => import('@/pages/shared/Settings') },
+  businessSettings: { manager: () => import('@/pages/manager/BusinessSettings') },
+
+  clients: { manager: () => import('@/pages/manager/Clients') },
+  newClient: { manager: () => import('@/pages/manager/ClientEditor') },
+  client: { manager: () => import('@/pages/manager/Client') },
+  editClient: { manager: () => import('@/pages/manager/ClientEditor') },
+  invites: { manager: () => import('@/pages/manager/Invites') },
+  newInvite: { manager: () => import('@/pages/manager/NewInvite') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

@@ -6,17 +6,22 @@ import { SignInCallbackScreen } from '../screens/auth/SignInCallbackScreen'
 import { SignInScreen } from '../screens/auth/SignInScreen'
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen'
 import { BookingChangeScreen } from '../screens/client/BookingChangeScreen'
+import { BrowseScreen } from '../screens/client/BrowseScreen'
 import { HomeScreen } from '../screens/client/HomeScreen'
 import { OnboardingScreen } from '../screens/client/OnboardingScreen'
+import { AvailabilityScreen } from '../screens/manager/AvailabilityScreen'
+import { BusinessSettingsScreen } from '../screens/manager/BusinessSettingsScreen'
+import { ClientFormScreen } from '../screens/manager/ClientFormScreen'
+import { ClientScreen } from '../screens/manager/ClientScreen'
+import { ClientsScreen } from '../screens/manager/ClientsScreen'
 import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
 import { DashboardScreen } from '../screens/manager/DashboardScreen'
-import { BrowseScreen } from '../screens/client/BrowseScreen'
-import { AvailabilityScreen } from '../screens/manager/AvailabilityScreen'
+import { InvitesScreen } from '../screens/manager/InvitesScreen'
 import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
 import { ItemsScreen } from '../screens/manager/ItemsScreen'
+import { NewInviteScreen } from '../screens/manager/NewInviteScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
-import { ItemScreen } from '../screens/shared/ItemScreen'
 import { BookingFormScreen } from '../screens/shared/BookingFormScreen'
 import { BookingScreen } from '../screens/shared/BookingScreen'
 import { BookingsScreen } from '../screens/shared/BookingsScreen'
@@ -29,7 +34,9 @@ import { IncidentsScreen } from '../screens/shared/IncidentsScreen'
 import { InspectionFormScreen } from '../screens/shared/InspectionFormScreen'
 import { InspectionScreen } from '../screens/shared/InspectionScreen'
 import { InspectionsScreen } from '../screens/shared/InspectionsScreen'
+import { ItemScreen } from '../screens/shared/ItemScreen'
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen'
+import { SettingsScreen } from '../screens/shared/SettingsScreen'
 import { UploadsScreen } from '../screens/shared/UploadsScreen'
 
 /** `user` is anyone who is signed in, on a route without a business. `member` is either role. */
@@ -65,6 +72,15 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   newItem: { manager: ItemFormScreen },
   item: { member: ItemScreen },
   editItem: { manager: ItemFormScreen },
+
+  settings: { user: SettingsScreen },
+  businessSettings: { manager: BusinessSettingsScreen },
+  clients: { manager: ClientsScreen },
+  newClient: { manager: ClientFormScreen },
+  client: { manager: ClientScreen },
+  editClient: { manager: ClientFormScreen },
+  invites: { manager: InvitesScreen },
+  newInvite: { manager: NewInviteScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },

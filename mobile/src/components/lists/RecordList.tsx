@@ -10,7 +10,7 @@ export const RecordList = ({ records }: { records: RelatedRecord[] }): ReactNode
     {records.map((record, index) => (
       <Fragment key={record.key}>
         {index > 0 && <Divider />}
-        <RecordRow record={record} />
+        <RecordRow record={record} menuActions={record.menuActions} />
       </Fragment>
     ))}
   </View>

@@ -10,6 +10,8 @@ const DEFAULT_ROW_COUNT = 5
 /** A `RecordSummary` with buttons of its own, such as Start beside a pickup. */
 export interface RelatedRecord extends RecordSummary {
   actions?: Action[]
+  /** Rare actions, in the row's menu. */
+  menuActions?: Action[]
 }
 
 interface RelatedListPresentation {
