@@ -70,7 +70,7 @@ describe('upload', () => {
 
   test.each([
     { progressive: false, marker: 0xc0, sidePixels: 60_000, expectedLimit: 120_000_000 },
-    { progressive: true, marker: 0xc2, sidePixels: 9000, expectedLimit: 25_000_000 },
+    { progressive: true, marker: 0xc2, sidePixels: 9000, expectedLimit: 13_000_000 },
   ])(
     'returns 413 for a small JPEG that declares $sidePixels px a side',
     async ({ progressive, marker, sidePixels, expectedLimit }) => {

@@ -9,8 +9,8 @@ const THUMBNAIL_SIDE_PIXELS = 560
 const JPEG_QUALITY = 82
 // A baseline JPEG shrinks while it decodes. A progressive one is held in memory at its full size.
 const MAX_BASELINE_PIXEL_COUNT = 120_000_000
-const MAX_PROGRESSIVE_PIXEL_COUNT = 25_000_000
-const MAX_CONCURRENT_DECODE_COUNT = 2
+const MAX_PROGRESSIVE_PIXEL_COUNT = 13_000_000
+const MAX_CONCURRENT_DECODE_COUNT = 1
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_DECODE_COUNT)
 
@@ -26,11 +26,11 @@ const refuseContent = (): never => {
   throw new ApiError('unsupported_media_type', 'file is not a readable JPEG')
 }
 
-/** sharp writes no metadata unless it is asked to. */
+/** sharp writes no metadata by default. Optimised coding would buffer the whole image, and double the memory in use. */
 const encodeImage = (image: Sharp, sidePixels: number): Promise<Buffer> =>
   image
     .resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
     .toBuffer()
 
 /** Returns an uploaded JPEG upright, without metadata and within the size limit, together with its thumbnail. */

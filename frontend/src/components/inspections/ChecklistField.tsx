@@ -9,6 +9,7 @@ const SEGMENT_STYLE = {
   position: 'relative',
   display: 'grid',
   placeItems: 'center',
+  flexGrow: 1,
   minWidth: { xs: 52, sm: 76 },
   minHeight: TOUCH_TARGET_SIZE,
   px: 1,
@@ -35,7 +36,6 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
         display: 'flex',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'end',
         gap: 1,
         px: 2,
         py: 1,
@@ -43,7 +43,7 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
         borderColor: 'divider',
       }}
     >
-      <Box sx={{ flex: '1 1 90px', maxWidth: '100%' }}>
+      <Box sx={{ flex: '999 1 90px', maxWidth: '100%' }}>
         <Typography>{label}</Typography>
         {errorMessage && (
           <FormHelperText id={errorId} error sx={{ m: 0 }}>
@@ -51,7 +51,7 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
           </FormHelperText>
         )}
       </Box>
-      <Box sx={{ display: 'flex', borderRadius: 1, bgcolor: 'background.variant' }}>
+      <Box sx={{ display: 'flex', flexGrow: 1, borderRadius: 1, bgcolor: 'background.variant' }}>
         {CHECKLIST_RESULTS.map((result, index) => (
           <Box
             key={result}

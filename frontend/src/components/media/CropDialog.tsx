@@ -23,6 +23,7 @@ import { NoticeView } from '../NoticeView'
 const MIN_CROP_PIXELS = 48
 
 const STAGE_STYLE = {
+  '--rc-drag-handle-bg-colour': 'var(--mui-palette-header-text)',
   display: 'grid',
   placeItems: 'center',
   flex: 1,
@@ -30,6 +31,7 @@ const STAGE_STYLE = {
   p: 2.5,
   borderRadius: 1,
   bgcolor: 'header.background',
+  '& .ReactCrop__drag-handle': { border: 2, borderColor: 'header.background', borderRadius: '50%' },
   '& canvas': { display: 'block', maxWidth: '100%', maxHeight: 'max(140px, 100dvh - 320px)' },
 }
 

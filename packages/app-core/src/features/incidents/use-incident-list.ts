@@ -13,6 +13,13 @@ import {
 import { describeReportSubject, listReportColumns, useReportFilters, type ReportParent } from '../booking-reports'
 import { getIncidentBadge, listIncidentTypeOptions } from './incident-options'
 
+const EXCERPT_LENGTH = 48
+
+const createExcerpt = (text: string): string => {
+  const characters = [...text]
+  return characters.length > EXCERPT_LENGTH ? `${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}…` : text
+}
+
 const getIncidentRoute = ({ id }: Incident): Route => ({ name: 'incident', incidentId: id })
 
 const useIncidentSummary = (parent: ReportParent): ((incident: Incident) => RecordSummary) => {
@@ -55,7 +62,7 @@ export const useIncidentList = (): ListModel<Incident> => {
         flex: 2,
         getCell: (incident) => ({
           text: t(`incidents.types.${incident.type}`),
-          secondaryText: incident.description,
+          secondaryText: createExcerpt(incident.description),
           imageKey: incident.imageKeys[0] ?? null,
           route: getIncidentRoute(incident),
         }),
@@ -65,7 +72,7 @@ export const useIncidentList = (): ListModel<Incident> => {
         key: 'occurredAt',
         label: t('common.date'),
         isSortable: true,
-        flex: 1.3,
+        flex: 1.6,
         getCell: ({ occurredAt }) => ({ text: formatter.formatDateTime(occurredAt) }),
       },
       {

@@ -66,7 +66,7 @@ export const useInspectionList = (): ListModel<Inspection> => {
       {
         key: 'kind',
         label: t('inspections.inspection'),
-        flex: 1.3,
+        flex: 1.5,
         getCell: (inspection) => ({
           text: t(`inspections.titles.${inspection.kind}`),
           secondaryText: describeReading(inspection),
@@ -78,7 +78,7 @@ export const useInspectionList = (): ListModel<Inspection> => {
         key: 'at',
         label: t('common.date'),
         isSortable: true,
-        flex: 1.3,
+        flex: 1.6,
         getCell: ({ at }) => ({ text: formatter.formatDateTime(at) }),
       },
       {

@@ -82,12 +82,10 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
         failure &&
           membership && {
             label: t('common.edit'),
-            icon: 'edit',
             route: { name: KINDS[entry.kind].formRoute, businessId, query: { entryId: id } },
           },
         (state === 'refused' || state === 'waiting') && {
           label: t('common.retry'),
-          icon: 'retry',
           perform: () => uploadQueue.retryEntry(id),
           isAvailableOffline: true,
         },
