@@ -62,7 +62,7 @@ test('searches number, client, item name, code and identifier, and follows renam
   await manager.updateBusiness({ body: { requiredDocTypes: [] } })
   const client = await createClient(server, manager, { name: 'Zoë Müller' })
   const item = await createItem(manager, { name: 'Sprinter', code: 'V-77', attrs: { registration: 'AB12 CDE' } })
-  await createBooking({ manager, client, item })
+  expect((await createBooking({ manager, client, item })).items).toMatchObject([{ identifier: 'AB12 CDE' }])
   const filterMatches = async (searches: string[]) => {
     const results = await Promise.all(searches.map((search) => listNumbers(manager, { search })))
     return searches.filter((_, index) => results[index]?.length)
@@ -76,4 +76,5 @@ test('searches number, client, item name, code and identifier, and follows renam
 
   await manager.updateItem({ itemId: item.id, body: { name: 'Crafter', code: null, attrs: { registration: 'XY99' } } })
   expect(await filterMatches(searches)).toEqual(['#1001', 'PRINT', 'Nakamura', 'Crafter', 'XY99'])
+  expect((await manager.listBookings({})).data).toMatchObject([{ items: [{ name: 'Sprinter', identifier: 'XY99' }] }])
 })

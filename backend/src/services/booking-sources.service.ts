@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { EndpointOutput } from '@rentlark/contract'
+import type { BookingItem, EndpointOutput } from '@rentlark/contract'
 import { and, eq, isNull, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
@@ -9,11 +9,13 @@ import { businesses } from '../models/businesses.model'
 import { items, type ItemRow } from '../models/items.model'
 import { serviceOptions, type ServiceOptionRow } from '../models/services.model'
 import type { BookingRecord } from './bookings.service'
+import { ITEM_IDENTIFIER } from './item-identifiers.service'
 import { matchIds } from './item-usage.service'
 
 type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services'>
 type BookingLines = Pick<BookingRecord, 'items' | 'services'>
-type ItemSource = Pick<ItemRow, 'id' | 'name' | 'dailyRate' | 'deposit' | 'status' | 'archivedAt'>
+type ItemSource = Pick<ItemRow, 'id' | 'name' | 'dailyRate' | 'deposit' | 'status' | 'archivedAt'> &
+  Pick<BookingItem, 'identifier'>
 type ServiceSource = Pick<ServiceOptionRow, 'id' | 'name' | 'price' | 'per'>
 
 interface ResolvedSelection {
@@ -38,6 +40,7 @@ const selectSources = defineStatement((db) =>
   db
     .select({
       itemSources: selectCatalogueRows<ItemSource>(items, sql.placeholder('itemIds'), {
+        identifier: ITEM_IDENTIFIER,
         dailyRate: items.dailyRate,
         deposit: items.deposit,
         status: items.status,
@@ -93,8 +96,8 @@ export const resolveSelection = async (
   )
 
   const createItemLine = (itemId: string): Omit<BookingLines['items'][number], 'qty'> => {
-    const { name, dailyRate, deposit } = requireSource(itemSources, 'itemId', itemId)
-    return { id: randomUUID(), itemId, name, dailyRate, deposit, taxRate: 0 }
+    const { name, identifier, dailyRate, deposit } = requireSource(itemSources, 'itemId', itemId)
+    return { id: randomUUID(), itemId, name, identifier, dailyRate, deposit, taxRate: 0 }
   }
   const createServiceLine = (serviceId: string): Omit<BookingLines['services'][number], 'qty'> => {
     const { name, price, per } = requireSource(serviceSources, 'serviceId', serviceId)

@@ -1,4 +1,4 @@
-import type { Booking } from '@rentlark/contract'
+import type { Booking, BookingItem } from '@rentlark/contract'
 import { isBookingOverdue } from '@rentlark/domain'
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
@@ -13,11 +13,13 @@ import {
   type BookingRow,
   type BookingServiceRow,
 } from '../models/bookings.model'
+import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
+import { ITEM_IDENTIFIER } from './item-identifiers.service'
 
 type ParentColumn = 'businessId' | 'bookingId' | 'position'
 
-export type BookingItemLine = Omit<BookingItemRow, ParentColumn>
+export type BookingItemLine = Omit<BookingItemRow, ParentColumn> & Pick<BookingItem, 'identifier'>
 export type BookingServiceLine = Omit<BookingServiceRow, ParentColumn>
 
 /** A booking row with its client's name, and its items and services in order. */
@@ -27,9 +29,12 @@ export interface BookingRecord extends Omit<BookingRow, 'searchText'> {
   services: BookingServiceLine[]
 }
 
-const selectLines = <Line>(table: typeof bookingItems | typeof bookingServices): SQL<Line[]> => {
+const selectLines = <Line>(
+  table: typeof bookingItems | typeof bookingServices,
+  extraColumns?: Record<string, SQL>,
+): SQL<Line[]> => {
   const { businessId: _businessId, bookingId, position, ...columns } = getTableColumns(table)
-  const lines = sql`json_agg(${buildJsonObject(columns)} order by ${position})`
+  const lines = sql`json_agg(${buildJsonObject({ ...columns, ...extraColumns })} order by ${position})`
   return sql`(select coalesce(${lines}, '[]') from ${table} where ${eq(bookingId, bookings.id)})`
 }
 
@@ -39,7 +44,9 @@ const { searchText: _searchText, ...storedColumns } = getTableColumns(bookings)
 export const BOOKING_RECORD_COLUMNS = {
   ...storedColumns,
   clientName: sql<string>`(select ${memberships.name} from ${memberships} where ${eq(memberships.id, bookings.clientId)})`,
-  items: selectLines<BookingItemLine>(bookingItems),
+  items: selectLines<BookingItemLine>(bookingItems, {
+    identifier: sql`(select ${ITEM_IDENTIFIER} from ${items} where ${eq(items.id, bookingItems.itemId)})`,
+  }),
   services: selectLines<BookingServiceLine>(bookingServices),
 }
 

@@ -9,7 +9,7 @@ export const ItemRows = ({ items: { rows, addAction } }: { items: ItemRowsModel 
   <>
     {rows.map(({ key, itemField, quantityField, removal }) => (
       <Box key={key} sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 1, rowGap: 2 }}>
-        <Box sx={{ flex: '1 1 260px', minWidth: 0 }}>
+        <Box sx={{ flex: removal ? '1 1 260px' : '1 1 160px', minWidth: 0 }}>
           <FormField field={itemField} />
         </Box>
         <Box sx={{ width: QUANTITY_WIDTH }}>

@@ -23,6 +23,8 @@ const bookingItemSchema = z.object({
   id: z.string(),
   itemId: z.string(),
   name: z.string(),
+  /** The item's current registration, serial number or code, which tells items of one name apart. */
+  identifier: z.string().nullable(),
   qty: z.number(),
   dailyRate: z.number(),
   deposit: z.number(),

@@ -35,3 +35,11 @@ export const parseTerms = (
   items: items.map(({ itemId, qty }) => ({ itemId, qty: parseNumber(qty) ?? 0 })),
   services: services.map(({ serviceId, qty }) => ({ serviceId, qty: parseNumber(qty) ?? 0 })),
 })
+
+/** Returns the fields of `input` that differ from `savedInput`, so that a save does not undo someone else's edit. */
+export const pickEditedFields = <Input extends object>(input: Input, savedInput: Input): Partial<Input> =>
+  Object.fromEntries(
+    Object.entries(input).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedInput[name as keyof Input]),
+    ),
+  ) as Partial<Input>

@@ -1,4 +1,4 @@
-import { bookingCreationSchema, dateSchema, type BookingDetail } from '@rentlark/contract'
+import { bookingCreationSchema, dateSchema, type BookingDetail, type EndpointInput } from '@rentlark/contract'
 import { addDays, getLaterDate, isBookingClosed, isExtension, isStartFixed } from '@rentlark/domain'
 import { useEffect, useRef, useState } from 'react'
 import {
@@ -18,13 +18,15 @@ import {
   type QueryModel,
 } from '../..'
 import { CLIENT_SOURCE } from '../clients'
-import { createBookingValues, parseTerms, type BookingValues } from './booking-values'
+import { createBookingValues, parseTerms, pickEditedFields, type BookingValues } from './booking-values'
 import { getBookingRoute } from './use-booking-presenter'
 import { useDateFields } from './use-date-fields'
 import { useItemRows, type ItemRowsModel } from './use-item-rows'
 import { useObstacleNotices, type ConflictFixes } from './use-obstacle-notices'
 import { useQuote, type PriceModel } from './use-quote'
 import { useServiceChoices, type ServiceChoicesModel } from './use-service-choices'
+
+type BookingInput = EndpointInput<'createBooking', 'body'>
 
 const SAVE_ONLY_INTENT = 'save'
 
@@ -76,20 +78,23 @@ const useDefaultEnd = ({ values: { start }, methods }: AppForm<BookingValues>, i
 export const useBookingForm = (booking: BookingDetail | null): BookingFormModel => {
   const { t } = useTranslation()
   const { business, membership, isManager } = useBusiness()
-  const { goBack, replace } = useNavigation()
+  const { query, goBack, replace } = useNavigation()
   const api = useApi()
+  const parsers = useInputParsers()
   const presetValues = usePresetValues()
   const [isCreated, setIsCreated] = useState(false)
   const canConfirm = isManager && !booking
   const isClosed = booking !== null && isBookingClosed(booking)
   const businessName = business.name
+  const initialValues = booking ? createBookingValues(booking) : presetValues
+  const toInput = (values: BookingValues): BookingInput => ({ ...values, ...parseTerms(values, parsers) })
 
   const form = useAppForm({
     title: booking ? t('bookings.form.editTitle', { number: booking.number }) : t(`bookings.add.${membership.role}`),
     description: isManager ? undefined : t('bookings.form.requestHint', { businessName }),
     submitLabel: booking ? undefined : t(`bookings.form.${isManager ? 'saveAndConfirm' : 'sendRequest'}`),
     schema: bookingCreationSchema,
-    initialValues: booking ? createBookingValues(booking) : presetValues,
+    initialValues,
     fields: {
       notes: {
         type: 'multiline',
@@ -106,7 +111,7 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
         isOptional: true,
       },
     },
-    toInput: (values, parsers) => ({ ...values, ...parseTerms(values, parsers) }),
+    toInput,
     validate: ({ items }) =>
       Object.fromEntries(
         items.map(({ itemId }, index) => [
@@ -116,7 +121,8 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
       ),
     submit: async (body, { intent }) => {
       if (booking) {
-        goBack(getBookingRoute(await api.updateBooking({ bookingId: booking.id, body })))
+        await api.updateBooking({ bookingId: booking.id, body: pickEditedFields(body, toInput(initialValues)) })
+        goBack(getBookingRoute(booking))
         return
       }
       const newBooking = await api.createBooking({
@@ -129,14 +135,13 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   })
 
   const { values, methods, bindField } = form
-  const hasPresetEnd = useNavigation().query.end !== undefined
-  useDefaultEnd(form, !booking && !hasPresetEnd)
+  useDefaultEnd(form, !booking && !query.end)
   const items = useItemRows(form)
   const services = useServiceChoices(form, booking?.services ?? [])
   const { dateFields, moveDates } = useDateFields(form, booking)
   const { quote, price } = useQuote(
     {
-      ...parseTerms(values, useInputParsers()),
+      ...parseTerms(values, parsers),
       bookingId: booking?.id,
       // The client of a closed booking may be archived.
       clientId: (!isClosed && values.clientId) || undefined,

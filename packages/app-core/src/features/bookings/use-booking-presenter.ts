@@ -14,8 +14,8 @@ export const BOOKING_STATUS_TONES: Record<BookingStatus, Tone> = {
 export const getBookingRoute = ({ id }: Pick<Booking, 'id'>): Route => ({ name: 'booking', bookingId: id })
 
 export interface BookingPresenter {
-  /** Returns "Marquee", or "120 × Chair". */
-  describeLine: (line: { name: string; qty: number }) => string
+  /** Returns "Transit van · AB12 CDE", or "120 × Chair". */
+  describeLine: (line: { name: string; qty: number; identifier?: string | null }) => string
   /** Names the first item, and counts the others. */
   describeItems: (booking: Booking) => string
   describeLength: (range: DateRange) => string
@@ -33,12 +33,15 @@ export const useBookingPresenter = (): BookingPresenter => {
   const { business, membership, isManager, formatter } = useBusiness()
 
   return useMemo(() => {
-    const describeLine: BookingPresenter['describeLine'] = ({ name, qty }) =>
-      qty === 1 ? name : t('bookings.quantityOf', { name, qty: formatter.formatNumber(qty) })
+    const describeLine: BookingPresenter['describeLine'] = ({ name, qty, identifier }) =>
+      compact([
+        qty === 1 ? name : t('bookings.quantityOf', { name, qty: formatter.formatNumber(qty) }),
+        identifier,
+      ]).join(' · ')
 
-    const describeItems = ({ items, itemName }: Booking): string => {
-      const name = describeLine({ name: itemName, qty: items[0]?.qty ?? 1 })
-      return items.length > 1 ? t('bookings.moreItems', { name, count: items.length - 1 }) : name
+    const describeItems = ({ items: [firstItem, ...otherItems] }: Booking): string => {
+      const name = firstItem ? describeLine(firstItem) : ''
+      return otherItems.length > 0 ? t('bookings.moreItems', { name, count: otherItems.length }) : name
     }
 
     const listAlertBadges = ({ status, start, isOverdue, pendingChange }: Booking): Badge[] =>

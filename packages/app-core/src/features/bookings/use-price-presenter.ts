@@ -5,8 +5,11 @@ import { compact, useFormatter, useTranslation, type AmountRow } from '../..'
 export interface PricePresenter {
   /** Returns the factors of a line's amount, such as "2 × 3 days × $50.00". */
   describePriceLine: (line: Pick<BookingPriceLine, 'qty' | 'dayCount' | 'unitAmount'>) => string
-  /** Returns the lines, the subtotal and any deposit. */
-  listPriceRows: (price: Pick<BookingQuote, 'priceLines' | 'subtotal' | 'deposit'>) => AmountRow[]
+  /** Returns the lines, the subtotal, any difference to `currentSubtotal`, and any deposit. */
+  listPriceRows: (
+    price: Pick<BookingQuote, 'priceLines' | 'subtotal' | 'deposit'>,
+    currentSubtotal?: number,
+  ) => AmountRow[]
   getDifferenceRow: (difference: number) => AmountRow
 }
 
@@ -21,9 +24,14 @@ export const usePricePresenter = (): PricePresenter => {
       formatAmount(unitAmount),
     ]).join(' × ')
 
+  const getDifferenceRow = (difference: number): AmountRow => ({
+    label: t('bookings.price.difference'),
+    amount: `${difference > 0 ? '+' : ''}${formatAmount(difference)}`,
+  })
+
   return {
     describePriceLine,
-    listPriceRows: ({ priceLines, subtotal, deposit }) =>
+    listPriceRows: ({ priceLines, subtotal, deposit }, currentSubtotal = subtotal) =>
       compact<AmountRow>([
         ...priceLines.map((line) => ({
           label: line.label,
@@ -31,15 +39,13 @@ export const usePricePresenter = (): PricePresenter => {
           amount: formatAmount(line.amount),
         })),
         { label: t('bookings.price.subtotal'), amount: formatAmount(subtotal), isTotal: true },
+        subtotal !== currentSubtotal && getDifferenceRow(subtotal - currentSubtotal),
         deposit > 0 && {
           label: t('bookings.price.deposit'),
           description: t('bookings.price.depositHint'),
           amount: formatAmount(deposit),
         },
       ]),
-    getDifferenceRow: (difference) => ({
-      label: t('bookings.price.difference'),
-      amount: `${difference > 0 ? '+' : ''}${formatAmount(difference)}`,
-    }),
+    getDifferenceRow,
   }
 }

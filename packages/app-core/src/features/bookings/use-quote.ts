@@ -1,5 +1,5 @@
 import { quoteRequestSchema, type BookingQuote } from '@rentlark/contract'
-import { compact, useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type AmountRow } from '../..'
+import { useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type AmountRow } from '../..'
 import { usePricePresenter } from './use-price-presenter'
 
 /** The live price of a form. */
@@ -18,20 +18,19 @@ export const useQuote = (
   currentSubtotal?: number,
 ): { quote: BookingQuote | undefined; price: PriceModel } => {
   const { t } = useTranslation()
-  const { listPriceRows, getDifferenceRow } = usePricePresenter()
+  const { listPriceRows } = usePricePresenter()
   const offlineReason = useOfflineReason()
   const requestText = JSON.stringify(request)
   const debouncedText = useDebouncedValue(requestText)
   const body = quoteRequestSchema.safeParse(JSON.parse(debouncedText)).data
   const query = useApiQuery('quoteBooking', body ? { body } : null, { isTransient: true })
   const quote = offlineReason ? undefined : query.data
-  const difference = quote ? quote.subtotal - (currentSubtotal ?? quote.subtotal) : 0
 
   return {
     quote,
     price: {
       title: t('bookings.price.title'),
-      rows: quote ? compact([...listPriceRows(quote), difference !== 0 && getDifferenceRow(difference)]) : [],
+      rows: quote ? listPriceRows(quote, currentSubtotal) : [],
       hint: quote
         ? null
         : (offlineReason ?? query.errorMessage ?? t(body ? 'common.loading' : 'bookings.price.emptyHint')),

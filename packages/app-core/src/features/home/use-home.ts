@@ -61,8 +61,16 @@ export const useHome = (): HomeModel => {
     viewAllRoute: { name: 'bookings', query: upcomingFilter },
     getSummary: (booking) => getCountdownSummary(booking, 'start'),
   })
-  const unpaidInvoices = {
-    ...useRelatedInvoices({ status: UNPAID_INVOICE_STATUSES.join(',') }),
+  const invoices = useRelatedInvoices({ status: UNPAID_INVOICE_STATUSES.join(',') })
+  const unpaidInvoices: RelatedListModel = {
+    ...invoices,
+    query: {
+      ...invoices.query,
+      data: invoices.query.data?.map((invoice) => ({
+        ...invoice,
+        actions: [{ label: t('payments.pay'), icon: 'card', route: invoice.route }],
+      })),
+    },
     title: t('home.unpaid'),
     emptyHint: t('home.unpaidHint'),
   }
@@ -74,7 +82,7 @@ export const useHome = (): HomeModel => {
       {
         label: t('home.browse'),
         icon: 'browse',
-        variant: onboardingPrompt ? undefined : 'primary',
+        variant: onboardingPrompt?.actions?.some(({ variant }) => variant === 'primary') ? undefined : 'primary',
         route: { name: 'browse' },
       },
     ],
