@@ -7,6 +7,7 @@ const STYLES = `
 .amount { margin: 0 0 20px; color: inherit; font-size: 40px; font-weight: 600; line-height: 1.1; font-variant-numeric: tabular-nums }
 .test-card { display: grid; grid-template-columns: 1fr auto; align-content: space-between; height: 168px; margin-bottom: 20px; padding: 20px; border-radius: 12px; background: linear-gradient(135deg, #312e81, #4f46e5); color: #fff; font-size: 14px }
 .test-card strong { grid-column: 1 / -1; font: 500 20px ui-monospace, monospace; white-space: nowrap }
+.test-card span:nth-of-type(even) { text-align: end }
 .secondary-actions { display: grid; grid-template-columns: 1fr 1fr; gap: 8px }
 .hint { margin: 20px 0 0; font-size: 14px }`
 

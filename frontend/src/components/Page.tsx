@@ -40,7 +40,15 @@ export const Page = ({
   return (
     <Stack sx={{ gap: 2, maxWidth: MAX_WIDTHS[width], mx: 'auto' }}>
       <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 2, rowGap: 1.5 }}>
-        <Box sx={{ display: 'flex', flex: '1 1 auto', alignItems: 'flex-start', gap: 0.5, minWidth: 0 }}>
+        <Box
+          sx={{
+            display: 'flex',
+            flex: actions.length > 0 ? '1 1 auto' : 1,
+            alignItems: 'flex-start',
+            gap: 0.5,
+            minWidth: 0,
+          }}
+        >
           {backRoute && (
             <IconButton
               aria-label={t('common.back')}

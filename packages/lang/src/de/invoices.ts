@@ -15,6 +15,7 @@ export const invoices = {
     other: 'Ohne Angabe ist die Rechnung {{count}} Tage nach dem Ausstellen fällig.',
   },
   issuedOn: 'Vom {{date}}',
+  forBooking: 'Buchung #{{bookingNumber}}',
   dueOn: 'Fällig am {{date}}',
   wasDueOn: 'Überfällig: war am {{date}} fällig',
   notIssued: 'Noch offen',

@@ -15,6 +15,7 @@ export const invoices = {
     other: 'If you leave this empty, the invoice is due {{count}} days after you issue it.',
   },
   issuedOn: 'Dated {{date}}',
+  forBooking: 'Booking #{{bookingNumber}}',
   dueOn: 'Due {{date}}',
   wasDueOn: 'Overdue: was due {{date}}',
   notIssued: 'Not issued yet',

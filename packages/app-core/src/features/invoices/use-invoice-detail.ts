@@ -96,7 +96,7 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
 
   return {
     title: number ? t('invoices.title', { number }) : t('invoices.draftTitle'),
-    badges: getBadges(invoice),
+    badges: isDraft ? [] : getBadges(invoice),
     notice: noticeName
       ? {
           tone: noticeName === 'emptyDraft' ? 'warning' : 'neutral',

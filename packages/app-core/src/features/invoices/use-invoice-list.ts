@@ -75,10 +75,12 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         key: 'createdAt',
         label: t('invoices.invoice'),
         isSortable: true,
-        flex: 1.3,
+        flex: 1.15,
         getCell: (invoice) => ({
           text: getTitle(invoice),
-          secondaryText: invoice.issueDate && formatDate(invoice.issueDate),
+          secondaryText: invoice.issueDate
+            ? formatDate(invoice.issueDate)
+            : t('invoices.forBooking', { bookingNumber: invoice.bookingNumber }),
           route: getInvoiceRoute(invoice),
         }),
       },
@@ -88,11 +90,12 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         flex: 1.6,
         getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
       },
-      { key: 'status', label: t('common.status'), flex: 1.5, getCell: (invoice) => ({ badges: getBadges(invoice) }) },
+      { key: 'status', label: t('common.status'), flex: 1.6, getCell: (invoice) => ({ badges: getBadges(invoice) }) },
       {
         key: 'dueDate',
         label: t('invoices.dueDate'),
         isSortable: true,
+        flex: 1.1,
         getCell: ({ dueDate }) => ({ text: formatDate(dueDate) }),
       },
       {

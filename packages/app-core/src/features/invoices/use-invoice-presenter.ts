@@ -22,7 +22,7 @@ export const useInvoicePresenter = (): InvoicePresenter => {
   const { t } = useTranslation()
   const { formatAmount, formatDate } = useBusiness().formatter
 
-  const getTitle: InvoicePresenter['getTitle'] = ({ number }) => number ?? t('invoices.draftTitle')
+  const getTitle: InvoicePresenter['getTitle'] = ({ number }) => number ?? t('invoices.statuses.draft')
 
   const getBadges: InvoicePresenter['getBadges'] = ({ status, isOverdue }) =>
     compact<Badge>([
@@ -30,13 +30,17 @@ export const useInvoicePresenter = (): InvoicePresenter => {
       isOverdue && { label: t('invoices.overdue'), tone: 'danger' },
     ])
 
-  const describeDueState = (invoice: Invoice): string | null =>
-    isInvoiceUnpaid(invoice)
-      ? t(invoice.paid > 0 ? 'invoices.balanceDueOn' : 'invoices.dueOn', {
-          amount: formatAmount(invoice.balance),
-          date: formatDate(invoice.dueDate),
-        })
-      : invoice.issueDate && t('invoices.issuedOn', { date: formatDate(invoice.issueDate) })
+  const describeState = ({ status, paid, balance, dueDate, issueDate, bookingNumber }: Invoice): string => {
+    if (isInvoiceUnpaid({ status })) {
+      return t(paid > 0 ? 'invoices.balanceDueOn' : 'invoices.dueOn', {
+        amount: formatAmount(balance),
+        date: formatDate(dueDate),
+      })
+    }
+    return issueDate
+      ? t('invoices.issuedOn', { date: formatDate(issueDate) })
+      : t('invoices.forBooking', { bookingNumber })
+  }
 
   return {
     getTitle,
@@ -44,7 +48,7 @@ export const useInvoicePresenter = (): InvoicePresenter => {
     getSummary: (invoice, { hasClientName }) => ({
       key: invoice.id,
       title: getTitle(invoice),
-      lines: compact([hasClientName && invoice.clientName, describeDueState(invoice)]),
+      lines: compact([hasClientName && invoice.clientName, describeState(invoice)]),
       trailingText: formatAmount(invoice.total),
       badges: getBadges(invoice),
       route: getInvoiceRoute(invoice),

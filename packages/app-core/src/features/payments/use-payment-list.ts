@@ -42,13 +42,13 @@ export const usePaymentList = (): ListModel<Payment> => {
         key: 'at',
         label: t('common.date'),
         isSortable: true,
-        flex: 1.5,
+        flex: 1.8,
         getCell: (payment) => ({ text: formatDateTime(payment.at), route: getPaymentRoute(payment) }),
       },
       isManager && {
         key: 'client',
         label: t('common.client'),
-        flex: 1.4,
+        flex: 1.25,
         getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
       },
       {
@@ -59,6 +59,7 @@ export const usePaymentList = (): ListModel<Payment> => {
       {
         key: 'method',
         label: t('payments.method'),
+        flex: 1.05,
         getCell: ({ method, reference }) => ({ text: t(`payments.methods.${method}`), secondaryText: reference }),
       },
       { key: 'status', label: t('common.status'), flex: 1.1, getCell: (payment) => ({ badges: [getBadge(payment)] }) },
