@@ -34,8 +34,12 @@ import { IncidentsScreen } from '../screens/shared/IncidentsScreen'
 import { InspectionFormScreen } from '../screens/shared/InspectionFormScreen'
 import { InspectionScreen } from '../screens/shared/InspectionScreen'
 import { InspectionsScreen } from '../screens/shared/InspectionsScreen'
+import { InvoiceScreen } from '../screens/shared/InvoiceScreen'
+import { InvoicesScreen } from '../screens/shared/InvoicesScreen'
 import { ItemScreen } from '../screens/shared/ItemScreen'
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen'
+import { PaymentsScreen } from '../screens/shared/PaymentsScreen'
+import { ReceiptScreen } from '../screens/shared/ReceiptScreen'
 import { SettingsScreen } from '../screens/shared/SettingsScreen'
 import { UploadsScreen } from '../screens/shared/UploadsScreen'
 
@@ -81,6 +85,11 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   editClient: { manager: ClientFormScreen },
   invites: { manager: InvitesScreen },
   newInvite: { manager: NewInviteScreen },
+
+  invoices: { member: InvoicesScreen },
+  invoice: { member: InvoiceScreen },
+  payments: { member: PaymentsScreen },
+  payment: { member: ReceiptScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },
