@@ -14,11 +14,12 @@ interface PagedListProps<Row> extends Omit<FlatListProps<Row>, 'data'> {
   bottomSpace?: number
 }
 
-/** A virtualized list that pulls to refresh and loads the next page near its end. */
+/** A virtualized list that pulls to refresh and loads the next page near its end. Its header shows in every state. */
 export const PagedList = <Row,>({
   query,
   bottomSpace = GUTTER,
   contentContainerStyle,
+  ListEmptyComponent,
   ...listProps
 }: PagedListProps<Row>): ReactNode => {
   const { t } = useTranslation()
@@ -33,24 +34,21 @@ export const PagedList = <Row,>({
     />
   )
   return (
-    <QueryView query={query}>
-      {(rows) => (
-        <FlatList
-          data={rows}
-          refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          initialNumToRender={12}
-          windowSize={7}
-          onEndReachedThreshold={1}
-          onEndReached={hasNextPage && !hasNextPageFailed ? () => void fetchNextPage() : undefined}
-          ListFooterComponent={<>{isFetchingNextPage ? <LoadingState /> : hasNextPage && nextPageButton}</>}
-          style={query.isPreviousData && styles.outdated}
-          contentContainerStyle={[styles.content, contentContainerStyle, { paddingBottom: bottom + bottomSpace }]}
-          {...listProps}
-        />
-      )}
-    </QueryView>
+    <FlatList
+      data={query.data}
+      ListEmptyComponent={query.data ? ListEmptyComponent : <QueryView query={query}>{() => null}</QueryView>}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      initialNumToRender={12}
+      windowSize={7}
+      onEndReachedThreshold={1}
+      onEndReached={hasNextPage && !hasNextPageFailed ? () => void fetchNextPage() : undefined}
+      ListFooterComponent={<>{isFetchingNextPage ? <LoadingState /> : hasNextPage && nextPageButton}</>}
+      style={query.isPreviousData && styles.outdated}
+      contentContainerStyle={[styles.content, contentContainerStyle, { paddingBottom: bottom + bottomSpace }]}
+      {...listProps}
+    />
   )
 }
 

@@ -60,7 +60,7 @@ export const useIncidentForm = (draft: UploadDraft<'incident'> | null): Incident
         input,
         subject.buildLabel(t(`incidents.types.${input.type}`), input.bookingId),
       )
-      replace(incidentId ? { name: 'incident', incidentId } : { name: 'incidents' })
+      replace(incidentId ? { name: 'incident', incidentId } : { name: 'uploads' })
     },
     isAvailableOffline: true,
   })

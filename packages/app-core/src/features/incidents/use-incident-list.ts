@@ -4,13 +4,19 @@ import {
   compact,
   useBusiness,
   useList,
-  useRelatedList,
   useTranslation,
   type ListModel,
   type RecordSummary,
   type RelatedListModel,
 } from '../..'
-import { describeReportSubject, listReportColumns, useReportFilters, type ReportParent } from '../booking-reports'
+import {
+  describeReportSubject,
+  listReportColumns,
+  useRelatedReports,
+  useReportFilters,
+  type RelatedReportOptions,
+  type ReportParent,
+} from '../booking-reports'
 import { getIncidentBadge, listIncidentTypeOptions } from './incident-options'
 
 const EXCERPT_LENGTH = 48
@@ -86,21 +92,6 @@ export const useIncidentList = (): ListModel<Incident> => {
   })
 }
 
-/** The incidents of a booking, a client or an item. A booking's section offers a new report, unless `canReport` is false. */
-export const useRelatedIncidents = (
-  parent: ReportParent,
-  { canReport = true }: { canReport?: boolean } = {},
-): RelatedListModel => {
-  const { t } = useTranslation()
-  return useRelatedList('listIncidents', {
-    title: t('navigation.incidents'),
-    emptyHint: canReport ? t('incidents.relatedEmptyHint') : undefined,
-    actions:
-      canReport && parent.bookingId
-        ? [{ label: t('incidents.report'), icon: 'incidents', route: { name: 'newIncident', query: parent } }]
-        : [],
-    query: parent,
-    getSummary: useIncidentSummary(parent),
-    viewAllRoute: { name: 'incidents', query: parent },
-  })
-}
+/** The incidents of a booking, a client or an item. */
+export const useRelatedIncidents = (parent: ReportParent, options?: RelatedReportOptions): RelatedListModel =>
+  useRelatedReports('listIncidents', parent, useIncidentSummary(parent), options)

@@ -121,7 +121,7 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
         input,
         subject.buildLabel(t(`inspections.titles.${values.kind}`), input.bookingId),
       )
-      replace(inspectionId ? { name: 'inspection', inspectionId } : { name: 'inspections' })
+      replace(inspectionId ? { name: 'inspection', inspectionId } : { name: 'uploads' })
     },
     isAvailableOffline: true,
   })

@@ -3,13 +3,19 @@ import {
   compact,
   useBusiness,
   useList,
-  useRelatedList,
   useTranslation,
   type ListModel,
   type RecordSummary,
   type RelatedListModel,
 } from '../..'
-import { describeReportSubject, listReportColumns, useReportFilters, type ReportParent } from '../booking-reports'
+import {
+  describeReportSubject,
+  listReportColumns,
+  useRelatedReports,
+  useReportFilters,
+  type RelatedReportOptions,
+  type ReportParent,
+} from '../booking-reports'
 import { listInspectionBadges, listInspectionKindOptions } from './inspection-options'
 import { useMeterLabel } from './use-meter-label'
 
@@ -92,21 +98,6 @@ export const useInspectionList = (): ListModel<Inspection> => {
   })
 }
 
-/** The inspections of a booking, a client or an item. A booking's section offers a new one, unless `canReport` is false. */
-export const useRelatedInspections = (
-  parent: ReportParent,
-  { canReport = true }: { canReport?: boolean } = {},
-): RelatedListModel => {
-  const { t } = useTranslation()
-  return useRelatedList('listInspections', {
-    title: t('navigation.inspections'),
-    emptyHint: canReport ? t('inspections.relatedEmptyHint') : undefined,
-    actions:
-      canReport && parent.bookingId
-        ? [{ label: t('inspections.add'), icon: 'inspections', route: { name: 'newInspection', query: parent } }]
-        : [],
-    query: parent,
-    getSummary: useInspectionSummary(parent),
-    viewAllRoute: { name: 'inspections', query: parent },
-  })
-}
+/** The inspections of a booking, a client or an item. */
+export const useRelatedInspections = (parent: ReportParent, options?: RelatedReportOptions): RelatedListModel =>
+  useRelatedReports('listInspections', parent, useInspectionSummary(parent), options)
