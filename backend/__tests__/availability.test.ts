@@ -69,6 +69,20 @@ test('fills every page with availableOnly, which counts stock, status and buffer
   expect(secondPage).toMatchObject({ data: [{ name: 'Transit van' }], nextCursor: null })
 })
 
+test('continues a page of availableOnly past a long run of unavailable items', async () => {
+  const { manager } = await createTestBusiness(server)
+  await createItem(manager, { name: 'A free' })
+  await Promise.all(Array.from({ length: 13 }, () => createItem(manager, { name: 'B broken', status: 'maintenance' })))
+  const query = { ...RANGE, availableOnly: true, limit: 1 }
+
+  const { nextCursor } = await manager.listAvailability({ query })
+
+  expect(await manager.listAvailability({ query: { ...query, cursor: nextCursor ?? '' } })).toMatchObject({
+    data: [{ name: 'Transit van' }],
+    nextCursor: null,
+  })
+})
+
 test('reads equal dates as one day, and refuses a reversed range and one above 366 days', async () => {
   const { manager } = await createTestBusiness(server)
   const listUntil = (end: string) => manager.listAvailability({ query: { start: '2131-01-01', end } })

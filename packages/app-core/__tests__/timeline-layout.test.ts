@@ -67,10 +67,10 @@ test.each([
   ['up to the changeover day of the next booking', 13, 16, 13, 15],
   ['back to the end of the previous booking', 13, 10, 12, 14],
 ])('selects %s', (_, anchorDay, day, expectedStartDay, expectedEndDay) => {
-  const row = { itemId: 'item', days: createDays([1, 0, 1, 1, 1, 0, 1]) }
+  const days = createDays([1, 0, 1, 1, 1, 0, 1])
   const anchor = toDate(anchorDay)
 
-  expect(clampToFreeDays(row, anchor, spanDays(anchor, toDate(day)))).toEqual({
+  expect(clampToFreeDays(days, anchor, spanDays(anchor, toDate(day)))).toEqual({
     start: toDate(expectedStartDay),
     end: toDate(expectedEndDay),
   })

@@ -1,5 +1,5 @@
 import { Box, ButtonBase, styled, Typography } from '@mui/material'
-import { useItemCalendar } from '@rentlark/app-core/availability'
+import { useDaySelection, useItemCalendar } from '@rentlark/app-core/availability'
 import type { Item } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
@@ -34,7 +34,8 @@ const DayButton = styled(ButtonBase)(
 )
 
 export const ItemCalendar = ({ item }: { item: Item }): ReactNode => {
-  const calendar = useItemCalendar(item)
+  const selection = useDaySelection()
+  const calendar = useItemCalendar(item, selection)
   return (
     <Section title={calendar.title}>
       <Box sx={{ mx: -1, mt: -1 }}>
@@ -55,6 +56,7 @@ export const ItemCalendar = ({ item }: { item: Item }): ReactNode => {
               data-booked={day.isBooked}
               style={index === 0 ? { gridColumnStart: calendar.leadingDayCount + 1 } : undefined}
               onMouseEnter={() => calendar.extendSelection(day.date)}
+              onMouseLeave={selection.collapseSelection}
               onClick={() => calendar.pressDay(day.date)}
             >
               {day.dayOfMonth}
@@ -64,7 +66,7 @@ export const ItemCalendar = ({ item }: { item: Item }): ReactNode => {
         </Box>
       </Box>
       <QueryView query={calendar.query}>
-        {() => <SelectionBar prompt={calendar.prompt} hint={calendar.hint} />}
+        {() => <SelectionBar prompt={selection.prompt} hint={calendar.hint} />}
       </QueryView>
     </Section>
   )

@@ -36,17 +36,6 @@ const HeaderRow = ({ columns, dayRange, dayWidth }: HeaderRowProps): ReactNode =
       <div role="columnheader" aria-colindex={1} className="label">
         {t('common.item')}
       </div>
-      <div aria-hidden className="bars">
-        {groupRuns(columns, ({ month }) => month).map(({ key, startIndex, endIndex }) => (
-          <div
-            key={key}
-            className="month"
-            style={{ left: startIndex * dayWidth, width: (endIndex - startIndex) * dayWidth }}
-          >
-            <span className="pinned">{key}</span>
-          </div>
-        ))}
-      </div>
       {columns.map(
         (column, index) =>
           isInRange(dayRange, index) && (
@@ -64,6 +53,17 @@ const HeaderRow = ({ columns, dayRange, dayWidth }: HeaderRowProps): ReactNode =
             </div>
           ),
       )}
+      <div aria-hidden className="bars">
+        {groupRuns(columns, ({ month }) => month).map(({ key, startIndex, endIndex }) => (
+          <div
+            key={key}
+            className="month"
+            style={{ left: startIndex * dayWidth, width: (endIndex - startIndex) * dayWidth }}
+          >
+            <span className="pinned">{key}</span>
+          </div>
+        ))}
+      </div>
     </div>
   )
 }
@@ -105,6 +105,11 @@ export const TimelineGrid = ({
       void fetchNextPage()
     }
   }, [needsNextPage])
+
+  const firstDate = columns[0]?.date
+  useEffect(() => {
+    viewportRef.current?.scrollTo({ left: 0 })
+  }, [firstDate])
 
   const variables = {
     '--label-width': `${labelWidth}px`,

@@ -80,7 +80,7 @@ const Row = ({ row, rowIndex, columns, dayWidth, selectedRange, tabStopIndex, ..
               }}
             >
               <span className="pinned">
-                {bar.text} <small>{bar.badge.label}</small>
+                {bar.text} <small>{bar.secondaryText}</small>
               </span>
             </RouteAnchor>
           ))}

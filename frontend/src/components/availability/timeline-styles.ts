@@ -23,7 +23,7 @@ export const getBarColors = (tone: Tone): Record<string, string> => ({
 
 /** The scroll container. Its hundreds of cells are plain elements with class names, which render faster than `sx`. */
 export const TimelineViewport = styled('div')({
-  maxHeight: 'max(360px, calc(100dvh - 332px))',
+  maxHeight: 'max(360px, calc(100dvh - 368px))',
   overflow: 'auto',
   overflowAnchor: 'none',
   overscrollBehaviorX: 'contain',
@@ -50,13 +50,13 @@ export const TimelineViewport = styled('div')({
     zIndex: 2,
     flex: '0 0 var(--label-width)',
     minWidth: 0,
-    marginRight: 'var(--skipped-width)',
     borderRight: HAIRLINE,
     backgroundColor: getColor('background-paper'),
     a: { display: 'block', padding: '8px 12px' },
     strong: { display: 'block', fontSize: '0.875rem', fontWeight: 600, color: getColor('text-primary'), ...ONE_LINE },
     small: { color: getColor('text-secondary') },
   },
+  '.label + *': { marginLeft: 'var(--skipped-width)' },
   '.header .label': {
     display: 'flex',
     alignItems: 'flex-end',

@@ -69,6 +69,11 @@ export const useGridInput = (
           selection.extendSelection((origin ?? cell).row, cell.date, origin?.date)
         }
       },
+      onMouseOut: ({ buttons }) => {
+        if (buttons === 0) {
+          selection.collapseSelection()
+        }
+      },
       onMouseUp: () => {
         if (drag.current && drag.current.date !== drag.current.origin.date) {
           selection.bookDays(drag.current.origin.row, drag.current.date, drag.current.origin.date)

@@ -17,19 +17,13 @@ const ItemView = ({ item }: { item: Item }): ReactNode => {
   return (
     <Page {...heading} backRoute={{ name: isManager ? 'items' : 'browse' }}>
       <NoticeView notice={notice} />
-      <Columns
-        aside={
-          <>
-            {isItemBookable(item) && <ItemCalendar item={item} />}
-            <RelatedList list={{ ...bookings, actions: [], emptyHint: isManager ? bookings.emptyHint : undefined }} />
-          </>
-        }
-      >
+      <Columns aside={isItemBookable(item) && <ItemCalendar item={item} />}>
         <Section title={t('items.details')}>
           <ImageGallery imageKeys={item.imageKeys} label={item.name} />
           {item.description && <Typography sx={{ whiteSpace: 'pre-line' }}>{item.description}</Typography>}
           <DetailList rows={rows} />
         </Section>
+        <RelatedList list={{ ...bookings, actions: [], emptyHint: isManager ? bookings.emptyHint : undefined }} />
       </Columns>
     </Page>
   )

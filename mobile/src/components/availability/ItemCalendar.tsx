@@ -1,18 +1,17 @@
-import { useItemCalendar } from '@rentlark/app-core/availability'
+import { useItemCalendar, type DaySelectionModel } from '@rentlark/app-core/availability'
 import type { Item } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { QueryView, Section } from '..'
+import { Caption, QueryView, Section } from '..'
 import { createStylesHook, RADIUS, TOUCH_TARGET } from '../../config/theme'
 import { PeriodControls } from './PeriodControls'
-import { SelectionBar } from './SelectionBar'
 
 // Just under a seventh, so that rounding never wraps a week.
 const COLUMN_PERCENT = 14.28
 
-export const ItemCalendar = ({ item }: { item: Item }): ReactNode => {
-  const calendar = useItemCalendar(item)
+export const ItemCalendar = ({ item, selection }: { item: Item; selection: DaySelectionModel }): ReactNode => {
+  const calendar = useItemCalendar(item, selection)
   const styles = useStyles()
   return (
     <Section title={calendar.title}>
@@ -63,9 +62,7 @@ export const ItemCalendar = ({ item }: { item: Item }): ReactNode => {
           ))}
         </View>
       </View>
-      <QueryView query={calendar.query}>
-        {() => <SelectionBar prompt={calendar.prompt} hint={calendar.hint} />}
-      </QueryView>
+      <QueryView query={calendar.query}>{() => <Caption>{calendar.hint}</Caption>}</QueryView>
     </Section>
   )
 }

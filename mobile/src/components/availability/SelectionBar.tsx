@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper'
 import { ActionBar, Caption } from '..'
 
 /** Shows `hint` until days are selected. */
-export const SelectionBar = ({ prompt, hint }: { prompt: SelectionPrompt | null; hint: string }): ReactNode => (
+export const SelectionBar = ({ prompt, hint }: { prompt: SelectionPrompt | null; hint?: string }): ReactNode => (
   <View style={styles.bar}>
     <View aria-live="polite">
       {prompt && <Text variant="titleSmall">{prompt.title}</Text>}

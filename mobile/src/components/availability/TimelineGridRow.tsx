@@ -56,7 +56,7 @@ const Bar = ({
             {bar.text}
           </Text>
           <Text {...CELL_TEXT_PROPS} variant="bodySmall" style={[styles.barStatus, { color }]}>
-            {bar.badge.label}
+            {bar.secondaryText}
           </Text>
         </PinnedView>
       </View>
@@ -113,7 +113,7 @@ const Row = ({
                 disabled={!day.isFree}
                 style={({ pressed }) => [
                   styles.day,
-                  { width: dayWidth },
+                  { width: dayWidth, paddingBottom: (row.laneCount - 1) * TIMELINE_CELL_SIZE },
                   columns[index]?.isWeekend && styles.weekend,
                   columns[index]?.isToday && styles.today,
                   (isSelected || pressed) && styles.selected,

@@ -12,7 +12,7 @@ export const availability = {
   moreBookings: { one: '{{count}} more booking', other: '{{count}} more bookings' },
   selectHint: 'Select free days to book them.',
   keyboardHint: 'Move with the arrow keys. Press Enter on the first and on the last day.',
-  lastDayHint: 'Now choose the last day. The return is on the day after it.',
+  lastDayHint: 'Now choose the last day. Return is the day after.',
   bookDays: 'Book these dates',
   requestDays: 'Request these dates',
   calendarHint: 'Crossed-out days are booked. Choose a free day to begin.',

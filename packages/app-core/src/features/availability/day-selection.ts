@@ -16,7 +16,7 @@ export const spanDays = (first: IsoDate, second: IsoDate): DateRange => ({
 })
 
 /** Shortens `range` to the run of free days around `anchor`. It can then end on the day that another booking starts. */
-export const clampToFreeDays = ({ days }: SelectableRow, anchor: IsoDate, range: DateRange): DateRange =>
+export const clampToFreeDays = (days: SelectableRow['days'], anchor: IsoDate, range: DateRange): DateRange =>
   days
     .filter(({ isFree }) => !isFree)
     .reduce(

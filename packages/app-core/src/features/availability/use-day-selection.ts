@@ -6,6 +6,8 @@ import { clampToFreeDays, spanDays, type SelectableRow } from './day-selection'
 interface Selection extends DateRange {
   itemId: string
   anchor: IsoDate
+  /** The days shown when the selection began, whose bookings still limit it after a move to other dates. */
+  anchorDays: SelectableRow['days']
 }
 
 /** What is selected, and the ways to finish. */
@@ -24,14 +26,10 @@ export interface DaySelectionModel {
   extendSelection: (row: SelectableRow, date: IsoDate, anchor?: IsoDate) => void
   /** The end of a drag. */
   bookDays: (row: SelectableRow, date: IsoDate, anchor: IsoDate) => void
+  /** The end of a hover: only the first chosen day stays selected. */
+  collapseSelection: () => void
   clearSelection: () => void
 }
-
-const createSelection = (row: SelectableRow, date: IsoDate, anchor: IsoDate): Selection => ({
-  itemId: row.itemId,
-  anchor,
-  ...clampToFreeDays(row, anchor, spanDays(anchor, date)),
-})
 
 /** Selects free days of one item, and opens the booking form with them. */
 export const useDaySelection = (): DaySelectionModel => {
@@ -43,6 +41,10 @@ export const useDaySelection = (): DaySelectionModel => {
   const clearSelection = (): void => setSelection(null)
   const getAnchor = (row: SelectableRow): IsoDate | undefined =>
     selection?.itemId === row.itemId ? selection.anchor : undefined
+  const createSelection = ({ itemId, days }: SelectableRow, date: IsoDate, anchor: IsoDate): Selection => {
+    const anchorDays = selection?.itemId === itemId && selection.anchor === anchor ? selection.anchorDays : days
+    return { itemId, anchor, anchorDays, ...clampToFreeDays([...anchorDays, ...days], anchor, spanDays(anchor, date)) }
+  }
   const openForm = ({ itemId, start, end }: Selection): void => {
     clearSelection()
     navigate({ name: 'newBooking', query: { itemId, start, end } })
@@ -77,6 +79,8 @@ export const useDaySelection = (): DaySelectionModel => {
       }
     },
     bookDays: (row, date, anchor) => openForm(createSelection(row, date, anchor)),
+    collapseSelection: () =>
+      setSelection((current) => current && { ...current, ...spanDays(current.anchor, current.anchor) }),
     clearSelection,
   }
 }

@@ -4,7 +4,7 @@ import { useState } from 'react'
 import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type QueryModel } from '../..'
 import { includesDate } from './day-selection'
 import { useCalendarLabels, type CalendarDay, type PeriodNavigation } from './use-calendar-labels'
-import { useDaySelection, type SelectionPrompt } from './use-day-selection'
+import type { DaySelectionModel } from './use-day-selection'
 
 const WEEK_DAY_COUNT = 7
 const MAX_MONTH_DAY_COUNT = 31
@@ -28,7 +28,6 @@ export interface ItemCalendarModel {
   days: ItemCalendarDay[]
   query: QueryModel<unknown>
   hint: string
-  prompt: SelectionPrompt | null
   pressDay: (date: IsoDate) => void
   extendSelection: (date: IsoDate) => void
 }
@@ -36,14 +35,16 @@ export interface ItemCalendarModel {
 const getMonthStart = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`
 
 /** One month of an item's free and booked days from today on, without any detail of the bookings. */
-export const useItemCalendar = ({ id: itemId, stockQuantity }: Item): ItemCalendarModel => {
+export const useItemCalendar = (
+  { id: itemId, stockQuantity }: Item,
+  selection: DaySelectionModel,
+): ItemCalendarModel => {
   const { t } = useTranslation()
   const {
     business: { today },
     formatter,
   } = useBusiness()
   const describeDay = useCalendarLabels()
-  const selection = useDaySelection()
   const routeStart = dateSchema.safeParse(useNavigation().query.start).data
   const [start, setStart] = useState(getMonthStart(getLaterDate(routeStart ?? today, today)))
   const end = getMonthStart(addDays(start, MAX_MONTH_DAY_COUNT))
@@ -81,7 +82,6 @@ export const useItemCalendar = ({ id: itemId, stockQuantity }: Item): ItemCalend
     days: days.map((day) => ({ ...day, isSelected: includesDate(selection.getSelectedRange(row), day.date) })),
     query,
     hint: t(stockQuantity > 1 ? 'availability.stockCalendarHint' : 'availability.calendarHint'),
-    prompt: selection.prompt,
     pressDay: (date) => selection.pressDay(row, date),
     extendSelection: (date) => selection.extendSelection(row, date),
   }

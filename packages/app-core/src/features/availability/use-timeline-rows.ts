@@ -9,6 +9,8 @@ import { layOutRow, type BarLayout, type DayState } from './timeline-layout'
 
 export interface TimelineBar extends BarLayout {
   text: string
+  /** The status, and the quantity of a stocked item. */
+  secondaryText: string
   badge: Badge
   /** Everything about the booking, for screen readers and tooltips. */
   label: string
@@ -63,14 +65,16 @@ export const useTimelineRows = (items: ItemAvailability[] | undefined): Timeline
     const createBar = (bar: BarLayout, isStocked: boolean): TimelineBar => {
       const { occupancy } = bar
       const badge = getBarBadge(t, occupancy)
-      const text = compact([isStocked && `${formatNumber(occupancy.qty)} ×`, occupancy.clientName]).join(' ')
+      const text = occupancy.clientName
+      const secondaryText = compact([isStocked && `${formatNumber(occupancy.qty)}×`, badge.label]).join(' · ')
       // The end of an overdue booking's bar is not a date of the booking.
       const dates = !occupancy.isOverdue && formatDateRange(occupancy)
       return {
         ...bar,
         text,
+        secondaryText,
         badge,
-        label: compact([`#${occupancy.bookingNumber}`, text, badge.label, dates]).join(' · '),
+        label: compact([`#${occupancy.bookingNumber}`, text, secondaryText, dates]).join(' · '),
         route: { name: 'booking', bookingId: occupancy.bookingId },
       }
     }
