@@ -62,6 +62,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['^(jest-)?expo/'] }] } },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['frontend/src/**', 'mobile/src/**', 'packages/app-core/src/**', 'dev/mobile/src/**'],

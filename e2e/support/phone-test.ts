@@ -50,7 +50,7 @@ export const test = baseTest.extend<PhoneFixtures, PhoneWorkerFixtures>({
   server: [
     async ({ appUrl, cardProcessor }, use) => {
       const port = await findFreePort()
-      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}` })
+      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}`, logins: [] })
       const server = await startTestServer({
         port,
         createAdapters: () => ({ cardProcessor }),

@@ -14,22 +14,28 @@ export const useIncomingLink = (): IncomingLink => useRequiredContext(IncomingLi
 
 /** Holds the last link until it is opened, which can be after a sign-in or a change of server. */
 export const IncomingLinkProvider = ({ children }: { children: ReactNode }): ReactNode => {
-  const [link, setLink] = useState<Link | null>(null)
+  const [links, setLinks] = useState<Link[]>([])
 
   useEffect(() => {
-    const receiveUrl = (url: string | null, isInitial: boolean): void => {
-      const nextLink = url ? parseLink(url) : null
-      const name = nextLink?.route.name
-      // The caller of the browser session handles its redirect, unless the system ended the app meanwhile.
-      if (nextLink && name !== 'checkoutReturn' && (name !== 'signInCallback' || isInitial)) {
-        setLink(nextLink)
+    const receiveUrl = (url: string | null): void => {
+      const link = url ? parseLink(url) : null
+      // The payment sheet receives its own return link.
+      if (link && link.route.name !== 'checkoutReturn') {
+        // A sign-in's redirect must not replace the link that is waiting for that sign-in.
+        setLinks((waitingLinks) => (link.route.name === 'signInCallback' ? [link, ...waitingLinks] : [link]))
       }
     }
-    void Linking.getInitialURL().then((url) => receiveUrl(url, true))
-    const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url, false))
+    void Linking.getInitialURL().then(receiveUrl)
+    const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url))
     return () => subscription.remove()
   }, [])
 
-  const value = useMemo(() => ({ link, clearLink: () => setLink(null) }), [link])
+  const value = useMemo(
+    () => ({
+      link: links[0] ?? null,
+      clearLink: () => setLinks((waitingLinks) => waitingLinks.filter((link) => link !== links[0])),
+    }),
+    [links],
+  )
   return <IncomingLinkContext value={value}>{children}</IncomingLinkContext>
 }

@@ -1,0 +1,28 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset')
+
+const ES_MODULE_PACKAGES = 'country-to-currency|nanoid|jose|make-plural|dinero\\.js'
+
+const createPlatformProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/__tests__/release/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/hermes-globals.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-mocks.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+  ),
+})
+
+module.exports = {
+  // The first render of a file also transforms and loads React Native.
+  testTimeout: 120_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    {
+      displayName: 'release',
+      testMatch: ['<rootDir>/__tests__/release/*.test.ts'],
+    },
+  ],
+}
