@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError } from '@rentlark/contract'
 import { areTermsEqual, assertClientReplaceable, findPastDateIssues, rebasePendingChange } from '@rentlark/domain'
-import { eq, gte, lte } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
@@ -9,7 +9,12 @@ import { createFieldError } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { invoices } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
-import { matchBookedItem, matchDueBookings, matchPendingChange } from '../services/booking-conditions.service'
+import {
+  matchBookedItem,
+  matchDueBookings,
+  matchPendingChange,
+  planPeriodFilter,
+} from '../services/booking-conditions.service'
 import { assertNoIssues, priceTerms, reviseTerms } from '../services/booking-edits.service'
 import { resolveClientId, resolveSelection } from '../services/booking-sources.service'
 import { insertBooking, notifyCounterparty, saveBooking, type BookingUpdate } from '../services/booking-writes.service'
@@ -18,6 +23,13 @@ import { assertClientEligible } from '../services/eligibility.service'
 import { assertItemsBookable } from '../services/reservations.service'
 
 export const listBookings: Handler<'listBookings'> = async (context, { query }) => {
+  const order = resolveOrder(query.sort, {
+    number: [bookings.number],
+    start: [bookings.start, bookings.number],
+    end: [bookings.end, bookings.number],
+    subtotal: [bookings.subtotal, bookings.number],
+  })
+  const period = planPeriodFilter(query, order)
   const page = await fetchPage(context.db, query, {
     table: bookings,
     columns: BOOKING_RECORD_COLUMNS,
@@ -28,16 +40,10 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchBookedItem(query.itemId),
       matchDueBookings(query.due, context.today),
       matchPendingChange(query.hasPendingChange),
-      query.from ? gte(bookings.end, query.from) : undefined,
-      query.to ? lte(bookings.start, query.to) : undefined,
+      period.condition,
       matchSearch(bookings.searchText, query.search),
     ],
-    order: resolveOrder(query.sort, {
-      number: [bookings.number],
-      start: [bookings.start, bookings.number],
-      end: [bookings.end, bookings.number],
-      subtotal: [bookings.subtotal, bookings.number],
-    }),
+    order: period.order,
   })
   return { ...page, data: page.data.map((booking) => presentBooking(context, booking)) }
 }

@@ -50,6 +50,7 @@ export const bookings = pgTable(
       .on(table.businessId, table.end, table.number)
       .where(sql`${table.status} = 'active'`),
     index('bookings_pending_change_index').on(table.businessId, table.number).where(isNotNull(table.pendingChange)),
+    index('bookings_period_index').using('gist', sql`daterange(${table.start}, ${table.end}, '[]')`),
     createSearchIndex(table.searchText),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),
     check('bookings_subtotal_check', sql`${table.subtotal} >= 0`),

@@ -1,7 +1,10 @@
-import type { IsoDate } from '@rentlark/domain'
+import { countDays, type IsoDate } from '@rentlark/domain'
 import { and, eq, gte, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import type { PageOrder } from '../db/pagination'
 import { bookingItems, bookings } from '../models/bookings.model'
+
+const MAX_SHORT_PERIOD_DAY_COUNT = 62
 
 /** Matches the business's active bookings, and its requested or confirmed bookings that have not ended. */
 export const matchOpenBookings = ({ business, today }: BusinessContext): SQL | undefined =>
@@ -30,3 +33,19 @@ export const matchBookedItem = (itemId: string | undefined): SQL | undefined =>
   itemId === undefined
     ? undefined
     : sql`${bookings.id} in (select ${bookingItems.bookingId} from ${bookingItems} where ${eq(bookingItems.itemId, itemId)})`
+
+/**
+ * Returns the condition for bookings that end on or after `from` and start on or before `to`, and an equivalent of
+ * `order` to read them in. The bookings of a short period are adjacent in the sort indexes, where a scan would first
+ * pass years of other rows. Adding 0 to the keys rules those indexes out in favour of `bookings_period_index`.
+ */
+export const planPeriodFilter = (
+  { from, to }: { from?: IsoDate; to?: IsoDate },
+  order: PageOrder,
+): { condition: SQL | undefined; order: PageOrder } =>
+  from && to && from <= to && countDays(from, to) <= MAX_SHORT_PERIOD_DAY_COUNT
+    ? {
+        condition: sql`daterange(${bookings.start}, ${bookings.end}, '[]') && daterange(${from}, ${to}, '[]')`,
+        order: { ...order, keys: order.keys.map((key) => sql`${key} + 0`) },
+      }
+    : { condition: and(from ? gte(bookings.end, from) : undefined, to ? lte(bookings.start, to) : undefined), order }

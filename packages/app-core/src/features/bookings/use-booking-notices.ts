@@ -14,7 +14,6 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
   const quoteInput = isManager && isBeforePickup ? { body: { bookingId, start, end } } : null
   const quote = useApiQuery('quoteBooking', quoteInput, { isTransient: true })
   const currentQuote = quote.isPreviousData ? undefined : quote.data
-  // A refused Start can name conflicts that the quote does not, such as units that are still out.
   const isRefusalCurrent = refusal?.booking.status === status && areTermsEqual(refusal.booking, booking)
   const refusedConflicts = isRefusalCurrent ? refusal.error.details?.conflicts : undefined
 
@@ -28,7 +27,11 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
   })
   const obstacleNotices = useObstacleNotices(
     {
-      conflicts: refusedConflicts ?? currentQuote?.conflicts,
+      // A refused Start can name conflicts that the quote does not, such as units that are still out.
+      conflicts:
+        status === 'requested'
+          ? (currentQuote?.conflicts ?? refusedConflicts)
+          : (refusedConflicts ?? currentQuote?.conflicts),
       isRefused: refusedConflicts !== undefined,
       unavailableItems: currentQuote?.unavailableItems,
       eligibility: isBeforePickup ? booking.eligibility : null,
