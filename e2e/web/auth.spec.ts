@@ -93,11 +93,10 @@ test('shows a retry message on Sign-in while the server is unreachable', async (
   await page.goto('/')
   await expect(page.getByRole('alert')).toContainText('Rentlark cannot be reached.')
 
-  await page.route('**/api/server-info', (route) => route.continue())
   await page.getByRole('button', { name: 'Retry' }).click()
+  await page.unrouteAll({ behavior: 'wait' })
 
   await expect(page.getByRole('button', { name: 'Continue with Test accounts' })).toBeVisible()
-  await page.unrouteAll()
   await expect(page.getByRole('alert')).toBeHidden()
 })
 

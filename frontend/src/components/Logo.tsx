@@ -6,7 +6,7 @@ interface LogoProps {
   color?: string
 }
 
-export const Logo = ({ size, color = 'var(--mui-palette-secondary-main)' }: LogoProps): ReactNode => (
+export const Logo = ({ size, color = 'var(--accent)' }: LogoProps): ReactNode => (
   <svg aria-hidden width={size} height={size} viewBox={`0 0 ${LOGO_SIZE} ${LOGO_SIZE}`}>
     <path d={LOGO_PATH} fill={color} fillRule="evenodd" />
   </svg>

@@ -1,18 +1,21 @@
 import { ROUTE_PATHS, type RouteName } from '@rentlark/contract'
-import { createBrowserRouter, type RouteObject } from 'react-router'
+import { createBrowserRouter, type DataRouter, type RouteObject } from 'react-router'
+import { AppShell } from '@/components/shell/AppShell'
 import { ErrorPage } from '@/components/shell/ErrorPage'
+import { RoleGuard } from '@/components/shell/RoleGuard'
 import { RootLayout } from '@/components/shell/RootLayout'
-import { GuestGuard, StartRedirect, UserGuard } from '@/components/shell/SessionGuards'
 import { SplashScreen } from '@/components/shell/SplashScreen'
+import { StartRedirect } from '@/components/shell/StartRedirect'
+import { UserGuard } from '@/components/shell/UserGuard'
+import NotFound from '@/pages/shared/NotFound'
 import { PAGES, type Audience, type PageLoaders } from './routes'
 
 const loadPage = async (loaders: PageLoaders): Promise<Pick<RouteObject, 'Component' | 'element'>> => {
-  const loadAccountPage = loaders.public ?? loaders.guest ?? loaders.user
+  const loadAccountPage = loaders.public ?? loaders.user
   if (loadAccountPage) {
     return { Component: (await loadAccountPage()).default }
   }
-  const [{ RoleGuard }, managerPage, clientPage] = await Promise.all([
-    import('@/components/shell/RoleGuard'),
+  const [managerPage, clientPage] = await Promise.all([
     (loaders.manager ?? loaders.member)?.(),
     (loaders.client ?? loaders.member)?.(),
   ])
@@ -25,26 +28,25 @@ const createRoutes = (...audiences: Audience[]): RouteObject[] =>
     .map(([name, loaders]) => ({ path: ROUTE_PATHS[name as RouteName], lazy: () => loadPage(loaders) }))
 
 const shellRoute: RouteObject = {
-  lazy: async () => ({ Component: (await import('@/components/shell/AppShell')).AppShell }),
+  Component: AppShell,
   children: [
     {
       ErrorBoundary: ErrorPage,
       children: [
         ...createRoutes('user', 'member', 'manager', 'client'),
-        { path: '*', lazy: () => loadPage({ user: () => import('@/pages/shared/NotFound') }) },
+        { path: '*', Component: NotFound },
       ],
     },
   ],
 }
 
-export const router = createBrowserRouter([
+export const createRouter = (): DataRouter => createBrowserRouter([
   {
     Component: RootLayout,
     ErrorBoundary: ErrorPage,
     HydrateFallback: SplashScreen,
     children: [
       ...createRoutes('public'),
-      { Component: GuestGuard, children: createRoutes('guest') },
       { Component: UserGuard, children: [{ index: true, Component: StartRedirect }, shellRoute] },
     ],
   },

@@ -1,15 +1,13 @@
 import type { RouteName } from '@rentlark/contract'
 import type { ComponentType } from 'react'
 
-/** Anyone, a signed-out user, a signed-in user, either role in the path's business, or one role. */
-export type Audience = 'public' | 'guest' | 'user' | 'member' | 'manager' | 'client'
+/** Anyone (see `isPublicPath`), a signed-in user, either role in the path's business, or one role. */
+export type Audience = 'public' | 'user' | 'member' | 'manager' | 'client'
 
 export type PageLoaders = Partial<Record<Audience, () => Promise<{ default: ComponentType }>>>
 
-/** The page of each route, by audience. A member of another role gets the not-found page. */
+/** The page of each route outside `GuestApp`, by audience. A member of another role gets the not-found page. */
 export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
-  signIn: { guest: () => import('@/pages/auth/SignIn') },
-  signInCallback: { guest: () => import('@/pages/auth/SignInCallback') },
   welcome: { user: () => import('@/pages/auth/Welcome') },
   createBusiness: { user: () => import('@/pages/auth/CreateBusiness') },
   enterInvite: { user: () => import('@/pages/auth/EnterInvite') },

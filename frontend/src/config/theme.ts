@@ -44,7 +44,7 @@ export const theme = createTheme({
   colorSchemes: { light: { palette: createPalette(PALETTES.light) }, dark: { palette: createPalette(PALETTES.dark) } },
   shape: { borderRadius: 8 },
   typography: {
-    fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, "Helvetica Neue", Arial, sans-serif',
+    fontFamily: 'var(--fontFamily)',
     h1: { fontSize: '1.5rem', fontWeight: 600, lineHeight: 1.25, letterSpacing: '-0.01em' },
     h2: { fontSize: '1rem', fontWeight: 600, lineHeight: 1.4 },
     h3: { fontSize: '0.875rem', fontWeight: 600, lineHeight: 1.4 },
@@ -56,7 +56,6 @@ export const theme = createTheme({
     MuiCssBaseline: {
       styleOverrides: {
         html: { scrollPaddingTop: HEADER_HEIGHT * 2 },
-        body: { overflowWrap: 'break-word' },
         'a:focus-visible': FOCUS_OUTLINE,
         '#nprogress .bar': {
           position: 'fixed',
@@ -92,6 +91,7 @@ export const theme = createTheme({
     MuiOutlinedInput: {
       styleOverrides: {
         root: { backgroundColor: 'var(--mui-palette-background-paper)' },
+        input: { '&::placeholder': { opacity: 0.7 } },
         notchedOutline: { borderColor: 'var(--mui-palette-outline)' },
       },
     },

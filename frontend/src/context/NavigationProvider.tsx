@@ -1,17 +1,21 @@
 import { NavigationContext, type Navigation, type RouteValues } from '@rentlark/app-core'
+import type { Route } from '@rentlark/contract'
 import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react'
-import { useLocation, useNavigate, useParams } from 'react-router'
-import { useRoutePath } from '@/hooks/use-route-path'
+import type { NavigateOptions } from 'react-router'
+
+interface NavigationProviderProps {
+  params: RouteValues
+  search: string
+  getRoutePath: (route: Route) => string
+  navigateToPath: (path: string, options?: NavigateOptions) => unknown
+  children: ReactNode
+}
 
 // react-router numbers the history entries that it creates.
-const hasPreviousPage = (): boolean => (history.state as { idx?: number } | null)?.idx !== 0
+const hasPreviousPage = (): boolean => Boolean((history.state as { idx?: number } | null)?.idx)
 
-/** Implements the shared hooks' navigation with react-router. */
-export const NavigationProvider = ({ children }: { children: ReactNode }): ReactNode => {
-  const params = useParams()
-  const { search } = useLocation()
-  const navigateToPath = useNavigate()
-  const getRoutePath = useRoutePath()
+/** Implements the shared hooks' navigation on the browser's address. */
+export const NavigationProvider = ({ params, search, getRoutePath, navigateToPath, children }: NavigationProviderProps): ReactNode => {
   const query = useMemo<RouteValues>(() => Object.fromEntries(new URLSearchParams(search)), [search])
   // Lets several `updateQuery` calls before the next render add up.
   const latestQuery = useRef(query)
@@ -25,14 +29,12 @@ export const NavigationProvider = ({ children }: { children: ReactNode }): React
       updateQuery: (changes) => {
         latestQuery.current = { ...latestQuery.current, ...changes }
         const entries = Object.entries(latestQuery.current).flatMap(([name, value]) => (value ? [[name, value]] : []))
-        void navigateToPath(
-          { pathname: location.pathname, search: new URLSearchParams(entries).toString() },
-          { replace: true, preventScrollReset: true },
-        )
+        const queryString = entries.length > 0 ? `?${new URLSearchParams(entries)}` : ''
+        navigateToPath(location.pathname + queryString, { replace: true, preventScrollReset: true })
       },
       navigate: (route) => void navigateToPath(getRoutePath(route)),
       replace,
-      goBack: (fallback) => (hasPreviousPage() ? void navigateToPath(-1) : replace(fallback)),
+      goBack: (fallback) => (hasPreviousPage() ? history.back() : replace(fallback)),
     }
   }, [getRoutePath, navigateToPath])
   const navigation = useMemo(() => ({ params, query, ...methods }), [methods, params, query])

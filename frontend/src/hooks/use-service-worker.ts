@@ -14,14 +14,22 @@ export const useServiceWorker = (): void => {
     onRegisteredSW: (_url, registration) =>
       setInterval(() => registration?.update().catch(() => undefined), UPDATE_CHECK_INTERVAL_MS),
     onNeedRefresh: () => (releaseState.current = 'waiting'),
-    // Runs in every tab, whichever of them activated the release.
-    onNeedReload: () => {
+    // The default reloads every tab at once. The plugin also omits this call in the tab that installed the worker.
+    onNeedReload: () => undefined,
+  })
+
+  useEffect(() => {
+    const handleActivation = (): void => {
       if (releaseState.current === 'activating' && !hasUnsavedForm()) {
         location.reload()
+      } else if (releaseState.current !== 'current') {
+        releaseState.current = 'activated'
       }
-      releaseState.current = 'activated'
-    },
-  })
+    }
+    // `serviceWorker` is undefined on an insecure origin.
+    navigator.serviceWorker?.addEventListener('controllerchange', handleActivation)
+    return () => navigator.serviceWorker?.removeEventListener('controllerchange', handleActivation)
+  }, [])
 
   const applyRelease = useEffectEvent(() => {
     if (releaseState.current === 'waiting') {

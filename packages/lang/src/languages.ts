@@ -2,16 +2,19 @@ import type * as en from './en'
 
 export type Messages = typeof en
 
+/** `signIn` has only the namespaces of the web app's signed-out pages. */
+export type MessageSet = 'all' | 'signIn'
+
 interface LanguageDefinition {
   /** The language's own name. */
   name: string
-  /** A dynamic import, so that the web app downloads only the active language. */
-  loadMessages: () => Promise<Messages>
+  /** Dynamic imports, so that the web app downloads only the active language. */
+  messageLoaders: { all: () => Promise<Messages>; signIn: () => Promise<Partial<Messages>> }
 }
 
 export const LANGUAGE_DEFINITIONS = {
-  en: { name: 'English', loadMessages: () => import('./en') },
-  de: { name: 'Deutsch', loadMessages: () => import('./de') },
+  en: { name: 'English', messageLoaders: { all: () => import('./en'), signIn: () => import('./en/sign-in-messages') } },
+  de: { name: 'Deutsch', messageLoaders: { all: () => import('./de'), signIn: () => import('./de/sign-in-messages') } },
 } satisfies Record<string, LanguageDefinition>
 
 export type Language = keyof typeof LANGUAGE_DEFINITIONS

@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js'
-import { LANGUAGE_DEFINITIONS, type Language, type Messages } from './languages'
+import { LANGUAGE_DEFINITIONS, type Language, type Messages, type MessageSet } from './languages'
 
 interface PluralMessage {
   one: string
@@ -24,8 +24,8 @@ export interface Translator {
   translateValue: (scope: string, value: string) => string
 }
 
-const createTranslator = async (language: Language): Promise<Translator> => {
-  const messages = await LANGUAGE_DEFINITIONS[language].loadMessages()
+const createTranslator = async (language: Language, messageSet: MessageSet): Promise<Translator> => {
+  const messages = await LANGUAGE_DEFINITIONS[language].messageLoaders[messageSet]()
   const i18n = new I18n({ [language]: { ...messages } }, { locale: language })
   // The default interpolation makes one pass per placeholder, and so would expand placeholders inside a user's text.
   i18n.interpolate = (_, message, params) =>
@@ -40,10 +40,11 @@ const createTranslator = async (language: Language): Promise<Translator> => {
   }
 }
 
-const translators = new Map<Language, Translator>()
+const translators = new Map<string, Translator>()
 
-export const loadTranslator = async (language: Language): Promise<Translator> => {
-  const translator = translators.get(language) ?? (await createTranslator(language))
-  translators.set(language, translator)
+export const loadTranslator = async (language: Language, messageSet: MessageSet = 'all'): Promise<Translator> => {
+  const key = `${language}:${messageSet}`
+  const translator = translators.get(key) ?? (await createTranslator(language, messageSet))
+  translators.set(key, translator)
   return translator
 }

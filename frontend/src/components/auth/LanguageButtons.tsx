@@ -1,22 +1,16 @@
-import { Box, Button } from '@mui/material'
 import { useLanguageChoice } from '@rentlark/app-core/auth'
 import type { ReactNode } from 'react'
+import styles from './controls.module.css'
 
 export const LanguageButtons = (): ReactNode => {
   const choice = useLanguageChoice()
   return (
-    <Box role="group" aria-label={choice.label} sx={{ display: 'flex', justifyContent: 'center', gap: 1, mt: 2 }}>
+    <div role="group" aria-label={choice.label} className={styles.row}>
       {choice.options.map(({ value, label }) => (
-        <Button
-          key={value}
-          lang={value}
-          aria-pressed={value === choice.value}
-          onClick={() => choice.setValue(value)}
-          sx={{ '&[aria-pressed=false]': { color: 'text.secondary', fontWeight: 400 } }}
-        >
+        <button key={value} type="button" className={styles.button} lang={value} aria-pressed={value === choice.value} onClick={() => choice.setValue(value)}>
           {label}
-        </Button>
+        </button>
       ))}
-    </Box>
+    </div>
   )
 }

@@ -1,19 +1,14 @@
-import { useTranslation } from '@rentlark/app-core'
 import NProgress from 'nprogress'
 import { useEffect, type ReactNode } from 'react'
-import { Outlet, ScrollRestoration, useNavigation } from 'react-router'
+import { Outlet, ScrollRestoration, useLocation, useNavigate, useNavigation, useParams } from 'react-router'
 import { NavigationProvider } from '@/context/NavigationProvider'
+import { useRoutePath } from '@/hooks/use-route-path'
 
 // The default template has roles that ARIA does not define.
 NProgress.configure({ template: '<div class="bar"></div>', barSelector: '.bar' })
 
 export const RootLayout = (): ReactNode => {
-  const { language } = useTranslation()
   const isNavigating = useNavigation().state !== 'idle'
-
-  useEffect(() => {
-    document.documentElement.lang = language
-  }, [language])
 
   useEffect(() => {
     if (isNavigating) {
@@ -23,7 +18,7 @@ export const RootLayout = (): ReactNode => {
   }, [isNavigating])
 
   return (
-    <NavigationProvider>
+    <NavigationProvider params={useParams()} search={useLocation().search} getRoutePath={useRoutePath()} navigateToPath={useNavigate()}>
       <Outlet />
       <ScrollRestoration />
     </NavigationProvider>

@@ -1,11 +1,15 @@
-import { Box, Divider } from '@mui/material'
 import { useTranslation } from '@rentlark/app-core'
 import { useSignIn, type ProviderBrowser } from '@rentlark/app-core/auth'
 import { ROUTE_PATHS } from '@rentlark/contract'
 import type { ReactNode } from 'react'
-import { ActionButton, NoticeView, StandalonePage } from '@/components'
+import styles from '@/components/auth/controls.module.css'
 import { LanguageButtons } from '@/components/auth/LanguageButtons'
+import { PhoneAppLink } from '@/components/auth/PhoneAppLink'
+import { SignInButton } from '@/components/auth/SignInButton'
 import { SignInForm } from '@/components/auth/SignInForm'
+import { SignInNotice } from '@/components/auth/SignInNotice'
+import { StandalonePage } from '@/components/StandalonePage'
+import { readRequestedPage } from '@/config/sign-in-redirects'
 
 const PROVIDER_BROWSER: ProviderBrowser = {
   redirectUri: location.origin + ROUTE_PATHS.signInCallback,
@@ -19,29 +23,30 @@ const PROVIDER_BROWSER: ProviderBrowser = {
   },
 }
 
-const SignIn = (): ReactNode => {
+export const SignIn = (): ReactNode => {
   const { t } = useTranslation()
-  const { form, providerAction, secondaryActions, notice } = useSignIn(PROVIDER_BROWSER)
+  const { step, form, providerAction, secondaryActions, notice } = useSignIn(PROVIDER_BROWSER)
+  const { path = '' } = readRequestedPage()
+  const isInvited = step === 'email' && path.startsWith(`${ROUTE_PATHS.enterInvite}/`)
 
   return (
-    <StandalonePage title={form.title} subtitle={form.description} footer={<LanguageButtons />}>
-      <NoticeView notice={notice} />
+    <StandalonePage title={form.title} subtitle={isInvited ? t('auth.invite.signInFirst') : form.description} footer={<LanguageButtons />}>
+      {notice && <SignInNotice notice={notice} />}
       {providerAction && (
         <>
-          <ActionButton action={providerAction} fullWidth />
-          <Divider sx={{ typography: 'body2', color: 'text.secondary' }}>{t('auth.or')}</Divider>
+          <SignInButton action={providerAction} />
+          <div className={styles.divider}>{t('auth.or')}</div>
         </>
       )}
       <SignInForm form={form} />
       {secondaryActions.length > 0 && (
-        <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-around', my: -1 }}>
+        <div className={styles.row}>
           {secondaryActions.map((action) => (
-            <ActionButton key={action.label} action={action} variant="text" />
+            <SignInButton key={action.label} action={action} variant="text" />
           ))}
-        </Box>
+        </div>
       )}
+      {isInvited && <PhoneAppLink path={path} />}
     </StandalonePage>
   )
 }
-
-export default SignIn

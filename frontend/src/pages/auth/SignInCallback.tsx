@@ -1,21 +1,21 @@
-import { LinearProgress } from '@mui/material'
 import { useSignInCallback } from '@rentlark/app-core/auth'
 import type { ReactNode } from 'react'
-import { ActionButton, NoticeView, StandalonePage } from '@/components'
+import styles from '@/components/auth/controls.module.css'
+import { SignInButton } from '@/components/auth/SignInButton'
 import { SignInForm } from '@/components/auth/SignInForm'
+import { SignInNotice } from '@/components/auth/SignInNotice'
+import { StandalonePage } from '@/components/StandalonePage'
 
-const SignInCallback = (): ReactNode => {
+export const SignInCallback = (): ReactNode => {
   const { title, form, notice, secondaryActions } = useSignInCallback()
   return (
     <StandalonePage title={title} subtitle={form?.description}>
-      <NoticeView notice={notice} />
+      {notice && <SignInNotice notice={notice} />}
       {form && <SignInForm form={form} />}
-      {!form && !notice && <LinearProgress aria-label={title} />}
+      {!form && !notice && <div role="progressbar" aria-label={title} className={styles.spinner} />}
       {secondaryActions.map((action) => (
-        <ActionButton key={action.label} action={action} fullWidth />
+        <SignInButton key={action.label} action={action} />
       ))}
     </StandalonePage>
   )
 }
-
-export default SignInCallback

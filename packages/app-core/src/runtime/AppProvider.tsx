@@ -1,4 +1,4 @@
-import { loadTranslator, selectLocale } from '@rentlark/lang'
+import { loadTranslator, selectLocale, type MessageSet } from '@rentlark/lang'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
@@ -9,15 +9,17 @@ import { RuntimeContext } from './runtime-context'
 
 interface AppProviderProps {
   runtime: Runtime
+  /** The translations that `children` need. */
+  messageSet?: MessageSet
   /** Shown until the session and the translations are loaded. */
   fallback: ReactNode
   children: ReactNode
 }
 
 /** Starts `runtime`, and provides it and the active translations. */
-export const AppProvider = ({ runtime, fallback, children }: AppProviderProps): ReactNode => {
+export const AppProvider = ({ runtime, messageSet = 'all', fallback, children }: AppProviderProps): ReactNode => {
   const { isRestored, language } = useStore(runtime.session.store)
-  const [translation, setTranslation] = useState<Translation | null>(null)
+  const [translation, setTranslation] = useState<(Translation & { messageSet: MessageSet }) | null>(null)
 
   useEffect(() => runtime.start(), [runtime])
   useUploadToasts(runtime, translation?.t)
@@ -25,18 +27,18 @@ export const AppProvider = ({ runtime, fallback, children }: AppProviderProps): 
   useEffect(() => {
     let isCurrent = true
     if (isRestored) {
-      void loadTranslator(language).then((translator) => {
+      void loadTranslator(language, messageSet).then((translator) => {
         if (isCurrent) {
-          setTranslation({ ...translator, locale: selectLocale(language, runtime.platform.deviceLocales) })
+          setTranslation({ ...translator, messageSet, locale: selectLocale(language, runtime.platform.deviceLocales) })
         }
       })
     }
     return () => {
       isCurrent = false
     }
-  }, [isRestored, language, runtime])
+  }, [isRestored, language, messageSet, runtime])
 
-  if (!isRestored || !translation) {
+  if (!isRestored || translation?.messageSet !== messageSet) {
     return fallback
   }
   return (

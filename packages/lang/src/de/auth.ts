@@ -51,6 +51,8 @@ export const auth = {
   invite: {
     description: 'Den 8-stelligen Code finden Sie in der Einladung der Firma.',
     linkDescription: 'Der Code aus Ihrem Link ist bereits eingetragen. Nehmen Sie die Einladung an, um beizutreten.',
+    signInFirst: 'Melden Sie sich an, um Ihre Einladung anzunehmen. Neu hier? Dabei entsteht Ihr Konto.',
+    openInApp: 'In der Rentlark-App öffnen',
     label: 'Einladungscode',
     submit: 'Einladung annehmen',
   },

@@ -49,6 +49,8 @@ export const auth = {
   invite: {
     description: 'You will find the 8-character code in the invite from the business.',
     linkDescription: 'The code from your link is filled in. Accept the invite to join the business.',
+    signInFirst: 'Sign in to accept your invite. New here? Signing in creates your account.',
+    openInApp: 'Open in the Rentlark app',
     label: 'Invite code',
     submit: 'Accept invite',
   },
