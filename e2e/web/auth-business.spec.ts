@@ -10,7 +10,10 @@ const enterInviteCode = async (page: Page, code: string): Promise<void> => {
   await page.getByRole('button', { name: 'Accept invite' }).click()
 }
 
-test('acceptance check 1: a new business opens its dashboard with zero counts and hints', async ({ server, openPage }) => {
+test('acceptance check 1: a new business opens its dashboard with zero counts and hints', async ({
+  server,
+  openPage,
+}) => {
   const user = await signInUser(server)
   const page = await openPage(user, undefined, { timezoneId: 'Asia/Calcutta' })
   await page.getByRole('main').getByRole('link', { name: 'Create business' }).click()
@@ -36,7 +39,11 @@ test('acceptance check 1: a new business opens its dashboard with zero counts an
   await expect(page.getByText('No pickups are due.')).toBeVisible()
   await expect(page.getByText('Add your first item')).toBeVisible()
   const { businessId } = (await user.getAccount()).memberships[0]!
-  expect(await user.getBusiness({ businessId })).toMatchObject({ currency: 'CHF', timeZone: 'Europe/Berlin', industryAddon: 'vehicles' })
+  expect(await user.getBusiness({ businessId })).toMatchObject({
+    currency: 'CHF',
+    timeZone: 'Europe/Berlin',
+    industryAddon: 'vehicles',
+  })
 })
 
 test('acceptance check 2: an invite code makes a second account an invited client', async ({ server, openPage }) => {
@@ -48,10 +55,16 @@ test('acceptance check 2: an invite code makes a second account an invited clien
   await enterInviteCode(page, `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase())
 
   await expect(page.getByRole('heading', { name: 'Onboarding', exact: true })).toBeVisible()
-  expect((await user.getAccount()).memberships).toMatchObject([{ businessName: 'Harbour Hire', role: 'client', onboarding: 'invited' }])
+  expect((await user.getAccount()).memberships).toMatchObject([
+    { businessName: 'Harbour Hire', role: 'client', onboarding: 'invited' },
+  ])
 })
 
-test('acceptance check 3: a code that was used through its share link is no longer valid', async ({ server, page, openPage }) => {
+test('acceptance check 3: a code that was used through its share link is no longer valid', async ({
+  server,
+  page,
+  openPage,
+}) => {
   const manager = await createManager(server)
   const { code, shareUrl, email } = await manager.createInvite({ body: { name: 'Carl', email: createTestEmail() } })
   await page.goto(shareUrl)

@@ -88,7 +88,7 @@ test('refuses a callback that this browser did not start', async ({ page }) => {
   await expect(page.getByRole('alert')).toHaveText(/^This sign-in has expired/)
 })
 
-test('shows a retry message on Sign-in while the server is unreachable', async ({ page }) => {
+test('shows a retry message on Sign-in until the server is reachable', async ({ page }) => {
   await page.route('**/api/**', (route) => route.abort())
   await page.goto('/')
   await expect(page.getByRole('alert')).toContainText('Rentlark cannot be reached.')

@@ -13,7 +13,9 @@ const expectDownloadWithin = async (page: Page, maxKilobytes: number): Promise<v
   console.log(`${test.info().title}: ${kilobytes.toFixed(1)} kB in ${scripts.length} files`)
 
   expect(kilobytes).toBeLessThanOrEqual(maxKilobytes)
-  expect(['Keep editing', 'Weiter bearbeiten'].filter((text) => scripts.some((script) => script.includes(text)))).toEqual(['Keep editing'])
+  expect(
+    ['Keep editing', 'Weiter bearbeiten'].filter((text) => scripts.some((script) => script.includes(text))),
+  ).toEqual(['Keep editing'])
 }
 
 test('Sign-in loads at most 200 kB of gzipped JavaScript', async ({ page }) => {
@@ -22,12 +24,15 @@ test('Sign-in loads at most 200 kB of gzipped JavaScript', async ({ page }) => {
   await expectDownloadWithin(page, 200)
 })
 
-// Only the wide list loads the data grid.
+// The target is 450 kB. The wide list misses it because of the data grid, and its limit only prevents further growth.
 for (const { viewport, maxKilobytes } of [
   { viewport: NARROW_VIEWPORT, maxKilobytes: 450 },
   { viewport: { width: 1440, height: 900 }, maxKilobytes: 560 },
 ]) {
-  test(`Bookings at ${viewport.width} px loads at most ${maxKilobytes} kB of gzipped JavaScript`, async ({ server, openPage }) => {
+  test(`Bookings at ${viewport.width} px loads at most ${maxKilobytes} kB of gzipped JavaScript`, async ({
+    server,
+    openPage,
+  }) => {
     const business = await createTestBusiness(server)
     await createBooking(business)
     const page = await openPage(business.manager, { name: 'bookings' }, { viewport })

@@ -3,7 +3,9 @@ import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('switches between businesses with different roles, and reopens the last one', async ({ server, openPage }) => {
   const manager = await createManager(server)
-  const client = await createClient(server, await createManager(server, { name: 'Alpine Vans' }), { email: manager.user.email })
+  const client = await createClient(server, await createManager(server, { name: 'Alpine Vans' }), {
+    email: manager.user.email,
+  })
   const page = await openPage(manager, { name: 'services' }, { viewport: NARROW_VIEWPORT })
   const menuButton = page.getByRole('button', { name: 'Menu' })
 
@@ -13,7 +15,16 @@ test('switches between businesses with different roles, and reopens the last one
   await expect(page).toHaveURL(`/b/${client.business.id}`)
   await menuButton.click()
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
-    'Home', 'Browse', 'Bookings', 'Invoices', 'Documents', 'Incidents', 'Inspections', 'Create business', 'Enter invite code', 'Settings',
+    'Home',
+    'Browse',
+    'Bookings',
+    'Invoices',
+    'Documents',
+    'Incidents',
+    'Inspections',
+    'Create business',
+    'Enter invite code',
+    'Settings',
   ])
 
   await page.goto('/')

@@ -28,7 +28,12 @@ export const GuestApp = (): ReactNode => {
 
   return (
     url && (
-      <NavigationProvider params={NO_PARAMS} search={url.search} getRoutePath={buildRoutePath} navigateToPath={navigateToPath}>
+      <NavigationProvider
+        params={NO_PARAMS}
+        search={url.search}
+        getRoutePath={buildRoutePath}
+        navigateToPath={navigateToPath}
+      >
         {url.pathname === ROUTE_PATHS.signInCallback ? <SignInCallback /> : <SignIn />}
       </NavigationProvider>
     )

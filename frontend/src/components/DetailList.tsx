@@ -9,7 +9,7 @@ export const DetailList = ({ rows }: { rows: DetailRow[] }): ReactNode => (
     component="dl"
     sx={{
       display: 'grid',
-      gridTemplateColumns: 'min(36%, 180px) minmax(0, 1fr)',
+      gridTemplateColumns: 'minmax(min-content, min(36%, 180px)) minmax(0, 1fr)',
       alignItems: 'baseline',
       columnGap: 2,
       rowGap: 1.5,

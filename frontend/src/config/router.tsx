@@ -32,22 +32,20 @@ const shellRoute: RouteObject = {
   children: [
     {
       ErrorBoundary: ErrorPage,
-      children: [
-        ...createRoutes('user', 'member', 'manager', 'client'),
-        { path: '*', Component: NotFound },
-      ],
+      children: [...createRoutes('user', 'member', 'manager', 'client'), { path: '*', Component: NotFound }],
     },
   ],
 }
 
-export const createRouter = (): DataRouter => createBrowserRouter([
-  {
-    Component: RootLayout,
-    ErrorBoundary: ErrorPage,
-    HydrateFallback: SplashScreen,
-    children: [
-      ...createRoutes('public'),
-      { Component: UserGuard, children: [{ index: true, Component: StartRedirect }, shellRoute] },
-    ],
-  },
-])
+export const createRouter = (): DataRouter =>
+  createBrowserRouter([
+    {
+      Component: RootLayout,
+      ErrorBoundary: ErrorPage,
+      HydrateFallback: SplashScreen,
+      children: [
+        ...createRoutes('public'),
+        { Component: UserGuard, children: [{ index: true, Component: StartRedirect }, shellRoute] },
+      ],
+    },
+  ])

@@ -1,4 +1,5 @@
 import { createTheme, type PaletteOptions } from '@mui/material'
+import type {} from '@mui/x-date-pickers/themeAugmentation'
 import { PALETTES, type Palette, type Tone } from '@rentlark/app-core'
 
 export const HEADER_HEIGHT = 56
@@ -38,6 +39,13 @@ const ACCENT_PROPS = { defaultProps: { color: 'secondary' } } as const
 const FOCUS_OUTLINE = { outline: '2px solid var(--mui-palette-secondary-main)', outlineOffset: 2 }
 const INSET_FOCUS_OUTLINE = { '&.Mui-focusVisible': { outlineOffset: -2 } }
 const POPUP_SURFACE = { border: '1px solid var(--mui-palette-divider)', boxShadow: '0 8px 24px rgb(0 0 0 / 14%)' }
+const OUTLINED_INPUT = {
+  styleOverrides: {
+    root: { backgroundColor: 'var(--mui-palette-background-paper)' },
+    input: { '&::placeholder': { opacity: 0.7 } },
+    notchedOutline: { borderColor: 'var(--mui-palette-outline)' },
+  },
+}
 
 export const theme = createTheme({
   cssVariables: true,
@@ -88,13 +96,8 @@ export const theme = createTheme({
       },
     },
     MuiLink: { defaultProps: { color: 'secondary', underline: 'hover' } },
-    MuiOutlinedInput: {
-      styleOverrides: {
-        root: { backgroundColor: 'var(--mui-palette-background-paper)' },
-        input: { '&::placeholder': { opacity: 0.7 } },
-        notchedOutline: { borderColor: 'var(--mui-palette-outline)' },
-      },
-    },
+    MuiOutlinedInput: OUTLINED_INPUT,
+    MuiPickersOutlinedInput: OUTLINED_INPUT,
     MuiFormControl: ACCENT_PROPS,
     MuiTextField: ACCENT_PROPS,
     MuiCheckbox: ACCENT_PROPS,

@@ -15,7 +15,13 @@ interface NavigationProviderProps {
 const hasPreviousPage = (): boolean => Boolean((history.state as { idx?: number } | null)?.idx)
 
 /** Implements the shared hooks' navigation on the browser's address. */
-export const NavigationProvider = ({ params, search, getRoutePath, navigateToPath, children }: NavigationProviderProps): ReactNode => {
+export const NavigationProvider = ({
+  params,
+  search,
+  getRoutePath,
+  navigateToPath,
+  children,
+}: NavigationProviderProps): ReactNode => {
   const query = useMemo<RouteValues>(() => Object.fromEntries(new URLSearchParams(search)), [search])
   // Lets several `updateQuery` calls before the next render add up.
   const latestQuery = useRef(query)

@@ -7,7 +7,14 @@ export const LanguageButtons = (): ReactNode => {
   return (
     <div role="group" aria-label={choice.label} className={styles.row}>
       {choice.options.map(({ value, label }) => (
-        <button key={value} type="button" className={styles.button} lang={value} aria-pressed={value === choice.value} onClick={() => choice.setValue(value)}>
+        <button
+          key={value}
+          type="button"
+          className={styles.button}
+          lang={value}
+          aria-pressed={value === choice.value}
+          onClick={() => choice.setValue(value)}
+        >
           {label}
         </button>
       ))}

@@ -10,7 +10,13 @@ interface SignInButtonProps {
 export const SignInButton = ({ action, variant = 'outlined' }: SignInButtonProps): ReactNode => {
   const { isPending, disabledReason, run } = useAction(action)
   return (
-    <button type="button" className={styles[variant]} disabled={disabledReason !== null} aria-busy={isPending} onClick={run}>
+    <button
+      type="button"
+      className={styles[variant]}
+      disabled={disabledReason !== null}
+      aria-busy={isPending}
+      onClick={run}
+    >
       {isPending && <span className={styles.spinner} />}
       {action.label}
     </button>

@@ -4,7 +4,11 @@ import styles from './controls.module.css'
 import { SignInButton } from './SignInButton'
 
 export const SignInNotice = ({ notice: { tone, title, actions } }: { notice: Notice }): ReactNode => (
-  <div role="alert" className={styles.notice} style={{ background: `var(--${tone}-background)`, color: `var(--${tone}-text)` }}>
+  <div
+    role="alert"
+    className={styles.notice}
+    style={{ background: `var(--${tone}-background)`, color: `var(--${tone}-text)` }}
+  >
     <span>{title}</span>
     {actions?.map((action) => (
       <SignInButton key={action.label} action={action} />

@@ -28,4 +28,3 @@ export const getInputAttributes = (field: Field): InputHTMLAttributes<HTMLInputE
       return {}
   }
 }
-

@@ -1,11 +1,10 @@
 import { Checkbox, FormControl, FormControlLabel, FormLabel, Radio } from '@mui/material'
 import { useTranslation, type Filter, type Option } from '@rentlark/app-core'
-import { dateSchema } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
-import { DateInput } from '../form/DateInput'
 import { PickerInput } from '../form/PickerInput'
 import { SelectInput } from '../form/SelectInput'
+import { DateFilter } from './DateFilter'
 
 const MAX_RADIO_COUNT = 8
 
@@ -75,12 +74,7 @@ export const FilterControl = ({ filter }: { filter: Filter }): ReactNode => {
         />
       )
     case 'date':
-      return (
-        <DateInput
-          {...inputProps}
-          onChange={(date) => (!date || dateSchema.safeParse(date).success) && setValue(date)}
-        />
-      )
+      return <DateFilter {...inputProps} />
     case 'picker':
       return <PickerInput {...inputProps} source={filter.source} />
   }

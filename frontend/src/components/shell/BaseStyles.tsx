@@ -8,7 +8,9 @@ const declareVariables = (values: Record<string, string>, prefix = ''): string =
     .join('')
 
 const declarePalette = ({ tones, ...colors }: Palette): string =>
-  [declareVariables(colors), ...Object.entries(tones).map(([name, tone]) => declareVariables(tone, `${name}-`))].join('')
+  [declareVariables(colors), ...Object.entries(tones).map(([name, tone]) => declareVariables(tone, `${name}-`))].join(
+    '',
+  )
 
 const PALETTE_RULES = `
   :root { ${declarePalette(PALETTES.light)} }

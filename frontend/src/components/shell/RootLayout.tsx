@@ -18,7 +18,12 @@ export const RootLayout = (): ReactNode => {
   }, [isNavigating])
 
   return (
-    <NavigationProvider params={useParams()} search={useLocation().search} getRoutePath={useRoutePath()} navigateToPath={useNavigate()}>
+    <NavigationProvider
+      params={useParams()}
+      search={useLocation().search}
+      getRoutePath={useRoutePath()}
+      navigateToPath={useNavigate()}
+    >
       <Outlet />
       <ScrollRestoration />
     </NavigationProvider>

@@ -30,7 +30,11 @@ export const SignIn = (): ReactNode => {
   const isInvited = step === 'email' && path.startsWith(`${ROUTE_PATHS.enterInvite}/`)
 
   return (
-    <StandalonePage title={form.title} subtitle={isInvited ? t('auth.invite.signInFirst') : form.description} footer={<LanguageButtons />}>
+    <StandalonePage
+      title={form.title}
+      subtitle={isInvited ? t('auth.invite.signInFirst') : form.description}
+      footer={<LanguageButtons />}
+    >
       {notice && <SignInNotice notice={notice} />}
       {providerAction && (
         <>

@@ -37,7 +37,6 @@ export const auth = {
     createBusiness:
       'Sie vermieten selbst. Legen Sie Ihren Katalog an, laden Sie Kunden ein und nehmen Sie Buchungen an.',
     enterInvite: 'Eine Firma hat Sie eingeladen, als Kunde oder in ihr Team.',
-    signOut: 'Abmelden',
   },
   business: {
     description: 'Sie werden Manager der Firma und können danach Ihr Team einladen.',

@@ -35,7 +35,6 @@ export const auth = {
     description: 'How would you like to start?',
     createBusiness: 'You rent things out. Set up your catalogue, invite clients and take bookings.',
     enterInvite: 'A business has invited you, as a client or as a member of its team.',
-    signOut: 'Sign out',
   },
   business: {
     description: 'You will be its manager, and can invite your team afterwards.',

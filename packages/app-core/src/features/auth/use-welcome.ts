@@ -1,4 +1,5 @@
-import { useAccount, useRuntime, useTranslation, type Action, type MenuEntry } from '../..'
+import { useAccount, useTranslation, type Action, type MenuEntry } from '../..'
+import { useSignOutAction } from '../settings/use-account-actions'
 
 export interface WelcomeModel {
   title: string
@@ -13,7 +14,7 @@ export interface WelcomeModel {
 /** The first screen of a user with no membership. */
 export const useWelcome = (): WelcomeModel => {
   const { t } = useTranslation()
-  const { session } = useRuntime()
+  const signOutAction = useSignOutAction()
   const { email } = useAccount().user
   return {
     title: t('auth.welcome.title'),
@@ -25,6 +26,6 @@ export const useWelcome = (): WelcomeModel => {
       route: { name },
     })),
     accountText: t('auth.signedInAs', { email }),
-    signOutAction: { label: t('auth.welcome.signOut'), perform: session.signOut, isAvailableOffline: true },
+    signOutAction,
   }
 }
