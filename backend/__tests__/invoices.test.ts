@@ -92,6 +92,15 @@ describe('drafts', () => {
     expect(await manager.issueInvoice({ invoiceId })).toMatchObject(expectedInvoice)
   })
 
+  test('is no longer issuable once its booking is cancelled', async () => {
+    const { manager, draft, invoiceId, bookingId } = await createDraft(await createTestBusiness(server))
+
+    await manager.cancelBooking({ bookingId })
+
+    expect(draft.isIssuable).toBe(true)
+    expect(await manager.getInvoice({ invoiceId })).toMatchObject({ lines: [], total: 0, isIssuable: false })
+  })
+
   test('counts the payment term from the local issue date, and keeps a chosen due date', async () => {
     server.clock.setTime('2031-03-01T12:00:00Z')
     const business = await createTestBusiness(server, { timeZone: 'Asia/Tokyo' })

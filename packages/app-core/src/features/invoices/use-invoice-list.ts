@@ -53,7 +53,7 @@ export const useInvoiceList = (): ListModel<Invoice> => {
   const form = useInvoiceForm()
   const statuses = INVOICE_STATUSES.filter((status) => isManager || status !== 'draft')
 
-  return useList('listInvoices', {
+  const list = useList('listInvoices', {
     title: t('navigation.invoices'),
     icon: 'invoices',
     emptyHint: t(isManager ? 'invoices.emptyHint' : 'invoices.clientEmptyHint'),
@@ -114,4 +114,11 @@ export const useInvoiceList = (): ListModel<Invoice> => {
     ]),
     getSummary: (invoice) => getSummary(invoice, { hasClientName: isManager }),
   })
+  const hasNoInvoices = list.query.data?.length === 0 && !list.isFiltered
+  return hasNoInvoices && !isManager
+    ? {
+        ...list,
+        actions: [{ label: t('navigation.browse'), icon: 'browse', variant: 'primary', route: { name: 'browse' } }],
+      }
+    : list
 }
