@@ -24,8 +24,6 @@ export const items = {
   bufferDays: 'Puffertage',
   bufferHint: 'Tage, die nach jeder Miete für Reinigung oder Prüfung frei bleiben. Sie werden nicht berechnet.',
   invalidYear: 'Geben Sie ein Jahr wie 2024 ein.',
-  newBooking: 'Neue Buchung',
-  requestBooking: 'Buchung anfragen',
   notBookable: 'Dieses Mietobjekt ist zurzeit nicht buchbar.',
   saved: 'Mietobjekt gespeichert',
   deleteTitle: '{{name}} löschen?',

@@ -24,8 +24,6 @@ export const items = {
   bufferDays: 'Buffer days',
   bufferHint: 'Days kept free after each rental, for cleaning or checks. They are not charged.',
   invalidYear: 'Enter a year like 2024.',
-  newBooking: 'New booking',
-  requestBooking: 'Request booking',
   notBookable: 'This item cannot be booked at the moment.',
   saved: 'Item saved',
   deleteTitle: 'Delete {{name}}?',

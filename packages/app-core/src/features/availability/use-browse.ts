@@ -110,7 +110,7 @@ export const useBrowse = (): BrowseModel => {
       partialAvailability: describeDays(item),
       route,
       action: isBookable
-        ? { label: t('items.requestBooking'), route: { name: 'newBooking', query: { itemId, start, end } } }
+        ? { label: t('bookings.add.client'), route: { name: 'newBooking', query: { itemId, start, end } } }
         : { label: t(item.status === 'available' ? 'availability.viewFreeDates' : 'availability.viewDetails'), route },
     }
   }

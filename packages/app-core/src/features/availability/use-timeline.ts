@@ -60,7 +60,7 @@ export const useTimeline = (): TimelineModel => {
     title: t('navigation.availability'),
     actions: [
       {
-        label: t('items.newBooking'),
+        label: t('bookings.add.manager'),
         icon: 'add',
         variant: 'primary',
         route: { name: 'newBooking', query: { itemId: filterQuery.itemId } },

@@ -80,7 +80,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
 
   const actions = compact<Action>([
     {
-      label: t(isManager ? 'items.newBooking' : 'items.requestBooking'),
+      label: t(isManager ? 'bookings.add.manager' : 'bookings.add.client'),
       icon: 'add',
       variant: 'primary',
       route: { name: 'newBooking', query: { itemId: item.id, start, end } },
