@@ -10,7 +10,7 @@ import {
   type OnboardingView,
 } from '@rentlark/app-core/onboarding'
 import type { MembershipDetail } from '@rentlark/contract'
-import type { ComponentType, ReactNode } from 'react'
+import { useEffect, type ComponentType, type ReactNode } from 'react'
 import {
   ActionButton,
   DetailList,
@@ -103,6 +103,9 @@ const VIEWS: Record<OnboardingView, ComponentType<ViewProps>> = {
 const OnboardingContent = ({ client }: { client: MembershipDetail }): ReactNode => {
   const onboarding = useOnboarding(client)
   const ActiveView = VIEWS[onboarding.view]
+  useEffect(() => {
+    window.scrollTo(0, 0)
+  }, [onboarding.view])
   return (
     <>
       {onboarding.stepper && <Stepper {...onboarding.stepper} />}

@@ -48,7 +48,13 @@ const DocumentView = ({ document }: DocumentProps): ReactNode => {
   )
 
   return (
-    <Page title={title} badges={badges} actions={actions} backRoute={{ name: 'documents' }}>
+    <Page
+      title={title}
+      subtitle={profileRows && document.clientName}
+      badges={badges}
+      actions={actions}
+      backRoute={{ name: 'documents' }}
+    >
       <NoticeView notice={notice} />
       <Columns aside={aside}>
         <Section title={t('documents.images')}>

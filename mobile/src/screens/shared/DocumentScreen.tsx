@@ -8,6 +8,8 @@ import {
 import type { ClientDocument } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import {
+  ActionBar,
+  Caption,
   DetailList,
   EmptyState,
   FormFields,
@@ -24,13 +26,16 @@ interface DocumentProps {
   detail: DocumentDetailModel
 }
 
-const DocumentContent = ({ document, detail }: DocumentProps): ReactNode => {
+const DocumentContent = ({ document, detail, children }: DocumentProps & { children: ReactNode }): ReactNode => {
   const { t } = useTranslation()
+  // Several large images would push the expiry out of sight, while Approve stays on the screen.
+  const imageSize = detail.canReview && document.imageKeys.length > 1 ? 'small' : 'large'
   return (
     <>
       <NoticeView notice={detail.notice} />
-      <ImageGallery imageKeys={document.imageKeys} label={detail.title} size="large" />
+      <ImageGallery imageKeys={document.imageKeys} label={detail.title} size={imageSize} />
       {document.imageKeys.length === 0 && <EmptyState icon="gallery" hint={t('documents.imagesDeleted')} />}
+      {children}
       {detail.profileRows && (
         <Section title={t('common.client')}>
           <DetailList rows={detail.profileRows} />
@@ -50,10 +55,11 @@ const ReviewView = ({ document, detail }: DocumentProps): ReactNode => {
       layout="form"
       footer={<FormFooter form={form} secondaryActions={[rejectAction]} />}
     >
-      <DocumentContent document={document} detail={detail} />
-      <Section title={form.title} description={form.description} actions={skipActions}>
+      <DocumentContent document={document} detail={detail}>
         <FormFields fields={form.fields} />
-      </Section>
+      </DocumentContent>
+      <Caption isCentered>{form.description}</Caption>
+      <ActionBar actions={skipActions} />
     </Screen>
   )
 }
@@ -65,10 +71,11 @@ const DocumentView = ({ document }: { document: ClientDocument }): ReactNode => 
     <ReviewView document={document} detail={detail} />
   ) : (
     <Screen title={detail.title} badges={detail.badges} actions={detail.actions}>
-      <DocumentContent document={document} detail={detail} />
-      <Section title={t('documents.document')}>
-        <DetailList rows={detail.rows} />
-      </Section>
+      <DocumentContent document={document} detail={detail}>
+        <Section title={t('documents.document')}>
+          <DetailList rows={detail.rows} />
+        </Section>
+      </DocumentContent>
     </Screen>
   )
 }

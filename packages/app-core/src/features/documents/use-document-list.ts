@@ -81,11 +81,17 @@ export const useDocumentList = (): DocumentListModel => {
         flex: 1.3,
         getCell: ({ createdAt }) => ({ text: formatter.formatDateTime(createdAt) }),
       },
-      { key: 'status', label: t('common.status'), getCell: (document) => ({ badges: getSummary(document).badges }) },
+      {
+        key: 'status',
+        label: t('common.status'),
+        flex: 1.2,
+        getCell: (document) => ({ badges: getSummary(document).badges }),
+      },
     ]),
     getSummary: (document) => {
-      const { lines = [], ...summary } = getSummary(document)
-      return { ...summary, lines: isManager ? [document.clientName, ...lines] : lines }
+      const summary = getSummary(document)
+      const details = [summary.title, ...(summary.lines ?? [])].join(' · ')
+      return isManager ? { ...summary, title: document.clientName, lines: [details] } : summary
     },
   })
   return { ...list, notice: useEligibilityNotice(ownMembership?.eligibility, membership.id) }

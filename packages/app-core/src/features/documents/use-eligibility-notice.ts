@@ -19,9 +19,23 @@ export const useEligibilityNotice = (
   const documentsToUpload = missingDocuments.filter(({ state }) => state !== 'pending')
   const hasPendingDocument = documentsToUpload.length < missingDocuments.length
   const isClientScreen = params.clientId === clientId
-  const onboardingAction: Action = isManager
-    ? { label: t('documents.eligibility.openClient'), route: { name: 'client', clientId } }
-    : { label: t('documents.eligibility.openOnboarding'), route: { name: 'onboarding' } }
+  const uploadActions = documentsToUpload.map(({ type }): Action => ({
+    label: t('documents.uploadType', { type: getTypeName(type) }),
+    route: getUploadRoute({ clientId, type }),
+  }))
+  const managerActions = compact<Action>([
+    !isOnboardingApproved &&
+      !isClientScreen && { label: t('documents.eligibility.openClient'), route: { name: 'client', clientId } },
+    hasPendingDocument && {
+      label: t('documents.review.openPending'),
+      route: { name: 'documents', query: { clientId, status: 'pending' } },
+    },
+    ...uploadActions,
+  ])
+  // Onboarding includes the uploads.
+  const clientActions: Action[] = isOnboardingApproved
+    ? uploadActions
+    : [{ label: t('documents.eligibility.openOnboarding'), route: { name: 'onboarding' } }]
 
   return {
     tone: 'warning',
@@ -30,18 +44,7 @@ export const useEligibilityNotice = (
       !isOnboardingApproved && t(`documents.eligibility.${membership.role}.onboarding`),
       ...missingDocuments.map(({ type, state }) => t(`documents.eligibility.${state}`, { type: getTypeName(type) })),
     ]),
-    actions: compact<Action>([
-      !isOnboardingApproved && !isClientScreen && onboardingAction,
-      isManager &&
-        hasPendingDocument && {
-          label: t('documents.review.openPending'),
-          route: { name: 'documents', query: { clientId, status: 'pending' } },
-        },
-      ...documentsToUpload.map(({ type }) => ({
-        label: t('documents.uploadType', { type: getTypeName(type) }),
-        route: getUploadRoute({ clientId, type }),
-      })),
-    ]),
+    actions: isManager ? managerActions : clientActions,
   }
 }
 

@@ -1,3 +1,4 @@
+import type { Route } from '@rentlark/contract'
 import { useRelatedList, useTranslation, type RelatedListModel } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
 
@@ -13,9 +14,10 @@ export const useRelatedDocuments = ({ clientId }: { clientId: string }): Related
     viewAllRoute: { name: 'documents', query: { clientId } },
     query: { clientId },
     getSummary: (document) => {
-      const summary = getSummary(document)
-      const reviewAction = { label: t('documents.review.open'), route: summary.route }
-      return { ...summary, actions: document.status === 'pending' ? [reviewAction] : [] }
+      // With `clientId`, the review returns here after this client's last pending document.
+      const route: Route = { name: 'document', documentId: document.id, query: { clientId } }
+      const actions = document.status === 'pending' ? [{ label: t('documents.review.open'), route }] : []
+      return { ...getSummary(document), route, actions }
     },
   })
 }

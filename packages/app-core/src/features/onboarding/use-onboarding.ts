@@ -1,5 +1,6 @@
 import type { MembershipDetail } from '@rentlark/contract'
 import { isProfileComplete } from '@rentlark/domain'
+import { useEffect } from 'react'
 import {
   compact,
   useApiQuery,
@@ -61,6 +62,13 @@ export const useOnboarding = (client: MembershipDetail): OnboardingModel => {
   const activeIndex = Math.min(steps.indexOf(requestedStep), steps.indexOf(unfinishedStep))
   const activeStep = status === 'unfinished' || status === 'rejected' ? steps[activeIndex] : undefined
   const view = activeStep ?? (status === 'termsChanged' ? 'terms' : 'summary')
+
+  useEffect(() => {
+    // Otherwise the last upload would move the screen on before the client sees that it has arrived.
+    if (view === 'documents' && query.step !== view) {
+      updateQuery({ step: view })
+    }
+  }, [query.step, updateQuery, view])
 
   const openNextStep = (): void => updateQuery({ step: steps[activeIndex + 1] })
   const openPreviousStep = (): void => updateQuery({ step: steps[activeIndex - 1] })
