@@ -3,6 +3,7 @@ import { markRenewedDocuments } from '../services/documents.service'
 import { deleteExpiredReservations } from '../services/reservations.service'
 import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
+import { deleteExpiredRequests } from './expired-requests.job'
 import { sendExpiryReminders } from './expiry-reminders.job'
 import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
@@ -27,6 +28,7 @@ export interface ScheduledJob {
 export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
+  deleteExpiredRequests: { cron: '30 3 * * *', run: deleteExpiredRequests },
   deleteExpiredReservations: { cron: '50 3 * * *', run: deleteExpiredReservations },
   markRenewedDocuments: { cron: '20 3 * * *', run: markRenewedDocuments },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },

@@ -1,4 +1,4 @@
-import type { DateRange, IsoDate } from './dates'
+import { formatIsoDate, type DateRange, type IsoDate } from './dates'
 import { createAmountFormatter, formatAmountInput, getCurrencySymbol } from './money'
 import { formatDecimalInput } from './numbers'
 
@@ -12,6 +12,8 @@ export interface Formatter {
   formatDateRange: (range: DateRange) => string
   /** `instant` is in epoch milliseconds, and is shown in the host's time zone. */
   formatDateTime: (instant: number) => string
+  /** Like `formatDateTime`, without the time. */
+  formatInstantDate: (instant: number) => string
   /** Returns the initial text of an amount field. */
   formatAmountInput: (amount: number | null | undefined) => string
   /** Returns the initial text of a number field. */
@@ -53,6 +55,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
     formatDate,
     formatDateRange,
     formatDateTime: (instant) => dateTimeFormat.format(instant),
+    formatInstantDate: (instant) => formatDate(formatIsoDate(new Date(instant))),
     formatAmountInput: (amount) => (typeof amount === 'number' ? formatAmountInput(amount, currency, locale) : ''),
     formatNumberInput: (value) => (typeof value === 'number' ? formatDecimalInput(value, locale) : ''),
   }

@@ -1,3 +1,4 @@
+import { Box } from '@mui/material'
 import type { FormModel } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { FormView, Section } from '@/components'
@@ -5,6 +6,8 @@ import { FormView, Section } from '@/components'
 /** A panel that is one form, for a page that has several. */
 export const FormSection = ({ form }: { form: FormModel }): ReactNode => (
   <Section title={form.title} description={form.description}>
-    <FormView form={form} />
+    <Box sx={{ pt: 1 }}>
+      <FormView form={form} />
+    </Box>
   </Section>
 )

@@ -68,5 +68,7 @@ const ClientDetail = ({ client }: { client: MembershipDetail }): ReactNode => {
 }
 
 export const ClientScreen = (): ReactNode => (
-  <QueryView query={useClient()}>{(client) => <ClientDetail client={client} />}</QueryView>
+  <QueryView query={useClient()} title={useTranslation().t('common.client')}>
+    {(client) => <ClientDetail client={client} />}
+  </QueryView>
 )

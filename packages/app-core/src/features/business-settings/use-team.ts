@@ -66,11 +66,11 @@ export const useTeam = (): RelatedListModel => {
       badges: compact<Badge>([
         manager.id === membership.id && { label: t('businessSettings.team.you'), tone: 'accent' },
       ]),
-      actions: [manager.id === membership.id ? leaveAction : createRemoveAction(manager)],
+      menuActions: [manager.id === membership.id ? leaveAction : createRemoveAction(manager)],
     }),
   })
   const data = team.query.data?.map((record, _index, records) =>
-    records.length > 1 ? record : { ...record, actions: [] },
+    records.length > 1 ? record : { ...record, menuActions: [] },
   )
   return { ...team, query: { ...team.query, data } }
 }

@@ -1,5 +1,4 @@
 import type { Membership, MembershipDetail } from '@rentlark/contract'
-import { formatIsoDate } from '@rentlark/domain'
 import {
   compact,
   useApiQuery,
@@ -14,6 +13,7 @@ import {
 import { getOnboardingBadge } from './onboarding-badge'
 import { useClientActions } from './use-client-actions'
 import { useContactActions } from './use-contact-actions'
+import { createOptionalRow, useProfileRows } from './use-profile-rows'
 
 interface ClientSection {
   title: string
@@ -38,16 +38,15 @@ export const useClient = (): QueryModel<MembershipDetail> =>
 
 export const useClientDetail = (client: MembershipDetail): ClientDetailModel => {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatInstantDate } = useFormatter()
   const clientActions = useClientActions(client)
   const contactActions = useContactActions(client)
   const actions = isCurrentClient(client) ? clientActions : { main: [], menu: [], contact: [], profile: [] }
-  const createRow = (label: string, text: string | null): DetailRow =>
-    text ? { label, text } : { label, secondaryText: t('clients.notProvided') }
+  const profileRows = useProfileRows(client)
 
   return {
     title: client.name,
-    subtitle: `${t('clients.joinedAt')} ${formatDate(formatIsoDate(new Date(client.joinedAt)))}`,
+    subtitle: `${t('clients.joinedAt')} ${formatInstantDate(client.joinedAt)}`,
     badges: client.archivedAt
       ? [{ label: t('clients.archived'), tone: 'neutral' }]
       : compact<Badge>([
@@ -58,17 +57,18 @@ export const useClientDetail = (client: MembershipDetail): ClientDetailModel => 
     menuActions: actions.menu,
     contact: {
       title: t('clients.contact'),
-      rows: [createRow(t('common.phone'), client.phone), createRow(t('common.email'), client.email)],
+      rows: [
+        createOptionalRow(t, t('common.phone'), client.phone),
+        createOptionalRow(t, t('common.email'), client.email),
+      ],
       actions: [...contactActions, ...actions.contact],
     },
     profile: {
       title: t('clients.profile'),
       actions: actions.profile,
       rows: compact([
-        createRow(t('clients.legalName'), client.legalName),
-        createRow(t('clients.dateOfBirth'), client.dateOfBirth && formatDate(client.dateOfBirth)),
-        createRow(t('clients.address'), client.address),
-        client.rejectionReason && createRow(t('clients.review.reason'), client.rejectionReason),
+        ...profileRows,
+        client.rejectionReason && createOptionalRow(t, t('clients.review.reason'), client.rejectionReason),
       ]),
     },
   }

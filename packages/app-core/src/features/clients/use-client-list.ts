@@ -1,5 +1,5 @@
 import type { Membership, Route } from '@rentlark/contract'
-import { formatIsoDate, ONBOARDING_STATES } from '@rentlark/domain'
+import { ONBOARDING_STATES } from '@rentlark/domain'
 import { compact, useFormatter, useList, useTranslation, type ListModel } from '../..'
 import { getOnboardingBadge } from './onboarding-badge'
 
@@ -7,7 +7,7 @@ const getClientRoute = ({ id }: Membership): Route => ({ name: 'client', clientI
 
 export const useClientList = (): ListModel<Membership> => {
   const { t } = useTranslation()
-  const { formatDate } = useFormatter()
+  const { formatInstantDate } = useFormatter()
 
   return useList('listMemberships', {
     title: t('navigation.clients'),
@@ -40,7 +40,7 @@ export const useClientList = (): ListModel<Membership> => {
           route: getClientRoute(client),
         }),
       },
-      { key: 'email', label: t('common.email'), flex: 1.8, getCell: ({ email }) => ({ text: email }) },
+      { key: 'email', label: t('common.email'), flex: 2.2, getCell: ({ email }) => ({ text: email }) },
       { key: 'phone', label: t('common.phone'), flex: 1.2, getCell: ({ phone }) => ({ text: phone }) },
       {
         key: 'onboarding',
@@ -51,7 +51,7 @@ export const useClientList = (): ListModel<Membership> => {
         key: 'joinedAt',
         label: t('clients.joinedAt'),
         isSortable: true,
-        getCell: ({ joinedAt }) => ({ text: formatDate(formatIsoDate(new Date(joinedAt))) }),
+        getCell: ({ joinedAt }) => ({ text: formatInstantDate(joinedAt) }),
       },
     ],
     getSummary: (client) => ({

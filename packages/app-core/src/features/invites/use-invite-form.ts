@@ -6,6 +6,7 @@ import {
   useApi,
   useAppForm,
   useEditedRecord,
+  useFormatter,
   useNavigation,
   useTranslation,
   type Action,
@@ -46,7 +47,8 @@ export const useInvitedClient = (): QueryModel<Membership | null> => {
 export const useInviteForm = (client: Membership | null): InviteFormModel => {
   const { t } = useTranslation()
   const { query, goBack } = useNavigation()
-  const { formatDay, createCopyAction, createShareAction } = useInvitePresenter()
+  const { formatInstantDate } = useFormatter()
+  const { createCopyAction, createShareAction } = useInvitePresenter()
   const api = useApi()
   const [invite, setInvite] = useState<Invite | null>(null)
   const role: Role = query.role === 'manager' ? 'manager' : 'client'
@@ -91,7 +93,7 @@ export const useInviteForm = (client: Membership | null): InviteFormModel => {
         copyAction: createCopyAction(t('invites.copyLink'), invite.shareUrl),
       },
       validity: t(requiresMatchingEmail(invite) ? 'invites.matchingAccount' : 'invites.anyAccount', {
-        date: formatDay(invite.expiresAt),
+        date: formatInstantDate(invite.expiresAt),
       }),
       actions: compact<Action>([
         {

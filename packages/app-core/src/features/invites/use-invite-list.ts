@@ -1,11 +1,12 @@
 import type { Invite } from '@rentlark/contract'
 import { INVITE_STATUSES, ROLES } from '@rentlark/domain'
-import { useList, useTranslation, type ListModel } from '../..'
+import { useFormatter, useList, useTranslation, type Badge, type ListModel } from '../..'
 import { isInviteUsable, useInvitePresenter } from './use-invite-presenter'
 
 export const useInviteList = (): ListModel<Invite> => {
   const { t } = useTranslation()
-  const { formatDay, getSummary, getRowActions } = useInvitePresenter()
+  const { formatInstantDate } = useFormatter()
+  const { getSummary, getRowActions } = useInvitePresenter()
 
   return useList('listInvites', {
     title: t('invites.title'),
@@ -42,7 +43,9 @@ export const useInviteList = (): ListModel<Invite> => {
         flex: 1.6,
         getCell: (invite) => ({
           text: invite.code,
-          secondaryText: isInviteUsable(invite) ? t('invites.validUntil', { date: formatDay(invite.expiresAt) }) : null,
+          secondaryText: isInviteUsable(invite)
+            ? t('invites.validUntil', { date: formatInstantDate(invite.expiresAt) })
+            : null,
         }),
       },
       { key: 'status', label: t('common.status'), getCell: (invite) => ({ badges: getSummary(invite).badges }) },
@@ -50,13 +53,14 @@ export const useInviteList = (): ListModel<Invite> => {
         key: 'createdAt',
         label: t('invites.createdAt'),
         isSortable: true,
-        getCell: ({ createdAt }) => ({ text: formatDay(createdAt) }),
+        getCell: ({ createdAt }) => ({ text: formatInstantDate(createdAt) }),
       },
     ],
-    getSummary: (invite) => ({
-      ...getSummary(invite),
-      trailingText: invite.role === 'manager' ? t('navigation.roles.manager') : undefined,
-    }),
+    getSummary: (invite) => {
+      const { badges = [], ...summary } = getSummary(invite)
+      const roleBadge: Badge = { label: t('navigation.roles.manager'), tone: 'accent' }
+      return { ...summary, badges: invite.role === 'manager' ? [...badges, roleBadge] : badges }
+    },
     getRowActions,
   })
 }

@@ -1,5 +1,4 @@
 import type { Invite } from '@rentlark/contract'
-import { formatIsoDate } from '@rentlark/domain'
 import {
   compact,
   useApi,
@@ -17,7 +16,6 @@ const STATUS_TONES = { open: 'info', used: 'success', revoked: 'neutral', expire
 >
 
 interface InvitePresenter {
-  formatDay: (instant: number) => string
   getSummary: (invite: Invite) => RecordSummary
   createCopyAction: (label: string, text: string) => Action
   /** Null where the platform has no share sheet. */
@@ -33,8 +31,6 @@ export const useInvitePresenter = (): InvitePresenter => {
   const { copyText, shareText } = useRuntime().platform
   const api = useApi()
 
-  const formatDay = (instant: number): string => formatter.formatDate(formatIsoDate(new Date(instant)))
-
   const getSummary = (invite: Invite): RecordSummary => {
     const status = invite.isExpired ? 'expired' : invite.status
     return {
@@ -42,7 +38,8 @@ export const useInvitePresenter = (): InvitePresenter => {
       title: invite.name,
       lines: compact([
         invite.email,
-        isInviteUsable(invite) && `${invite.code} · ${t('invites.validUntil', { date: formatDay(invite.expiresAt) })}`,
+        isInviteUsable(invite) &&
+          `${invite.code} · ${t('invites.validUntil', { date: formatter.formatInstantDate(invite.expiresAt) })}`,
       ]),
       badges: [{ label: t(`invites.statuses.${status}`), tone: STATUS_TONES[status] }],
       route:
@@ -92,5 +89,5 @@ export const useInvitePresenter = (): InvitePresenter => {
     ])
   }
 
-  return { formatDay, getSummary, createCopyAction, createShareAction, getRowActions }
+  return { getSummary, createCopyAction, createShareAction, getRowActions }
 }
