@@ -53,6 +53,11 @@ test('acceptance check 7: a declined card shows an error, and the invoice stays 
 test('Back cancels a checkout, and a late success of the next one shows its receipt', async ({ server, openPage }) => {
   const { manager, invoiceId } = await createInvoicedBusiness(server, 5004, { currency: 'JPY' })
   const page = await openPage(manager, { name: 'invoice', invoiceId })
+  // This processor also isolates its page from the window that opened it.
+  await page.route('**/checkouts/*', async (route) => {
+    const response = await route.fetch({ maxRedirects: 0 })
+    await route.fulfill({ response, headers: { ...response.headers(), 'cross-origin-opener-policy': 'same-origin' } })
+  })
 
   await getButton(page, 'Take card payment').click()
   await expect(getButton(page, 'Pay now')).toBeVisible()

@@ -15,6 +15,7 @@ const CheckoutReturn = (): ReactNode => {
 
   useEffect(() => {
     if (isPhoneCheckout) {
+      // A browser can refuse this without a user gesture, so the page also has a button.
       location.assign(PHONE_CHECKOUT_RETURN_URI)
     } else if (businessId && invoiceId && intentId) {
       storeCheckout({ invoiceId, intentId, exit: 'returned' })

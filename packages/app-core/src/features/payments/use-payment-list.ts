@@ -48,7 +48,7 @@ export const usePaymentList = (): ListModel<Payment> => {
       isManager && {
         key: 'client',
         label: t('common.client'),
-        flex: 1.25,
+        flex: 1.15,
         getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
       },
       {
@@ -62,7 +62,7 @@ export const usePaymentList = (): ListModel<Payment> => {
         flex: 1.05,
         getCell: ({ method, reference }) => ({ text: t(`payments.methods.${method}`), secondaryText: reference }),
       },
-      { key: 'status', label: t('common.status'), flex: 1.1, getCell: (payment) => ({ badges: [getBadge(payment)] }) },
+      { key: 'status', label: t('common.status'), flex: 1.2, getCell: (payment) => ({ badges: [getBadge(payment)] }) },
       {
         key: 'amount',
         label: t('common.amount'),
