@@ -22,7 +22,7 @@ export const Stepper = ({ steps, activeIndex }: StepperProps): ReactNode => (
       <Step
         key={label}
         aria-current={index === activeIndex ? 'step' : undefined}
-        sx={{ minWidth: 0, px: 0.25, hyphens: 'auto' }}
+        sx={{ minWidth: 0, px: 0.25, overflowWrap: 'normal' }}
       >
         <StepLabel>{label}</StepLabel>
       </Step>
