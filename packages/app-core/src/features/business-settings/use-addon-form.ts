@@ -23,7 +23,7 @@ export const useAddonForm = (): FormModel => {
         type: 'tags',
         label: t('businessSettings.addon.requiredDocuments'),
         hint: t('businessSettings.addon.requiredDocumentsHint'),
-        options: listDocumentTypeOptions(t, values.requiredDocTypes),
+        options: listDocumentTypeOptions(t, requiredDocTypes),
       },
       checklist: {
         type: 'tags',
