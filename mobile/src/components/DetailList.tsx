@@ -20,7 +20,7 @@ const DetailRowView = ({ row }: { row: DetailRow }): ReactNode => {
       <View style={styles.value}>
         {imageKey !== undefined && <MediaImage imageKey={imageKey} width={40} />}
         <View style={styles.texts}>
-          {(Boolean(text) || badges.length === 0) && (
+          {(Boolean(text) || (badges.length === 0 && !secondaryText)) && (
             <Text variant={route ? 'titleSmall' : 'bodyMedium'} selectable={!route} style={route && styles.link}>
               {text || '–'}
             </Text>
