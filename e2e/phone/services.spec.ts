@@ -28,7 +28,7 @@ test('adds, edits and deletes a service, and the list shows each change', async 
   await expect(getText(page, 'Offer extras such as delivery')).toBeVisible()
 })
 
-test('asks before typed text is lost', async ({ server, openPage }) => {
+test('asks before typed text is lost, also after a failed save', async ({ server, openPage }) => {
   const page = await openPage(await createManager(server), { name: 'services' })
   await page.getByRole('button', { name: 'Add service' }).click()
   await page.getByRole('textbox', { name: 'Name' }).fill('Delivery')
@@ -37,6 +37,8 @@ test('asks before typed text is lost', async ({ server, openPage }) => {
   await page.getByRole('button', { name: 'Keep editing' }).click()
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Delivery')
 
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByRole('alert')).toHaveText('This is required.')
   await page.getByRole('button', { name: 'Back' }).click()
   await page.getByRole('button', { name: 'Discard' }).click()
   await expect(page.getByRole('heading', { name: 'Services' })).toBeVisible()

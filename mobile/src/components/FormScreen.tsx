@@ -8,7 +8,7 @@ import { FormFooter, type FormFooterProps } from './FormFooter'
 /** Asks before the user leaves the screen while `form` has unsaved changes. */
 export const useDiscardGuard = (form: FormModel): void => {
   const { dispatch } = useStackNavigation()
-  usePreventRemove(form.hasUnsavedChanges(), async ({ data }) => {
+  usePreventRemove(form.isDirty, async ({ data }) => {
     if (await form.confirmDiscard()) {
       dispatch(data.action)
     }

@@ -34,13 +34,12 @@ const getEntryPath = ({ name, params }: StackEntry): string =>
 const isSameEntry = (entry: StackEntry, other: StackEntry | undefined): boolean =>
   other !== undefined && getEntryPath(entry) === getEntryPath(other)
 
-/** Whether `entry` starts a new stack. A stack never holds screens of two businesses. */
+/** Whether `entry` starts a new stack. Back never leads from a business to another one, or to Welcome. */
 const isStackRoot = (stack: StackEntry[], entry: StackEntry): boolean => {
   const { businessId } = entry.params.pathParams
-  return (
-    ROOT_ROUTE_NAMES.includes(entry.name) ||
-    (businessId !== undefined && !stack.some(({ params }) => params.pathParams.businessId === businessId))
-  )
+  const isOutsideBusiness = ({ name, params }: StackEntry): boolean =>
+    name === 'welcome' || (params.pathParams.businessId ?? businessId) !== businessId
+  return ROOT_ROUTE_NAMES.includes(entry.name) || (businessId !== undefined && stack.some(isOutsideBusiness))
 }
 
 export const createResetAction = (entry: StackEntry): NavigationAction => CommonActions.reset({ routes: [entry] })

@@ -29,6 +29,8 @@ export interface FormModel {
   /** A failure that is not shown beside a field. */
   errorMessage: string | null
   isSubmitting: boolean
+  /** Whether a value differs from its initial one. Unlike `hasUnsavedChanges`, this is safe to read in a render. */
+  isDirty: boolean
   disabledReason: string | null
   /** Resolves to whether the form was saved. Never rejects. */
   submit: (intent?: string) => Promise<boolean>
@@ -172,6 +174,7 @@ export const useAppForm = <Values extends FieldValues, Input>(
     ),
     errorMessage: failure?.message ?? null,
     isSubmitting,
+    isDirty,
     disabledReason: definition.isAvailableOffline ? null : offlineReason,
     submit,
     hasUnsavedChanges,
