@@ -1,34 +1,42 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useLocation } from 'react-router'
 import { useRegisterSW } from 'virtual:pwa-register/react'
-import { hasUnsavedForm } from './use-unsaved-changes'
 
 const UPDATE_CHECK_INTERVAL_MS = 3_600_000
+const ACTIVATION_TIMEOUT_MS = 5000
 
-/** Registers the service worker. A new release takes over when the user opens another page, where nothing is typed yet. */
-export const useServiceWorker = (): void => {
+/**
+ * Registers the service worker, and reloads into a new release when the user opens another page. Returns true
+ * meanwhile. The page must then not render: Chromium postpones the activation while the old worker gets requests.
+ */
+export const useServiceWorker = (): boolean => {
   const { pathname } = useLocation()
   const [registration, setRegistration] = useState<ServiceWorkerRegistration>()
-  const releaseState = useRef<'current' | 'activating' | 'replaced'>('current')
+  const [checkedPathname, setCheckedPathname] = useState(pathname)
+  const [updateState, setUpdateState] = useState<'idle' | 'running' | 'timedOut'>('idle')
+  const [isWorkerReplaced, setIsWorkerReplaced] = useState(false)
   const { updateServiceWorker } = useRegisterSW({
     onRegisteredSW: (_url, result) => setRegistration(result),
     // The default reloads every tab at once.
     onNeedReload: () => undefined,
   })
 
+  if (pathname !== checkedPathname) {
+    setCheckedPathname(pathname)
+    if (isWorkerReplaced || (updateState === 'idle' && registration?.waiting && navigator.serviceWorker.controller)) {
+      setUpdateState('running')
+    }
+  }
+
   useEffect(() => {
     if (!registration) {
       return
     }
     const { serviceWorker } = navigator
-    let isFirstInstallation = serviceWorker.controller === null
+    let hadController = serviceWorker.controller !== null
     const handleControllerChange = (): void => {
-      if (releaseState.current === 'activating' && !hasUnsavedForm()) {
-        location.reload()
-      } else if (!isFirstInstallation) {
-        releaseState.current = 'replaced'
-      }
-      isFirstInstallation = false
+      setIsWorkerReplaced(hadController)
+      hadController = true
     }
     // A check fails while offline, and the next one repeats it.
     const timer = setInterval(() => registration.update().catch(() => undefined), UPDATE_CHECK_INTERVAL_MS)
@@ -39,13 +47,18 @@ export const useServiceWorker = (): void => {
     }
   }, [registration])
 
-  const applyRelease = useEffectEvent(() => {
-    if (registration?.waiting && navigator.serviceWorker.controller) {
-      releaseState.current = 'activating'
-      void updateServiceWorker()
-    } else if (releaseState.current === 'replaced') {
-      location.reload()
+  useEffect(() => {
+    if (updateState !== 'running') {
+      return
     }
-  })
-  useEffect(() => applyRelease(), [pathname])
+    if (isWorkerReplaced) {
+      location.reload()
+      return
+    }
+    void updateServiceWorker()
+    const timer = setTimeout(() => setUpdateState('timedOut'), ACTIVATION_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [isWorkerReplaced, updateServiceWorker, updateState])
+
+  return updateState === 'running'
 }

@@ -1,4 +1,4 @@
-import { Box, Button } from '@mui/material'
+import { Box, Button, LinearProgress } from '@mui/material'
 import { BusinessContext, useBusinessScope, useTranslation } from '@rentlark/app-core'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { Outlet, useLocation, useParams } from 'react-router'
@@ -23,7 +23,7 @@ export const AppShell = (): ReactNode => {
   const mainRef = useRef<HTMLElement>(null)
   const focusedPathname = useRef(pathname)
   useUnsavedChangesPrompt()
-  useServiceWorker()
+  const isUpdating = useServiceWorker()
 
   // A toast is often first needed when the network has just failed.
   useEffect(() => void import('./toasts').catch(() => undefined), [])
@@ -36,7 +36,7 @@ export const AppShell = (): ReactNode => {
   }, [pathname])
 
   // The key keeps one record's state from carrying over to the next.
-  const page = <Outlet key={pathname} />
+  const page = isUpdating ? <LinearProgress aria-label={t('common.loading')} /> : <Outlet key={pathname} />
 
   return (
     <BusinessContext value={scope.data ?? null}>
