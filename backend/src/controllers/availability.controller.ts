@@ -23,6 +23,7 @@ import {
   selectReservations,
   STOCK_COLUMNS,
 } from '../services/item-usage.service'
+import { ITEM_PRICE_COLUMNS } from '../services/pricing-rules.service'
 
 const ITEM_ORDER = { keys: [items.name, items.id], isDescending: false }
 const BATCH_GROWTH_FACTOR = 3
@@ -93,8 +94,7 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
       ...STOCK_COLUMNS,
       code: items.code,
       attrs: items.attrs,
-      dailyRate: items.dailyRate,
-      deposit: items.deposit,
+      ...ITEM_PRICE_COLUMNS,
       imageKeys: items.imageKeys,
       reservations: selectReservations(matchReservationPeriod(range)),
     },

@@ -5,6 +5,7 @@ import {
   isItemBookable,
   isStartFixed,
   listDocumentWarnings,
+  resolveBillingOptions,
   summarizeBilling,
 } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
@@ -68,7 +69,11 @@ export const quoteBooking: Handler<'quoteBooking'> = async (context, { body }) =
     resolveSelection(context, body, booking),
     clientId ? loadClientWithDocuments(context, clientId) : null,
   ])
-  const terms = priceTerms({ start: body.start, end: body.end, ...lines })
+  const terms = priceTerms(
+    context,
+    { start: body.start, end: body.end, ...lines, ...resolveBillingOptions(body, booking) },
+    booking,
+  )
   const itemsToHandOver = booking && isStartFixed(booking) ? addedItems : itemSources
   return {
     subtotal: terms.subtotal,

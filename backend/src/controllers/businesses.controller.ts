@@ -11,6 +11,7 @@ import { createBookingNumberSequence } from '../services/booking-numbers.service
 import { refreshBookingSearch } from '../services/booking-search.service'
 import { createBusinessContext, lockBusiness, presentBusiness } from '../services/businesses.service'
 import { insertMembership } from '../services/memberships.service'
+import { assertTaxRateExists } from '../services/pricing-rules.service'
 import { assertTimeZone } from '../services/time-zones.service'
 import { getMemberName, lockUser } from '../services/user-profiles.service'
 
@@ -76,6 +77,7 @@ export const updateBusiness: Handler<'updateBusiness'> = async (context, { body:
       reason: 'currency_fixed',
     })
   }
+  await assertTaxRateExists(context, fields.defaultTaxRateId)
   const hasNewTerms = terms !== undefined && terms !== current.terms
   const termsVersion = business.termsVersion + (hasNewTerms ? 1 : 0)
   const update = { ...switchAddon(business, fields.industryAddon ?? business.industryAddon), ...fields, termsVersion }

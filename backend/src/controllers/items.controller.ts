@@ -17,6 +17,7 @@ import {
   rethrowDuplicateCode,
 } from '../services/items.service'
 import { attachMedia, replaceMedia } from '../services/media.service'
+import { assertTaxRateExists } from '../services/pricing-rules.service'
 
 const matchListedItems = (context: MemberContext): SQL | undefined =>
   and(
@@ -58,6 +59,7 @@ export const listCategories: Handler<'listCategories'> = (context, { query }) =>
 }
 
 export const createItem: Handler<'createItem'> = async (context, { body }) => {
+  await assertTaxRateExists(context, body.taxRateId)
   // The initial meter value has no known reading time, so any inspection replaces it.
   const { attrs } = resolveAttributes(context, body.attrs)
   const item = getSingleRow(
@@ -87,6 +89,7 @@ export const getItem: Handler<'getItem'> = async (context, { params: { itemId } 
 }
 
 export const updateItem: Handler<'updateItem'> = async (context, { params, body }) => {
+  await assertTaxRateExists(context, body.taxRateId)
   const item = await lockItem(context, params.itemId)
   const { attrs, meterReadAt } = resolveAttributes(context, body.attrs, item)
   const update = { ...body, attrs }

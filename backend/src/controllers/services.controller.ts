@@ -9,6 +9,7 @@ import { serviceOptions, type ServiceOptionRow } from '../models/services.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
 import { matchOpenBookings } from '../services/booking-conditions.service'
+import { assertTaxRateExists } from '../services/pricing-rules.service'
 
 const describeService = ({ id, name }: ServiceOptionRow): AuditSubject => ({
   recordType: 'service',
@@ -43,6 +44,7 @@ export const listServices: Handler<'listServices'> = (context, { query }) =>
   })
 
 export const createService: Handler<'createService'> = async (context, { body }) => {
+  await assertTaxRateExists(context, body.taxRateId)
   const service = getSingleRow(
     await context.db
       .insert(serviceOptions)
@@ -63,6 +65,7 @@ export const getService: Handler<'getService'> = async (context, { params: { ser
   )
 
 export const updateService: Handler<'updateService'> = async (context, { params, body }) => {
+  await assertTaxRateExists(context, body.taxRateId)
   const service = await lockService(context, params.serviceId)
   const changes = diffFields(service, body)
   if (changes) {

@@ -1,16 +1,37 @@
-import type { BookingDetail, BookingService, PendingChange } from '@rentlark/contract'
-import type { BookingStatus, ServiceUnit } from '@rentlark/domain'
-import { isNotNull, sql } from 'drizzle-orm'
-import { boolean, check, date, index, integer, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import type { BookingDetail, PendingChange } from '@rentlark/contract'
+import type { BillingPeriod, BookingStatus, Discount, RenewalFailure, SeasonTerms, ServiceUnit } from '@rentlark/domain'
+import { isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
-import { amount, createSearchIndex, idColumn, instant } from './columns'
-import { items } from './items.model'
+import { amount, createSearchIndex, idColumn, instant, percentage } from './columns'
+import { itemRateColumns, items } from './items.model'
 import { memberships } from './memberships.model'
 import { serviceOptions } from './services.model'
 
-interface StoredChange extends PendingChange {
-  services: (BookingService & { taxRate: number })[]
-}
+type ScheduleColumns = Record<'status' | 'start' | 'end' | 'autoRenew' | 'nextBillingDate', SQLWrapper>
+
+/** Matches the bookings that have a period left to invoice, or that renew. */
+export const matchRecurringWork = ({ status, start, end, autoRenew, nextBillingDate }: ScheduleColumns): SQL =>
+  sql`${status} in ('confirmed', 'active') and (${autoRenew} or ${nextBillingDate} < ${end} or ${nextBillingDate} = ${start})`
+
+/** The day on which a booking of `matchRecurringWork` is next invoiced or renewed. */
+export const selectRecurringWorkDate = ({ end, nextBillingDate }: ScheduleColumns): SQL =>
+  sql`least(${nextBillingDate}, ${end})`
+
+/** A copy of a tax rate, so that its edit never rewrites a booking. */
+export const lineTaxColumns = { taxRate: percentage().notNull().default(0), taxName: text() }
 
 export const bookings = pgTable(
   'bookings',
@@ -18,16 +39,25 @@ export const bookings = pgTable(
     id: idColumn(),
     businessId: uuid().notNull(),
     number: integer().notNull(),
+    /** The booking's identifier in an imported file. */
+    reference: text(),
     clientId: uuid().notNull(),
     start: date('start_date').notNull(),
     end: date('end_date').notNull(),
     status: text().$type<BookingStatus>().notNull().default('requested'),
     pickupDate: date(),
     returnDate: date(),
-    pendingChange: jsonb().$type<StoredChange>(),
+    pendingChange: jsonb().$type<PendingChange>(),
     changeRejection: jsonb().$type<BookingDetail['changeRejection']>(),
     subtotal: amount().notNull(),
     pricesIncludeTax: boolean().notNull(),
+    discount: jsonb().$type<Discount>(),
+    billingPeriod: text().$type<BillingPeriod>().notNull().default('once'),
+    autoRenew: boolean().notNull().default(false),
+    billedThrough: date(),
+    billedElsewhere: amount().notNull().default(0),
+    nextBillingDate: date(),
+    renewalFailure: text().$type<RenewalFailure>(),
     notes: text().notNull().default(''),
     internalNotes: text().notNull().default(''),
     createdAt: instant().notNull(),
@@ -37,6 +67,9 @@ export const bookings = pgTable(
   (table) => [
     unique().on(table.id, table.businessId),
     unique().on(table.businessId, table.number),
+    uniqueIndex('bookings_reference_index')
+      .on(table.businessId, sql`lower(${table.reference})`)
+      .where(isNotNull(table.reference)),
     referenceInBusiness(table.businessId, table.clientId, memberships),
     index().on(table.businessId, table.status, table.number),
     index().on(table.clientId, table.number),
@@ -50,6 +83,7 @@ export const bookings = pgTable(
       .on(table.businessId, table.end, table.number)
       .where(sql`${table.status} = 'active'`),
     index('bookings_pending_change_index').on(table.businessId, table.number).where(isNotNull(table.pendingChange)),
+    index('bookings_recurring_index').on(selectRecurringWorkDate(table)).where(matchRecurringWork(table)),
     index('bookings_period_index').using('gist', sql`daterange(${table.start}, ${table.end}, '[]')`),
     createSearchIndex(table.searchText),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),
@@ -59,7 +93,7 @@ export const bookings = pgTable(
 
 export type BookingRow = typeof bookings.$inferSelect
 
-/** Name, rates and deposit are copies, so that an item's edit never rewrites a booking. */
+/** Name, rates, seasons, tax and deposit are copies, so that an item's edit never rewrites a booking. */
 export const bookingItems = pgTable(
   'booking_items',
   {
@@ -70,9 +104,11 @@ export const bookingItems = pgTable(
     itemId: uuid().notNull(),
     name: text().notNull(),
     qty: integer().notNull(),
-    dailyRate: amount().notNull(),
+    ...itemRateColumns,
+    priceOverride: amount(),
+    seasons: jsonb().$type<SeasonTerms[]>().notNull().default([]),
     deposit: amount().notNull(),
-    taxRate: numeric({ precision: 7, scale: 4, mode: 'number' }).notNull().default(0),
+    ...lineTaxColumns,
   },
   (table) => [
     unique().on(table.id, table.businessId),
@@ -80,7 +116,10 @@ export const bookingItems = pgTable(
     referenceInBusiness(table.businessId, table.itemId, items),
     index().on(table.bookingId),
     index().on(table.itemId),
-    check('booking_items_amounts_check', sql`${table.qty} > 0 and ${table.dailyRate} >= 0 and ${table.deposit} >= 0`),
+    check(
+      'booking_items_amounts_check',
+      sql`${table.qty} > 0 and least(${table.dailyRate}, ${table.priceOverride}, ${table.deposit}) >= 0`,
+    ),
   ],
 )
 
@@ -98,7 +137,7 @@ export const bookingServices = pgTable(
     qty: integer().notNull(),
     price: amount().notNull(),
     per: text().$type<ServiceUnit>().notNull(),
-    taxRate: numeric({ precision: 7, scale: 4, mode: 'number' }).notNull().default(0),
+    ...lineTaxColumns,
   },
   (table) => [
     referenceInBusiness(table.businessId, table.bookingId, bookings),

@@ -1,6 +1,21 @@
 import type { AddonName } from '@rentlark/domain'
-import { boolean, index, integer, pgSchema, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { idColumn, instant, sortedText } from './columns'
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgSchema,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+  type AnyPgColumn,
+  type PgTableExtraConfigValue,
+} from 'drizzle-orm/pg-core'
+import { buildSearchText, idColumn, instant, percentage, sortedText } from './columns'
 import { users } from './users.model'
 
 /** Every request under a business loads its row, so long text belongs in another table. */
@@ -22,13 +37,42 @@ export const businesses = pgTable(
     paymentTermDays: integer().notNull().default(14),
     invoicePrefix: text().notNull().default('INV-'),
     pricesIncludeTax: boolean().notNull().default(false),
+    defaultTaxRateId: uuid(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.createdBy)],
+  (table): PgTableExtraConfigValue[] => [
+    index().on(table.createdBy),
+    foreignKey({
+      name: 'businesses_default_tax_rate_id_fk',
+      columns: [table.defaultTaxRateId, table.id],
+      foreignColumns: [taxRates.id, taxRates.businessId],
+    }),
+  ],
 )
 
 export type BusinessRow = typeof businesses.$inferSelect
+
+export const taxRates = pgTable(
+  'tax_rates',
+  {
+    id: idColumn(),
+    businessId: uuid()
+      .notNull()
+      .references((): AnyPgColumn => businesses.id),
+    name: sortedText().notNull(),
+    percent: percentage().notNull(),
+    archivedAt: instant(),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('name')),
+  },
+  (table) => [
+    unique().on(table.id, table.businessId),
+    index().on(table.businessId, table.name, table.id),
+    check('tax_rates_percent_check', sql`${table.percent} between 0 and 100`),
+  ],
+)
+
+export type TaxRateRow = typeof taxRates.$inferSelect
 
 export const termsVersions = pgTable(
   'terms_versions',

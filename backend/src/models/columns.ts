@@ -22,6 +22,12 @@ export const instant = customType<{ data: number; driverData: string | null }>({
 /** Minor units. */
 export const amount = customType<{ data: number; driverData: string }>({ dataType: () => 'bigint', fromDriver: Number })
 
+/** A percentage, such as 8.875. */
+export const percentage = customType<{ data: number; driverData: string }>({
+  dataType: () => 'numeric(8, 4)',
+  fromDriver: Number,
+})
+
 /** Text that sorts as people expect: "van 2" before "Van 10", and "Émile" beside "Emil". */
 export const sortedText = customType<{ data: string }>({ dataType: () => 'text COLLATE natural_order' })
 

@@ -1,5 +1,5 @@
 import type { IncidentStatus, IncidentType } from '@rentlark/domain'
-import { index, pgTable, text } from 'drizzle-orm/pg-core'
+import { index, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { bookingReportColumns, defineBookingReportKeys } from './booking-report'
 import { buildSearchText, createSearchIndex, instant } from './columns'
 
@@ -15,6 +15,7 @@ export const incidents = pgTable(
     searchText: text().notNull().generatedAlwaysAs(buildSearchText('description')),
   },
   (table) => [
+    unique().on(table.id, table.businessId),
     ...defineBookingReportKeys(table, table.occurredAt),
     index().on(table.businessId, table.status, table.occurredAt, table.id),
     index().on(table.businessId, table.type, table.occurredAt, table.id),

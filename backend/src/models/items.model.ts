@@ -1,8 +1,16 @@
 import type { ItemStatus } from '@rentlark/domain'
 import { isNull, sql } from 'drizzle-orm'
 import { check, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
-import { businessIdColumn } from './business-scope'
+import { businessIdColumn, referenceInBusiness } from './business-scope'
+import { taxRates } from './businesses.model'
 import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+
+export const itemRateColumns = {
+  dailyRate: amount().notNull(),
+  weeklyRate: amount(),
+  monthlyRate: amount(),
+  flatRate: amount(),
+}
 
 export const items = pgTable(
   'items',
@@ -13,7 +21,8 @@ export const items = pgTable(
     category: sortedText().notNull(),
     code: text(),
     description: text().notNull().default(''),
-    dailyRate: amount().notNull(),
+    ...itemRateColumns,
+    taxRateId: uuid(),
     deposit: amount().notNull().default(0),
     status: text().$type<ItemStatus>().notNull().default('available'),
     attrs: jsonb().$type<Record<string, string>>().notNull().default({}),
@@ -29,6 +38,7 @@ export const items = pgTable(
   },
   (table) => [
     unique().on(table.id, table.businessId),
+    referenceInBusiness(table.businessId, table.taxRateId, taxRates),
     uniqueIndex('items_code_index')
       .on(table.businessId, sql`lower(${table.code})`)
       .where(isNull(table.archivedAt)),
@@ -36,7 +46,10 @@ export const items = pgTable(
     index().on(table.businessId, table.category, table.name, table.id),
     index().on(table.businessId, table.dailyRate, table.id),
     createSearchIndex(table.searchText),
-    check('items_amounts_check', sql`${table.dailyRate} >= 0 and ${table.deposit} >= 0`),
+    check(
+      'items_amounts_check',
+      sql`least(${table.dailyRate}, ${table.weeklyRate}, ${table.monthlyRate}, ${table.flatRate}, ${table.deposit}) >= 0`,
+    ),
   ],
 )
 

@@ -16,6 +16,7 @@ import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
 import { notificationRoutes } from './notifications.routes'
 import { paymentRoutes } from './payments.routes'
+import { pricingRoutes } from './pricing.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -37,6 +38,7 @@ export const ROUTES: RouteBinding[] = [
   ...membershipRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  ...pricingRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { BookingItem, EndpointOutput } from '@rentlark/contract'
+import { copyItemPrices, getEarlierDate, resolveLineTax, type CatalogueItem } from '@rentlark/domain'
 import { and, eq, isNull, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
@@ -11,12 +12,14 @@ import { serviceOptions, type ServiceOptionRow } from '../models/services.model'
 import type { BookingRecord } from './bookings.service'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
 import { matchIds } from './item-usage.service'
+import { ITEM_PRICE_COLUMNS, PRICING_RULE_COLUMNS } from './pricing-rules.service'
 
-type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services'>
+type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services' | 'start'>
 type BookingLines = Pick<BookingRecord, 'items' | 'services'>
-type ItemSource = Pick<ItemRow, 'id' | 'name' | 'dailyRate' | 'deposit' | 'status' | 'archivedAt'> &
+type ItemSource = Pick<ItemRow, 'id' | 'name' | 'status' | 'archivedAt'> &
+  CatalogueItem &
   Pick<BookingItem, 'identifier'>
-type ServiceSource = Pick<ServiceOptionRow, 'id' | 'name' | 'price' | 'per'>
+type ServiceSource = Pick<ServiceOptionRow, 'id' | 'name' | 'price' | 'per' | 'taxRateId'>
 
 interface ResolvedSelection {
   lines: BookingLines
@@ -39,16 +42,17 @@ const selectCatalogueRows = <Row>(
 const selectSources = defineStatement((db) =>
   db
     .select({
+      ...PRICING_RULE_COLUMNS,
       itemSources: selectCatalogueRows<ItemSource>(items, sql.placeholder('itemIds'), {
         identifier: ITEM_IDENTIFIER,
-        dailyRate: items.dailyRate,
-        deposit: items.deposit,
+        ...ITEM_PRICE_COLUMNS,
         status: items.status,
         archivedAt: items.archivedAt,
       }),
       serviceSources: selectCatalogueRows<ServiceSource>(serviceOptions, sql.placeholder('serviceIds'), {
         price: serviceOptions.price,
         per: serviceOptions.per,
+        taxRateId: serviceOptions.taxRateId,
       }),
     })
     .from(businesses)
@@ -81,31 +85,33 @@ const requireSource = <Source extends { id: string }>(sources: Source[], field: 
  * stored name and prices; a new line copies them from the catalogue.
  */
 export const resolveSelection = async (
-  { db, business }: BusinessContext,
+  { db, business, today }: BusinessContext,
   selection: Selection,
-  current: BookingLines = { items: [], services: [] },
+  current: BookingLines & Pick<Selection, 'start'> = { items: [], services: [] },
 ): Promise<ResolvedSelection> => {
   const selectedServices = selection.services ?? current.services
   const selectedItems = listSelectedItems(selection, current)
-  const { itemSources, serviceSources } = getSingleRow(
+  const { itemSources, serviceSources, ...rules } = getSingleRow(
     await selectSources(db).execute({
       businessId: business.id,
+      seasonsFrom: getEarlierDate(selection.start ?? current.start ?? today, today),
       itemIds: selectedItems.map(({ itemId }) => itemId),
       serviceIds: selectedServices.map(({ serviceId }) => serviceId),
     }),
   )
 
   const createItemLine = (itemId: string): Omit<BookingLines['items'][number], 'qty'> => {
-    const { name, identifier, dailyRate, deposit } = requireSource(itemSources, 'itemId', itemId)
-    return { id: randomUUID(), itemId, name, identifier, dailyRate, deposit, taxRate: 0 }
+    const item = requireSource(itemSources, 'itemId', itemId)
+    return { id: randomUUID(), itemId, name: item.name, identifier: item.identifier, ...copyItemPrices(item, rules) }
   }
   const createServiceLine = (serviceId: string): Omit<BookingLines['services'][number], 'qty'> => {
-    const { name, price, per } = requireSource(serviceSources, 'serviceId', serviceId)
-    return { id: randomUUID(), serviceId, name, price, per, taxRate: 0 }
+    const { name, price, per, taxRateId } = requireSource(serviceSources, 'serviceId', serviceId)
+    return { id: randomUUID(), serviceId, name, price, per, ...resolveLineTax(rules, taxRateId) }
   }
   const lines = {
-    items: selectedItems.map(({ itemId, qty }) => ({
+    items: selectedItems.map(({ itemId, qty, priceOverride }) => ({
       ...(current.items.find((line) => line.itemId === itemId) ?? createItemLine(itemId)),
+      ...(priceOverride !== undefined && { priceOverride }),
       qty,
     })),
     services: selectedServices.map(({ serviceId, qty }) => ({

@@ -13,9 +13,16 @@ import type { BookingRecord } from './bookings.service'
 import { enqueueNotification } from './notifications.service'
 import { reserveItems } from './reservations.service'
 
-export type BookingUpdate = Partial<Omit<BookingRecord, 'id' | 'businessId' | 'number' | 'createdAt'>>
+export type BookingUpdate = Partial<Omit<BookingRecord, 'id' | 'businessId' | 'number' | 'createdAt' | 'charges'>>
 
 const LINE_TABLES = { items: bookingItems, services: bookingServices }
+
+// Drizzle ignores a column that the table lacks.
+const EDITABLE_LINE_COLUMNS = {
+  qty: sql`excluded.qty`,
+  position: sql`excluded.position`,
+  priceOverride: sql`excluded.price_override`,
+}
 
 type LineKind = keyof typeof LINE_TABLES
 
@@ -64,6 +71,13 @@ const insertBookingWithLines = defineStatement((db) => {
       status: sql.placeholder('status'),
       subtotal: sql.placeholder('subtotal'),
       pricesIncludeTax: sql.placeholder('pricesIncludeTax'),
+      // Drizzle's JSON encoder does not pass null through, and the sql wrapper skips it.
+      discount: sql`${sql.placeholder('discount')}`,
+      billingPeriod: sql.placeholder('billingPeriod'),
+      autoRenew: sql.placeholder('autoRenew'),
+      billedThrough: sql.placeholder('billedThrough'),
+      billedElsewhere: sql.placeholder('billedElsewhere'),
+      nextBillingDate: sql.placeholder('nextBillingDate'),
       notes: sql.placeholder('notes'),
       internalNotes: sql.placeholder('internalNotes'),
       createdAt: sql.placeholder('createdAt'),
@@ -81,9 +95,20 @@ const insertBookingWithLines = defineStatement((db) => {
 /** Stores a requested or confirmed booking under the business's next number, with its reservations and audit event. */
 export const insertBooking = async (
   context: BusinessContext,
-  fields: Omit<BookingRecord, 'number' | 'pickupDate' | 'returnDate' | 'pendingChange' | 'changeRejection'>,
+  fields: Omit<
+    BookingRecord,
+    'number' | 'pickupDate' | 'returnDate' | 'pendingChange' | 'changeRejection' | 'charges' | 'reference'
+  >,
 ): Promise<BookingRecord> => {
-  const unnumbered = { ...fields, pickupDate: null, returnDate: null, pendingChange: null, changeRejection: null }
+  const unnumbered = {
+    ...fields,
+    pickupDate: null,
+    returnDate: null,
+    pendingChange: null,
+    changeRejection: null,
+    charges: [],
+    reference: null,
+  }
   const { number } = getSingleRow(
     await insertBookingWithLines(context.db).execute({
       ...unnumbered,
@@ -111,7 +136,7 @@ const writeLines = async ({ db }: BusinessContext, booking: BookingRecord, kind:
   await db
     .insert(table)
     .select(selectJsonRows(table, sql.param(serializeLines(booking, kind))))
-    .onConflictDoUpdate({ target: table.id, set: { qty: sql`excluded.qty`, position: sql`excluded.position` } })
+    .onConflictDoUpdate({ target: table.id, set: EDITABLE_LINE_COLUMNS })
 }
 
 /** Applies `update` to a locked booking, with its reservations, search text and audit event. Returns the new state. */

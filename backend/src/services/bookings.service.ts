@@ -13,6 +13,7 @@ import {
   type BookingRow,
   type BookingServiceRow,
 } from '../models/bookings.model'
+import { bookingCharges, type BookingChargeRow } from '../models/charges.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
@@ -21,16 +22,18 @@ type ParentColumn = 'businessId' | 'bookingId' | 'position'
 
 export type BookingItemLine = Omit<BookingItemRow, ParentColumn> & Pick<BookingItem, 'identifier'>
 export type BookingServiceLine = Omit<BookingServiceRow, ParentColumn>
+export type BookingChargeLine = Omit<BookingChargeRow, ParentColumn>
 
-/** A booking row with its client's name, and its items and services in order. */
+/** A booking row with its client's name, and its items, services and charges in order. */
 export interface BookingRecord extends Omit<BookingRow, 'searchText'> {
   clientName: string
   items: BookingItemLine[]
   services: BookingServiceLine[]
+  charges: BookingChargeLine[]
 }
 
 const selectLines = <Line>(
-  table: typeof bookingItems | typeof bookingServices,
+  table: typeof bookingItems | typeof bookingServices | typeof bookingCharges,
   extraColumns?: Record<string, SQL>,
 ): SQL<Line[]> => {
   const { businessId: _businessId, bookingId, position, ...columns } = getTableColumns(table)
@@ -48,6 +51,7 @@ export const BOOKING_RECORD_COLUMNS = {
     identifier: sql`(select ${ITEM_IDENTIFIER} from ${items} where ${eq(items.id, bookingItems.itemId)})`,
   }),
   services: selectLines<BookingServiceLine>(bookingServices),
+  charges: selectLines<BookingChargeLine>(bookingCharges),
 }
 
 /** `matchRecord` for a prepared statement, whose parameters come from `identifyBooking`. */

@@ -6,6 +6,7 @@ import { availabilityEndpoints } from './resources/availability'
 import { bookingChangeEndpoints } from './resources/booking-changes'
 import { bookingEndpoints } from './resources/bookings'
 import { businessEndpoints } from './resources/businesses'
+import { chargeEndpoints } from './resources/charges'
 import { complianceEndpoints } from './resources/compliance'
 import { dashboardEndpoints } from './resources/dashboard'
 import { documentEndpoints } from './resources/documents'
@@ -18,8 +19,10 @@ import { mediaEndpoints } from './resources/media'
 import { membershipEndpoints } from './resources/memberships'
 import { notificationEndpoints } from './resources/notifications'
 import { paymentEndpoints } from './resources/payments'
+import { seasonEndpoints } from './resources/seasons'
 import { serviceEndpoints } from './resources/services'
 import { systemEndpoints } from './resources/system'
+import { taxRateEndpoints } from './resources/tax-rates'
 
 /** The endpoint table. Server validation, authorization, the API client and the OpenAPI document derive from it. */
 export const ENDPOINTS = {
@@ -29,6 +32,7 @@ export const ENDPOINTS = {
   ...bookingChangeEndpoints,
   ...bookingEndpoints,
   ...businessEndpoints,
+  ...chargeEndpoints,
   ...complianceEndpoints,
   ...dashboardEndpoints,
   ...documentEndpoints,
@@ -41,8 +45,10 @@ export const ENDPOINTS = {
   ...membershipEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,
+  ...seasonEndpoints,
   ...serviceEndpoints,
   ...systemEndpoints,
+  ...taxRateEndpoints,
 }
 
 export type Endpoints = typeof ENDPOINTS

@@ -18,6 +18,7 @@ export const FIELD_ISSUE_CODES = [
   'range_too_long',
   'read_only',
   'required',
+  'season_overlap',
   'too_few',
   'too_large',
   'too_long',

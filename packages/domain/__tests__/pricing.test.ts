@@ -5,16 +5,46 @@ import {
   calculateDeposit,
   calculatePriceLines,
   calculateSubtotal,
+  DEFAULT_BILLING_OPTIONS,
   listDates,
   type ItemLine,
   type ServiceLine,
 } from '../src'
 
-const ITEM: ItemLine = { id: 'a', itemId: 'van', name: 'Van', qty: 1, dailyRate: 1999, deposit: 500 }
-const SERVICE: ServiceLine = { id: 'b', serviceId: 'strap', name: 'Strap', qty: 3, price: 10, per: 'booking' }
+const ITEM: ItemLine = {
+  id: 'a',
+  itemId: 'van',
+  name: 'Van',
+  qty: 1,
+  dailyRate: 1999,
+  weeklyRate: null,
+  monthlyRate: null,
+  flatRate: null,
+  priceOverride: null,
+  seasons: [],
+  deposit: 500,
+  taxRate: 0,
+  taxName: null,
+}
+const SERVICE: ServiceLine = {
+  id: 'b',
+  serviceId: 'strap',
+  name: 'Strap',
+  qty: 3,
+  price: 10,
+  per: 'booking',
+  taxRate: 0,
+  taxName: null,
+}
 
 test('adds 19.99 and 3 × 0.10 to 2029 minor units, without the deposit', () => {
-  const terms = { start: '2027-05-05', end: '2027-05-05', items: [ITEM], services: [SERVICE] }
+  const terms = {
+    ...DEFAULT_BILLING_OPTIONS,
+    start: '2027-05-05',
+    end: '2027-05-05',
+    items: [ITEM],
+    services: [SERVICE],
+  }
 
   expect(calculateSubtotal(terms)).toBe(2029)
   expect(calculateDeposit(terms)).toBe(500)
@@ -44,7 +74,7 @@ test('the subtotal equals a day-by-day sum', () => {
           expectedSubtotal += service.price * service.qty
         }
       }
-      expect(calculateSubtotal({ ...range, ...lines })).toBe(expectedSubtotal)
+      expect(calculateSubtotal({ ...DEFAULT_BILLING_OPTIONS, ...range, ...lines })).toBe(expectedSubtotal)
     }),
     { seed: 20270505 },
   )

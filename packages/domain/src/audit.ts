@@ -1,6 +1,7 @@
 export const AUDIT_RECORD_TYPES = [
   'booking',
   'business',
+  'charge',
   'document',
   'incident',
   'inspection',
@@ -9,7 +10,9 @@ export const AUDIT_RECORD_TYPES = [
   'item',
   'membership',
   'payment',
+  'season',
   'service',
+  'tax_rate',
 ] as const
 export type AuditRecordType = (typeof AUDIT_RECORD_TYPES)[number]
 

@@ -4,7 +4,7 @@ import { RuleError } from './errors'
 import { calculateSubtotal, type BookingTerms } from './pricing'
 
 /** The dates, the complete service list and the subtotal that a booking would have after approval. */
-export interface ChangeRequest extends Omit<BookingTerms, 'items'> {
+export interface ChangeRequest extends Pick<BookingTerms, 'start' | 'end' | 'services'> {
   id: string
   subtotal: number
   requestedAt: number
@@ -29,7 +29,11 @@ export const areRangesEqual = (first: DateRange, second: DateRange): boolean =>
 export const areTermsEqual = (first: BookingTerms, second: BookingTerms): boolean =>
   areRangesEqual(first, second) &&
   areLinesEqual(first.items, second.items) &&
-  areLinesEqual(first.services, second.services)
+  areLinesEqual(first.services, second.services) &&
+  first.items.every(({ priceOverride }, index) => priceOverride === second.items[index]?.priceOverride) &&
+  first.billingPeriod === second.billingPeriod &&
+  first.discount?.type === second.discount?.type &&
+  first.discount?.value === second.discount?.value
 
 /** Whether `range` has a day outside `currentRange`, which requires the eligibility check. */
 export const isExtension = (currentRange: DateRange, range: DateRange): boolean =>
@@ -82,7 +86,7 @@ export const rebasePendingChange = <Change extends ChangeRequest>(
     booking.clientId === edit.clientId &&
     areRangesEqual(booking, edit) &&
     areLinesEqual(booking.services, edit.services)
-  return change && isKept ? { ...change, subtotal: calculateSubtotal({ ...change, items: edit.items }) } : null
+  return change && isKept ? { ...change, subtotal: calculateSubtotal({ ...edit, ...change }) } : null
 }
 
 /** Returns the pending change. Throws `stale_change` if there is none, or if it is not `changeId`. */

@@ -3,7 +3,8 @@ import { countDays, formatIsoDate, getLaterDate, parseIsoDate, type DateRange, t
 import type { BookingStatus, Role } from './enums'
 import { RuleError } from './errors'
 import { LIMITS } from './limits'
-import { calculateDeposit, calculateSubtotal, type BookingTerms } from './pricing'
+import { calculatePercentage, sumAmounts } from './percentages'
+import { calculateDeposit, calculatePriceLines, sumAmountsByTax, type BookingTerms, type ChargeLine } from './pricing'
 import { getNextStatus, type TransitionTable } from './transitions'
 
 export type BookingAction = 'confirm' | 'start' | 'complete' | 'cancel'
@@ -54,8 +55,17 @@ export interface BookingIssue {
   limit?: number
 }
 
+type LimitedTerms = BookingTerms & { charges?: ChargeLine[]; pricesIncludeTax?: boolean }
+
+/** Whether the price, with charges and tax but before any reduction, is within the limit on amounts. */
+export const isPriceWithinLimit = ({ charges = [], pricesIncludeTax, ...terms }: LimitedTerms): boolean => {
+  const bases = sumAmountsByTax([...calculatePriceLines(terms), ...charges].filter(({ amount }) => amount > 0))
+  const taxes = bases.map(({ amount, taxRate }) => ({ amount: calculatePercentage(amount, taxRate) }))
+  return sumAmounts(bases) + (pricesIncludeTax ? 0 : sumAmounts(taxes)) <= LIMITS.amount
+}
+
 /** Checks the date order, and the limits on length and amounts. */
-export const findTermsIssues = (terms: BookingTerms): BookingIssue[] => {
+export const findTermsIssues = (terms: LimitedTerms): BookingIssue[] => {
   const { start, end } = terms
   if (end < start) {
     return [{ path: 'end', code: 'end_before_start', message: `end ${end} is before start ${start}` }]
@@ -65,8 +75,8 @@ export const findTermsIssues = (terms: BookingTerms): BookingIssue[] => {
     const message = `end ${end} is more than ${LIMITS.bookingYearCount} years after start ${start}`
     return [{ path: 'end', code: 'range_too_long', message, limit: countDays(start, lastEnd) }]
   }
-  if (Math.max(calculateSubtotal(terms), calculateDeposit(terms)) > LIMITS.amount) {
-    const message = `subtotal and deposit must each be at most ${LIMITS.amount} minor units`
+  if (!isPriceWithinLimit(terms) || calculateDeposit(terms) > LIMITS.amount) {
+    const message = `total and deposit must each be at most ${LIMITS.amount} minor units`
     return [{ path: 'items', code: 'amount_too_large', message, limit: LIMITS.amount }]
   }
   return []

@@ -1,4 +1,5 @@
 import { addDays as addDateDays } from 'date-fns/addDays'
+import { addMonths as addDateMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
@@ -26,6 +27,10 @@ export const countDays = (start: IsoDate, end: IsoDate): number =>
 
 export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
   formatIsoDate(addDateDays(parseIsoDate(date), dayCount))
+
+/** A day that the target month lacks becomes that month's last day. */
+export const addMonths = (date: IsoDate, monthCount: number): IsoDate =>
+  formatIsoDate(addDateMonths(parseIsoDate(date), monthCount))
 
 export const getEarlierDate = (first: IsoDate, second: IsoDate): IsoDate => (first < second ? first : second)
 

@@ -1,6 +1,7 @@
 import { formatIsoDate, type DateRange, type IsoDate } from './dates'
 import { createAmountFormatter, formatAmountInput, getCurrencySymbol } from './money'
 import { formatDecimalInput } from './numbers'
+import { PERCENT_DIGIT_COUNT } from './percentages'
 
 /** Formats values for one locale and currency, in the apps and in mail. */
 export interface Formatter {
@@ -8,6 +9,8 @@ export interface Formatter {
   /** `amount` is in minor units. */
   formatAmount: (amount: number) => string
   formatNumber: (value: number) => string
+  /** 8.875 gives "8.875%". */
+  formatPercent: (percent: number) => string
   formatDate: (date: IsoDate) => string
   formatDateRange: (range: DateRange) => string
   /** `instant` is in epoch milliseconds, and is shown in the host's time zone. */
@@ -33,6 +36,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
     minute: '2-digit',
   })
   const numberFormat = new Intl.NumberFormat(locale)
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: PERCENT_DIGIT_COUNT })
   const formatDate = (date: IsoDate): string => dateFormat.format(Date.parse(date))
 
   const formatDateRange = ({ start, end }: DateRange): string => {
@@ -52,6 +56,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
     currencySymbol: getCurrencySymbol(currency, locale),
     formatAmount: createAmountFormatter(currency, locale),
     formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (percent) => percentFormat.format(percent / 100),
     formatDate,
     formatDateRange,
     formatDateTime: (instant) => dateTimeFormat.format(instant),

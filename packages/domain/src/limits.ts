@@ -10,7 +10,11 @@ export const LIMITS = {
   pageSize: 200,
   bookingItemCount: 500,
   bookingServiceCount: 100,
+  bookingChargeCount: 1000,
   bookingYearCount: 10,
+  taxRateCount: 100,
+  /** Seasons that have not ended. */
+  seasonCount: 200,
   availabilityDayCount: 366,
   /** In minor units; applies to totals too. */
   amount: 10 ** 13,

@@ -1,24 +1,29 @@
-import { BOOKING_STATUSES, ITEM_STATUSES, LIMITS, SERVICE_UNITS } from '@rentlark/domain'
+import {
+  BILLING_PERIODS,
+  BOOKING_STATUSES,
+  ITEM_STATUSES,
+  LIMITS,
+  RENEWAL_FAILURES,
+  SERVICE_UNITS,
+} from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { createUniqueCheck, dateOrderCheck, dateSchema, idSchema, notesSchema, quantitySchema } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, flagSchema, listQuerySchema } from '../lists'
 import { bookingConflictSchema } from './availability'
+import { chargeSchema } from './charges'
 import { eligibilitySchema } from './memberships'
+import {
+  discountInputSchema,
+  discountSchema,
+  itemRatesShape,
+  lineTaxShape,
+  optionalAmountSchema,
+  priceLineSchema,
+  seasonTermsSchema,
+} from './prices'
 
-/** One part of a booking's price: `unitAmount × qty`, times `dayCount` where that is not null. */
-export const priceLineSchema = z.object({
-  sourceKey: z.string(),
-  kind: z.enum(['item', 'service']),
-  /** The item's or the service's name. */
-  label: z.string(),
-  qty: z.number(),
-  unitAmount: z.number(),
-  dayCount: z.number().nullable(),
-  amount: z.number(),
-})
-
-/** Name, rate and deposit are those of the time when the item was added. */
+/** Name, rates, seasons, tax and deposit are those of the time when the item was added. */
 const bookingItemSchema = z.object({
   id: z.string(),
   itemId: z.string(),
@@ -26,7 +31,11 @@ const bookingItemSchema = z.object({
   /** The item's current registration, serial number or code, which tells items of one name apart. */
   identifier: z.string().nullable(),
   qty: z.number(),
-  dailyRate: z.number(),
+  ...itemRatesShape,
+  /** The price of one unit for the rental, or for a full period of a recurring booking. */
+  priceOverride: z.number().nullable(),
+  seasons: z.array(seasonTermsSchema),
+  ...lineTaxShape,
   deposit: z.number(),
 })
 
@@ -39,6 +48,7 @@ const bookingServiceSchema = z.object({
   qty: z.number(),
   price: z.number(),
   per: z.enum(SERVICE_UNITS),
+  ...lineTaxShape,
 })
 
 export type BookingService = z.output<typeof bookingServiceSchema>
@@ -60,6 +70,8 @@ export const bookingSchema = z.object({
   businessId: z.string(),
   /** Increases within the business; shown as "#1042". */
   number: z.number(),
+  /** The booking's identifier in an imported file. */
+  reference: z.string().nullable(),
   clientId: z.string(),
   clientName: z.string(),
   /** The id and name of the first of `items`. */
@@ -74,7 +86,15 @@ export const bookingSchema = z.object({
   pickupDate: z.string().nullable(),
   returnDate: z.string().nullable(),
   pendingChange: pendingChangeSchema.nullable(),
+  /** The rental price after seasons and the discount. Charges and the deposit are outside it. */
   subtotal: z.number(),
+  pricesIncludeTax: z.boolean(),
+  discount: discountSchema.nullable(),
+  billingPeriod: z.enum(BILLING_PERIODS),
+  autoRenew: z.boolean(),
+  /** Rent up to this date was billed elsewhere. */
+  billedThrough: z.string().nullable(),
+  charges: z.array(chargeSchema),
   notes: z.string(),
   /** Managers only. */
   internalNotes: z.string().optional(),
@@ -100,6 +120,8 @@ export const bookingDetailSchema = bookingSchema.extend({
   ...assessmentSchema.shape,
   clientEmail: z.string().nullable(),
   clientPhone: z.string().nullable(),
+  /** Why the automatic renewal at `end` failed. */
+  renewalFailure: z.enum(RENEWAL_FAILURES).nullable(),
   /** The manager's rejection of the latest requested change, until the client requests another. */
   changeRejection: z.object({ reason: z.string(), rejectedAt: z.number() }).nullable(),
   billedAmount: z.number(),
@@ -124,7 +146,7 @@ export const bookingQuoteSchema = assessmentSchema.extend({
 export type BookingQuote = z.output<typeof bookingQuoteSchema>
 
 export const bookingItemsInputSchema = z
-  .array(z.object({ itemId: idSchema, qty: quantitySchema.default(1) }))
+  .array(z.object({ itemId: idSchema, qty: quantitySchema.default(1), priceOverride: optionalAmountSchema }))
   .min(1)
   .max(LIMITS.bookingItemCount)
   .check(createUniqueCheck(({ itemId }) => itemId))
@@ -143,6 +165,12 @@ export const bookingFieldsSchema = z.object({
   start: dateSchema,
   end: dateSchema,
   services: bookingServicesInputSchema.optional(),
+  billingPeriod: z.enum(BILLING_PERIODS).optional(),
+  /** Extends a recurring booking by one period whenever it reaches its `end`. */
+  autoRenew: z.boolean().optional(),
+  /** Managers only, as are `billedThrough` and an item's `priceOverride`. */
+  discount: discountInputSchema.nullable().optional(),
+  billedThrough: dateSchema.nullable().optional(),
   notes: notesSchema.optional(),
   /** Ignored from a client. */
   internalNotes: notesSchema.optional(),

@@ -2,7 +2,14 @@ import { ADDON_NAMES, CURRENCY_CODES, getDocumentTypeKey } from '@rentlark/domai
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
-import { createClearableSchema, createTextSchema, createUniqueCheck, emailSchema, phoneSchema } from '../fields'
+import {
+  createClearableSchema,
+  createTextSchema,
+  createUniqueCheck,
+  emailSchema,
+  idSchema,
+  phoneSchema,
+} from '../fields'
 import { documentTypeSchema } from './documents'
 import { checklistLabelSchema, MAX_CHECKLIST_LENGTH } from './inspections'
 
@@ -30,6 +37,8 @@ export const businessSchema = z.object({
   paymentTermDays: z.number(),
   invoicePrefix: z.string(),
   pricesIncludeTax: z.boolean(),
+  /** The rate of items, services and charges that name none. Null means no tax. */
+  defaultTaxRateId: z.string().nullable(),
   /** Whether the server has a card processor. */
   hasCardPayments: z.boolean(),
   /** Null once that user's account is deleted. */
@@ -63,6 +72,7 @@ export const businessUpdateSchema = businessInputSchema
     paymentTermDays: z.int().min(0).max(365),
     invoicePrefix: createTextSchema(0, 20),
     pricesIncludeTax: z.boolean(),
+    defaultTaxRateId: idSchema.nullable(),
   })
   .partial()
 

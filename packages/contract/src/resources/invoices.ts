@@ -3,7 +3,7 @@ import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { dateSchema, idSchema } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, flagSchema, listQuerySchema } from '../lists'
-import { priceLineSchema } from './bookings'
+import { priceLineSchema } from './prices'
 
 /** A price line, whose `amount` is what remains after `previouslyBilled`. */
 export const invoiceLineSchema = priceLineSchema.extend({

@@ -12,6 +12,7 @@ import {
   quantitySchema,
 } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
+import { itemRatesShape, optionalAmountSchema, taxRateIdSchema } from './prices'
 
 const MAX_ATTRIBUTE_COUNT = 50
 
@@ -23,7 +24,9 @@ export const itemSchema = z.object({
   /** The business's own reference; unique among its items, ignoring case. */
   code: z.string().nullable(),
   description: z.string(),
-  dailyRate: z.number(),
+  ...itemRatesShape,
+  /** Null selects the business's default rate. */
+  taxRateId: z.string().nullable(),
   deposit: z.number(),
   status: z.enum(ITEM_STATUSES),
   attrs: z.record(z.string(), z.string()),
@@ -43,6 +46,10 @@ export const itemInputSchema = z.object({
   code: createClearableSchema(createTextSchema(1, 60)),
   description: notesSchema.optional(),
   dailyRate: amountSchema,
+  weeklyRate: optionalAmountSchema,
+  monthlyRate: optionalAmountSchema,
+  flatRate: optionalAmountSchema,
+  taxRateId: taxRateIdSchema,
   deposit: amountSchema.optional(),
   status: z.enum(ITEM_STATUSES).optional(),
   /** An update merges these into the stored attributes; an empty value removes its key. */

@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { amountSchema, nameSchema } from '../fields'
 import { createPageSchema, createSortSchema, listQuerySchema } from '../lists'
+import { taxRateIdSchema } from './prices'
 
 export const serviceSchema = z.object({
   id: z.string(),
@@ -10,12 +11,19 @@ export const serviceSchema = z.object({
   name: z.string(),
   price: z.number(),
   per: z.enum(SERVICE_UNITS),
+  /** Null selects the business's default rate. */
+  taxRateId: z.string().nullable(),
   archivedAt: z.number().nullable(),
 })
 
 export type ServiceOption = z.output<typeof serviceSchema>
 
-export const serviceInputSchema = z.object({ name: nameSchema, price: amountSchema, per: z.enum(SERVICE_UNITS) })
+export const serviceInputSchema = z.object({
+  name: nameSchema,
+  price: amountSchema,
+  per: z.enum(SERVICE_UNITS),
+  taxRateId: taxRateIdSchema,
+})
 
 const serviceQuerySchema = listQuerySchema.extend({
   per: z.enum(SERVICE_UNITS).optional(),

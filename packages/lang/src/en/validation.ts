@@ -15,6 +15,7 @@ export const validation = {
   range_too_long: 'The period can be at most {{limit}} days.',
   read_only: 'You cannot change this.',
   required: 'This is required.',
+  season_overlap: 'Another season already covers some of these days for the same items.',
   too_few: 'Add at least {{limit}}.',
   too_large: 'Enter {{limit}} or less.',
   too_long: 'Use at most {{limit}} characters.',

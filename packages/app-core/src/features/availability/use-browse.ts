@@ -1,6 +1,14 @@
 import type { ItemAvailability, Route } from '@rentlark/contract'
-import { addDays, calculateSubtotal, countRentalDays, LIMITS } from '@rentlark/domain'
 import {
+  addDays,
+  calculateSubtotal,
+  copyItemPrices,
+  countRentalDays,
+  DEFAULT_BILLING_OPTIONS,
+  LIMITS,
+} from '@rentlark/domain'
+import {
+  useApiQuery,
   useBusiness,
   useFilters,
   usePagedQuery,
@@ -58,6 +66,7 @@ export const useBrowse = (): BrowseModel => {
     { ...filterModel.filterQuery, start, end },
     { isTransient: !isDefault },
   )
+  const { data: rules } = useApiQuery('getPricingRules', {})
   const dayCount = countRentalDays({ start, end })
 
   const describeDays = ({ days }: ItemAvailability): BrowseCard['partialAvailability'] => {
@@ -95,7 +104,15 @@ export const useBrowse = (): BrowseModel => {
     const { itemId } = item
     const isBookable = item.bookableQuantity > 0
     const route: Route = { name: 'item', itemId, query: { start, end } }
-    const subtotal = calculateSubtotal({ start, end, items: [{ ...item, id: itemId, qty: 1 }], services: [] })
+    const subtotal =
+      rules &&
+      calculateSubtotal({
+        ...DEFAULT_BILLING_OPTIONS,
+        start,
+        end,
+        items: [{ ...item, ...copyItemPrices(item, rules), id: itemId, qty: 1 }],
+        services: [],
+      })
     return {
       key: itemId,
       title: item.name,
@@ -103,7 +120,7 @@ export const useBrowse = (): BrowseModel => {
       imageKey: item.imageKeys[0] ?? null,
       rate: formatRate(item),
       total:
-        isBookable && dayCount > 1
+        isBookable && subtotal !== undefined && dayCount > 1
           ? t('availability.total', { amount: formatter.formatAmount(subtotal), dayCount })
           : null,
       badge: getBadge(item),
