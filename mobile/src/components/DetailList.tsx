@@ -52,7 +52,7 @@ export const DetailList = ({ rows }: { rows: DetailRow[] }): ReactNode => (
 const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 8 },
   linkRow: { alignItems: 'center', minHeight: TOUCH_TARGET },
-  label: { flex: 2, color: palette.textSecondary },
+  label: { flex: 2, minWidth: 0, color: palette.textSecondary },
   value: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1, gap: 2 },
   link: { color: palette.accent },

@@ -59,7 +59,7 @@ const useStyles = createStylesHook((palette) => ({
   sheet: { flexShrink: 1, backgroundColor: palette.surface, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
   full: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   form: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   menu: { paddingHorizontal: 4, paddingBottom: GUTTER },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.border },

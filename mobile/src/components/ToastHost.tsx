@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: PALETTES.dark.surfaceVariant,
     pointerEvents: 'none',
   },
-  message: { flex: 1, color: PALETTES.dark.text },
+  message: { flex: 1, minWidth: 0, color: PALETTES.dark.text },
 })

@@ -116,6 +116,6 @@ const useStyles = createStylesHook((palette) => ({
     paddingRight: 12,
     paddingVertical: 4,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   placeholder: { color: palette.textSecondary },
 }))

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   disabled: { opacity: 0.5 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 })

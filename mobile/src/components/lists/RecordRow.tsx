@@ -68,7 +68,7 @@ export const RecordRow = ({ record, menuActions = [] }: RecordRowProps): ReactNo
 const useStyles = createStylesHook((palette) => ({
   row: { backgroundColor: palette.surface },
   main: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
