@@ -5,10 +5,13 @@ import { and, eq, isNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Context } from '../context'
 import { defineStatement } from '../db/database'
+import { ATTACHMENT_RENDERERS } from '../mail/attachments'
+import type { MailMessage } from '../mail/message'
 import { businesses } from '../models/businesses.model'
 import { memberships } from '../models/memberships.model'
 import { notifications } from '../models/notifications.model'
 import { users } from '../models/users.model'
+import { createBusinessContext } from '../services/businesses.service'
 import type { JobPayloads } from './job-queue'
 
 const creators = alias(users, 'creators')
@@ -17,7 +20,7 @@ const selectDelivery = defineStatement((db) =>
   db
     .select({
       notification: notifications,
-      business: { name: businesses.name, email: businesses.email, currency: businesses.currency },
+      business: businesses,
       recipient: { role: memberships.role, email: memberships.email },
       user: { email: users.email, language: users.language, emailNotifications: users.emailNotifications },
       creatorLanguage: creators.language,
@@ -33,9 +36,10 @@ const selectDelivery = defineStatement((db) =>
 
 /** A client with no account gets the language of the business's creator, and no link, which they could not open. */
 export const sendNotificationMail = async (
-  { db, config, mailer }: Context,
+  context: Context,
   payload: JobPayloads['sendNotificationMail'],
 ): Promise<void> => {
+  const { db, config, mailer } = context
   const [delivery] = await selectDelivery(db).execute(payload)
   const address = delivery?.user?.email ?? delivery?.recipient.email
   if (!delivery || !address || delivery.user?.emailNotifications === false) {
@@ -45,7 +49,7 @@ export const sendNotificationMail = async (
   const { language, t } = await loadTranslator(user?.language ?? creatorLanguage ?? DEFAULT_LANGUAGE)
   const formatter = createFormatter(business.currency, language)
   const content = describeNotification(notification, { role: recipient.role, t, formatter })
-  await mailer.sendMail({
+  const message: MailMessage = {
     to: address,
     language,
     subject: content.title,
@@ -53,5 +57,10 @@ export const sendNotificationMail = async (
     link: user ? { label: content.linkLabel, url: config.publicUrl + buildRoutePath(content.route) } : undefined,
     footer: t(`notifications.footer.${user ? 'withAccount' : 'withoutAccount'}`, { businessName: business.name }),
     sender: business,
-  })
+  }
+  const renderAttachment = ATTACHMENT_RENDERERS[notification.type]
+  await mailer.sendMail(
+    message,
+    await renderAttachment?.(createBusinessContext(context, business), notification, language),
+  )
 }

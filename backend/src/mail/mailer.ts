@@ -1,5 +1,6 @@
 import nodemailer from 'nodemailer'
 import { isLoopbackUrl, type Config } from '../config/settings'
+import type { PdfFile } from '../pdf'
 import type { MailMessage } from './message'
 import { renderHtml, renderText } from './render'
 
@@ -8,7 +9,7 @@ const SOCKET_TIMEOUT_MS = 30_000
 
 export interface Mailer {
   /** Sends at once. Only jobs call this; a request enqueues its mail. */
-  sendMail: (message: MailMessage) => Promise<void>
+  sendMail: (message: MailMessage, attachment?: PdfFile | null) => Promise<void>
   close: () => void
 }
 
@@ -30,7 +31,7 @@ export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
   const transport = nodemailer.createTransport(url.href)
 
   return {
-    sendMail: async (message) => {
+    sendMail: async (message, attachment) => {
       const { to, subject, sender } = message
       await transport.sendMail({
         from: mailFrom,
@@ -39,6 +40,7 @@ export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
         subject,
         text: renderText(message),
         html: renderHtml(message),
+        attachments: attachment ? [{ filename: attachment.fileName, content: attachment.content }] : [],
       })
     },
     close: () => transport.close(),

@@ -7,7 +7,7 @@ import type { UploadedFile } from '../middlewares/request-input'
 /** The result of an endpoint that declares `download`. */
 export interface Download {
   content: Buffer | Readable
-  /** Makes the response an attachment. */
+  /** Makes the response an attachment. A PDF has the name too, but is shown inline. */
   fileName?: string
   /** The default is `no-store`. */
   cacheControl?: string

@@ -21,6 +21,12 @@ export const sendJson = (response: Response, endpoint: Endpoint, body: string): 
   }
 }
 
+/** Makes a browser show the file in its viewer, which some browsers treat as a plugin. */
+const allowInlineDisplay = (response: Response): void => {
+  response.set('Content-Disposition', response.get('Content-Disposition')?.replace('attachment', 'inline') ?? 'inline')
+  response.set('Content-Security-Policy', "default-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'")
+}
+
 export const sendDownload = async (
   response: Response,
   mediaType: string,
@@ -28,6 +34,9 @@ export const sendDownload = async (
 ): Promise<void> => {
   if (fileName) {
     response.attachment(fileName)
+  }
+  if (mediaType === 'application/pdf') {
+    allowInlineDisplay(response)
   }
   if (cacheControl) {
     response.set('Cache-Control', cacheControl)

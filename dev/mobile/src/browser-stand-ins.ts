@@ -6,6 +6,12 @@ import { BrowserDatePicker } from './BrowserDatePicker'
 export const BROWSER_STAND_INS: Partial<AppDependencies> = {
   createApi: createBrowserApi,
   imageStore: browserImageStore,
+  downloads: {
+    openDownload: async ({ fileName, mediaType, loadContent }) => {
+      const href = URL.createObjectURL(new Blob([await loadContent()], { type: mediaType }))
+      Object.assign(document.createElement('a'), { href, download: fileName }).click()
+    },
+  },
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),

@@ -1,5 +1,6 @@
 export * from './fixtures'
 export * from './free-port'
+export * from './pdf-text'
 export * from './test-clock'
 export * from './test-documents'
 export * from './test-images'

@@ -3,6 +3,7 @@ import { createCheckoutGateway, createHttpApi } from '@rentlark/app-core/api'
 import { del, get, set } from 'idb-keyval'
 import { imageStore } from '@/media/image-store'
 import { tabCoordinator } from '@/media/tab-coordinator'
+import { browserDownloads } from './downloads'
 import { paymentSheet } from './payment-sheet'
 
 const subscribeToEvents = (target: EventTarget, eventNames: string[], listener: () => void): (() => void) => {
@@ -21,6 +22,7 @@ export const createWebPlatform = (): Platform => ({
     removeItem: (key) => del(key),
   },
   imageStore,
+  downloads: browserDownloads,
   tabs: tabCoordinator,
   tokenStore: null,
   createApi: createHttpApi,

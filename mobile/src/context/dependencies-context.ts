@@ -15,7 +15,7 @@ export interface DatePickerProps {
 /** What an entry point supplies: the server, and the modules that exist only on a device. */
 export interface AppDependencies extends Pick<
   Platform,
-  'createApi' | 'createPaymentGateway' | 'imageStore' | 'shareText'
+  'createApi' | 'createPaymentGateway' | 'downloads' | 'imageStore' | 'shareText'
 > {
   /** The server's origin until the user changes it. If it is empty, the sign-in screen asks for one. */
   defaultServerUrl: string

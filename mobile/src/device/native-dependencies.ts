@@ -2,6 +2,7 @@ import { createCheckoutGateway, createHttpApi } from '@rentlark/app-core/api'
 import * as SecureStore from 'expo-secure-store'
 import { Share } from 'react-native'
 import type { AppDependencies } from '../context/dependencies-context'
+import { nativeDownloads } from './downloads'
 import { nativeImageStore } from './image-store'
 import { NativeDatePicker } from './NativeDatePicker'
 import { paymentSheet } from './payment-sheet'
@@ -18,6 +19,7 @@ export const NATIVE_DEPENDENCIES: AppDependencies = {
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
   imageStore: nativeImageStore,
+  downloads: nativeDownloads,
   shareText: async (message) => {
     await Share.share({ message })
   },

@@ -18,6 +18,7 @@ export const createPlatform = (dependencies: AppDependencies, serverUrl: string)
   deviceLocales: getLocales().map(({ languageTag }) => languageTag),
   storage,
   imageStore: dependencies.imageStore,
+  downloads: dependencies.downloads,
   tabs: null,
   tokenStore: createTokenStore(dependencies.secureStorage, serverUrl),
   createApi: dependencies.createApi,

@@ -1,6 +1,7 @@
 // What every feature builds on. A feature's hooks are a subpath, such as `@rentlark/app-core/services`.
 export * from './actions/action'
 export * from './actions/use-action'
+export * from './actions/use-download-action'
 export * from './data/use-api'
 export * from './data/use-api-query'
 export * from './data/use-business-scope'

@@ -64,6 +64,7 @@ export const createTestDevice = ({ hasTokenStore = true } = {}) => {
     showToast: (toast) => toasts.push(toast),
     copyText: async () => undefined,
     shareText: null,
+    downloads: { openDownload: () => Promise.resolve() },
   }
 
   /** Starts the app, as after a launch or a reload. */

@@ -31,6 +31,21 @@ export interface TabCoordinator {
   subscribeToOtherTabs: (listener: () => void) => () => void
 }
 
+export interface DownloadRequest {
+  /** Holds no credential, so only a browser with the session cookie can open it. */
+  url: string
+  mediaType: string
+  fileName: string
+  /** Requests the file with the session's credential. */
+  loadContent: () => Promise<ArrayBuffer>
+}
+
+export interface DownloadHandler {
+  openDownload: (request: DownloadRequest) => Promise<void>
+  /** Deletes the copies that the app keeps, if it keeps any. Called when the session ends. */
+  deleteDownloads?: () => Promise<void>
+}
+
 export interface Toast {
   message: string
   tone: 'success' | 'danger'
@@ -46,6 +61,7 @@ export interface Platform {
   deviceLocales: readonly string[]
   storage: KeyValueStorage
   imageStore: ImageStore
+  downloads: DownloadHandler
   /** Null on the phone, where the app runs once. */
   tabs: TabCoordinator | null
   /** Null on the web, where the session is an HttpOnly cookie. */

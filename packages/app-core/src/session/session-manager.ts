@@ -89,7 +89,12 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
 
   const clear = async (): Promise<void> => {
     appliedSequenceNumber = ++lastSequenceNumber
-    await Promise.all([saveState({ account: null, token: null }), cache.clear(), tokenStore?.deleteToken()])
+    await Promise.all([
+      saveState({ account: null, token: null }),
+      cache.clear(),
+      tokenStore?.deleteToken(),
+      platform.downloads.deleteDownloads?.(),
+    ])
   }
 
   const hasCredential = async (): Promise<boolean> => {

@@ -1,0 +1,27 @@
+export const pdf = {
+  open: 'PDF öffnen',
+  pageNumber: 'Seite {{page}} von {{pageCount}}',
+  taxId: 'USt-IdNr./Steuernr.',
+  taxIdHint: 'Wird auf Rechnungen gedruckt.',
+  logo: 'Logo',
+  logoHint: 'Erscheint auf Rechnungen, Belegen und anderen PDFs. Ausgestellte Rechnungen behalten ihr bisheriges Logo.',
+  quantity: 'Menge',
+  tax: 'Steuer',
+  paymentInstructions: 'Zahlungshinweise',
+  paymentRequest: 'Bitte zahlen Sie {{amount}} bis zum {{date}} mit dem Verwendungszweck {{number}}.',
+  receiptTitle: 'Zahlungsbeleg zu {{number}}',
+  packingList: {
+    title: 'Packliste',
+    code: 'Code',
+    packed: 'Gepackt',
+    returned: 'Zurück',
+    unitCount: 'Stück insgesamt',
+  },
+  labels: {
+    title: 'QR-Etiketten',
+    printOne: 'QR-Etikett drucken',
+    printMany: 'QR-Etiketten drucken',
+    hint: 'Scannen: Infos und Meldungen',
+    limit: 'Höchstens {{limit}} Etiketten auf einmal. Grenzen Sie die Liste mit einem Filter ein.',
+  },
+}

@@ -1,0 +1,27 @@
+export const pdf = {
+  open: 'Open PDF',
+  pageNumber: 'Page {{page}} of {{pageCount}}',
+  taxId: 'Tax ID',
+  taxIdHint: 'A VAT or tax number, printed on invoices.',
+  logo: 'Logo',
+  logoHint: 'Printed on invoices, receipts and other PDFs. Issued invoices keep the logo that they had.',
+  quantity: 'Qty',
+  tax: 'Tax',
+  paymentInstructions: 'How to pay',
+  paymentRequest: 'Please pay {{amount}} by {{date}}, with the reference {{number}}.',
+  receiptTitle: 'Receipt for {{number}}',
+  packingList: {
+    title: 'Packing list',
+    code: 'Code',
+    packed: 'Packed',
+    returned: 'Returned',
+    unitCount: 'Units in total',
+  },
+  labels: {
+    title: 'QR labels',
+    printOne: 'Print QR label',
+    printMany: 'Print QR labels',
+    hint: 'Scan to view or report',
+    limit: 'Up to {{limit}} labels at a time. Narrow the list with a filter.',
+  },
+}
