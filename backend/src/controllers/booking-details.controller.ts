@@ -2,6 +2,7 @@ import {
   assessEligibility,
   calculateDeposit,
   calculatePriceLines,
+  getBillableBooking,
   isItemBookable,
   isStartFixed,
   listDocumentWarnings,
@@ -53,7 +54,7 @@ export const getBooking: Handler<'getBooking'> = async (context, { params: { boo
   return {
     ...booking,
     ...presentBooking(context, booking),
-    ...summarizeBilling({ status: booking.status, priceLines }, booking.billedDocuments),
+    ...summarizeBilling(getBillableBooking(booking, today), booking.billedDocuments),
     priceLines,
     deposit: calculateDeposit(booking),
     eligibility: assessEligibility(booking, business.requiredDocTypes, today),

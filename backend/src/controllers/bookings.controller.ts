@@ -9,12 +9,14 @@ import {
 } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchFilter, matchScope, matchSearch } from '../db/conditions'
+import { matchFilter, matchFlag, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { createFieldError } from '../errors'
 import { bookings } from '../models/bookings.model'
+import { depositTransactions } from '../models/deposits.model'
 import { invoices } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
+import { HAS_UNSETTLED_DEPOSIT, matchUnbilledBookings } from '../services/billing.service'
 import {
   matchBookedItem,
   matchDueBookings,
@@ -46,6 +48,8 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchBookedItem(query.itemId),
       matchDueBookings(query.due, context.today),
       matchPendingChange(query.hasPendingChange),
+      matchFlag(matchUnbilledBookings(context.today), query.unbilled),
+      matchFlag(HAS_UNSETTLED_DEPOSIT, query.depositUnsettled),
       period.condition,
       matchSearch(bookings.searchText, query.search),
     ],
@@ -111,7 +115,8 @@ const replaceClient = async (
 ): Promise<BookingUpdate> => {
   const client = await assertClientEligible(context, clientId)
   const invoiceCount = await context.db.$count(invoices, eq(invoices.bookingId, booking.id))
-  assertClientReplaceable(booking, invoiceCount > 0)
+  const depositCount = await context.db.$count(depositTransactions, eq(depositTransactions.bookingId, booking.id))
+  assertClientReplaceable(booking, invoiceCount + depositCount > 0)
   return { clientId, clientName: client.name, changeRejection: null }
 }
 

@@ -12,7 +12,13 @@ import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import { payments } from '../models/payments.model'
 import type { Handler } from '../routes/handler'
-import { matchOverdueInvoices } from '../services/billing.service'
+import {
+  HAS_REFUND_DUE,
+  HAS_UNSETTLED_DEPOSIT,
+  IS_FINISHED,
+  matchOverdueInvoices,
+  matchUnbilledBookings,
+} from '../services/billing.service'
 import { matchDueBookings, matchPendingChange } from '../services/booking-conditions.service'
 
 type ScopedTable = PgTable & { businessId: PgColumn }
@@ -38,6 +44,9 @@ export const getDashboard: Handler<'getDashboard'> = async (context) => {
         pendingChangeCount: countRows(bookings, matchPendingChange(true)),
         submittedOnboardingCount: countRows(memberships, isClient, eq(memberships.onboarding, 'submitted')),
         pendingTransferCount: countRows(payments, eq(payments.status, 'pending'), eq(payments.method, 'transfer')),
+        unbilledBookingCount: countRows(bookings, matchUnbilledBookings(today), IS_FINISHED),
+        unsettledDepositCount: countRows(bookings, HAS_UNSETTLED_DEPOSIT),
+        refundDueCount: countRows(invoices, HAS_REFUND_DUE),
         hasItem: hasRows(items),
         hasClient: hasRows(memberships, isClient),
         hasInvite: hasRows(invites, eq(invites.role, 'client')),

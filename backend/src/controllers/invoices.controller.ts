@@ -1,17 +1,18 @@
 import type { InvoiceDetail } from '@rentlark/contract'
 import { assertVoidable, getNextStatus, INVOICE_TRANSITIONS } from '@rentlark/domain'
-import { eq, getTableColumns, not } from 'drizzle-orm'
+import { eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchFilter, matchSearch } from '../db/conditions'
+import { matchDateRange, matchFilter, matchFlag, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { getSingleRow } from '../errors'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
-import { matchOverdueInvoices } from '../services/billing.service'
-import { lockBooking } from '../services/bookings.service'
+import { HAS_REFUND_DUE, matchOverdueInvoices, saveBillingProgress } from '../services/billing.service'
+import { loadBooking, lockBooking } from '../services/bookings.service'
 import { cancelPendingCheckout } from '../services/checkout-results.service'
-import { issueDraft, recomputeDrafts, saveDraft } from '../services/invoice-drafts.service'
+import { loadNextDocument, recomputeDrafts, saveDraft } from '../services/invoice-drafts.service'
+import * as issuing from '../services/invoice-issuing.service'
 import {
   describeInvoice,
   loadInvoice,
@@ -35,17 +36,19 @@ const presentCurrentInvoice = async (context: BusinessContext, invoice: InvoiceR
   presentInvoice(context, getSingleRow(await recomputeDrafts(context, [invoice])))
 
 export const listInvoices: Handler<'listInvoices'> = async (context, { query }) => {
-  const isOverdue = matchOverdueInvoices(context)
   const page = await fetchPage(context.db, query, {
     table: invoices,
     columns: getTableColumns(invoices),
     where: [
       matchVisibleInvoices(context),
+      matchFilter(invoices.kind, query.kind ?? 'invoice'),
       matchFilter(invoices.status, query.status),
       matchFilter(invoices.clientId, query.clientId),
       matchFilter(invoices.bookingId, query.bookingId),
       matchSearch(invoices.searchText, query.search),
-      (query.overdue ? isOverdue : not(isOverdue)).if(query.overdue !== undefined),
+      matchDateRange(invoices.issueDate, query),
+      matchFlag(matchOverdueInvoices(context), query.overdue),
+      matchFlag(HAS_REFUND_DUE, query.refundDue),
     ],
     order: resolveOrder(query.sort, {
       createdAt: [invoices.createdAt, invoices.id],
@@ -74,14 +77,24 @@ export const deleteInvoice: Handler<'deleteInvoice'> = async (context, { params 
   await recordAuditEvent(context, { ...describeInvoice(draft), action: 'deleted' })
 }
 
-export const issueInvoice: Handler<'issueInvoice'> = async (context, { params }) =>
-  presentInvoice(context, await issueDraft(context, await lockDraft(context, params.invoiceId, 'issue')))
+export const issueInvoice: Handler<'issueInvoice'> = async (context, { params }) => {
+  const draft = await lockDraft(context, params.invoiceId, 'issue')
+  const next = await loadNextDocument(context, draft.bookingId)
+  return presentInvoice(context, await issuing.issueInvoice(context, next, draft))
+}
 
-/** Voids an invoice that has no payments. It keeps its number, and its lines become unbilled again. */
+/** Voids an invoice that has no payments and no credit. It keeps its number, and its lines become unbilled again. */
 export const voidInvoice: Handler<'voidInvoice'> = async (context, { params }) => {
   const invoice = await lockInvoice(context, params.invoiceId)
   assertVoidable(invoice)
   await cancelPendingCheckout(context, invoice)
+  const booking = await loadBooking(context, invoice.bookingId)
+  await saveBillingProgress(context, { ...booking, billedAmount: booking.billedAmount - invoice.total })
   await recordAuditEvent(context, { ...describeInvoice(invoice), action: 'voided' })
   return presentInvoice(context, await saveInvoiceChanges(context, invoice, { status: 'void' }))
+}
+
+export const createCreditNote: Handler<'createCreditNote'> = async (context, { body }) => {
+  const booking = await lockBooking(context, body.bookingId)
+  return presentInvoice(context, await issuing.issueCreditNote(context, await loadNextDocument(context, booking.id)))
 }

@@ -1,6 +1,6 @@
 import { ApiError, type EndpointOutput } from '@rentlark/contract'
 import { assertIdentityUnlocked, getOnboardingAfterEdit } from '@rentlark/domain'
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 import type { BusinessContext, MemberContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
@@ -17,9 +17,11 @@ import {
   insertMembership,
   loadMembership,
   lockMembership,
+  MEMBERSHIP_COLUMNS,
   MEMBERSHIP_SCOPE,
   saveMembership,
 } from '../services/memberships.service'
+import { assertClientSettled } from '../services/obligations.service'
 
 type MembershipUpdate = EndpointOutput<'updateMembership', 'body'>
 
@@ -54,7 +56,7 @@ const assertNoOpenBooking = async (context: BusinessContext, clientId: string): 
 export const listMemberships: Handler<'listMemberships'> = (context, { query }) =>
   fetchPage(context.db, query, {
     table: memberships,
-    columns: getTableColumns(memberships),
+    columns: MEMBERSHIP_COLUMNS,
     where: [
       matchScope(context, MEMBERSHIP_SCOPE),
       isNull(memberships.archivedAt),
@@ -90,7 +92,7 @@ export const updateMembership: Handler<'updateMembership'> = async (context, { p
   return loadMembership(context, saved.id)
 }
 
-/** Removes a manager other than the last, or archives a client who has no open booking. */
+/** Removes a manager other than the last, or archives a client who has no open booking and no money outstanding. */
 export const deleteMembership: Handler<'deleteMembership'> = async (context, { params }) => {
   const membership = await lockMembership(context, params.membershipId)
   if (membership.role === 'manager') {
@@ -98,6 +100,7 @@ export const deleteMembership: Handler<'deleteMembership'> = async (context, { p
     await assertOtherManager(context, membership)
   } else {
     await assertNoOpenBooking(context, membership.id)
+    await assertClientSettled(context, membership.id)
   }
   await archiveMembership(context, membership)
 }

@@ -41,14 +41,14 @@ export const submitOnboarding: Handler<'submitOnboarding'> = async (context, { p
   assertCurrentTerms(termsVersion, context.business.termsVersion)
   assertOnboardingComplete(client, eligibility.missingDocuments)
   const update = { onboarding, rejectionReason: null, termsVersion, termsAcceptedAt: context.now }
-  const saved = await saveMembership(context, client, update, 'submitted')
+  await saveMembership(context, client, update, 'submitted')
   await enqueueNotification(context, {
     recipient: 'managers',
     type: 'onboarding_submitted',
     recordId: client.id,
     params: { clientName: client.name },
   })
-  return { ...saved, eligibility }
+  return loadMembership(context, client.id)
 }
 
 export const approveOnboarding: Handler<'approveOnboarding'> = (context, { params }) =>

@@ -1,12 +1,15 @@
 import { ApiError } from '@rentlark/contract'
-import { assertPayable, assertReportedPayment } from '@rentlark/domain'
+import { adjustInvoice, assertPayable, assertReportedPayment, assertReversible } from '@rentlark/domain'
 import { getTableColumns } from 'drizzle-orm'
-import { matchFilter, matchScope, matchSearch } from '../db/conditions'
+import { matchDateRange, matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { payments } from '../models/payments.model'
 import type { Handler } from '../routes/handler'
+import { loadBooking } from '../services/bookings.service'
 import { cancelPendingCheckout } from '../services/checkout-results.service'
-import { lockInvoice } from '../services/invoices.service'
+import { recordDepositTransaction } from '../services/deposits.service'
+import { lockInvoice, saveInvoiceChanges } from '../services/invoices.service'
+import { recordPayment } from '../services/manual-payments.service'
 import {
   finalizePayment,
   insertPayment,
@@ -15,6 +18,7 @@ import {
   notifyOfPayment,
   receivePayment,
 } from '../services/payments.service'
+import { assertNoPendingRefund } from '../services/refunds.service'
 
 export const listPayments: Handler<'listPayments'> = (context, { query }) =>
   fetchPage(context.db, query, {
@@ -26,21 +30,13 @@ export const listPayments: Handler<'listPayments'> = (context, { query }) =>
       matchFilter(payments.clientId, query.clientId),
       matchFilter(payments.method, query.method),
       matchFilter(payments.status, query.status),
+      matchDateRange(payments.paymentDate, query),
       matchSearch(payments.searchText, query.search),
     ],
     order: resolveOrder(query.sort, { at: [payments.at, payments.id], amount: [payments.amount, payments.id] }),
   })
 
 export const getPayment: Handler<'getPayment'> = (context, { params }) => loadPayment(context, params.paymentId)
-
-const recordPayment: Handler<'createPayment'> = async (context, { body }) => {
-  const invoice = await lockInvoice(context, body.invoiceId)
-  assertPayable(invoice, body.amount)
-  await cancelPendingCheckout(context, invoice)
-  const payment = await insertPayment(context, invoice, { ...body, status: 'succeeded' })
-  await receivePayment(context, invoice, payment)
-  return payment
-}
 
 /** A client's "I've paid". It leaves the balance and a pending checkout as they are. */
 const reportPayment: Handler<'createPayment'> = async (context, { body }) => {
@@ -54,8 +50,10 @@ const reportPayment: Handler<'createPayment'> = async (context, { body }) => {
   return payment
 }
 
-export const createPayment: Handler<'createPayment'> = (context, input) =>
-  (context.membership.role === 'manager' ? recordPayment : reportPayment)(context, input)
+export const createPayment: Handler<'createPayment'> = async (context, input) =>
+  context.membership.role === 'manager'
+    ? recordPayment(context, await lockInvoice(context, input.body.invoiceId), input.body)
+    : reportPayment(context, input)
 
 export const confirmPayment: Handler<'confirmPayment'> = async (context, { params }) => {
   const { invoice, payment } = await lockPayment(context, await loadPayment(context, params.paymentId))
@@ -71,4 +69,23 @@ export const rejectPayment: Handler<'rejectPayment'> = async (context, { params 
   assertReportedPayment(payment)
   await notifyOfPayment(context, payment, 'payment_rejected', { clientId: payment.clientId })
   return finalizePayment(context, payment, { status: 'failed' }, 'rejected')
+}
+
+export const reversePayment: Handler<'reversePayment'> = async (context, { params, body }) => {
+  const { invoice, payment } = await lockPayment(context, await loadPayment(context, params.paymentId))
+  const { amount, method, bookingId } = payment
+  assertReversible(payment)
+  await assertNoPendingRefund(context, invoice)
+  await cancelPendingCheckout(context, invoice)
+  await saveInvoiceChanges(context, invoice, adjustInvoice(invoice, { paid: -amount }))
+  if (method === 'deposit') {
+    await recordDepositTransaction(
+      context,
+      await loadBooking(context, bookingId),
+      { kind: 'reversal', amount },
+      payment,
+    )
+  }
+  await notifyOfPayment(context, payment, 'payment_reversed', { clientId: payment.clientId })
+  return finalizePayment(context, payment, { status: 'reversed', reversalReason: body.reason }, 'reversed')
 }

@@ -1,4 +1,5 @@
-import { eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { IsoDate } from '@rentlark/domain'
+import { and, eq, gte, inArray, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 
@@ -22,6 +23,14 @@ export const matchFilter = <Column extends PgColumn>(
   column: Column,
   filter: Column['_']['data'] | Column['_']['data'][] | undefined,
 ): SQL | undefined => (filter === undefined ? undefined : inArray(column as PgColumn, [filter].flat()))
+
+/** Matches the rows that satisfy `condition` if `flag` is true, and the others if it is false. */
+export const matchFlag = (condition: SQL, flag: boolean | undefined): SQL | undefined =>
+  (flag ? condition : sql`(${condition}) is not true`).if(flag !== undefined)
+
+/** Both bounds are optional and inclusive. */
+export const matchDateRange = (column: PgColumn, { from, to }: { from?: IsoDate; to?: IsoDate }): SQL | undefined =>
+  and(from ? gte(column, from) : undefined, to ? lte(column, to) : undefined)
 
 /**
  * Matches `search` as literal text anywhere in a column of normalized search text. An empty search gives no condition.

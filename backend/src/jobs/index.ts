@@ -9,6 +9,8 @@ import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
 import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
 import { sendNotificationMail } from './notification-mail.job'
+import { sendOverdueReminders } from './overdue-reminders.job'
+import { reconcileRefunds } from './refunds.job'
 
 /** A job that throws is retried with back-off. */
 export const QUEUED_JOBS: {
@@ -33,4 +35,6 @@ export const SCHEDULED_JOBS = {
   markRenewedDocuments: { cron: '20 3 * * *', run: markRenewedDocuments },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
   reconcileCheckouts: { cron: '* * * * *', run: reconcileCheckouts },
+  reconcileRefunds: { cron: '*/5 * * * *', run: reconcileRefunds },
+  sendOverdueReminders: { cron: '25 * * * *', run: sendOverdueReminders },
 } satisfies Record<string, ScheduledJob>

@@ -58,6 +58,11 @@ export const bookings = pgTable(
     billedElsewhere: amount().notNull().default(0),
     nextBillingDate: date(),
     renewalFailure: text().$type<RenewalFailure>(),
+    /** The total of the booking's credit notes and of its issued invoices that are not void. */
+    billedAmount: amount().notNull().default(0),
+    /** The result of `findUnbilledDate`. `saveBooking` and `saveBillingProgress` keep it current. */
+    unbilledFrom: date(),
+    depositBalance: amount().notNull().default(0),
     notes: text().notNull().default(''),
     internalNotes: text().notNull().default(''),
     createdAt: instant().notNull(),
@@ -84,9 +89,16 @@ export const bookings = pgTable(
       .where(sql`${table.status} = 'active'`),
     index('bookings_pending_change_index').on(table.businessId, table.number).where(isNotNull(table.pendingChange)),
     index('bookings_recurring_index').on(selectRecurringWorkDate(table)).where(matchRecurringWork(table)),
+    index('bookings_unbilled_index')
+      .on(table.businessId, table.number, table.status, table.unbilledFrom)
+      .where(isNotNull(table.unbilledFrom)),
+    index('bookings_deposit_index')
+      .on(table.businessId, table.number, table.status)
+      .where(sql`${table.depositBalance} > 0`),
     index('bookings_period_index').using('gist', sql`daterange(${table.start}, ${table.end}, '[]')`),
     createSearchIndex(table.searchText),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),
+    check('bookings_ledger_check', sql`${table.billedAmount} >= 0 and ${table.depositBalance} >= 0`),
     check('bookings_subtotal_check', sql`${table.subtotal} >= 0`),
   ],
 )

@@ -36,6 +36,11 @@ export const businesses = pgTable(
     transferInstructions: text().notNull().default(''),
     paymentTermDays: integer().notNull().default(14),
     invoicePrefix: text().notNull().default('INV-'),
+    creditNotePrefix: text().notNull().default('CN-'),
+    /** The days between two reminders of an overdue invoice; 0 sends none. */
+    overdueReminderDays: integer().notNull().default(7),
+    taxId: text(),
+    logoKey: uuid(),
     pricesIncludeTax: boolean().notNull().default(false),
     defaultTaxRateId: uuid(),
     createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),

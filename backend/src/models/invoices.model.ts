@@ -1,5 +1,5 @@
 import type { Invoice, InvoiceDetail, InvoiceParty } from '@rentlark/contract'
-import { UNPAID_INVOICE_STATUSES, type InvoiceStatus } from '@rentlark/domain'
+import { UNPAID_INVOICE_STATUSES, type InvoiceKind, type InvoiceStatus } from '@rentlark/domain'
 import { inArray, sql, type Column, type SQL } from 'drizzle-orm'
 import {
   boolean,
@@ -9,6 +9,7 @@ import {
   index,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   unique,
   uniqueIndex,
@@ -25,6 +26,10 @@ export const INVOICE_NUMBER_CONSTRAINT = 'invoices_number_unique'
 /** The statuses are literals, so that a prepared statement can use the partial index. */
 export const matchUnpaidStatus = (status: Column): SQL => inArray(status, UNPAID_INVOICE_STATUSES).inlineParams()
 
+/**
+ * Invoices and credit notes. A credit note's amounts are negative, so a sum over both kinds is what was billed. It is
+ * allocated in full at issue: its `credited` equals its `total`, and its status is `paid`.
+ */
 export const invoices = pgTable(
   'invoices',
   {
@@ -34,16 +39,30 @@ export const invoices = pgTable(
     bookingNumber: integer().notNull(),
     clientId: uuid().notNull(),
     clientName: sortedText().notNull(),
+    kind: text().$type<InvoiceKind>().notNull().default('invoice'),
     number: text(),
+    /** Orders the documents of a booking by issue. Null for a draft. */
+    issueIndex: integer(),
     lines: jsonb().$type<Invoice['lines']>().notNull(),
-    taxTotal: amount().notNull().default(0),
+    pricesIncludeTax: boolean().notNull(),
+    taxes: jsonb().$type<Invoice['taxes']>().notNull(),
+    netTotal: amount().notNull(),
+    taxTotal: amount().notNull(),
     total: amount().notNull(),
+    credited: amount().notNull().default(0),
     paid: amount().notNull().default(0),
+    /** The SQL form of `calculateBalance`, except that a draft has 0. */
+    balance: amount()
+      .notNull()
+      .generatedAlwaysAs(sql`case when status in ('draft', 'void') then 0 else total - credited - paid end`),
+    allocations: jsonb().$type<Invoice['allocations']>().notNull().default([]),
     status: text().$type<InvoiceStatus>().notNull().default('draft'),
     issueDate: date(),
     dueDate: date().notNull(),
     /** While this is false, a draft's `dueDate` is the payment term, counted from today. */
     hasFixedDueDate: boolean().notNull().default(false),
+    /** The date of the latest overdue reminder. */
+    reminderDate: date(),
     seller: jsonb().$type<InvoiceParty>().notNull(),
     buyer: jsonb().$type<InvoiceParty>().notNull(),
     rentalPeriod: jsonb().$type<InvoiceDetail['rentalPeriod']>().notNull(),
@@ -68,16 +87,34 @@ export const invoices = pgTable(
     index('invoices_unpaid_index')
       .on(table.businessId, table.createdAt, table.id, table.dueDate)
       .where(matchUnpaidStatus(table.status)),
+    index('invoices_credit_note_index')
+      .on(table.businessId, table.createdAt, table.id)
+      .where(sql`${table.kind} = 'credit_note'`),
+    index('invoices_refund_due_index')
+      .on(table.businessId, table.createdAt, table.id)
+      .where(sql`${table.balance} < 0`),
+    index('invoices_client_balance_index')
+      .on(table.clientId, table.balance)
+      .where(sql`${table.balance} <> 0`),
+    index().on(table.businessId, table.issueDate),
     createSearchIndex(table.searchText),
     check('invoices_number_check', sql`(${table.status} = 'draft') = (${table.number} is null)`),
-    check('invoices_paid_check', sql`${table.paid} between 0 and ${table.total}`),
+    check('invoices_total_check', sql`${table.total} = ${table.netTotal} + ${table.taxTotal}`),
+    check(
+      'invoices_amounts_check',
+      sql`case ${table.kind}
+        when 'invoice' then ${table.paid} between 0 and ${table.total} and ${table.credited} between 0 and ${table.total}
+        else ${table.total} < 0 and ${table.credited} = ${table.total} and ${table.paid} = 0 end`,
+    ),
+    check('invoices_void_check', sql`${table.status} <> 'void' or (${table.paid} = 0 and ${table.credited} = 0)`),
   ],
 )
 
 export type InvoiceRow = typeof invoices.$inferSelect
 
 /** Unlike a sequence, a counter row is rolled back with its transaction, so numbers have no gaps. */
-export const invoiceCounters = pgTable('invoice_counters', {
-  businessId: businessIdColumn().primaryKey(),
-  lastValue: integer().notNull(),
-})
+export const invoiceCounters = pgTable(
+  'invoice_counters',
+  { businessId: businessIdColumn(), kind: text().$type<InvoiceKind>().notNull(), lastValue: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.businessId, table.kind] })],
+)

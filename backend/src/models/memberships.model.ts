@@ -18,6 +18,7 @@ export const memberships = pgTable(
     legalName: text(),
     dateOfBirth: date(),
     address: text(),
+    taxId: text(),
     onboarding: text().$type<OnboardingState>().notNull(),
     rejectionReason: text(),
     termsVersion: integer(),

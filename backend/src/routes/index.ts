@@ -6,6 +6,7 @@ import { bookingRoutes } from './bookings.routes'
 import { businessRoutes } from './businesses.routes'
 import { complianceRoutes } from './compliance.routes'
 import { dashboardRoutes } from './dashboard.routes'
+import { depositRoutes } from './deposits.routes'
 import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
@@ -16,6 +17,7 @@ import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
 import { notificationRoutes } from './notifications.routes'
 import { paymentRoutes } from './payments.routes'
+import { refundRoutes } from './refunds.routes'
 import { pricingRoutes } from './pricing.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
@@ -28,6 +30,7 @@ export const ROUTES: RouteBinding[] = [
   ...businessRoutes,
   ...complianceRoutes,
   ...dashboardRoutes,
+  ...depositRoutes,
   ...documentRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,
@@ -38,6 +41,7 @@ export const ROUTES: RouteBinding[] = [
   ...membershipRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  ...refundRoutes,
   ...pricingRoutes,
   ...serviceRoutes,
   ...systemRoutes,

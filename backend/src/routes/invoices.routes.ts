@@ -9,4 +9,5 @@ export const invoiceRoutes = [
   bindEndpoint('deleteInvoice', controller.deleteInvoice),
   bindEndpoint('issueInvoice', controller.issueInvoice),
   bindEndpoint('voidInvoice', controller.voidInvoice),
+  bindEndpoint('createCreditNote', controller.createCreditNote),
 ]

@@ -8,6 +8,7 @@ export const paymentRoutes = [
   bindEndpoint('getPayment', controller.getPayment),
   bindEndpoint('confirmPayment', controller.confirmPayment),
   bindEndpoint('rejectPayment', controller.rejectPayment),
+  bindEndpoint('reversePayment', controller.reversePayment),
   bindStagedEndpoint('createPaymentIntent', intentController.createPaymentIntent),
   bindStagedEndpoint('confirmPaymentIntent', intentController.confirmPaymentIntent),
   bindStagedEndpoint('cancelPaymentIntent', intentController.cancelPaymentIntent),

@@ -1,7 +1,4 @@
-import { ApiError, type ErrorReason } from '@rentlark/contract'
-import { UNPAID_INVOICE_STATUSES } from '@rentlark/domain'
-import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm'
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import { and, eq, inArray, or, sql } from 'drizzle-orm'
 import { auditEvents } from '../models/audit.model'
 import { bookings } from '../models/bookings.model'
 import { documents } from '../models/documents.model'
@@ -14,20 +11,8 @@ import { lockBooking } from './bookings.service'
 import { lockBusiness } from './businesses.service'
 import { deleteDocumentImages } from './media.service'
 import { archiveMembership, assertOtherManager, hasOtherMember, saveMembership } from './memberships.service'
+import { assertNoObligations } from './obligations.service'
 import type { OwnMembershipContext } from './user-profiles.service'
-
-interface Obligation {
-  reason: ErrorReason
-  table: PgTable & { clientId: PgColumn }
-  condition: SQL
-}
-
-/** The records that keep a client from deleting their account. */
-const OBLIGATIONS: Obligation[] = [
-  { reason: 'has_open_booking', table: bookings, condition: inArray(bookings.status, ['confirmed', 'active']) },
-  { reason: 'has_balance', table: invoices, condition: inArray(invoices.status, UNPAID_INVOICE_STATUSES) },
-  { reason: 'has_open_incident', table: incidents, condition: ne(incidents.status, 'closed') },
-]
 
 const ERASED_PROFILE = {
   email: null,
@@ -35,18 +20,8 @@ const ERASED_PROFILE = {
   legalName: null,
   dateOfBirth: null,
   address: null,
+  taxId: null,
   rejectionReason: null,
-}
-
-const assertNoObligations = async ({ db, business, membership }: OwnMembershipContext): Promise<void> => {
-  for (const { reason, table, condition } of OBLIGATIONS) {
-    if ((await db.$count(table, and(eq(table.clientId, membership.id), condition))) > 0) {
-      throw new ApiError('invalid_transition', `account cannot be deleted: ${reason} in businessId ${business.id}`, {
-        reason,
-        businessName: business.name,
-      })
-    }
-  }
 }
 
 const cancelRequestedBookings = async (context: OwnMembershipContext): Promise<void> => {
@@ -68,7 +43,7 @@ export const closeMembership = async (context: OwnMembershipContext): Promise<vo
   const { membership } = context
   // The writes come before the checks, so that a concurrent Confirm or redemption is either seen or refused.
   await cancelRequestedBookings(context)
-  await assertNoObligations(context)
+  await assertNoObligations(context, membership.id)
   if (membership.archivedAt !== null) {
     return
   }

@@ -1,24 +1,52 @@
-import { BILLED_INVOICE_STATUSES } from '@rentlark/domain'
-import { and, eq, inArray, lt, sql, type SQL } from 'drizzle-orm'
+import { BILLED_INVOICE_STATUSES, findUnbilledDate, FINISHED_BOOKING_STATUSES, type IsoDate } from '@rentlark/domain'
+import { and, eq, inArray, lt, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import { buildJsonObject } from '../db/json-rows'
 import { bookings } from '../models/bookings.model'
 import { invoices, matchUnpaidStatus, type InvoiceRow } from '../models/invoices.model'
+import type { BookingRecord } from './bookings.service'
 
-export type BilledInvoice = Pick<InvoiceRow, 'lines' | 'total' | 'paid'>
+const { id, number, status, lines, total, credited, paid } = invoices
+const BILLED_COLUMNS = { id, number, status, lines, total, credited, paid }
+
+export type BilledInvoice = Pick<InvoiceRow, keyof typeof BILLED_COLUMNS> & { number: string }
 
 /** A column of a select from `bookings`: the `documents` argument of `summarizeBilling` and `calculateUnbilledAmount`. */
 export const BILLED_DOCUMENTS = sql<BilledInvoice[]>`(
-  select coalesce(
-    json_agg(
-      json_build_object('lines', ${invoices.lines}, 'total', ${invoices.total}, 'paid', ${invoices.paid})
-      order by ${invoices.createdAt}
-    ),
-    '[]'
-  )
+  select coalesce(json_agg(${buildJsonObject(BILLED_COLUMNS)} order by ${invoices.issueIndex}), '[]')
   from ${invoices}
   where ${and(eq(invoices.bookingId, bookings.id), inArray(invoices.status, BILLED_INVOICE_STATUSES))}
 )`
 
+/** Stores `billedAmount` and `unbilledFrom` of a locked booking, after a change to its documents or its charges. */
+export const saveBillingProgress = async ({ db, today }: BusinessContext, booking: BookingRecord): Promise<void> => {
+  await db
+    .update(bookings)
+    .set({ billedAmount: booking.billedAmount, unbilledFrom: findUnbilledDate(booking, today) })
+    .where(eq(bookings.id, booking.id))
+}
+
+/** What a client owes on all invoices, less the refunds due to them. */
+export const selectClientBalance = (clientId: SQLWrapper): SQL<number> =>
+  sql`(
+    select coalesce(sum(${invoices.balance}), 0) from ${invoices}
+    where ${eq(invoices.clientId, clientId)} and ${invoices.balance} <> 0
+  )`.mapWith(Number)
+
+// The constants of the conditions below are literals, which PostgreSQL matches to partial indexes.
+
 /** The SQL form of `isInvoiceOverdue`, within the context's business. */
 export const matchOverdueInvoices = ({ business, today }: BusinessContext): SQL =>
   sql`(${eq(invoices.businessId, business.id)} and ${matchUnpaidStatus(invoices.status)} and ${lt(invoices.dueDate, today)})`
+
+export const HAS_REFUND_DUE = sql`${invoices.balance} < 0`
+
+export const HAS_DEPOSIT = sql`${bookings.depositBalance} > 0`
+
+export const IS_FINISHED = inArray(bookings.status, FINISHED_BOOKING_STATUSES).inlineParams()
+
+/** Matches the finished bookings whose deposit is still held. */
+export const HAS_UNSETTLED_DEPOSIT = sql`(${HAS_DEPOSIT} and ${IS_FINISHED})`
+
+/** Matches the bookings that need an invoice or a credit note. */
+export const matchUnbilledBookings = (today: IsoDate): SQL => lte(bookings.unbilledFrom, today)

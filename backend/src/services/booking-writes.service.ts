@@ -1,5 +1,5 @@
 import type { NotificationParams, NotificationType } from '@rentlark/contract'
-import type { AuditAction } from '@rentlark/domain'
+import { findUnbilledDate, type AuditAction } from '@rentlark/domain'
 import { and, eq, notInArray, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
@@ -26,7 +26,7 @@ const EDITABLE_LINE_COLUMNS = {
 
 type LineKind = keyof typeof LINE_TABLES
 
-const describeBooking = ({ id, number }: BookingRecord): AuditSubject => ({
+export const describeBooking = ({ id, number }: BookingRecord): AuditSubject => ({
   recordType: 'booking',
   recordId: id,
   recordLabel: `#${number}`,
@@ -78,6 +78,7 @@ const insertBookingWithLines = defineStatement((db) => {
       billedThrough: sql.placeholder('billedThrough'),
       billedElsewhere: sql.placeholder('billedElsewhere'),
       nextBillingDate: sql.placeholder('nextBillingDate'),
+      unbilledFrom: sql.placeholder('unbilledFrom'),
       notes: sql.placeholder('notes'),
       internalNotes: sql.placeholder('internalNotes'),
       createdAt: sql.placeholder('createdAt'),
@@ -97,7 +98,15 @@ export const insertBooking = async (
   context: BusinessContext,
   fields: Omit<
     BookingRecord,
-    'number' | 'pickupDate' | 'returnDate' | 'pendingChange' | 'changeRejection' | 'charges' | 'reference'
+    | 'number'
+    | 'pickupDate'
+    | 'returnDate'
+    | 'pendingChange'
+    | 'changeRejection'
+    | 'charges'
+    | 'reference'
+    | 'billedAmount'
+    | 'depositBalance'
   >,
 ): Promise<BookingRecord> => {
   const unnumbered = {
@@ -107,11 +116,14 @@ export const insertBooking = async (
     pendingChange: null,
     changeRejection: null,
     charges: [],
+    billedAmount: 0,
+    depositBalance: 0,
     reference: null,
   }
   const { number } = getSingleRow(
     await insertBookingWithLines(context.db).execute({
       ...unnumbered,
+      unbilledFrom: findUnbilledDate(unnumbered, context.today),
       items: serializeLines(unnumbered, 'items'),
       services: serializeLines(unnumbered, 'services'),
       sequence: getBookingNumberSequence(fields.businessId),
@@ -152,7 +164,10 @@ export const saveBooking = async (
   }
   const savedBooking = { ...booking, ...update }
   const { clientName: _clientName, items: _items, services: _services, ...columns } = update
-  await context.db.update(bookings).set(columns).where(eq(bookings.id, booking.id))
+  await context.db
+    .update(bookings)
+    .set({ ...columns, unbilledFrom: findUnbilledDate(savedBooking, context.today) })
+    .where(eq(bookings.id, booking.id))
   if (changes.items) {
     await writeLines(context, savedBooking, 'items')
   }

@@ -25,7 +25,7 @@ export type BookingServiceLine = Omit<BookingServiceRow, ParentColumn>
 export type BookingChargeLine = Omit<BookingChargeRow, ParentColumn>
 
 /** A booking row with its client's name, and its items, services and charges in order. */
-export interface BookingRecord extends Omit<BookingRow, 'searchText'> {
+export interface BookingRecord extends Omit<BookingRow, 'searchText' | 'unbilledFrom'> {
   clientName: string
   items: BookingItemLine[]
   services: BookingServiceLine[]
@@ -41,7 +41,7 @@ const selectLines = <Line>(
   return sql`(select coalesce(${lines}, '[]') from ${table} where ${eq(bookingId, bookings.id)})`
 }
 
-const { searchText: _searchText, ...storedColumns } = getTableColumns(bookings)
+const { searchText: _searchText, unbilledFrom: _unbilledFrom, ...storedColumns } = getTableColumns(bookings)
 
 /** Selects a `BookingRecord` from `bookings` with no join. */
 export const BOOKING_RECORD_COLUMNS = {

@@ -9,6 +9,7 @@ import { bookingCharges } from '../models/charges.model'
 import { incidents } from '../models/incidents.model'
 import { items } from '../models/items.model'
 import { diffFields, recordAuditEvent, type AuditEvent } from './audit.service'
+import { saveBillingProgress } from './billing.service'
 import type { BookingChargeLine, BookingRecord } from './bookings.service'
 import { assertTaxRateExists, loadPricingRules } from './pricing-rules.service'
 
@@ -69,19 +70,21 @@ const assertChargesWithinLimits = (booking: BookingRecord): void => {
 }
 
 /** `booking` is in its state after the change. */
-const recordChargeChange = (
+const recordChargeChange = async (
   context: BusinessContext,
   booking: BookingRecord,
   { id, label, incidentId }: BookingChargeLine,
   event: Pick<AuditEvent, 'action' | 'changes'>,
-): Promise<void> =>
-  recordAuditEvent(context, {
+): Promise<void> => {
+  await saveBillingProgress(context, booking)
+  await recordAuditEvent(context, {
     ...event,
     recordType: 'charge',
     recordId: id,
     recordLabel: label,
     parentIds: incidentId ? [booking.id, incidentId] : [booking.id],
   })
+}
 
 const requireCharge = ({ charges }: BookingRecord, chargeId: string): BookingChargeLine =>
   requireRow(

@@ -1,5 +1,5 @@
 import { CHECKOUT_LIFETIME_MS, PAYMENT_STATUS_BY_CHECKOUT, type CheckoutStatus } from '@rentlark/domain'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, inArray } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { runTransaction, TransactionRestart } from '../db/transaction'
 import type { InvoiceRow } from '../models/invoices.model'
@@ -11,16 +11,11 @@ type FinalStatus = Exclude<CheckoutStatus, 'pending'>
 
 const AUDIT_ACTION_BY_STATUS = { succeeded: 'confirmed', declined: 'rejected', cancelled: 'cancelled' } as const
 
-export const findPendingCheckout = async (
-  { db }: BusinessContext,
-  { id }: InvoiceRow,
-): Promise<PaymentRow | undefined> => {
-  const [payment] = await db
+export const listPendingCheckouts = ({ db }: BusinessContext, invoiceIds: string[]): Promise<PaymentRow[]> =>
+  db
     .select()
     .from(payments)
-    .where(and(eq(payments.invoiceId, id), eq(payments.checkoutStatus, 'pending')))
-  return payment
-}
+    .where(and(inArray(payments.invoiceId, invoiceIds), eq(payments.checkoutStatus, 'pending')))
 
 /** Stores `checkoutStatus`, unless another request stored a final status first. Returns the stored status. */
 const recordCheckoutResult = (
@@ -83,11 +78,17 @@ export const resolveCheckout = async (
  * Must precede any change of a locked invoice's balance, after that change is validated. If a checkout is pending, the
  * transaction restarts once it is resolved, so the change is validated again against a charge that completed first.
  */
-export const cancelPendingCheckout = async (context: BusinessContext, invoice: InvoiceRow): Promise<void> => {
-  const payment = await findPendingCheckout(context, invoice)
-  if (payment) {
-    throw new TransactionRestart(`invoiceId ${invoice.id} has pending paymentId ${payment.id}`, (db) =>
-      resolveCheckout({ ...context, db }, payment, 'cancel'),
+export const cancelPendingCheckout = async (
+  context: BusinessContext,
+  ...invoices: Pick<InvoiceRow, 'id'>[]
+): Promise<void> => {
+  const pendingPayments = await listPendingCheckouts(
+    context,
+    invoices.map(({ id }) => id),
+  )
+  if (pendingPayments.length > 0) {
+    throw new TransactionRestart(`paymentId ${pendingPayments.map(({ id }) => id).join()} is pending`, (db) =>
+      Promise.all(pendingPayments.map((payment) => resolveCheckout({ ...context, db }, payment, 'cancel'))),
     )
   }
 }

@@ -7,7 +7,7 @@ import { runTransaction } from '../db/transaction'
 import { payments, type PaymentRow } from '../models/payments.model'
 import type { CardProcessor } from '../payment/card-processor'
 import { createProcessorClient } from '../payment/processor-client'
-import { findPendingCheckout, resolveCheckout } from './checkout-results.service'
+import { listPendingCheckouts, resolveCheckout } from './checkout-results.service'
 import { lockInvoice } from './invoices.service'
 import { insertPayment, lockPayment } from './payments.service'
 
@@ -29,7 +29,7 @@ const reservePayment = (
     const id = randomUUID()
     const query = { businessId: invoice.businessId, invoiceId, intentId: id, app }
     return (
-      (await findPendingCheckout(transaction, invoice)) ??
+      (await listPendingCheckouts(transaction, [invoiceId]))[0] ??
       insertPayment(transaction, invoice, {
         id,
         amount,

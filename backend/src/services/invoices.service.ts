@@ -1,6 +1,7 @@
 import type { InvoiceDetail } from '@rentlark/contract'
 import { calculateBalance, isInvoiceOverdue } from '@rentlark/domain'
 import { eq, sql, type SQL } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
 import { getSingleRow, requireRow } from '../errors'
@@ -34,8 +35,8 @@ export const lockInvoice = async (context: BusinessContext, invoiceId: string): 
 
 export const saveInvoiceChanges = async (
   { db }: BusinessContext,
-  { id }: InvoiceRow,
-  changes: Partial<typeof invoices.$inferInsert>,
+  { id }: Pick<InvoiceRow, 'id'>,
+  changes: PgUpdateSetSource<typeof invoices>,
 ): Promise<InvoiceRow> => getSingleRow(await db.update(invoices).set(changes).where(eq(invoices.id, id)).returning())
 
 /** Adds the fields of the API's Invoice that are computed when read. */

@@ -7,12 +7,15 @@ import { getSingleRow, requireRow } from '../errors'
 import { invites } from '../models/invites.model'
 import { memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
+import { selectClientBalance } from './billing.service'
 import { refreshBookingSearch } from './booking-search.service'
 import { selectClientDocuments } from './eligibility.service'
 import { revokeOpenInvites } from './invites.service'
 
 /** The columns that `matchScope` reads. A client's own record is the one whose id is their `clientId`. */
 export const MEMBERSHIP_SCOPE = { id: memberships.id, businessId: memberships.businessId, clientId: memberships.id }
+
+export const MEMBERSHIP_COLUMNS = { ...getTableColumns(memberships), balance: selectClientBalance(memberships.id) }
 
 export type MembershipFields = Omit<typeof memberships.$inferInsert, 'id' | 'businessId' | 'joinedAt'>
 
@@ -26,7 +29,7 @@ const describeMembership = ({ id, name }: MembershipRow): AuditSubject => ({
 export const loadMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipDetail> => {
   const membership = requireRow(
     await context.db
-      .select({ ...getTableColumns(memberships), documents: selectClientDocuments(memberships.id) })
+      .select({ ...MEMBERSHIP_COLUMNS, documents: selectClientDocuments(memberships.id) })
       .from(memberships)
       .where(matchRecord(context, MEMBERSHIP_SCOPE, membershipId)),
     `membershipId ${membershipId}`,

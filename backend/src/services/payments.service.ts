@@ -1,20 +1,28 @@
 import type { NotificationType } from '@rentlark/contract'
-import { applyPayment } from '@rentlark/domain'
+import { applyPayment, type IsoDate } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchRecord } from '../db/conditions'
-import { getSingleRow, requireRow } from '../errors'
+import { createFieldError, getSingleRow, requireRow } from '../errors'
 import { selectClientName } from '../models/client-name'
 import type { InvoiceRow } from '../models/invoices.model'
 import { payments, type PaymentRow } from '../models/payments.model'
 import { diffFields, recordAuditEvent, type AuditEvent, type AuditSubject } from './audit.service'
 import { lockInvoice, saveInvoiceChanges } from './invoices.service'
 import { enqueueNotification, type NotificationInput } from './notifications.service'
+import { getInstantOnDate } from './time-zones.service'
 
-type NewPayment = Pick<
+export type NewPayment = Pick<
   typeof payments.$inferInsert,
   'id' | 'amount' | 'method' | 'status' | 'reference' | 'checkoutStatus' | 'returnUrl'
->
+> & { paymentDate?: IsoDate }
+
+export interface LockedPayment {
+  invoice: InvoiceRow
+  payment: PaymentRow
+}
+
+type PaymentUpdate = Partial<Pick<PaymentRow, 'status' | 'checkoutStatus' | 'refunded' | 'reversalReason'>>
 
 const describePayment = ({ id, invoiceNumber, invoiceId, bookingId }: PaymentRow): AuditSubject => ({
   recordType: 'payment',
@@ -34,10 +42,7 @@ export const loadPayment = async (context: BusinessContext, paymentId: string): 
   )
 
 /** Returns a payment and its invoice as they are under the lock of their booking. */
-export const lockPayment = async (
-  context: BusinessContext,
-  { id, invoiceId }: PaymentRow,
-): Promise<{ invoice: InvoiceRow; payment: PaymentRow }> => ({
+export const lockPayment = async (context: BusinessContext, { id, invoiceId }: PaymentRow): Promise<LockedPayment> => ({
   invoice: await lockInvoice(context, invoiceId),
   payment: await loadPayment(context, id),
 })
@@ -46,8 +51,12 @@ export const lockPayment = async (
 export const insertPayment = async (
   context: BusinessContext,
   { id: invoiceId, number, businessId, bookingId, clientId }: InvoiceRow,
-  fields: NewPayment,
+  { paymentDate = context.today, ...fields }: NewPayment,
 ): Promise<PaymentRow> => {
+  const { business, today, now } = context
+  if (paymentDate > today) {
+    throw createFieldError('paymentDate', 'in_future', `date must not be after ${today}`)
+  }
   const payment = getSingleRow(
     await context.db
       .insert(payments)
@@ -59,7 +68,8 @@ export const insertPayment = async (
         bookingId,
         clientId,
         clientName: selectClientName(clientId),
-        at: context.now,
+        paymentDate,
+        at: paymentDate === today ? now : getInstantOnDate(paymentDate, business.timeZone),
       })
       .returning(),
   )
@@ -69,25 +79,44 @@ export const insertPayment = async (
   return payment
 }
 
-/** Gives a pending payment its final status. */
+export const savePaymentChanges = async (
+  { db }: BusinessContext,
+  { id }: PaymentRow,
+  update: PaymentUpdate,
+): Promise<void> => {
+  await db.update(payments).set(update).where(eq(payments.id, id))
+}
+
+/** Gives a payment its final status. */
 export const finalizePayment = async (
   context: BusinessContext,
   payment: PaymentRow,
-  update: Pick<NewPayment, 'status' | 'checkoutStatus'>,
+  update: PaymentUpdate,
   action: AuditEvent['action'],
 ): Promise<PaymentRow> => {
-  await context.db.update(payments).set(update).where(eq(payments.id, payment.id))
+  await savePaymentChanges(context, payment, update)
   await recordAuditEvent(context, { ...describePayment(payment), action, changes: diffFields(payment, update) })
   return { ...payment, ...update }
 }
 
 export const notifyOfPayment = (
   context: BusinessContext,
-  { invoiceId, invoiceNumber, clientName, amount }: PaymentRow,
+  {
+    invoiceId,
+    invoiceNumber,
+    clientName,
+    amount,
+  }: Pick<PaymentRow, 'invoiceId' | 'invoiceNumber' | 'clientName' | 'amount'>,
   type: NotificationType,
   recipient: NotificationInput['recipient'],
+  params?: NotificationInput['params'],
 ): Promise<void> =>
-  enqueueNotification(context, { recipient, type, recordId: invoiceId, params: { invoiceNumber, clientName, amount } })
+  enqueueNotification(context, {
+    recipient,
+    type,
+    recordId: invoiceId,
+    params: { invoiceNumber, clientName, amount, ...params },
+  })
 
 /** Adds a succeeded payment to the paid amount of its locked invoice, and notifies both parties. */
 export const receivePayment = async (
@@ -96,7 +125,7 @@ export const receivePayment = async (
   payment: PaymentRow,
 ): Promise<void> => {
   await saveInvoiceChanges(context, invoice, applyPayment(invoice, payment.amount))
-  await notifyOfPayment(context, payment, 'payment_received', { clientId: payment.clientId })
+  await notifyOfPayment(context, payment, 'payment_received', { clientId: payment.clientId }, { paymentId: payment.id })
   if (payment.method === 'card') {
     await notifyOfPayment(context, payment, 'payment_received', 'managers')
   }

@@ -15,6 +15,13 @@ export const getLocalDate = (instant: number, timeZone: string): IsoDate => {
   return dateFormat.format(instant)
 }
 
+/** Returns an instant whose calendar date in `timeZone` is `date`. */
+export const getInstantOnDate = (date: IsoDate, timeZone: string): number => {
+  const noon = Date.parse(`${date}T12:00:00Z`)
+  // From UTC+12 eastwards, noon UTC is on the next day.
+  return getLocalDate(noon, timeZone) === date ? noon : Date.parse(date)
+}
+
 const isTimeZoneName = (timeZone: string): boolean => {
   try {
     // Node 22 and later also accept an offset such as +01:00.

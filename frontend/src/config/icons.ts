@@ -1,6 +1,6 @@
 import AccountBalanceIcon from '@mui/icons-material/AccountBalanceOutlined'
-import AddIcon from '@mui/icons-material/Add'
 import AddBusinessIcon from '@mui/icons-material/AddBusinessOutlined'
+import AddIcon from '@mui/icons-material/Add'
 import BadgeIcon from '@mui/icons-material/BadgeOutlined'
 import CallIcon from '@mui/icons-material/CallOutlined'
 import CheckIcon from '@mui/icons-material/Check'
@@ -19,6 +19,7 @@ import FileUploadIcon from '@mui/icons-material/FileUploadOutlined'
 import HomeIcon from '@mui/icons-material/HomeOutlined'
 import ImageIcon from '@mui/icons-material/ImageOutlined'
 import Inventory2Icon from '@mui/icons-material/Inventory2Outlined'
+import LockOutlined from '@mui/icons-material/LockOutlined'
 import LogoutIcon from '@mui/icons-material/Logout'
 import NorthEastIcon from '@mui/icons-material/NorthEast'
 import NotificationsIcon from '@mui/icons-material/NotificationsOutlined'
@@ -38,6 +39,7 @@ import ShareIcon from '@mui/icons-material/ShareOutlined'
 import SouthWestIcon from '@mui/icons-material/SouthWest'
 import SpaceDashboardIcon from '@mui/icons-material/SpaceDashboardOutlined'
 import StorefrontIcon from '@mui/icons-material/StorefrontOutlined'
+import UndoOutlined from '@mui/icons-material/UndoOutlined'
 import VerifiedUserIcon from '@mui/icons-material/VerifiedUserOutlined'
 import type { SvgIcon } from '@mui/material'
 import type { IconName } from '@rentlark/app-core'
@@ -60,6 +62,7 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   createBusiness: AddBusinessIcon,
   dashboard: SpaceDashboardIcon,
   delete: DeleteIcon,
+  deposit: LockOutlined,
   documents: BadgeIcon,
   download: FileDownloadIcon,
   edit: EditIcon,
@@ -76,6 +79,7 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   payments: PaymentsIcon,
   pickup: NorthEastIcon,
   print: PrintIcon,
+  refund: UndoOutlined,
   retry: RefreshIcon,
   return: SouthWestIcon,
   send: SendIcon,

@@ -9,6 +9,7 @@ import { businessEndpoints } from './resources/businesses'
 import { chargeEndpoints } from './resources/charges'
 import { complianceEndpoints } from './resources/compliance'
 import { dashboardEndpoints } from './resources/dashboard'
+import { depositEndpoints } from './resources/deposits'
 import { documentEndpoints } from './resources/documents'
 import { incidentEndpoints } from './resources/incidents'
 import { inspectionEndpoints } from './resources/inspections'
@@ -19,6 +20,7 @@ import { mediaEndpoints } from './resources/media'
 import { membershipEndpoints } from './resources/memberships'
 import { notificationEndpoints } from './resources/notifications'
 import { paymentEndpoints } from './resources/payments'
+import { refundEndpoints } from './resources/refunds'
 import { seasonEndpoints } from './resources/seasons'
 import { serviceEndpoints } from './resources/services'
 import { systemEndpoints } from './resources/system'
@@ -35,6 +37,7 @@ export const ENDPOINTS = {
   ...chargeEndpoints,
   ...complianceEndpoints,
   ...dashboardEndpoints,
+  ...depositEndpoints,
   ...documentEndpoints,
   ...incidentEndpoints,
   ...inspectionEndpoints,
@@ -45,6 +48,7 @@ export const ENDPOINTS = {
   ...membershipEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,
+  ...refundEndpoints,
   ...seasonEndpoints,
   ...serviceEndpoints,
   ...systemEndpoints,

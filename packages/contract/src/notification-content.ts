@@ -21,6 +21,7 @@ type Topic = Prefix<NotificationType>
 const ROUTE_BUILDERS: Record<Topic, (recordId: string, role: Role) => Route> = {
   booking: (bookingId) => ({ name: 'booking', bookingId }),
   change: (bookingId) => ({ name: 'booking', bookingId }),
+  credit: (invoiceId) => ({ name: 'invoice', invoiceId }),
   document: (documentId) => ({ name: 'document', documentId }),
   incident: (incidentId) => ({ name: 'incident', incidentId }),
   invoice: (invoiceId) => ({ name: 'invoice', invoiceId }),

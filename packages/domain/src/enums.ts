@@ -16,15 +16,30 @@ export type ServiceUnit = (typeof SERVICE_UNITS)[number]
 export const BOOKING_STATUSES = ['requested', 'confirmed', 'active', 'completed', 'cancelled'] as const
 export type BookingStatus = (typeof BOOKING_STATUSES)[number]
 
+export const INVOICE_KINDS = ['invoice', 'credit_note'] as const
+export type InvoiceKind = (typeof INVOICE_KINDS)[number]
+
 export const INVOICE_STATUSES = ['draft', 'issued', 'part_paid', 'paid', 'void'] as const
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number]
 
 export const MANUAL_PAYMENT_METHODS = ['cash', 'transfer'] as const
-export const PAYMENT_METHODS = ['card', ...MANUAL_PAYMENT_METHODS] as const
+
+/** The ways in which money changes hands. */
+export const TENDER_METHODS = ['card', ...MANUAL_PAYMENT_METHODS] as const
+export type TenderMethod = (typeof TENDER_METHODS)[number]
+
+export const PAYMENT_METHODS = [...TENDER_METHODS, 'deposit'] as const
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number]
 
-export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed'] as const
+export const PAYMENT_STATUSES = ['pending', 'succeeded', 'failed', 'reversed'] as const
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number]
+
+export const REFUND_STATUSES = ['pending', 'succeeded', 'cancelled'] as const
+export type RefundStatus = (typeof REFUND_STATUSES)[number]
+
+/** `reversal` returns the amount of an `apply` whose payment was reversed. */
+export const DEPOSIT_TRANSACTION_KINDS = ['collect', 'apply', 'refund', 'reversal'] as const
+export type DepositTransactionKind = (typeof DEPOSIT_TRANSACTION_KINDS)[number]
 
 /** Every status except `pending` is final. */
 export const CHECKOUT_STATUSES = ['pending', 'succeeded', 'declined', 'cancelled'] as const

@@ -20,6 +20,9 @@ export const INVOICE_TRANSITIONS: TransitionTable<InvoiceStatus, 'edit' | 'issue
 export interface InvoiceState {
   status: InvoiceStatus
   total: number
+  /** The part of `total` that credit notes have taken back. */
+  credited: number
+  /** Payments, less refunds. */
   paid: number
 }
 
@@ -29,23 +32,40 @@ export const isInvoiceUnpaid = ({ status }: Pick<InvoiceState, 'status'>): boole
 export const isInvoiceOverdue = (invoice: { status: InvoiceStatus; dueDate: IsoDate }, today: IsoDate): boolean =>
   isInvoiceUnpaid(invoice) && invoice.dueDate < today
 
-/** Nothing is owed on a void invoice. */
-export const calculateBalance = ({ status, total, paid }: InvoiceState): number =>
-  status === 'void' ? 0 : total - paid
+/** A negative balance is a refund due. Nothing is owed on a void invoice. */
+export const calculateBalance = ({ status, total, credited, paid }: InvoiceState): number =>
+  status === 'void' ? 0 : total - credited - paid
 
-/** Returns the status of an issued invoice. A total of 0 is paid. */
-export const getBilledStatus = ({ total, paid }: Pick<InvoiceState, 'total' | 'paid'>): InvoiceStatus => {
-  if (paid >= total) {
+/** Returns the status of an issued invoice. It is paid with a balance of 0 or less, and so with a total of 0. */
+export const getBilledStatus = ({ total, credited, paid }: Omit<InvoiceState, 'status'>): InvoiceStatus => {
+  if (credited + paid >= total) {
     return 'paid'
   }
   return paid > 0 ? 'part_paid' : 'issued'
 }
 
+/** Returns the fields of an issued invoice after `increments` are added to its amounts. */
+export const adjustInvoice = (
+  invoice: InvoiceState,
+  increments: Partial<Pick<InvoiceState, 'credited' | 'paid'>>,
+): Omit<InvoiceState, 'total'> => {
+  const amounts = {
+    credited: invoice.credited + (increments.credited ?? 0),
+    paid: invoice.paid + (increments.paid ?? 0),
+  }
+  return { ...amounts, status: getBilledStatus({ ...amounts, total: invoice.total }) }
+}
+
 export const formatInvoiceNumber = (prefix: string, counter: number): string =>
   prefix + String(counter).padStart(COUNTER_DIGIT_COUNT, '0')
 
-export const assertVoidable = ({ status, paid }: InvoiceState): void => {
+export const assertVoidable = ({ status, credited, paid }: InvoiceState): void => {
   getNextStatus(INVOICE_TRANSITIONS, status, 'void')
+  if (credited !== 0) {
+    throw new RuleError('invalid_transition', `a document with credited ${credited} cannot be voided`, {
+      reason: 'invoice_credited',
+    })
+  }
   if (paid > 0) {
     throw new RuleError('invalid_transition', `an invoice with paid ${paid} cannot be voided`, {
       reason: 'invoice_has_payments',

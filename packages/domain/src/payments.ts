@@ -1,6 +1,6 @@
 import type { CheckoutStatus, PaymentMethod, PaymentStatus } from './enums'
 import { RuleError } from './errors'
-import { BILLED_INVOICE_STATUSES, calculateBalance, getBilledStatus, type InvoiceState } from './invoices'
+import { adjustInvoice, BILLED_INVOICE_STATUSES, calculateBalance, type InvoiceState } from './invoices'
 
 export const CHECKOUT_LIFETIME_MS = 30 * 60_000
 
@@ -20,17 +20,16 @@ export const assertPayable = (invoice: InvoiceState, amount: number): void => {
   if (!BILLED_INVOICE_STATUSES.includes(invoice.status)) {
     throw new RuleError('invalid_transition', `an invoice in status ${invoice.status} takes no payment`)
   }
-  const balance = calculateBalance(invoice)
+  const balance = Math.max(0, calculateBalance(invoice))
   if (amount > balance) {
     throw new RuleError('amount_exceeds_balance', `amount ${amount} exceeds balance ${balance}`, { balance })
   }
 }
 
 /** Returns the fields of `invoice` that a succeeded payment of `amount` changes. */
-export const applyPayment = (invoice: InvoiceState, amount: number): Pick<InvoiceState, 'status' | 'paid'> => {
+export const applyPayment = (invoice: InvoiceState, amount: number): Omit<InvoiceState, 'total'> => {
   assertPayable(invoice, amount)
-  const paid = invoice.paid + amount
-  return { paid, status: getBilledStatus({ total: invoice.total, paid }) }
+  return adjustInvoice(invoice, { paid: amount })
 }
 
 /** Returns the amount of a new checkout, which is the whole balance. */

@@ -95,6 +95,8 @@ export const bookingSchema = z.object({
   /** Rent up to this date was billed elsewhere. */
   billedThrough: z.string().nullable(),
   charges: z.array(chargeSchema),
+  /** The part of the deposit that is held. */
+  depositBalance: z.number(),
   notes: z.string(),
   /** Managers only. */
   internalNotes: z.string().optional(),
@@ -130,6 +132,8 @@ export const bookingDetailSchema = bookingSchema.extend({
   unbilledAmount: z.number(),
   /** Whether `createInvoice` would succeed. */
   isInvoiceable: z.boolean(),
+  /** The invoices with a balance to pay or, if it is negative, to refund; oldest first. */
+  openInvoices: z.array(z.object({ id: z.string(), number: z.string(), balance: z.number() })),
 })
 
 export type BookingDetail = z.output<typeof bookingDetailSchema>
@@ -193,6 +197,10 @@ const bookingQuerySchema = listQuerySchema.extend({
   /** Confirmed bookings that start, or active bookings that end, today or earlier. */
   due: z.enum(['pickup', 'return']).optional(),
   hasPendingChange: flagSchema,
+  /** Bookings, other than requests, that need an invoice or a credit note. */
+  unbilled: flagSchema,
+  /** Completed or cancelled bookings whose deposit is still held. */
+  depositUnsettled: flagSchema,
   /** Bookings that end on or after `from`, and start on or before `to`. */
   from: dateSchema.optional(),
   to: dateSchema.optional(),

@@ -36,6 +36,9 @@ export const businessSchema = z.object({
   transferInstructions: z.string(),
   paymentTermDays: z.number(),
   invoicePrefix: z.string(),
+  creditNotePrefix: z.string(),
+  /** The days between two reminders of an overdue invoice; 0 sends none. */
+  overdueReminderDays: z.number(),
   pricesIncludeTax: z.boolean(),
   /** The rate of items, services and charges that name none. Null means no tax. */
   defaultTaxRateId: z.string().nullable(),
@@ -71,6 +74,8 @@ export const businessUpdateSchema = businessInputSchema
     transferInstructions: createTextSchema(0, 2000),
     paymentTermDays: z.int().min(0).max(365),
     invoicePrefix: createTextSchema(0, 20),
+    creditNotePrefix: createTextSchema(1, 20),
+    overdueReminderDays: z.int().min(0).max(365),
     pricesIncludeTax: z.boolean(),
     defaultTaxRateId: idSchema.nullable(),
   })

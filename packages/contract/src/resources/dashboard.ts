@@ -21,6 +21,12 @@ export const dashboardSchema = z.object({
   submittedOnboardingCount: z.number(),
   /** `payments?status=pending&method=transfer` */
   pendingTransferCount: z.number(),
+  /** `bookings?unbilled=true&status=completed,cancelled` */
+  unbilledBookingCount: z.number(),
+  /** `bookings?depositUnsettled=true` */
+  unsettledDepositCount: z.number(),
+  /** `invoices?refundDue=true` */
+  refundDueCount: z.number(),
   /** The steps of a new business's set-up checklist. */
   setup: z.object({
     hasItem: z.boolean(),

@@ -1,4 +1,4 @@
-import { INVOICE_STATUSES } from '@rentlark/domain'
+import { INVOICE_KINDS, INVOICE_STATUSES } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { dateSchema, idSchema } from '../fields'
@@ -7,12 +7,14 @@ import { priceLineSchema } from './prices'
 
 /** A price line, whose `amount` is what remains after `previouslyBilled`. */
 export const invoiceLineSchema = priceLineSchema.extend({
-  /** What earlier invoices carry for this `sourceKey`. */
+  /** What earlier documents carry for this `sourceKey`. */
   previouslyBilled: z.number(),
-  /** A percentage, such as 8.875. */
-  taxRate: z.number(),
+  /** The lines' values add up to the document's `netTotal` and `taxTotal`. */
+  netAmount: z.number(),
+  taxAmount: z.number(),
 })
 
+/** An invoice, or a credit note, whose amounts are negative, whose status is `paid` and whose balance is 0. */
 export const invoiceSchema = z.object({
   id: z.string(),
   businessId: z.string(),
@@ -20,13 +22,25 @@ export const invoiceSchema = z.object({
   bookingNumber: z.number(),
   clientId: z.string(),
   clientName: z.string(),
+  kind: z.enum(INVOICE_KINDS),
   /** Null for a draft. */
   number: z.string().nullable(),
   lines: z.array(invoiceLineSchema),
+  /** Whether each line's `amount` includes its tax. */
+  pricesIncludeTax: z.boolean(),
+  /** The totals per rate. Empty if no line has a rate. */
+  taxes: z.array(invoiceLineSchema.pick({ taxRate: true, taxName: true, netAmount: true, taxAmount: true })),
+  netTotal: z.number(),
   taxTotal: z.number(),
   total: z.number(),
+  /** The part of `total` that credit notes have taken back. */
+  credited: z.number(),
+  /** Payments, less refunds. */
   paid: z.number(),
+  /** `total − credited − paid`. A negative balance is a refund due. */
   balance: z.number(),
+  /** The invoices whose balances a credit note lowers. */
+  allocations: z.array(z.object({ invoiceId: z.string(), invoiceNumber: z.string(), amount: z.number() })),
   status: z.enum(INVOICE_STATUSES),
   isOverdue: z.boolean(),
   issueDate: z.string().nullable(),
@@ -41,6 +55,11 @@ const invoicePartySchema = z.object({
   address: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
+  taxId: z.string().nullable(),
+  /** Null for the buyer. */
+  logoKey: z.string().nullable(),
+  /** Empty for the buyer. */
+  transferInstructions: z.string(),
 })
 
 export type InvoiceParty = z.output<typeof invoicePartySchema>
@@ -61,10 +80,16 @@ export const invoiceInputSchema = z.object({ bookingId: idSchema, dueDate: dateS
 export const invoiceUpdateSchema = z.object({ dueDate: dateSchema })
 
 const invoiceQuerySchema = listQuerySchema.extend({
+  /** The default is `invoice`. */
+  kind: createFilterSchema(INVOICE_KINDS),
   status: createFilterSchema(INVOICE_STATUSES),
   clientId: idSchema.optional(),
   bookingId: idSchema.optional(),
   overdue: flagSchema,
+  refundDue: flagSchema,
+  /** Inclusive bounds of `issueDate`. */
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
   sort: createSortSchema(['createdAt', 'dueDate', 'total'], '-createdAt'),
 })
 
@@ -89,6 +114,7 @@ export const invoiceEndpoints = {
     response,
     status: 201,
   },
+  /** Also returns a credit note. */
   getInvoice: { method: 'get', path: RECORD, access: MEMBERS, response },
   /** Drafts only. */
   updateInvoice: { method: 'patch', path: RECORD, access: MANAGERS, body: invoiceUpdateSchema, response },
@@ -96,4 +122,13 @@ export const invoiceEndpoints = {
   deleteInvoice: { method: 'delete', path: RECORD, access: MANAGERS },
   issueInvoice: { method: 'post', path: `${RECORD}/issue`, access: MANAGERS, response },
   voidInvoice: { method: 'post', path: `${RECORD}/void`, access: MANAGERS, response },
+  /** Issues a credit note for what the booking has been billed above what is due. */
+  createCreditNote: {
+    method: 'post',
+    path: `${BUSINESS_PATH}/credit-notes`,
+    access: MANAGERS,
+    body: invoiceInputSchema.pick({ bookingId: true }),
+    response,
+    status: 201,
+  },
 } as const satisfies EndpointGroup

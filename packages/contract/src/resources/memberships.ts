@@ -46,7 +46,12 @@ export const eligibilitySchema = z.object({
 
 export type Eligibility = z.output<typeof eligibilitySchema>
 
-export const membershipDetailSchema = membershipSchema.extend({ eligibility: eligibilitySchema })
+/** `balance` is what the client owes on all invoices, less the refunds due to them. */
+const membershipRowSchema = membershipSchema.extend({ balance: z.number() })
+
+export type MembershipListRow = z.output<typeof membershipRowSchema>
+
+export const membershipDetailSchema = membershipRowSchema.extend({ eligibility: eligibilitySchema })
 
 export type MembershipDetail = z.output<typeof membershipDetailSchema>
 
@@ -79,7 +84,7 @@ export const membershipEndpoints = {
     path: COLLECTION,
     access: MEMBERS,
     query: membershipQuerySchema,
-    response: createPageSchema(membershipSchema),
+    response: createPageSchema(membershipRowSchema),
   },
   /** Adds a client who has no account. */
   createMembership: {

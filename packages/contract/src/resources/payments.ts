@@ -1,7 +1,7 @@
 import { CHECKOUT_STATUSES, MANUAL_PAYMENT_METHODS, PAYMENT_METHODS, PAYMENT_STATUSES } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
-import { createTextSchema, idSchema, positiveAmountSchema } from '../fields'
+import { createTextSchema, dateSchema, idSchema, positiveAmountSchema, reasonBodySchema } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
 
 export const paymentSchema = z.object({
@@ -20,16 +20,26 @@ export const paymentSchema = z.object({
   status: z.enum(PAYMENT_STATUSES),
   /** Null unless the method is card. Tells a declined payment from a cancelled one. */
   checkoutStatus: z.enum(CHECKOUT_STATUSES).nullable(),
+  /** The sum of the payment's succeeded refunds. */
+  refunded: z.number(),
+  /** Null unless the status is `reversed`. */
+  reversalReason: z.string().nullable(),
+  /** The day on which the money arrived. */
+  paymentDate: z.string(),
   at: z.number(),
 })
 
 export type Payment = z.output<typeof paymentSchema>
 
+export const paymentReferenceSchema = createTextSchema(0, 200).optional()
+
 export const paymentInputSchema = z.object({
   invoiceId: idSchema,
   amount: positiveAmountSchema,
   method: z.enum(MANUAL_PAYMENT_METHODS),
-  reference: createTextSchema(0, 200).optional(),
+  reference: paymentReferenceSchema,
+  /** Today, which is the default, or earlier. */
+  paymentDate: dateSchema.optional(),
 })
 
 const paymentQuerySchema = listQuerySchema.extend({
@@ -37,6 +47,9 @@ const paymentQuerySchema = listQuerySchema.extend({
   clientId: idSchema.optional(),
   method: createFilterSchema(PAYMENT_METHODS),
   status: createFilterSchema(PAYMENT_STATUSES),
+  /** Inclusive bounds of `paymentDate`. */
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
   sort: createSortSchema(['at', 'amount'], '-at'),
 })
 
@@ -76,6 +89,8 @@ export const paymentEndpoints = {
   getPayment: { method: 'get', path: RECORD, access: MEMBERS, response },
   confirmPayment: { method: 'post', path: `${RECORD}/confirm`, access: MANAGERS, response },
   rejectPayment: { method: 'post', path: `${RECORD}/reject`, access: MANAGERS, response },
+  /** Undoes a payment that was recorded by mistake. One that came from a deposit returns to it. */
+  reversePayment: { method: 'post', path: `${RECORD}/reverse`, access: MANAGERS, body: reasonBodySchema, response },
   /** Opens a checkout for the invoice's balance, or returns the one that is still pending. */
   createPaymentIntent: {
     method: 'post',

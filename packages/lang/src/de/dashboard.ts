@@ -10,6 +10,9 @@ export const dashboard = {
     pendingChangeCount: 'Änderungsanfragen',
     submittedOnboardingCount: 'Kunden zur Freigabe',
     pendingTransferCount: 'Gemeldete Überweisungen',
+    unbilledBookingCount: 'Beendet, nicht abgerechnet',
+    unsettledDepositCount: 'Abzurechnende Kautionen',
+    refundDueCount: 'Offene Erstattungen',
   },
   review: { title: 'Zu prüfen', emptyHint: 'Nichts wartet auf Sie. Anfragen von Kunden erscheinen hier.' },
   pickup: {

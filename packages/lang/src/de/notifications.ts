@@ -14,6 +14,7 @@ export const notifications = {
   links: {
     booking: 'Buchung öffnen',
     change: 'Buchung öffnen',
+    credit: 'Gutschrift öffnen',
     document: 'Dokument öffnen',
     incident: 'Meldung öffnen',
     invoice: 'Rechnung öffnen',
@@ -91,6 +92,22 @@ export const notifications = {
     payment_rejected: {
       title: 'Zahlung zu Rechnung {{invoiceNumber}} nicht bestätigt',
       message: 'Die von Ihnen gemeldete Zahlung konnte nicht bestätigt werden.',
+    },
+    invoice_overdue: {
+      title: 'Zahlungserinnerung zu Rechnung {{invoiceNumber}}',
+      message: 'Dieser Betrag ist noch offen. Falls Sie in den letzten Tagen gezahlt haben, ist nichts weiter zu tun.',
+    },
+    credit_issued: {
+      title: 'Gutschrift {{invoiceNumber}} ausgestellt',
+      message: 'Dieser Betrag wurde von Ihren Rechnungen abgezogen. Zu viel Gezahltes erhalten Sie zurück.',
+    },
+    payment_refunded: {
+      title: 'Erstattung zu Rechnung {{invoiceNumber}}',
+      message: 'Dieser Betrag wurde erstattet. Per Karte oder Überweisung kann der Eingang einige Tage dauern.',
+    },
+    payment_reversed: {
+      title: 'Zahlung zu Rechnung {{invoiceNumber}} storniert',
+      message: 'Diese Zahlung zählt nicht mehr zu Ihrer Rechnung. Die Quittung dazu ist ungültig.',
     },
     incident_reported: { title: 'Vorfall gemeldet', message: 'Ein Schaden oder Unfall wurde gemeldet.' },
     incident_replied: { title: 'Antwort auf Ihre Meldung', message: 'Zu Ihrer Meldung gibt es eine Antwort.' },

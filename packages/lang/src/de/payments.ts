@@ -7,8 +7,8 @@ export const payments = {
   viewUnpaid: 'Offene Rechnungen',
   reportedTitle: 'Zu bestätigende Überweisungen',
   method: 'Zahlungsart',
-  methods: { card: 'Karte', cash: 'Bar', transfer: 'Überweisung' },
-  statuses: { pending: 'Ausstehend', succeeded: 'Erhalten', failed: 'Nicht erhalten' },
+  methods: { card: 'Karte', cash: 'Bar', transfer: 'Überweisung', deposit: 'Kaution' },
+  statuses: { pending: 'Ausstehend', succeeded: 'Erhalten', failed: 'Nicht erhalten', reversed: 'Storniert' },
   states: {
     pending: 'Läuft',
     reported: 'Unbestätigt',
@@ -16,6 +16,7 @@ export const payments = {
     declined: 'Abgelehnt',
     rejected: 'Abgewiesen',
     cancelled: 'Abgebrochen',
+    reversed: 'Storniert',
   },
   headlines: {
     pending: 'Kartenzahlung läuft',
@@ -24,6 +25,7 @@ export const payments = {
     declined: 'Karte abgelehnt',
     rejected: 'Überweisung nicht eingegangen',
     cancelled: 'Kartenzahlung abgebrochen',
+    reversed: 'Zahlung storniert',
   },
   payer: 'Von',
   payee: 'An',

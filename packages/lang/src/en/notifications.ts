@@ -13,6 +13,7 @@ export const notifications = {
   links: {
     booking: 'Open booking',
     change: 'Open booking',
+    credit: 'Open credit note',
     document: 'Open document',
     incident: 'Open report',
     invoice: 'Open invoice',
@@ -83,6 +84,22 @@ export const notifications = {
     payment_rejected: {
       title: 'Payment for invoice {{invoiceNumber}} not confirmed',
       message: 'The payment that you reported could not be confirmed.',
+    },
+    invoice_overdue: {
+      title: 'Reminder: invoice {{invoiceNumber}} is overdue',
+      message: 'This amount is still open. If you have paid in the last few days, please ignore this reminder.',
+    },
+    credit_issued: {
+      title: 'Credit note {{invoiceNumber}} issued',
+      message: 'This amount has been taken off your invoices. Anything that you have overpaid is due back to you.',
+    },
+    payment_refunded: {
+      title: 'Refund for invoice {{invoiceNumber}}',
+      message: 'This amount has been refunded. By card or bank transfer, it can take a few days to arrive.',
+    },
+    payment_reversed: {
+      title: 'Payment for invoice {{invoiceNumber}} reversed',
+      message: 'This payment has been taken off your invoice, and its receipt no longer applies.',
     },
     incident_reported: { title: 'Incident reported', message: 'Damage or an accident has been reported.' },
     incident_replied: { title: 'Reply to your incident report', message: 'There is a reply to your report.' },

@@ -7,8 +7,8 @@ export const payments = {
   viewUnpaid: 'Unpaid invoices',
   reportedTitle: 'Transfers to confirm',
   method: 'Method',
-  methods: { card: 'Card', cash: 'Cash', transfer: 'Bank transfer' },
-  statuses: { pending: 'Pending', succeeded: 'Received', failed: 'Not received' },
+  methods: { card: 'Card', cash: 'Cash', transfer: 'Bank transfer', deposit: 'Deposit' },
+  statuses: { pending: 'Pending', succeeded: 'Received', failed: 'Not received', reversed: 'Reversed' },
   states: {
     pending: 'In progress',
     reported: 'Unconfirmed',
@@ -16,6 +16,7 @@ export const payments = {
     declined: 'Declined',
     rejected: 'Rejected',
     cancelled: 'Cancelled',
+    reversed: 'Reversed',
   },
   headlines: {
     pending: 'Card payment in progress',
@@ -24,6 +25,7 @@ export const payments = {
     declined: 'Card declined',
     rejected: 'Transfer not received',
     cancelled: 'Card payment cancelled',
+    reversed: 'Payment reversed',
   },
   payer: 'From',
   payee: 'To',

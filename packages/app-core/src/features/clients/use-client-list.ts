@@ -1,11 +1,11 @@
-import type { Membership, Route } from '@rentlark/contract'
+import type { Membership, MembershipListRow, Route } from '@rentlark/contract'
 import { ONBOARDING_STATES } from '@rentlark/domain'
 import { compact, useFormatter, useList, useTranslation, type ListModel } from '../..'
 import { getOnboardingBadge } from './onboarding-badge'
 
 const getClientRoute = ({ id }: Membership): Route => ({ name: 'client', clientId: id })
 
-export const useClientList = (): ListModel<Membership> => {
+export const useClientList = (): ListModel<MembershipListRow> => {
   const { t } = useTranslation()
   const { formatInstantDate } = useFormatter()
 

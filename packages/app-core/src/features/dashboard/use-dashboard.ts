@@ -60,6 +60,14 @@ const REVIEW_COUNTS: CountSpec[] = [
     'warning',
     { name: 'payments', query: { status: 'pending', method: 'transfer' } },
   ],
+  [
+    'unbilledBookingCount',
+    'invoices',
+    'warning',
+    { name: 'bookings', query: { unbilled: 'true', status: 'completed,cancelled' } },
+  ],
+  ['unsettledDepositCount', 'deposit', 'warning', { name: 'bookings', query: { depositUnsettled: 'true' } }],
+  ['refundDueCount', 'refund', 'warning', { name: 'invoices', query: { refundDue: 'true' } }],
 ]
 
 const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [

@@ -5,7 +5,7 @@ import { summarizeNotification } from './notification-summary'
 
 const TYPE_FILTERS = [
   ['navigation.bookings', /^(booking|change)_/],
-  ['navigation.invoices', /^(invoice|payment)_/],
+  ['navigation.invoices', /^(credit|invoice|payment)_/],
   ['navigation.documents', /^document_/],
   ['navigation.incidents', /^incident_/],
   ['onboarding.title', /^onboarding_/],

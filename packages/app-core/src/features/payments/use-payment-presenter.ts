@@ -3,7 +3,7 @@ import { isReportedPayment, type CheckoutStatus } from '@rentlark/domain'
 import { useApi, useBusiness, useTranslation, type Action, type Badge, type Tone } from '../..'
 
 /** A payment's status, refined by its method. */
-export type PaymentState = CheckoutStatus | 'reported' | 'rejected'
+export type PaymentState = CheckoutStatus | 'reported' | 'rejected' | 'reversed'
 
 const STATE_TONES: Record<PaymentState, Tone> = {
   pending: 'info',
@@ -12,10 +12,12 @@ const STATE_TONES: Record<PaymentState, Tone> = {
   declined: 'danger',
   rejected: 'danger',
   cancelled: 'neutral',
+  reversed: 'neutral',
 }
 
 export const getPaymentState = ({ status, checkoutStatus }: Payment): PaymentState =>
-  checkoutStatus ?? ({ pending: 'reported', succeeded: 'succeeded', failed: 'rejected' } as const)[status]
+  checkoutStatus ??
+  ({ pending: 'reported', succeeded: 'succeeded', failed: 'rejected', reversed: 'reversed' } as const)[status]
 
 export const getPaymentRoute = ({ id }: Pick<Payment, 'id'>): Route => ({ name: 'payment', paymentId: id })
 

@@ -17,6 +17,7 @@ const STATUS_ICONS: Record<Payment['status'], IconName> = {
   succeeded: 'approve',
   pending: 'payments',
   failed: 'cancel',
+  reversed: 'cancel',
 }
 
 export interface ReceiptModel {
