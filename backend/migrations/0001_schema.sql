@@ -324,6 +324,23 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_void_check" CHECK ("invoices"."status" <> 'void' or ("invoices"."paid" = 0 and "invoices"."credited" = 0))
 );
 --> statement-breakpoint
+CREATE TABLE "item_requirements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"type" text NOT NULL,
+	"reference" text DEFAULT '' NOT NULL,
+	"due_date" date,
+	"due_reading" double precision,
+	"interval_months" integer,
+	"interval_usage" double precision,
+	"last_service_date" date,
+	"last_service_reading" double precision,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(replace(type, '_', ' '), '') || chr(31) || coalesce(reference, ''))) STORED NOT NULL,
+	CONSTRAINT "item_requirements_due_check" CHECK (num_nonnulls("item_requirements"."due_date", "item_requirements"."due_reading") > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -549,6 +566,7 @@ ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_busi
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_name_fk" FOREIGN KEY ("client_id","client_name") REFERENCES "public"."memberships"("id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "item_requirements" ADD CONSTRAINT "item_requirements_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_tax_rate_id_fk" FOREIGN KEY ("tax_rate_id","business_id") REFERENCES "public"."tax_rates"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_id_fk" FOREIGN KEY ("uploader_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -639,6 +657,7 @@ CREATE INDEX "invoices_refund_due_index" ON "invoices" USING btree ("business_id
 CREATE INDEX "invoices_client_balance_index" ON "invoices" USING btree ("client_id","balance") WHERE "invoices"."balance" <> 0;--> statement-breakpoint
 CREATE INDEX "invoices_business_id_issue_date_index" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_search_text_index" ON "invoices" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "item_requirements_business_id_item_id_index" ON "item_requirements" USING btree ("business_id","item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code_index" ON "items" USING btree ("business_id",lower("code")) WHERE "items"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "items_business_id_category_name_id_index" ON "items" USING btree ("business_id","category","name","id");--> statement-breakpoint

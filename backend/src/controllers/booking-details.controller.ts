@@ -26,6 +26,7 @@ import {
   presentBooking,
 } from '../services/bookings.service'
 import { loadClientWithDocuments, selectClientDocuments } from '../services/eligibility.service'
+import { findItemWarnings } from '../services/item-requirements.service'
 import { findConflicts } from '../services/reservations.service'
 
 const selectBookingDetail = defineStatement((db) =>
@@ -81,6 +82,7 @@ export const quoteBooking: Handler<'quoteBooking'> = async (context, { body }) =
     priceLines: calculatePriceLines(terms),
     deposit: calculateDeposit(terms),
     conflicts: await findConflicts(context, { ...booking, ...terms }),
+    itemWarnings: await findItemWarnings(context, terms),
     unavailableItems: itemsToHandOver
       .filter((item) => !isItemBookable(item))
       .map((item) => ({ ...item, itemId: item.id })),

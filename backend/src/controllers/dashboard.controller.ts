@@ -20,6 +20,7 @@ import {
   matchUnbilledBookings,
 } from '../services/billing.service'
 import { matchDueBookings, matchPendingChange } from '../services/booking-conditions.service'
+import { countDueRequirements } from '../services/item-requirements.service'
 
 type ScopedTable = PgTable & { businessId: PgColumn }
 type Conditions = (SQL | undefined)[]
@@ -47,6 +48,7 @@ export const getDashboard: Handler<'getDashboard'> = async (context) => {
         unbilledBookingCount: countRows(bookings, matchUnbilledBookings(today), IS_FINISHED),
         unsettledDepositCount: countRows(bookings, HAS_UNSETTLED_DEPOSIT),
         refundDueCount: countRows(invoices, HAS_REFUND_DUE),
+        dueRequirementCount: countDueRequirements(context),
         hasItem: hasRows(items),
         hasClient: hasRows(memberships, isClient),
         hasInvite: hasRows(invites, eq(invites.role, 'client')),

@@ -10,6 +10,7 @@ import { depositRoutes } from './deposits.routes'
 import { documentRoutes } from './documents.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
+import { itemRequirementRoutes } from './item-requirements.routes'
 import { itemRoutes } from './items.routes'
 import { incidentRoutes } from './incidents.routes'
 import { inspectionRoutes } from './inspections.routes'
@@ -35,6 +36,7 @@ export const ROUTES: RouteBinding[] = [
   ...inviteRoutes,
   ...invoiceRoutes,
   ...itemRoutes,
+  ...itemRequirementRoutes,
   ...incidentRoutes,
   ...inspectionRoutes,
   ...mediaRoutes,

@@ -15,6 +15,7 @@ import { incidentEndpoints } from './resources/incidents'
 import { inspectionEndpoints } from './resources/inspections'
 import { inviteEndpoints } from './resources/invites'
 import { invoiceEndpoints } from './resources/invoices'
+import { itemRequirementEndpoints } from './resources/item-requirements'
 import { itemEndpoints } from './resources/items'
 import { mediaEndpoints } from './resources/media'
 import { membershipEndpoints } from './resources/memberships'
@@ -44,6 +45,7 @@ export const ENDPOINTS = {
   ...inviteEndpoints,
   ...invoiceEndpoints,
   ...itemEndpoints,
+  ...itemRequirementEndpoints,
   ...mediaEndpoints,
   ...membershipEndpoints,
   ...notificationEndpoints,

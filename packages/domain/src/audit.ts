@@ -8,6 +8,8 @@ export const AUDIT_RECORD_TYPES = [
   'invite',
   'invoice',
   'item',
+  'item_certificate',
+  'item_service',
   'membership',
   'payment',
   'refund',

@@ -21,6 +21,8 @@ export interface Action {
   perform?: () => unknown
   /** Asked before `perform`. Its `confirmLabel` defaults to `label`. */
   confirmation?: Pick<Confirmation, 'title'> & Partial<Confirmation>
+  /** Returns a further question that depends on the server's data, or null if there is none. */
+  loadWarning?: () => Promise<Confirmation | null>
   /** A toast after `perform`. */
   successMessage?: string
   /** `form` and `perform` are disabled while offline, unless this is set. */

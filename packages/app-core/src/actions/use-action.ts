@@ -30,7 +30,7 @@ export const useAction = (action: Action): ActionState => {
   const offlineReason = useOfflineReason()
   const [isPending, setIsPending] = useState(false)
   const isRunning = useRef(false)
-  const { label, variant, route, form, perform, confirmation, successMessage } = action
+  const { label, variant, route, form, perform, confirmation, loadWarning, successMessage } = action
 
   const dispatchAction = async (): Promise<void> => {
     if (route) {
@@ -46,6 +46,11 @@ export const useAction = (action: Action): ActionState => {
       }))
     ) {
       setIsPending(true)
+      // With no warning to load, `perform` runs within the press, which a browser requires for opening a tab.
+      const warning = loadWarning && (await loadWarning())
+      if (warning && !(await dialogs.requestConfirmation(warning))) {
+        return
+      }
       await perform?.()
       if (successMessage) {
         platform.showToast({ tone: 'success', message: successMessage })

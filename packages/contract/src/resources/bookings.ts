@@ -12,6 +12,7 @@ import { createUniqueCheck, dateOrderCheck, dateSchema, idSchema, notesSchema, q
 import { createFilterSchema, createPageSchema, createSortSchema, flagSchema, listQuerySchema } from '../lists'
 import { bookingConflictSchema } from './availability'
 import { chargeSchema } from './charges'
+import { itemRequirementSchema } from './item-requirements'
 import { eligibilitySchema } from './memberships'
 import {
   discountInputSchema,
@@ -141,6 +142,8 @@ export type BookingDetail = z.output<typeof bookingDetailSchema>
 export const bookingQuoteSchema = assessmentSchema.extend({
   subtotal: z.number(),
   conflicts: z.array(bookingConflictSchema),
+  /** The items' certificates and services that are overdue or fall due before `end`. Empty for a client. */
+  itemWarnings: z.array(itemRequirementSchema),
   /** The items whose status would prevent the next save, Confirm or Start. */
   unavailableItems: z.array(z.object({ itemId: z.string(), name: z.string(), status: z.enum(ITEM_STATUSES) })),
   /** Null if the request names no client. */

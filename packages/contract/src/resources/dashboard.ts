@@ -27,6 +27,8 @@ export const dashboardSchema = z.object({
   unsettledDepositCount: z.number(),
   /** `invoices?refundDue=true` */
   refundDueCount: z.number(),
+  /** `item-requirements?state=overdue,due_soon` */
+  dueRequirementCount: z.number(),
   /** The steps of a new business's set-up checklist. */
   setup: z.object({
     hasItem: z.boolean(),

@@ -9,6 +9,7 @@ export const dashboard = {
     requestCount: 'Buchungsanfragen',
     pendingChangeCount: 'Änderungsanfragen',
     submittedOnboardingCount: 'Kunden zur Freigabe',
+    dueRequirementCount: 'Nachweise und Wartung fällig',
     pendingTransferCount: 'Gemeldete Überweisungen',
     unbilledBookingCount: 'Beendet, nicht abgerechnet',
     unsettledDepositCount: 'Abzurechnende Kautionen',

@@ -9,6 +9,7 @@ export const dashboard = {
     requestCount: 'Booking requests',
     pendingChangeCount: 'Change requests',
     submittedOnboardingCount: 'Clients to approve',
+    dueRequirementCount: 'Certificates and service due',
     pendingTransferCount: 'Transfers to check',
     unbilledBookingCount: 'Finished bookings to bill',
     unsettledDepositCount: 'Deposits to settle',

@@ -10,6 +10,7 @@ import {
 } from '@rentlark/domain'
 import { useState } from 'react'
 import { defineForm, useApi, useBusiness, useTranslation, type Action, type AnyFormDefinition } from '../..'
+import { useItemWarnings } from '../item-compliance/use-item-warnings'
 import { useBookingPresenter } from './use-booking-presenter'
 
 /** The last status action that the server refused. */
@@ -31,6 +32,7 @@ export const useBookingActions = (): BookingActions => {
   const { t } = useTranslation()
   const { business, membership, isManager, formatter } = useBusiness()
   const { describeLength } = useBookingPresenter()
+  const { loadWarning } = useItemWarnings()
   const api = useApi()
   const [refusal, setRefusal] = useState<BookingRefusal | null>(null)
   const { formatAmount, formatDate } = formatter
@@ -39,6 +41,7 @@ export const useBookingActions = (): BookingActions => {
     label: t(`bookings.actions.${action}`),
     icon: ACTION_ICONS[action],
     successMessage: t(`bookings.actions.done.${action}`),
+    loadWarning: action === 'confirm' || action === 'start' ? () => loadWarning(booking, action) : undefined,
     perform: async () => {
       setRefusal(null)
       await api[`${action}Booking`]({ bookingId: booking.id }).catch((error: unknown) => {

@@ -34,6 +34,7 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
           : (refusedConflicts ?? currentQuote?.conflicts),
       isRefused: refusedConflicts !== undefined,
       unavailableItems: currentQuote?.unavailableItems,
+      itemWarnings: currentQuote?.itemWarnings,
       eligibility: isBeforePickup ? booking.eligibility : null,
       documentWarnings: isBookingClosed(booking) ? [] : booking.documentWarnings,
     },

@@ -2,10 +2,11 @@ import type { BookingConflict, BookingQuote, ErrorDetails } from '@rentlark/cont
 import { addDays, getLaterDate, type DateRange } from '@rentlark/domain'
 import { compact, useFormatter, useTranslation, type Action, type Notice } from '../..'
 import { useDocumentWarningNotice, useEligibilityNotice } from '../documents'
+import { useItemWarnings } from '../item-compliance/use-item-warnings'
 
 /** What stands in the way of a booking, from a quote or from a refusal. */
 export type BookingObstacles = Partial<
-  Pick<BookingQuote, 'conflicts' | 'unavailableItems' | 'eligibility' | 'documentWarnings'>
+  Pick<BookingQuote, 'conflicts' | 'unavailableItems' | 'eligibility' | 'documentWarnings' | 'itemWarnings'>
 > & { isRefused?: boolean }
 
 /** Each function returns the behaviour of a button that resolves a conflict. */
@@ -23,7 +24,14 @@ export const getRefusalObstacles = ({ conflicts, items, eligibility }: ErrorDeta
 
 /** Explains each of `obstacles`, with the ways to proceed. */
 export const useObstacleNotices = (
-  { conflicts = [], unavailableItems = [], eligibility, documentWarnings, isRefused }: BookingObstacles = {},
+  {
+    conflicts = [],
+    unavailableItems = [],
+    eligibility,
+    documentWarnings,
+    itemWarnings,
+    isRefused,
+  }: BookingObstacles = {},
   clientId: string | undefined,
   { moveDates, replaceItem }: ConflictFixes = {},
 ): Notice[] => {
@@ -84,5 +92,6 @@ export const useObstacleNotices = (
     },
     useEligibilityNotice(eligibility, clientId),
     useDocumentWarningNotice(documentWarnings, clientId),
+    useItemWarnings().createNotice(itemWarnings),
   ])
 }

@@ -1,1 +1,2 @@
 export * from './use-compliance-list'
+export * from './use-compliance-views'

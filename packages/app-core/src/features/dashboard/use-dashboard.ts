@@ -68,6 +68,7 @@ const REVIEW_COUNTS: CountSpec[] = [
   ],
   ['unsettledDepositCount', 'deposit', 'warning', { name: 'bookings', query: { depositUnsettled: 'true' } }],
   ['refundDueCount', 'refund', 'warning', { name: 'invoices', query: { refundDue: 'true' } }],
+  ['dueRequirementCount', 'compliance', 'warning', { name: 'compliance', query: { view: 'items' } }],
 ]
 
 const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [

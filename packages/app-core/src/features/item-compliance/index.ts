@@ -1,0 +1,3 @@
+export * from './use-item-compliance-list'
+export * from './use-item-requirements'
+export * from './use-item-warnings'

@@ -1,0 +1,7 @@
+export const itemRecords = {
+  current: { manager: 'Current booking', client: 'Your current booking' },
+  next: 'Next bookings',
+  noneNext: 'Nothing is booked ahead.',
+  past: 'Past bookings',
+  readings: 'Meter readings',
+}
