@@ -4,6 +4,7 @@ CREATE TABLE "audit_events" (
 	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"business_id" uuid NOT NULL,
 	"actor_id" uuid,
+	"api_key_id" uuid,
 	"record_type" text NOT NULL,
 	"record_id" uuid NOT NULL,
 	"record_label" text NOT NULL,
@@ -11,7 +12,8 @@ CREATE TABLE "audit_events" (
 	"action" text NOT NULL,
 	"changes" jsonb,
 	"at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "audit_events_business_id_id_pk" PRIMARY KEY("business_id","id")
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(record_label, ''))) STORED NOT NULL,
+	CONSTRAINT "audit_events_business_id_at_id_pk" PRIMARY KEY("business_id","at","id")
 );
 --> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -186,6 +188,36 @@ CREATE TABLE "booking_charges" (
 	"item_id" uuid,
 	"incident_id" uuid,
 	CONSTRAINT "booking_charges_amount_check" CHECK ("booking_charges"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	"revoked_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, ''))) STORED NOT NULL,
+	"scope" text NOT NULL,
+	"secret_suffix" text NOT NULL,
+	CONSTRAINT "api_keys_secretHash_unique" UNIQUE("secret_hash"),
+	CONSTRAINT "api_keys_id_businessId_unique" UNIQUE("id","business_id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	"revoked_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, ''))) STORED NOT NULL,
+	"item_id" uuid,
+	CONSTRAINT "calendar_feeds_secretHash_unique" UNIQUE("secret_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "deposit_transactions" (
@@ -532,6 +564,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY ("actor_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_api_key_id_fk" FOREIGN KEY ("api_key_id","business_id") REFERENCES "public"."api_keys"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -547,6 +580,9 @@ ALTER TABLE "booking_charges" ADD CONSTRAINT "booking_charges_booking_id_fk" FOR
 ALTER TABLE "booking_charges" ADD CONSTRAINT "booking_charges_tax_rate_id_fk" FOREIGN KEY ("tax_rate_id","business_id") REFERENCES "public"."tax_rates"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_charges" ADD CONSTRAINT "booking_charges_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_charges" ADD CONSTRAINT "booking_charges_incident_id_fk" FOREIGN KEY ("incident_id","business_id") REFERENCES "public"."incidents"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_creator_id_fk" FOREIGN KEY ("creator_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_creator_id_fk" FOREIGN KEY ("creator_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_payment_id_fk" FOREIGN KEY ("payment_id","business_id") REFERENCES "public"."payments"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -590,6 +626,11 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_fk" FOREIGN KEY 
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_tax_rate_id_fk" FOREIGN KEY ("tax_rate_id","business_id") REFERENCES "public"."tax_rates"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_events_business_id_record_type_at_id_index" ON "audit_events" USING btree ("business_id","record_type","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_business_id_action_at_id_index" ON "audit_events" USING btree ("business_id","action","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_api_key_id_at_id_index" ON "audit_events" USING btree ("api_key_id","at","id") WHERE "audit_events"."api_key_id" is not null;--> statement-breakpoint
+CREATE INDEX "audit_events_search_text_index" ON "audit_events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "audit_events_record_id_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("parent_ids") WHERE "audit_events"."parent_ids" is not null;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
@@ -617,6 +658,8 @@ CREATE INDEX "businesses_created_by_index" ON "businesses" USING btree ("created
 CREATE INDEX "tax_rates_business_id_name_id_index" ON "tax_rates" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "booking_charges_booking_id_index" ON "booking_charges" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "booking_charges_incident_id_index" ON "booking_charges" USING btree ("incident_id") WHERE "booking_charges"."incident_id" is not null;--> statement-breakpoint
+CREATE INDEX "api_keys_business_id_created_at_id_index" ON "api_keys" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "calendar_feeds_business_id_created_at_id_index" ON "calendar_feeds" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "deposit_transactions_booking_id_sequence_index" ON "deposit_transactions" USING btree ("booking_id","sequence");--> statement-breakpoint
 CREATE INDEX "deposit_transactions_business_id_date_index" ON "deposit_transactions" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "documents_client_id_type_key_status_expiry_index" ON "documents" USING btree ("client_id","type_key","status","expiry");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import type { ApiKeyScope } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import type { Config } from './config/settings'
 import type { Database } from './db/database'
@@ -22,10 +23,13 @@ export interface Context {
   mailer: Mailer
   rateLimiter: RateLimiter
   cardProcessor: CardProcessor | null
+  /** Set if the caller is an API key, which acts as the manager who created it. */
+  apiKey?: { id: string; businessId: string; scope: ApiKeyScope }
 }
 
 export interface UserContext extends Context {
-  sessionId: string
+  /** Null for an API key. */
+  sessionId: string | null
   user: Pick<UserRow, 'id' | 'email' | 'displayName' | 'language'>
 }
 

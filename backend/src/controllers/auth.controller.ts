@@ -75,6 +75,8 @@ export const createSession: StagedHandler<'createSession'> = async (context, { b
 }
 
 export const deleteSession: Handler<'deleteSession'> = async ({ db, config, sessionId }, { http }) => {
-  await db.delete(sessions).where(eq(sessions.id, sessionId))
+  if (sessionId) {
+    await db.delete(sessions).where(eq(sessions.id, sessionId))
+  }
   clearSessionCookie(config, http.response)
 }

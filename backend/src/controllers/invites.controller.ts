@@ -5,6 +5,7 @@ import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { createFieldError, requireRow } from '../errors'
+import { assertCallerMayManageRole } from '../middlewares/api-keys'
 import { invites, type InviteRow } from '../models/invites.model'
 import type { Handler } from '../routes/handler'
 import { recordAuditEvent } from '../services/audit.service'
@@ -46,6 +47,7 @@ export const listInvites: Handler<'listInvites'> = async (context, { query }) =>
 }
 
 export const createInvite: Handler<'createInvite'> = async (context, { body }) => {
+  assertCallerMayManageRole(context, body.role)
   if (body.role === 'manager' && body.membershipId) {
     throw createFieldError('membershipId', 'invalid', 'an invite with role manager cannot join a client record')
   }
@@ -66,6 +68,7 @@ export const createInvite: Handler<'createInvite'> = async (context, { body }) =
 
 export const resendInvite: Handler<'resendInvite'> = async (context, { params }) => {
   const current = await lockInvite(context, params.inviteId)
+  assertCallerMayManageRole(context, current.role)
   const update = {
     status: getNextStatus(INVITE_TRANSITIONS, current.status, 'resend'),
     expiresAt: getInviteExpiry(context.now),

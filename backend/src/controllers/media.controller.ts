@@ -14,7 +14,7 @@ const isCatalogueImage = matchAttachedMedia(eq(mediaAttachments.recordType, 'ite
 
 const selectReadableMedia = defineStatement((db) =>
   db
-    .select({ isCatalogueImage: sql<boolean>`${isCatalogueImage}` })
+    .select({ businessId: media.businessId, isCatalogueImage: sql<boolean>`${isCatalogueImage}` })
     .from(media)
     .innerJoin(memberships, eq(memberships.businessId, media.businessId))
     .where(
@@ -50,8 +50,12 @@ export const uploadMedia: StagedHandler<'uploadMedia'> = async (
 }
 
 /** A browser may keep catalogue photos. It stores no client's images, which would outlive the session. */
-export const getMedia: Handler<'getMedia'> = async ({ db, config, user }, { params: { key }, query }) => {
-  const image = requireRow(await selectReadableMedia(db).execute({ key, userId: user.id }), `image key ${key}`)
+export const getMedia: Handler<'getMedia'> = async ({ db, config, user, apiKey }, { params: { key }, query }) => {
+  const images = await selectReadableMedia(db).execute({ key, userId: user.id })
+  const image = requireRow(
+    images.filter(({ businessId }) => !apiKey || businessId === apiKey.businessId),
+    `image key ${key}`,
+  )
   return {
     content: await openImageFile(config.mediaDirectory, key, query.size),
     cacheControl: image.isCatalogueImage ? CATALOGUE_CACHE_CONTROL : 'private, no-store',

@@ -5,6 +5,7 @@ import type { BusinessContext, MemberContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { createFieldError } from '../errors'
+import { assertCallerMayManageRole } from '../middlewares/api-keys'
 import { bookings } from '../models/bookings.model'
 import { memberships, type MembershipRow } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
@@ -95,6 +96,7 @@ export const updateMembership: Handler<'updateMembership'> = async (context, { p
 /** Removes a manager other than the last, or archives a client who has no open booking and no money outstanding. */
 export const deleteMembership: Handler<'deleteMembership'> = async (context, { params }) => {
   const membership = await lockMembership(context, params.membershipId)
+  assertCallerMayManageRole(context, membership.role)
   if (membership.role === 'manager') {
     await lockBusiness(context)
     await assertOtherManager(context, membership)

@@ -11,3 +11,6 @@ export const getServerInfo: Handler<'getServerInfo'> = async ({ config }, { http
   providerName: config.provider?.name ?? null,
   hasSessionCookie: readSessionCookie(http.request) !== undefined,
 })
+
+export const getOpenApiDocument: Handler<'getOpenApiDocument'> = async ({ config }) =>
+  (await import('../openapi/document')).buildOpenApiDocument(config.publicUrl)

@@ -3,22 +3,31 @@ import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { Request } from 'express'
 import type { Context, MemberContext, UserContext } from '../context'
 import { defineStatement } from '../db/database'
+import { hashText } from '../hashing'
 import { sessions } from '../models/auth.model'
 import { businesses } from '../models/businesses.model'
+import { apiKeys } from '../models/credentials.model'
 import { memberships } from '../models/memberships.model'
 import { users } from '../models/users.model'
+import { recordCredentialUse } from '../services/credentials.service'
 import { verifySessionToken } from '../services/session-tokens.service'
 import { getLocalDate } from '../services/time-zones.service'
+import { assertApiKeyScope, isApiKey } from './api-keys'
 import { isSameOriginRequest, readSessionCookie } from './session-cookie'
 
-const selectCaller = defineStatement((db) =>
+type Caller = Pick<UserContext, 'sessionId' | 'user' | 'apiKey'> & {
+  [Key in 'business' | 'membership']: MemberContext[Key] | null
+}
+
+const CALLER_COLUMNS = {
+  user: { id: users.id, email: users.email, displayName: users.displayName, language: users.language },
+  membership: { id: memberships.id, role: memberships.role, name: memberships.name },
+  business: businesses,
+}
+
+const selectSessionCaller = defineStatement((db) =>
   db
-    .select({
-      sessionId: sessions.id,
-      user: { id: users.id, email: users.email, displayName: users.displayName, language: users.language },
-      membership: { id: memberships.id, role: memberships.role, name: memberships.name },
-      business: businesses,
-    })
+    .select({ ...CALLER_COLUMNS, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(
@@ -31,8 +40,45 @@ const selectCaller = defineStatement((db) =>
     )
     .leftJoin(businesses, eq(businesses.id, memberships.businessId))
     .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('select_caller'),
+    .prepare('select_session_caller'),
 )
+
+const selectApiKeyCaller = defineStatement((db) =>
+  db
+    .select({
+      ...CALLER_COLUMNS,
+      apiKey: { id: apiKeys.id, businessId: apiKeys.businessId, scope: apiKeys.scope, lastUsedAt: apiKeys.lastUsedAt },
+    })
+    .from(apiKeys)
+    .innerJoin(memberships, and(eq(memberships.id, apiKeys.creatorId), isNull(memberships.archivedAt)))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(businesses, eq(businesses.id, apiKeys.businessId))
+    .where(and(eq(apiKeys.secretHash, sql.placeholder('secretHash')), isNull(apiKeys.revokedAt)))
+    .prepare('select_api_key_caller'),
+)
+
+const findSessionCaller = async (
+  context: Context,
+  token: string,
+  businessId: string | null,
+): Promise<Caller | undefined> => {
+  const sessionId = await verifySessionToken(context, token)
+  return sessionId ? (await selectSessionCaller(context.db).execute({ sessionId, businessId }))[0] : undefined
+}
+
+/** A key is a member of its own business only, whatever other businesses its creator belongs to. */
+const findApiKeyCaller = async (
+  context: Context,
+  token: string,
+  businessId: string | null,
+): Promise<Caller | undefined> => {
+  const [caller] = await selectApiKeyCaller(context.db).execute({ secretHash: hashText(token) })
+  if (!caller) {
+    return undefined
+  }
+  await recordCredentialUse(context, 'api_key', caller.apiKey)
+  return { ...caller, sessionId: null, business: caller.business.id === businessId ? caller.business : null }
+}
 
 /** An Authorization header takes precedence over the cookie. */
 const readToken = ({ config }: Context, endpoint: Endpoint, request: Request): string | undefined => {
@@ -58,12 +104,15 @@ export const authorizeRequest = async (
     return context
   }
   const token = readToken(context, endpoint, request)
-  const sessionId = token && (await verifySessionToken(context, token))
   const businessId =
     access === 'user' ? null : (idSchema.safeParse(request.params.businessId ?? request.query.businessId).data ?? null)
-  const [caller] = sessionId ? await selectCaller(context.db).execute({ sessionId, businessId }) : []
+  const findCaller = token && isApiKey(token) && request.get('Authorization') ? findApiKeyCaller : findSessionCaller
+  const caller = token && (await findCaller(context, token, businessId))
   if (!caller) {
-    throw new ApiError('unauthenticated', 'session token is missing, invalid, expired or revoked')
+    throw new ApiError('unauthenticated', 'session token or API key is missing, invalid, expired or revoked')
+  }
+  if (caller.apiKey) {
+    assertApiKeyScope(endpoint, caller.apiKey.scope)
   }
   const { business, membership, ...session } = caller
   if (access === 'user') {

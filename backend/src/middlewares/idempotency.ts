@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto'
 import { and, eq, sql } from 'drizzle-orm'
-import type { Context } from '../context'
+import type { Context, UserContext } from '../context'
 import { defineStatement } from '../db/database'
 import { createFieldError } from '../errors'
 import { idempotencyKeys } from '../models/requests.model'
 import type { RequestInput } from './request-input'
 
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
-const MAX_KEY_LENGTH = 255
+export const MAX_KEY_LENGTH = 255
 
 export type IdempotentRequest = Record<'userId' | 'key' | 'requestHash', string>
 
@@ -41,8 +41,9 @@ const updateResponse = defineStatement((db) =>
     .prepare('update_idempotent_response'),
 )
 
+/** Each API key has idempotency keys of its own, because two programs can choose the same one. */
 export const identifyRequest = (
-  userId: string,
+  { user, apiKey }: UserContext,
   key: string,
   endpointName: string,
   { file, ...input }: RequestInput,
@@ -58,7 +59,7 @@ export const identifyRequest = (
   const hash = createHash('sha256')
     .update(JSON.stringify([endpointName, input]))
     .update(file?.content ?? '')
-  return { userId, key, requestHash: hash.digest('base64url') }
+  return { userId: user.id, key: apiKey ? `${apiKey.id}:${key}` : key, requestHash: hash.digest('base64url') }
 }
 
 /** Returns the response body of an earlier success with this key, if there was one. */
@@ -70,11 +71,15 @@ export const findStoredResponse = async ({ db }: Context, request: IdempotentReq
   return stored?.responseBody
 }
 
-/** Calls `run` at most once per key, in the caller's transaction. A concurrent repeat waits for that transaction. */
+/**
+ * Calls `run` at most once per key, in the caller's transaction. A concurrent repeat waits for that transaction. The
+ * stored response has null in place of `secretField`.
+ */
 export const runOncePerKey = async (
   context: Context,
   request: IdempotentRequest,
   run: () => Promise<string>,
+  secretField?: string,
 ): Promise<string> => {
   const { rowCount } = await insertKey(context.db).execute({ ...request, now: context.now })
   const storedBody = rowCount === 0 ? await findStoredResponse(context, request) : undefined
@@ -82,6 +87,9 @@ export const runOncePerKey = async (
     return storedBody
   }
   const responseBody = await run()
-  await updateResponse(context.db).execute({ ...request, responseBody })
+  await updateResponse(context.db).execute({
+    ...request,
+    responseBody: secretField ? JSON.stringify({ ...JSON.parse(responseBody), [secretField]: null }) : responseBody,
+  })
   return responseBody
 }

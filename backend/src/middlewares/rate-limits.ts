@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto'
 import { ApiError } from '@rentlark/contract'
 import { getTableName } from 'drizzle-orm'
 import type pg from 'pg'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import { hashText } from '../hashing'
 import { rateLimits } from '../models/requests.model'
 
 const MINUTE_SECONDS = 60
@@ -19,14 +19,11 @@ type RateLimitName = keyof typeof RATE_LIMITS
 
 /** Counters in PostgreSQL. A count commits at once, whatever becomes of the caller's transaction. */
 export interface RateLimiter {
-  /** Counts one use by `subject`, and throws 429 past the limit. */
+  /** Counts one use by `subject`, which is stored hashed because it can be an address. Throws 429 past the limit. */
   consume: (name: RateLimitName, subject: string) => Promise<void>
   /** Reverts one `consume`, for a limit that counts only failures. */
   refund: (name: RateLimitName, subject: string) => Promise<void>
 }
-
-// A subject can be an email address or an IP address.
-const hashSubject = (subject: string): string => createHash('sha256').update(subject).digest('base64url')
 
 /** `pool` must not be the pool of the transactions, which could hold all its connections while they wait for a count. */
 export const createRateLimiter = (pool: pg.Pool): RateLimiter => {
@@ -44,7 +41,7 @@ export const createRateLimiter = (pool: pg.Pool): RateLimiter => {
   return {
     consume: async (name, subject) => {
       try {
-        await createCounter(name).consume(hashSubject(subject))
+        await createCounter(name).consume(hashText(subject))
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) {
           throw rejection
@@ -58,7 +55,7 @@ export const createRateLimiter = (pool: pg.Pool): RateLimiter => {
       }
     },
     refund: async (name, subject) => {
-      await createCounter(name).reward(hashSubject(subject))
+      await createCounter(name).reward(hashText(subject))
     },
   }
 }

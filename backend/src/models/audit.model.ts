@@ -2,7 +2,8 @@ import type { AuditAction, AuditChanges, AuditRecordType } from '@rentlark/domai
 import { isNotNull } from 'drizzle-orm'
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
-import { instant } from './columns'
+import { buildSearchText, createSearchIndex, instant } from './columns'
+import { apiKeys } from './credentials.model'
 import { memberships } from './memberships.model'
 
 export const auditEvents = pgTable(
@@ -12,6 +13,8 @@ export const auditEvents = pgTable(
     businessId: businessIdColumn(),
     /** Null for a job. */
     actorId: uuid(),
+    /** The key through which the actor's program made the change. */
+    apiKeyId: uuid(),
     recordType: text().$type<AuditRecordType>().notNull(),
     recordId: uuid().notNull(),
     /** The record's name or number at the time. */
@@ -21,10 +24,17 @@ export const auditEvents = pgTable(
     action: text().$type<AuditAction>().notNull(),
     changes: jsonb().$type<AuditChanges>(),
     at: instant().notNull(),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('record_label')),
   },
   (table) => [
-    primaryKey({ columns: [table.businessId, table.id] }),
+    primaryKey({ columns: [table.businessId, table.at, table.id] }),
     referenceInBusiness(table.businessId, table.actorId, memberships),
+    referenceInBusiness(table.businessId, table.apiKeyId, apiKeys),
+    index().on(table.businessId, table.recordType, table.at, table.id),
+    index().on(table.businessId, table.action, table.at, table.id),
+    index().on(table.actorId, table.at, table.id),
+    index().on(table.apiKeyId, table.at, table.id).where(isNotNull(table.apiKeyId)),
+    createSearchIndex(table.searchText),
     index().on(table.recordId),
     index().using('gin', table.parentIds).where(isNotNull(table.parentIds)),
   ],

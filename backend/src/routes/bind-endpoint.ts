@@ -21,6 +21,7 @@ export interface RouteBinding extends Pick<Endpoint, 'method' | 'path'> {
 
 /** An authorized and validated request. */
 interface Call<Name extends EndpointName> {
+  endpoint: Endpoint
   context: HandlerContext<Name>
   input: HandlerInput<Name>
   idempotentRequest: IdempotentRequest | undefined
@@ -36,24 +37,25 @@ const acceptCall = async <Name extends EndpointName>(
   const endpoint: Endpoint = ENDPOINTS[name]
   const context = await authorizeRequest(baseContext, endpoint, request)
   const input = await readRequestInput(endpoint, request, response)
-  const { user, membership } = context as Partial<MemberContext>
+  const { membership } = context as Partial<MemberContext>
   const key = acceptsIdempotencyKey(endpoint) && request.get(IDEMPOTENCY_HEADER)
   return {
+    endpoint,
     context: context as HandlerContext<Name>,
     input: { ...input, http: { request, response } } as HandlerInput<Name>,
-    idempotentRequest: user && key ? identifyRequest(user.id, key, name, input) : undefined,
+    idempotentRequest: key ? identifyRequest(context as MemberContext, key, name, input) : undefined,
     serialize: (result) => serializeResult(endpoint, membership?.role, result),
   }
 }
 
 /** Runs `mutate` and stores the idempotency key in one transaction. Returns the response body. */
 const commitCall = <Name extends EndpointName>(
-  { context, idempotentRequest, serialize }: Call<Name>,
+  { endpoint, context, idempotentRequest, serialize }: Call<Name>,
   mutate: (context: HandlerContext<Name>) => Promise<unknown>,
 ): Promise<string> =>
   runTransaction(context, (transaction) => {
     const run = async (): Promise<string> => serialize(await mutate(transaction))
-    return idempotentRequest ? runOncePerKey(transaction, idempotentRequest, run) : run()
+    return idempotentRequest ? runOncePerKey(transaction, idempotentRequest, run, endpoint.secretField) : run()
   })
 
 /** Binds a row of the endpoint table to its controller function. */

@@ -8,6 +8,7 @@ import { complianceRoutes } from './compliance.routes'
 import { dashboardRoutes } from './dashboard.routes'
 import { depositRoutes } from './deposits.routes'
 import { documentRoutes } from './documents.routes'
+import { integrationRoutes } from './integrations.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
 import { itemRequirementRoutes } from './item-requirements.routes'
@@ -33,6 +34,7 @@ export const ROUTES: RouteBinding[] = [
   ...dashboardRoutes,
   ...depositRoutes,
   ...documentRoutes,
+  ...integrationRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,
   ...itemRoutes,

@@ -4,4 +4,5 @@ import { bindEndpoint } from './bind-endpoint'
 export const systemRoutes = [
   bindEndpoint('getHealth', controller.getHealth),
   bindEndpoint('getServerInfo', controller.getServerInfo),
+  bindEndpoint('getOpenApiDocument', controller.getOpenApiDocument),
 ]

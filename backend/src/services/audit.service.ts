@@ -24,6 +24,7 @@ const insertAuditEvent = defineStatement((db) =>
     .values({
       businessId: sql.placeholder('businessId'),
       actorId: sql.placeholder('actorId'),
+      apiKeyId: sql.placeholder('apiKeyId'),
       recordType: sql.placeholder('recordType'),
       recordId: sql.placeholder('recordId'),
       recordLabel: sql.placeholder('recordLabel'),
@@ -37,7 +38,7 @@ const insertAuditEvent = defineStatement((db) =>
 )
 
 export const recordAuditEvent = async (
-  { db, business, membership, now }: BusinessContext,
+  { db, business, membership, apiKey, now }: BusinessContext,
   event: AuditEvent,
 ): Promise<void> => {
   await insertAuditEvent(db).execute({
@@ -46,6 +47,7 @@ export const recordAuditEvent = async (
     ...event,
     businessId: business.id,
     actorId: membership?.id ?? null,
+    apiKeyId: apiKey?.id ?? null,
     at: now,
   })
 }

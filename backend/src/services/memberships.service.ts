@@ -9,6 +9,7 @@ import { memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { selectClientBalance } from './billing.service'
 import { refreshBookingSearch } from './booking-search.service'
+import { revokeCredentialsOfMember } from './credentials.service'
 import { selectClientDocuments } from './eligibility.service'
 import { revokeOpenInvites } from './invites.service'
 
@@ -84,10 +85,13 @@ export const saveMembership = async (
   return saved
 }
 
-/** Ends a member's access, and revokes the open invites that they sent or that lead to their record. */
+/** Ends a member's access, and revokes their keys, their feeds, and the open invites from them or to their record. */
 export const archiveMembership = async (context: BusinessContext, membership: MembershipRow): Promise<void> => {
   await saveMembership(context, membership, { archivedAt: context.now }, 'archived')
   await revokeOpenInvites(context, or(eq(invites.inviterId, membership.id), eq(invites.membershipId, membership.id)))
+  if (membership.role === 'manager') {
+    await revokeCredentialsOfMember(context, membership.id)
+  }
 }
 
 /** Whether the business has a current member other than `membership` who matches `condition`. */

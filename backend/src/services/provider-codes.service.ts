@@ -1,14 +1,12 @@
-import { createHash } from 'node:crypto'
 import { ApiError } from '@rentlark/contract'
 import { and, eq, gt } from 'drizzle-orm'
 import { nanoid } from 'nanoid'
 import type { Context } from '../context'
+import { hashText } from '../hashing'
 import { providerCodes, type ProviderCodeRow } from '../models/auth.model'
 import { getCodeExpiry } from './email-codes.service'
 
 const CODE_LENGTH = 43
-
-const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('base64url')
 
 const createCodeError = (): ApiError =>
   new ApiError('unauthenticated', 'code is unknown, expired or used, or codeVerifier does not match its challenge')
@@ -20,7 +18,7 @@ export const issueProviderCode = async (
   const code = nanoid(CODE_LENGTH)
   await context.db
     .insert(providerCodes)
-    .values({ ...fields, codeHash: hashSecret(code), expiresAt: getCodeExpiry(context) })
+    .values({ ...fields, codeHash: hashText(code), expiresAt: getCodeExpiry(context) })
   return code
 }
 
@@ -34,8 +32,8 @@ export const loadProviderCode = async (
     .from(providerCodes)
     .where(
       and(
-        eq(providerCodes.codeHash, hashSecret(code)),
-        eq(providerCodes.codeChallenge, hashSecret(codeVerifier)),
+        eq(providerCodes.codeHash, hashText(code)),
+        eq(providerCodes.codeChallenge, hashText(codeVerifier)),
         gt(providerCodes.expiresAt, now),
       ),
     )

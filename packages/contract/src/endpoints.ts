@@ -1,6 +1,7 @@
 import type * as z from 'zod'
 import type { PathParamName } from './endpoint'
 import { accountEndpoints } from './resources/account'
+import { auditEndpoints } from './resources/audit-events'
 import { authEndpoints } from './resources/auth'
 import { availabilityEndpoints } from './resources/availability'
 import { bookingChangeEndpoints } from './resources/booking-changes'
@@ -8,6 +9,7 @@ import { bookingEndpoints } from './resources/bookings'
 import { businessEndpoints } from './resources/businesses'
 import { chargeEndpoints } from './resources/charges'
 import { complianceEndpoints } from './resources/compliance'
+import { credentialEndpoints } from './resources/credentials'
 import { dashboardEndpoints } from './resources/dashboard'
 import { depositEndpoints } from './resources/deposits'
 import { documentEndpoints } from './resources/documents'
@@ -30,6 +32,7 @@ import { taxRateEndpoints } from './resources/tax-rates'
 /** The endpoint table. Server validation, authorization, the API client and the OpenAPI document derive from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...auditEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
   ...bookingChangeEndpoints,
@@ -37,6 +40,7 @@ export const ENDPOINTS = {
   ...businessEndpoints,
   ...chargeEndpoints,
   ...complianceEndpoints,
+  ...credentialEndpoints,
   ...dashboardEndpoints,
   ...depositEndpoints,
   ...documentEndpoints,

@@ -33,6 +33,7 @@ export const createFilterSchema = <const Value extends string>(
 ): z.ZodOptional<z.ZodType<Value[], string>> =>
   z
     .string()
+    .describe(`One or more of these, separated by commas: ${values.join(', ')}`)
     .transform((text) => text.split(',') as Value[])
     .pipe(z.array(z.literal(values)))
     .optional()

@@ -1,6 +1,8 @@
 export const AUDIT_RECORD_TYPES = [
+  'api_key',
   'booking',
   'business',
+  'calendar_feed',
   'charge',
   'document',
   'incident',

@@ -15,6 +15,10 @@ export const LIMITS = {
   taxRateCount: 100,
   /** Seasons that have not ended. */
   seasonCount: 200,
+  apiKeyCount: 50,
+  calendarFeedCount: 200,
+  calendarPastDayCount: 90,
+  calendarEventCount: 2000,
   availabilityDayCount: 366,
   /** In minor units; applies to totals too. */
   amount: 10 ** 13,

@@ -50,6 +50,8 @@ export const inviteEndpoints = {
     method: 'get',
     path: COLLECTION,
     access: MANAGERS,
+    // Whoever reads an open invite's code can redeem it.
+    apiKeyScope: 'write',
     query: inviteQuerySchema,
     response: createPageSchema(inviteSchema),
   },

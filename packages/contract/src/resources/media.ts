@@ -18,6 +18,7 @@ export const mediaEndpoints = {
     method: 'get',
     path: '/media/:key',
     access: 'user',
+    apiKeyScope: 'read',
     query: z.object({ size: z.enum(['full', 'thumbnail']).default('full') }),
     download: 'image/jpeg',
   },

@@ -75,6 +75,7 @@ const notificationQuerySchema = listQuerySchema.extend({
 })
 
 const COLLECTION = `${BUSINESS_PATH}/notifications` as const
+const signedInMembers = { access: MEMBERS, apiKeyScope: 'none' } as const
 const response = z.object({ unreadCount: z.number() })
 
 export const notificationEndpoints = {
@@ -82,16 +83,16 @@ export const notificationEndpoints = {
   listNotifications: {
     method: 'get',
     path: COLLECTION,
-    access: MEMBERS,
+    ...signedInMembers,
     query: notificationQuerySchema,
     response: createPageSchema(notificationSchema),
   },
-  countUnreadNotifications: { method: 'get', path: `${COLLECTION}/unread-count`, access: MEMBERS, response },
+  countUnreadNotifications: { method: 'get', path: `${COLLECTION}/unread-count`, ...signedInMembers, response },
   /** Without `ids`, marks all of the caller's notifications. */
   markNotificationsRead: {
     method: 'post',
     path: `${COLLECTION}/read`,
-    access: MEMBERS,
+    ...signedInMembers,
     body: z.object({ ids: z.array(idSchema).max(LIMITS.pageSize).optional() }),
     response,
   },

@@ -1,0 +1,52 @@
+export const integrations = {
+  created: 'Created {{date}} by {{name}}',
+  lastUsed: 'Last used {{date}}',
+  neverUsed: 'Never used',
+  revoke: 'Revoke',
+  revokeTitle: 'Revoke {{name}}?',
+  secretLost: 'The connection was interrupted, so {{name}} cannot be shown. Revoke it and create another.',
+  keys: {
+    description:
+      'Let your website or another program work with this business. A key stops working when the manager who created it leaves.',
+    emptyHint: 'No program has access yet.',
+    create: 'Create key',
+    nameHint: 'What will use the key, such as “Website”. The audit log shows this name.',
+    scope: 'Access',
+    scopes: { read: 'Read only', write: 'Read and write' },
+    scopeDescriptions: {
+      read: 'Sees all records, including clients’ documents. Changes nothing.',
+      write: 'Also creates and changes records. Cannot add or remove managers.',
+    },
+    suffix: 'Ends in {{suffix}}',
+    secretTitle: 'Copy the key for {{name}} now',
+    secretMessage: 'It is shown only this once. Keep it as safe as a password.',
+    secretLabel: 'API key',
+    revokeMessage: 'Programs that use this key lose access at once.',
+    revoked: 'Key revoked',
+    viewActivity: 'View its changes',
+  },
+  feeds: {
+    description:
+      'See bookings in Google Calendar, Outlook or Apple Calendar. A feed holds upcoming bookings and those of the last {{dayCount}} days, up to the {{eventCount}} nearest to today.',
+    emptyHint: 'Create a feed of all bookings, or of one item.',
+    create: 'Create feed',
+    nameHint: 'The name of the calendar in your calendar app.',
+    itemHint: 'Leave empty for the bookings of all items.',
+    allItems: 'All bookings',
+    secretTitle: 'Add {{name}} to your calendar now',
+    secretMessage:
+      'In your calendar app, add a calendar from a URL and paste this address. It is shown only this once. Anyone who has it can see these bookings, with clients’ names.',
+    secretLabel: 'Feed address',
+    subscribe: 'Open in calendar app',
+    revokeMessage: 'Calendars that use this address stop updating.',
+    revoked: 'Feed revoked',
+  },
+  reference: {
+    title: 'For developers',
+    description: 'Send the key as a bearer token. The OpenAPI document describes every request.',
+    baseUrl: 'Address of this business',
+    openApi: 'OpenAPI document',
+  },
+  copyNamed: 'Copy: {{label}}',
+  event: { pickup: 'Pickup: {{date}}', return: 'Return: {{date}}' },
+}
