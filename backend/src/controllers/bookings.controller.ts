@@ -16,7 +16,7 @@ import { bookings } from '../models/bookings.model'
 import { depositTransactions } from '../models/deposits.model'
 import { invoices } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
-import { HAS_UNSETTLED_DEPOSIT, matchUnbilledBookings } from '../services/billing.service'
+import { HAS_DEPOSIT, matchUnbilledBookings } from '../services/billing.service'
 import {
   matchBookedItem,
   matchDueBookings,
@@ -49,7 +49,7 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchDueBookings(query.due, context.today),
       matchPendingChange(query.hasPendingChange),
       matchFlag(matchUnbilledBookings(context.today), query.unbilled),
-      matchFlag(HAS_UNSETTLED_DEPOSIT, query.depositUnsettled),
+      matchFlag(HAS_DEPOSIT, query.depositHeld),
       period.condition,
       matchSearch(bookings.searchText, query.search),
     ],

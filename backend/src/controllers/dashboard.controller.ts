@@ -13,8 +13,8 @@ import { memberships } from '../models/memberships.model'
 import { payments } from '../models/payments.model'
 import type { Handler } from '../routes/handler'
 import {
+  HAS_DEPOSIT,
   HAS_REFUND_DUE,
-  HAS_UNSETTLED_DEPOSIT,
   IS_FINISHED,
   matchOverdueInvoices,
   matchUnbilledBookings,
@@ -46,7 +46,7 @@ export const getDashboard: Handler<'getDashboard'> = async (context) => {
         submittedOnboardingCount: countRows(memberships, isClient, eq(memberships.onboarding, 'submitted')),
         pendingTransferCount: countRows(payments, eq(payments.status, 'pending'), eq(payments.method, 'transfer')),
         unbilledBookingCount: countRows(bookings, matchUnbilledBookings(today), IS_FINISHED),
-        unsettledDepositCount: countRows(bookings, HAS_UNSETTLED_DEPOSIT),
+        unsettledDepositCount: countRows(bookings, HAS_DEPOSIT, IS_FINISHED),
         refundDueCount: countRows(invoices, HAS_REFUND_DUE),
         dueRequirementCount: countDueRequirements(context),
         hasItem: hasRows(items),

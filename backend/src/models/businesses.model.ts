@@ -1,4 +1,4 @@
-import type { AddonName } from '@rentlark/domain'
+import { DEFAULT_OVERDUE_REMINDER_DAYS, type AddonName } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
 import {
   boolean,
@@ -38,7 +38,7 @@ export const businesses = pgTable(
     invoicePrefix: text().notNull().default('INV-'),
     creditNotePrefix: text().notNull().default('CN-'),
     /** The days between two reminders of an overdue invoice; 0 sends none. */
-    overdueReminderDays: integer().notNull().default(7),
+    overdueReminderDays: integer().notNull().default(DEFAULT_OVERDUE_REMINDER_DAYS),
     taxId: text(),
     logoKey: uuid(),
     pricesIncludeTax: boolean().notNull().default(false),

@@ -45,8 +45,5 @@ export const HAS_DEPOSIT = sql`${bookings.depositBalance} > 0`
 
 export const IS_FINISHED = inArray(bookings.status, FINISHED_BOOKING_STATUSES).inlineParams()
 
-/** Matches the finished bookings whose deposit is still held. */
-export const HAS_UNSETTLED_DEPOSIT = sql`(${HAS_DEPOSIT} and ${IS_FINISHED})`
-
 /** Matches the bookings that need an invoice or a credit note. */
 export const matchUnbilledBookings = (today: IsoDate): SQL => lte(bookings.unbilledFrom, today)

@@ -7,7 +7,7 @@ import { Section } from './Section'
 
 export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => {
   const { t } = useTranslation()
-  const { title, emptyHint, actions = [], viewAllRoute, query } = list
+  const { title, description, emptyHint, actions = [], viewAllRoute, query } = list
   if (!emptyHint && !query.data?.length && !query.errorMessage) {
     return null
   }
@@ -15,6 +15,7 @@ export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => 
   return (
     <Section
       title={title}
+      description={description}
       actions={viewAllRoute ? [...actions, { label: t('common.viewAll'), route: viewAllRoute }] : actions}
       isFlush
     >

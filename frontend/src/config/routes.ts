@@ -17,6 +17,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   invoice: { member: () => import('@/pages/shared/Invoice') },
   payments: { member: () => import('@/pages/shared/Payments') },
   payment: { member: () => import('@/pages/shared/Receipt') },
+  refunds: { member: () => import('@/pages/shared/Refunds') },
   checkoutReturn: { public: () => import('@/pages/shared/CheckoutReturn') },
 
   home: { manager: () => import('@/pages/manager/Dashboard'), client: () => import('@/pages/client/Home') },

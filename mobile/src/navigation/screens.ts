@@ -40,6 +40,7 @@ import { ItemScreen } from '../screens/shared/ItemScreen'
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen'
 import { PaymentsScreen } from '../screens/shared/PaymentsScreen'
 import { ReceiptScreen } from '../screens/shared/ReceiptScreen'
+import { RefundsScreen } from '../screens/shared/RefundsScreen'
 import { SettingsScreen } from '../screens/shared/SettingsScreen'
 import { UploadsScreen } from '../screens/shared/UploadsScreen'
 
@@ -90,6 +91,7 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   invoice: { member: InvoiceScreen },
   payments: { member: PaymentsScreen },
   payment: { member: ReceiptScreen },
+  refunds: { member: RefundsScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },

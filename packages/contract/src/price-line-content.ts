@@ -1,7 +1,7 @@
 import type { BookingPriceLine, Formatter, PriceBasis, RatePart } from '@rentlark/domain'
 import type { Translate } from '@rentlark/lang'
 
-interface Wording {
+export interface Wording {
   t: Translate
   formatter: Formatter
 }

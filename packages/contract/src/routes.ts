@@ -48,6 +48,7 @@ export const ROUTE_PATHS = {
   payments: '/b/:businessId/payments',
   /** The receipt. */
   payment: '/b/:businessId/payments/:paymentId',
+  refunds: '/b/:businessId/refunds',
 
   documents: '/b/:businessId/documents',
   newDocument: '/b/:businessId/documents/new',

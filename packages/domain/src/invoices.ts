@@ -5,6 +5,8 @@ import { getNextStatus, type TransitionTable } from './transitions'
 
 const COUNTER_DIGIT_COUNT = 4
 
+export const DEFAULT_OVERDUE_REMINDER_DAYS = 7
+
 export const UNPAID_INVOICE_STATUSES: readonly InvoiceStatus[] = ['issued', 'part_paid']
 
 /** The statuses in which an invoice counts as billed. */
@@ -59,16 +61,26 @@ export const adjustInvoice = (
 export const formatInvoiceNumber = (prefix: string, counter: number): string =>
   prefix + String(counter).padStart(COUNTER_DIGIT_COUNT, '0')
 
-export const assertVoidable = ({ status, credited, paid }: InvoiceState): void => {
-  getNextStatus(INVOICE_TRANSITIONS, status, 'void')
+/** An invoice is voided or credited, never both. A credit note is never voided. */
+export const findVoidObstacle = ({
+  credited,
+  paid,
+}: InvoiceState): 'invoice_credited' | 'invoice_has_payments' | null => {
   if (credited !== 0) {
-    throw new RuleError('invalid_transition', `a document with credited ${credited} cannot be voided`, {
-      reason: 'invoice_credited',
-    })
+    return 'invoice_credited'
   }
-  if (paid > 0) {
-    throw new RuleError('invalid_transition', `an invoice with paid ${paid} cannot be voided`, {
-      reason: 'invoice_has_payments',
-    })
+  return paid > 0 ? 'invoice_has_payments' : null
+}
+
+export const assertVoidable = (invoice: InvoiceState): void => {
+  const { status, credited, paid } = invoice
+  getNextStatus(INVOICE_TRANSITIONS, status, 'void')
+  const reason = findVoidObstacle(invoice)
+  if (reason) {
+    throw new RuleError(
+      'invalid_transition',
+      `a document with credited ${credited} and paid ${paid} cannot be voided`,
+      { reason },
+    )
   }
 }

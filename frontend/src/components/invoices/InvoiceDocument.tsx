@@ -18,13 +18,13 @@ const LabelledValue = ({ label, children }: { label: string; children: ReactNode
 
 export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
   const { t } = useTranslation()
-  const { parties, facts, lines, totals } = useInvoiceDocument(invoice)
+  const { title, parties, facts, amountLabel, lines, totals } = useInvoiceDocument(invoice)
 
   return (
     <Paper
       component="section"
       variant="outlined"
-      aria-label={t('invoices.invoice')}
+      aria-label={title}
       sx={{ display: 'flex', flexDirection: 'column', gap: { xs: 2, sm: 3 }, p: { xs: 2, sm: 4 } }}
     >
       <Box
@@ -80,7 +80,7 @@ export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactN
           }}
         >
           <span>{t('invoices.description')}</span>
-          <span>{t('common.amount')}</span>
+          <span>{amountLabel}</span>
         </Box>
         <Divider />
         {lines.length > 0 && (

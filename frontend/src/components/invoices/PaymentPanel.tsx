@@ -41,7 +41,7 @@ export const PaymentPanel = ({ payment }: { payment: InvoicePaymentModel }): Rea
         </Box>
         <NoticeView notice={notice} />
         {transferInstructions && <TransferDetails {...transferInstructions} />}
-        <Stack sx={{ gap: 1 }}>
+        <Stack sx={{ gap: 1, '&:empty': { display: 'none' } }}>
           {/* With an index as its key, the button keeps the focus when Pay becomes "I've paid". */}
           {actions.map((action, index) => (
             <ActionButton key={index} action={action} fullWidth />

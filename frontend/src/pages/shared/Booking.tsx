@@ -20,7 +20,7 @@ import { useIsNarrow } from '@/hooks/use-is-narrow'
 
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { title, badges, actions, cancelAction, notices, stepper, rental, contact, price } = useBookingDetail(booking)
-  const { invoices, incidents, inspections } = useBookingRecords(booking)
+  const { invoices, deposit, incidents, inspections } = useBookingRecords(booking)
   const isNarrow = useIsNarrow('md')
   const reports = (
     <>
@@ -40,6 +40,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
         )}
       </Section>
       <RelatedList list={invoices} />
+      <RelatedList list={deposit} />
       {isNarrow && reports}
       {cancelAction && <ActionButton action={cancelAction} fullWidth />}
     </>

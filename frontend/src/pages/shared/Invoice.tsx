@@ -1,6 +1,6 @@
-import { Box } from '@mui/material'
+import { Stack } from '@mui/material'
 import { useInvoice, useInvoiceDetail } from '@rentlark/app-core/invoices'
-import { useInvoicePayment, useRelatedPayments } from '@rentlark/app-core/payments'
+import { useInvoiceSettlement } from '@rentlark/app-core/payments'
 import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Columns, NoticeView, Page, QueryView, RelatedList } from '@/components'
@@ -11,16 +11,17 @@ import { usePrintAction } from '@/hooks/use-print-action'
 
 const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
   const { notice, menuActions, ...heading } = useInvoiceDetail(invoice)
-  const payment = useInvoicePayment(invoice)
-  const payments = useRelatedPayments(invoice)
+  const { panel, lists } = useInvoiceSettlement(invoice)
   const printAction = usePrintAction()
   const isNarrow = useIsNarrow('md')
-  const hasAside = !isNarrow && (payment !== null || invoice.paid > 0)
-  const paymentPanel = payment && <PaymentPanel payment={payment} />
+  const hasAside = !isNarrow && (panel !== null || invoice.paid > 0 || invoice.credited !== 0)
+  const paymentPanel = panel && <PaymentPanel payment={panel} />
   const paymentList = (
-    <Box sx={{ displayPrint: 'none', '&:empty': { display: 'none' } }}>
-      <RelatedList list={payments} />
-    </Box>
+    <Stack sx={{ gap: 'inherit', displayPrint: 'none', '&:empty': { display: 'none' } }}>
+      {lists.map((list) => (
+        <RelatedList key={list.title} list={list} />
+      ))}
+    </Stack>
   )
 
   return (

@@ -7,13 +7,14 @@ import { LargeAmount } from '@/components/invoices/LargeAmount'
 import { usePrintAction } from '@/hooks/use-print-action'
 
 const ReceiptView = ({ payment }: { payment: Payment }): ReactNode => {
-  const { title, icon, tone, headline, amount, rows, actions, invoiceRoute } = useReceipt(payment)
+  const { title, icon, tone, headline, amount, rows, actions, menuActions, invoiceRoute } = useReceipt(payment)
   const printAction = usePrintAction()
 
   return (
     <Page
       title={title}
       actions={payment.status === 'succeeded' ? [printAction] : actions}
+      menuActions={menuActions}
       backRoute={invoiceRoute}
       width="narrow"
     >

@@ -1,9 +1,9 @@
-import { useNavigation, useTranslation, type DetailRow } from '@rentlark/app-core'
+import { useNavigation, type DetailRow } from '@rentlark/app-core'
 import { useInvoiceDocument } from '@rentlark/app-core/invoices'
 import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'
-import { Text, TouchableRipple } from 'react-native-paper'
+import { Divider, Text, TouchableRipple } from 'react-native-paper'
 import { AmountList, Caption, Section } from '..'
 import { createStylesHook, RADIUS, TOUCH_TARGET } from '../../config/theme'
 
@@ -43,12 +43,11 @@ const LabelledValue = ({
 }
 
 export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
-  const { t } = useTranslation()
-  const { parties, facts, lines, totals } = useInvoiceDocument(invoice)
+  const { title, parties, facts, lines, totals } = useInvoiceDocument(invoice)
   const styles = useStyles()
 
   return (
-    <Section title={invoice.number ? t('invoices.title', { number: invoice.number }) : t('invoices.invoice')}>
+    <Section title={title}>
       {parties.map((party) => (
         <LabelledValue key={party.label} row={party} variant="titleMedium" />
       ))}
@@ -57,7 +56,9 @@ export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactN
           <LabelledValue key={fact.label} row={fact} variant="bodyMedium" style={styles.fact} />
         ))}
       </View>
-      <AmountList rows={[...lines, ...totals]} />
+      <AmountList rows={lines} />
+      <Divider />
+      <AmountList rows={totals} />
     </Section>
   )
 }

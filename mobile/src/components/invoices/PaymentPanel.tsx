@@ -39,11 +39,13 @@ export const PaymentPanel = ({ payment }: { payment: InvoicePaymentModel }): Rea
       </View>
       <NoticeView notice={payment.notice} />
       {payment.transferInstructions && <TransferDetails {...payment.transferInstructions} />}
-      <View style={styles.stack}>
-        {payment.actions.map((action) => (
-          <ActionButton key={action.label} action={action} />
-        ))}
-      </View>
+      {payment.actions.length > 0 && (
+        <View style={styles.stack}>
+          {payment.actions.map((action) => (
+            <ActionButton key={action.label} action={action} />
+          ))}
+        </View>
+      )}
     </Section>
   )
 }

@@ -7,7 +7,7 @@ import { Section } from '../Section'
 import { RecordList } from './RecordList'
 
 export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => {
-  const { title, emptyHint, actions = [], viewAllRoute, query } = list
+  const { title, description, emptyHint, actions = [], viewAllRoute, query } = list
   const { t } = useTranslation()
   const { textSecondary } = usePalette()
   const hasRecords = Boolean(query.data?.length)
@@ -17,6 +17,7 @@ export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => 
   return (
     <Section
       title={title}
+      description={description}
       isFlush={hasRecords}
       actions={compact<Action>([...actions, viewAllRoute && { label: t('common.viewAll'), route: viewAllRoute }])}
     >

@@ -41,6 +41,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
         )}
       </Section>
       <RelatedList list={records.invoices} />
+      <RelatedList list={records.deposit} />
       <RelatedList list={records.incidents} />
       <RelatedList list={records.inspections} />
       {cancelAction && <ActionButton action={cancelAction} />}

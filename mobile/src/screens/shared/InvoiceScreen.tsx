@@ -1,6 +1,6 @@
 import { useTranslation } from '@rentlark/app-core'
 import { useInvoice, useInvoiceDetail } from '@rentlark/app-core/invoices'
-import { useInvoicePayment, useRelatedPayments } from '@rentlark/app-core/payments'
+import { useInvoiceSettlement } from '@rentlark/app-core/payments'
 import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { NoticeView, QueryView, RelatedList, Screen } from '../../components'
@@ -9,15 +9,16 @@ import { PaymentPanel } from '../../components/invoices/PaymentPanel'
 
 const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
   const { notice, actions, ...heading } = useInvoiceDetail(invoice)
-  const payment = useInvoicePayment(invoice)
-  const payments = useRelatedPayments(invoice)
+  const { panel, lists } = useInvoiceSettlement(invoice)
 
   return (
     <Screen {...heading} actions={actions}>
       <NoticeView notice={notice} />
-      {payment && <PaymentPanel payment={payment} />}
+      {panel && <PaymentPanel payment={panel} />}
       <InvoiceDocument invoice={invoice} />
-      <RelatedList list={payments} />
+      {lists.map((list) => (
+        <RelatedList key={list.title} list={list} />
+      ))}
     </Screen>
   )
 }

@@ -13,7 +13,7 @@ const ReceiptView = ({ payment }: { payment: Payment }): ReactNode => {
   const colors = usePalette().tones[receipt.tone]
 
   return (
-    <Screen title={receipt.title} actions={receipt.actions}>
+    <Screen title={receipt.title} actions={receipt.actions} menuActions={receipt.menuActions}>
       <Section>
         <View style={styles.summary}>
           <View style={[styles.icon, { backgroundColor: colors.background }]}>

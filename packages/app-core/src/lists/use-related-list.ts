@@ -16,6 +16,7 @@ export interface RelatedRecord extends RecordSummary {
 
 interface RelatedListPresentation {
   title: string
+  description?: string
   /** Without a hint, an empty section is hidden. */
   emptyHint?: string
   actions?: Action[]

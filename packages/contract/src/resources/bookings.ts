@@ -202,8 +202,7 @@ const bookingQuerySchema = listQuerySchema.extend({
   hasPendingChange: flagSchema,
   /** Bookings, other than requests, that need an invoice or a credit note. */
   unbilled: flagSchema,
-  /** Completed or cancelled bookings whose deposit is still held. */
-  depositUnsettled: flagSchema,
+  depositHeld: flagSchema,
   /** Bookings that end on or after `from`, and start on or before `to`. */
   from: dateSchema.optional(),
   to: dateSchema.optional(),

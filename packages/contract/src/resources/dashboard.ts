@@ -23,7 +23,7 @@ export const dashboardSchema = z.object({
   pendingTransferCount: z.number(),
   /** `bookings?unbilled=true&status=completed,cancelled` */
   unbilledBookingCount: z.number(),
-  /** `bookings?depositUnsettled=true` */
+  /** `bookings?depositHeld=true&status=completed,cancelled` */
   unsettledDepositCount: z.number(),
   /** `invoices?refundDue=true` */
   refundDueCount: z.number(),

@@ -31,6 +31,15 @@ export const payments = {
   payee: 'An',
   reference: 'Referenz',
   providerRef: 'Transaktion',
+  paymentDate: 'Eingegangen am',
+  reverse: {
+    title: 'Zahlung stornieren',
+    description:
+      'Für eine irrtümlich erfasste Zahlung. {{amount}} gelten auf {{invoiceNumber}} nicht mehr als bezahlt. Es fließt kein Geld.',
+    depositDescription:
+      '{{amount}} gelten auf {{invoiceNumber}} nicht mehr als bezahlt und gehen zurück in die Kaution.',
+    submit: 'Stornieren',
+  },
   record: {
     title: 'Zahlung erfassen',
     description: 'Offen sind {{balance}}. Für eine Teilzahlung geben Sie einen kleineren Betrag ein.',

@@ -31,6 +31,14 @@ export const payments = {
   payee: 'To',
   reference: 'Reference',
   providerRef: 'Transaction',
+  paymentDate: 'Received on',
+  reverse: {
+    title: 'Reverse payment',
+    description:
+      'For a payment that was recorded by mistake. {{amount}} is taken off what is paid on {{invoiceNumber}}, and no money moves.',
+    depositDescription: '{{amount}} is taken off what is paid on {{invoiceNumber}}, and goes back into the deposit.',
+    submit: 'Reverse',
+  },
   record: {
     title: 'Record payment',
     description: 'The balance is {{balance}}. For a part payment, enter a smaller amount.',

@@ -1,13 +1,14 @@
 import type { BookingDetail } from '@rentlark/contract'
 import { compact, useBusiness, type RelatedListModel } from '../..'
+import { useDepositSection } from '../deposits'
 import { useRelatedIncidents } from '../incidents'
 import { useRelatedInspections } from '../inspections'
-import { useCreateInvoiceAction, useRelatedInvoices } from '../invoices'
+import { useBillingAction, useRelatedInvoices } from '../invoices'
 
 /** The sections that other features add to a booking's screen. Those features import `bookings`, so this one is apart. */
 export const useBookingRecords = (
   booking: BookingDetail,
-): Record<'invoices' | 'incidents' | 'inspections', RelatedListModel> => {
+): Record<'invoices' | 'deposit' | 'incidents' | 'inspections', RelatedListModel> => {
   const { isManager } = useBusiness()
   const parent = { bookingId: booking.id }
   const options = { canReport: booking.status !== 'requested' && booking.status !== 'cancelled' }
@@ -16,8 +17,9 @@ export const useBookingRecords = (
     invoices: {
       ...invoices,
       emptyHint: isManager ? invoices.emptyHint : undefined,
-      actions: compact([useCreateInvoiceAction(booking)]),
+      actions: compact([useBillingAction(booking)]),
     },
+    deposit: useDepositSection(booking),
     incidents: useRelatedIncidents(parent, options),
     inspections: useRelatedInspections(parent, options),
   }

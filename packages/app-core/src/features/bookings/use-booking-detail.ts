@@ -14,6 +14,7 @@ import {
   type QueryModel,
 } from '../..'
 import { useContactActions } from '../clients'
+import { useBillingRows } from './use-billing-rows'
 import { useBookingActions } from './use-booking-actions'
 import { useBookingNotices } from './use-booking-notices'
 import { useBookingPresenter } from './use-booking-presenter'
@@ -79,22 +80,6 @@ const useRentalRows = (booking: BookingDetail): DetailRow[] => {
     returnDate && { label: t('bookings.detail.returned'), text: formatDate(returnDate) },
     notes && { label: t('common.notes'), text: notes },
     internalNotes && { label: t('bookings.form.internalNotes'), text: internalNotes },
-  ])
-}
-
-const useBillingRows = ({ billedAmount, paidAmount, unbilledAmount }: BookingDetail): AmountRow[] => {
-  const { t } = useTranslation()
-  const { formatAmount } = useBusiness().formatter
-  if (billedAmount === 0) {
-    return []
-  }
-  return compact<AmountRow>([
-    { label: t('bookings.price.billed'), amount: formatAmount(billedAmount) },
-    { label: t('bookings.price.paid'), amount: formatAmount(paidAmount) },
-    unbilledAmount !== 0 && {
-      label: t(`bookings.price.${unbilledAmount > 0 ? 'unbilled' : 'overbilled'}`),
-      amount: formatAmount(Math.abs(unbilledAmount)),
-    },
   ])
 }
 

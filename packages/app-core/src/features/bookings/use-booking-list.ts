@@ -4,6 +4,7 @@ import {
   compact,
   useBusiness,
   useList,
+  useNavigation,
   useTranslation,
   type ListColumn,
   type ListDefinition,
@@ -20,6 +21,7 @@ export const useBookingList = (): ListModel<Booking> => {
   const { isManager, membership, formatter } = useBusiness()
   const { describeItems, describeLength, listBadges, getSummary, getCreateAction } = useBookingPresenter()
   const itemSource = useItemSource()
+  const amountField = useNavigation().query.depositHeld ? 'depositBalance' : 'subtotal'
 
   return useList('listBookings', {
     title: t('navigation.bookings'),
@@ -40,6 +42,8 @@ export const useBookingList = (): ListModel<Booking> => {
         options: (['pickup', 'return'] as const).map((value) => ({ value, label: t(`bookings.filters.${value}`) })),
       },
       isManager && { name: 'hasPendingChange', type: 'flag', label: t('bookings.changeRequested') },
+      isManager && { name: 'unbilled', type: 'flag', label: t('invoices.unbilled') },
+      isManager && { name: 'depositHeld', type: 'flag', label: t('deposits.held') },
       isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
       { name: 'itemId', type: 'picker', label: t('common.item'), source: itemSource },
       { name: 'from', type: 'date', label: t('bookings.filters.from') },
@@ -82,14 +86,14 @@ export const useBookingList = (): ListModel<Booking> => {
       },
       { key: 'status', label: t('common.status'), flex: 1.7, getCell: (booking) => ({ badges: listBadges(booking) }) },
       {
-        key: 'subtotal',
-        label: t('bookings.price.subtotal'),
-        isSortable: true,
+        key: amountField,
+        label: t(amountField === 'subtotal' ? 'bookings.price.subtotal' : 'deposits.title'),
+        isSortable: amountField === 'subtotal',
         isNumeric: true,
         flex: 1.1,
-        getCell: ({ subtotal }) => ({ text: formatter.formatAmount(subtotal) }),
+        getCell: (booking) => ({ text: formatter.formatAmount(booking[amountField]) }),
       },
     ]),
-    getSummary,
+    getSummary: (booking) => ({ ...getSummary(booking), trailingText: formatter.formatAmount(booking[amountField]) }),
   })
 }

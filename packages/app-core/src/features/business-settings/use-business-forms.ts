@@ -1,4 +1,4 @@
-import { formatInvoiceNumber } from '@rentlark/domain'
+import { DEFAULT_OVERDUE_REMINDER_DAYS, formatInvoiceNumber } from '@rentlark/domain'
 import { useMemo } from 'react'
 import { useBusiness, useTranslation, type FormModel } from '../..'
 import { listCurrencyOptions, listTimeZoneOptions } from '../auth'
@@ -71,12 +71,15 @@ export const useTermsForm = (): FormModel => {
 export const useInvoicingForm = (): FormModel => {
   const { t } = useTranslation()
   const { business, formatter } = useBusiness()
-  const { transferInstructions, invoicePrefix, paymentTermDays } = business
+  const { transferInstructions, invoicePrefix, creditNotePrefix, paymentTermDays, overdueReminderDays } = business
 
   return useSectionForm('invoicing', {
     initialValues: {
       transferInstructions,
       invoicePrefix,
+      creditNotePrefix,
+      sendsReminders: overdueReminderDays > 0,
+      overdueReminderDays: formatter.formatNumberInput(overdueReminderDays || DEFAULT_OVERDUE_REMINDER_DAYS),
       paymentTermDays: formatter.formatNumberInput(paymentTermDays),
     },
     fields: (values) => ({
@@ -101,8 +104,23 @@ export const useInvoicingForm = (): FormModel => {
         }),
         isOptional: true,
       },
+      creditNotePrefix: { type: 'text', label: t('invoices.settings.creditNotePrefix') },
+      sendsReminders: {
+        type: 'switch',
+        label: t('invoices.settings.reminders'),
+        hint: t('invoices.settings.remindersHint'),
+      },
+      overdueReminderDays: values.sendsReminders && {
+        type: 'integer',
+        label: t('invoices.settings.reminderDays'),
+        unit: t('businessSettings.invoicing.days'),
+      },
     }),
     // An omitted field would mean "unchanged", so an empty one is reported as invalid.
-    toInput: (values, { parseNumber }) => ({ ...values, paymentTermDays: parseNumber(values.paymentTermDays) ?? NaN }),
+    toInput: ({ sendsReminders, ...values }, { parseNumber }) => ({
+      ...values,
+      paymentTermDays: parseNumber(values.paymentTermDays) ?? NaN,
+      overdueReminderDays: sendsReminders ? (parseNumber(values.overdueReminderDays) ?? NaN) : 0,
+    }),
   })
 }

@@ -38,7 +38,7 @@ export const useClient = (): QueryModel<MembershipDetail> =>
 
 export const useClientDetail = (client: MembershipDetail): ClientDetailModel => {
   const { t } = useTranslation()
-  const { formatInstantDate } = useFormatter()
+  const { formatAmount, formatInstantDate } = useFormatter()
   const clientActions = useClientActions(client)
   const contactActions = useContactActions(client)
   const actions = isCurrentClient(client) ? clientActions : { main: [], menu: [], contact: [], profile: [] }
@@ -52,6 +52,10 @@ export const useClientDetail = (client: MembershipDetail): ClientDetailModel => 
       : compact<Badge>([
           getOnboardingBadge(t, client),
           !client.userId && { label: t('clients.noAccount'), tone: 'neutral' },
+          client.balance !== 0 && {
+            label: `${t(client.balance > 0 ? 'invoices.balanceDue' : 'invoices.refundDue')} ${formatAmount(Math.abs(client.balance))}`,
+            tone: 'warning',
+          },
         ]),
     actions: actions.main,
     menuActions: actions.menu,

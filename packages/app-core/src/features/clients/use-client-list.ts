@@ -7,7 +7,9 @@ const getClientRoute = ({ id }: Membership): Route => ({ name: 'client', clientI
 
 export const useClientList = (): ListModel<MembershipListRow> => {
   const { t } = useTranslation()
-  const { formatInstantDate } = useFormatter()
+  const { formatAmount, formatInstantDate } = useFormatter()
+  const describeBalance = ({ balance }: MembershipListRow): string | undefined =>
+    balance === 0 ? undefined : formatAmount(balance)
 
   return useList('listMemberships', {
     title: t('navigation.clients'),
@@ -53,11 +55,18 @@ export const useClientList = (): ListModel<MembershipListRow> => {
         isSortable: true,
         getCell: ({ joinedAt }) => ({ text: formatInstantDate(joinedAt) }),
       },
+      {
+        key: 'balance',
+        label: t('invoices.balance'),
+        isNumeric: true,
+        getCell: (client) => ({ text: describeBalance(client) }),
+      },
     ],
     getSummary: (client) => ({
       key: client.id,
       title: client.name,
       lines: compact([client.email ?? client.phone]),
+      trailingText: describeBalance(client),
       badges: [getOnboardingBadge(t, client)],
       route: getClientRoute(client),
     }),

@@ -66,7 +66,12 @@ const REVIEW_COUNTS: CountSpec[] = [
     'warning',
     { name: 'bookings', query: { unbilled: 'true', status: 'completed,cancelled' } },
   ],
-  ['unsettledDepositCount', 'deposit', 'warning', { name: 'bookings', query: { depositUnsettled: 'true' } }],
+  [
+    'unsettledDepositCount',
+    'deposit',
+    'warning',
+    { name: 'bookings', query: { depositHeld: 'true', status: 'completed,cancelled' } },
+  ],
   ['refundDueCount', 'refund', 'warning', { name: 'invoices', query: { refundDue: 'true' } }],
   ['dueRequirementCount', 'compliance', 'warning', { name: 'compliance', query: { view: 'items' } }],
 ]

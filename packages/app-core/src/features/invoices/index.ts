@@ -1,4 +1,5 @@
-export * from './use-create-invoice-action'
+export * from './use-billing-action'
+export * from './use-credit-links'
 export * from './use-invoice-detail'
 export * from './use-invoice-document'
 export * from './use-invoice-list'

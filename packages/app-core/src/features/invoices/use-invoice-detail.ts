@@ -1,5 +1,5 @@
-import { invoiceUpdateSchema, type InvoiceDetail } from '@rentlark/contract'
-import { canTransition, INVOICE_TRANSITIONS } from '@rentlark/domain'
+import { getInvoiceTitle, invoiceUpdateSchema, type InvoiceDetail } from '@rentlark/contract'
+import { canTransition, findVoidObstacle, INVOICE_TRANSITIONS } from '@rentlark/domain'
 import {
   compact,
   defineForm,
@@ -33,6 +33,7 @@ const useInvoiceActions = (invoice: InvoiceDetail): Record<'issue' | 'changeDueD
   const { goBack } = useNavigation()
   const api = useApi()
   const { id: invoiceId, bookingId } = invoice
+  const voidObstacle = findVoidObstacle(invoice)
 
   return {
     issue: {
@@ -72,7 +73,7 @@ const useInvoiceActions = (invoice: InvoiceDetail): Record<'issue' | 'changeDueD
       label: t('invoices.void'),
       icon: 'cancel',
       variant: 'destructive',
-      disabledReason: invoice.paid > 0 ? t('errors.reasons.invoice_has_payments') : null,
+      disabledReason: voidObstacle && t(`errors.reasons.${voidObstacle}`),
       confirmation: {
         title: t('invoices.voidTitle', { number: invoice.number ?? '' }),
         message: t('invoices.voidMessage'),
@@ -89,14 +90,14 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
   const { isManager } = useBusiness()
   const { getBadges } = useInvoicePresenter()
   const actions = useInvoiceActions(invoice)
-  const { status, number, isIssuable } = invoice
+  const { kind, status, isIssuable } = invoice
   const isDraft = status === 'draft'
   const draftNoticeName = isIssuable ? 'draft' : 'emptyDraft'
   const noticeName = isDraft ? draftNoticeName : status === 'void' && status
 
   return {
-    title: number ? t('invoices.title', { number }) : t('invoices.draftTitle'),
-    badges: isDraft ? [] : getBadges(invoice),
+    title: getInvoiceTitle(invoice, t),
+    badges: isDraft || kind === 'credit_note' ? [] : getBadges(invoice),
     notice: noticeName
       ? {
           tone: noticeName === 'emptyDraft' ? 'warning' : 'neutral',
@@ -107,7 +108,7 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
     actions: isIssuable ? [actions.issue, actions.changeDueDate] : [],
     menuActions: compact([
       isDraft && actions.delete,
-      isManager && canTransition(INVOICE_TRANSITIONS, status, 'void') && actions.void,
+      isManager && kind === 'invoice' && canTransition(INVOICE_TRANSITIONS, status, 'void') && actions.void,
     ]),
   }
 }

@@ -1,11 +1,19 @@
-import type { InvoiceDetail, InvoiceParty } from '@rentlark/contract'
+import {
+  getInvoiceTitle,
+  listInvoiceLines,
+  listInvoiceTotals,
+  type InvoiceDetail,
+  type InvoiceParty,
+} from '@rentlark/contract'
 import { compact, useBusiness, useTranslation, type AmountRow, type DetailRow } from '../..'
-import { usePricePresenter } from '../bookings/use-price-presenter'
 
-/** The content of an invoice as it appears on paper. */
+/** The content of an invoice or a credit note as it appears on paper. */
 export interface InvoiceDocumentModel {
+  title: string
   parties: DetailRow[]
   facts: DetailRow[]
+  /** The heading above the lines' amounts. */
+  amountLabel: string
   lines: AmountRow[]
   totals: AmountRow[]
 }
@@ -13,49 +21,36 @@ export interface InvoiceDocumentModel {
 export const useInvoiceDocument = (invoice: InvoiceDetail): InvoiceDocumentModel => {
   const { t } = useTranslation()
   const { isManager, formatter } = useBusiness()
-  const { formatAmount, formatDate, formatDateRange } = formatter
-  const { describePriceLine } = usePricePresenter()
-  const { clientId, bookingId, issueDate, paid } = invoice
+  const { formatDate, formatDateRange } = formatter
+  const { clientId, bookingId, issueDate, pricesIncludeTax, taxes } = invoice
+  const isInvoice = invoice.kind === 'invoice'
 
-  const describeParty = (label: string, { name, address, email, phone }: InvoiceParty): DetailRow => ({
+  const describeParty = (label: string, { name, address, email, phone, taxId }: InvoiceParty): DetailRow => ({
     label,
     text: name,
-    secondaryText: compact([address, email, phone]).join('\n'),
+    secondaryText: compact([address, email, phone, taxId && t('invoices.taxId', { taxId })]).join('\n'),
   })
 
-  const describeLine = (line: InvoiceDetail['lines'][number]): string => {
-    if (line.qty === 0) {
-      return t('invoices.lines.removed')
-    }
-    const calculation = describePriceLine(line)
-    return line.previouslyBilled === 0
-      ? calculation
-      : t('invoices.lines.previouslyBilled', { calculation, amount: formatAmount(line.previouslyBilled) })
-  }
-
   return {
+    title: getInvoiceTitle(invoice, t),
     parties: [
       describeParty(t('invoices.seller'), invoice.seller),
       {
-        ...describeParty(t('invoices.buyer'), invoice.buyer),
+        ...describeParty(t(isInvoice ? 'invoices.buyer' : 'invoices.creditNote.buyer'), invoice.buyer),
         route: isManager ? { name: 'client', clientId } : undefined,
       },
     ],
-    facts: [
-      { label: t('invoices.issueDate'), text: issueDate ? formatDate(issueDate) : t('invoices.notIssued') },
-      { label: t('invoices.dueDate'), text: formatDate(invoice.dueDate) },
+    facts: compact<DetailRow>([
+      {
+        label: t(isInvoice ? 'invoices.issueDate' : 'common.date'),
+        text: issueDate ? formatDate(issueDate) : t('invoices.notIssued'),
+      },
+      isInvoice && { label: t('invoices.dueDate'), text: formatDate(invoice.dueDate) },
       { label: t('common.booking'), text: `#${invoice.bookingNumber}`, route: { name: 'booking', bookingId } },
       { label: t('invoices.rentalPeriod'), text: formatDateRange(invoice.rentalPeriod) },
-    ],
-    lines: invoice.lines.map((line) => ({
-      label: line.label,
-      description: describeLine(line),
-      amount: formatAmount(line.amount),
-    })),
-    totals: compact<AmountRow>([
-      { label: t('common.total'), amount: formatAmount(invoice.total), isTotal: true },
-      paid > 0 && { label: t('invoices.paid'), amount: formatAmount(-paid) },
-      paid > 0 && { label: t('invoices.balance'), amount: formatAmount(invoice.balance), isTotal: true },
     ]),
+    amountLabel: t(pricesIncludeTax && taxes.length > 0 ? 'invoices.grossAmount' : 'common.amount'),
+    lines: listInvoiceLines(invoice, { t, formatter }),
+    totals: listInvoiceTotals(invoice, { t, formatter }),
   }
 }

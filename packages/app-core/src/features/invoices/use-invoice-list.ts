@@ -1,5 +1,5 @@
 import { invoiceInputSchema, type Invoice } from '@rentlark/contract'
-import { INVOICE_STATUSES, isInvoiceUnpaid } from '@rentlark/domain'
+import { INVOICE_KINDS, INVOICE_STATUSES } from '@rentlark/domain'
 import {
   compact,
   defineForm,
@@ -51,6 +51,7 @@ export const useInvoiceList = (): ListModel<Invoice> => {
   const { getTitle, getBadges, getSummary } = useInvoicePresenter()
   const bookingSource = useBookingSource()
   const form = useInvoiceForm()
+  const { query } = useNavigation()
   const statuses = INVOICE_STATUSES.filter((status) => isManager || status !== 'draft')
 
   const list = useList('listInvoices', {
@@ -58,6 +59,8 @@ export const useInvoiceList = (): ListModel<Invoice> => {
     icon: 'invoices',
     emptyHint: t(isManager ? 'invoices.emptyHint' : 'invoices.clientEmptyHint'),
     actions: isManager ? [{ label: t('invoices.create'), icon: 'add', variant: 'primary', form }] : [],
+    // The statuses describe invoices only.
+    fixedQuery: query.kind || query.status ? {} : { kind: INVOICE_KINDS.join() },
     filters: compact([
       {
         name: 'status',
@@ -66,8 +69,17 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         options: statuses.map((value) => ({ value, label: t(`invoices.statuses.${value}`) })),
       },
       { name: 'overdue', type: 'flag', label: t('invoices.overdueOnly') },
+      { name: 'refundDue', type: 'flag', label: t('invoices.refundDue') },
+      {
+        name: 'kind',
+        type: 'single',
+        label: t('common.type'),
+        options: INVOICE_KINDS.map((value) => ({ value, label: t(`invoices.kinds.${value}`) })),
+      },
       isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
       { name: 'bookingId', type: 'picker', label: t('common.booking'), source: bookingSource },
+      isManager && { name: 'from', type: 'date', label: t('bookings.filters.from') },
+      isManager && { name: 'to', type: 'date', label: t('bookings.filters.to') },
     ]),
     defaultSort: '-createdAt',
     columns: compact<ListColumn<Invoice>>([
@@ -96,7 +108,7 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         label: t('invoices.dueDate'),
         isSortable: true,
         flex: 1.1,
-        getCell: ({ dueDate }) => ({ text: formatDate(dueDate) }),
+        getCell: ({ kind, dueDate }) => ({ text: kind === 'invoice' ? formatDate(dueDate) : null }),
       },
       {
         key: 'total',
@@ -109,7 +121,9 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         key: 'balance',
         label: t('invoices.balance'),
         isNumeric: true,
-        getCell: (invoice) => ({ text: isInvoiceUnpaid(invoice) ? formatAmount(invoice.balance) : null }),
+        getCell: ({ status, balance }) => ({
+          text: status === 'draft' || balance === 0 ? null : formatAmount(balance),
+        }),
       },
     ]),
     getSummary: (invoice) => getSummary(invoice, { hasClientName: isManager }),

@@ -24,15 +24,24 @@ export const useInvoicePresenter = (): InvoicePresenter => {
 
   const getTitle: InvoicePresenter['getTitle'] = ({ number }) => number ?? t('invoices.statuses.draft')
 
-  const getBadges: InvoicePresenter['getBadges'] = ({ status, isOverdue }) =>
-    compact<Badge>([
-      { label: t(`invoices.statuses.${status}`), tone: STATUS_TONES[status] },
-      isOverdue && { label: t('invoices.overdue'), tone: 'danger' },
-    ])
+  const getStatusBadge = ({ kind, status, total, credited, balance }: Invoice): Badge => {
+    if (kind === 'credit_note') {
+      return { label: t('invoices.creditNote.name'), tone: 'accent' }
+    }
+    if (status === 'paid' && balance < 0) {
+      return { label: t('invoices.refundDue'), tone: 'warning' }
+    }
+    return credited > 0 && credited === total
+      ? { label: t('invoices.credited'), tone: 'neutral' }
+      : { label: t(`invoices.statuses.${status}`), tone: STATUS_TONES[status] }
+  }
 
-  const describeState = ({ status, paid, balance, dueDate, issueDate, bookingNumber }: Invoice): string => {
+  const getBadges: InvoicePresenter['getBadges'] = (invoice) =>
+    compact<Badge>([getStatusBadge(invoice), invoice.isOverdue && { label: t('invoices.overdue'), tone: 'danger' }])
+
+  const describeState = ({ status, total, balance, dueDate, issueDate, bookingNumber }: Invoice): string => {
     if (isInvoiceUnpaid({ status })) {
-      return t(paid > 0 ? 'invoices.balanceDueOn' : 'invoices.dueOn', {
+      return t(balance < total ? 'invoices.balanceDueOn' : 'invoices.dueOn', {
         amount: formatAmount(balance),
         date: formatDate(dueDate),
       })

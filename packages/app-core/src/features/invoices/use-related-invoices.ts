@@ -1,3 +1,4 @@
+import { INVOICE_KINDS } from '@rentlark/domain'
 import { useBusiness, useRelatedList, useTranslation, type RelatedListModel } from '../..'
 import { useInvoicePresenter } from './use-invoice-presenter'
 
@@ -13,7 +14,7 @@ export const useRelatedInvoices = (filter: InvoiceFilter): RelatedListModel => {
   return useRelatedList('listInvoices', {
     title: t('navigation.invoices'),
     emptyHint: t('invoices.noneYet'),
-    query: filter,
+    query: { ...filter, kind: INVOICE_KINDS.join() },
     viewAllRoute: { name: 'invoices', query: filter },
     getSummary: (invoice) => getSummary(invoice, { hasClientName }),
   })

@@ -18,6 +18,7 @@ export const usePaymentForm = ({ id: invoiceId, balance }: Invoice, onSaved?: ()
     initialValues: {
       amount: formatter.formatAmountInput(balance),
       method: isManager ? ('cash' as const) : ('transfer' as const),
+      paymentDate: business.today,
       reference: '',
     },
     fields: {
@@ -27,6 +28,7 @@ export const usePaymentForm = ({ id: invoiceId, balance }: Invoice, onSaved?: ()
         label: t('payments.method'),
         options: MANUAL_PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) })),
       },
+      paymentDate: isManager && { type: 'date', label: t('payments.paymentDate'), maxDate: business.today },
       reference: isManager && {
         type: 'text',
         label: t('payments.reference'),
@@ -34,7 +36,12 @@ export const usePaymentForm = ({ id: invoiceId, balance }: Invoice, onSaved?: ()
         isOptional: true,
       },
     },
-    toInput: (values, { parseAmount }) => ({ ...values, invoiceId, amount: parseAmount(values.amount) }),
+    toInput: (values, { parseAmount }) => ({
+      ...values,
+      invoiceId,
+      amount: parseAmount(values.amount),
+      paymentDate: isManager ? values.paymentDate : undefined,
+    }),
     errorField: 'amount',
     submit: async (body) => {
       await api.createPayment({ body })

@@ -1,6 +1,7 @@
 import type { Payment, Route } from '@rentlark/contract'
 import { isReportedPayment, type CheckoutStatus } from '@rentlark/domain'
 import { useApi, useBusiness, useTranslation, type Action, type Badge, type Tone } from '../..'
+import { useSettlementPresenter, type SettlementPresenter } from './use-settlement-presenter'
 
 /** A payment's status, refined by its method. */
 export type PaymentState = CheckoutStatus | 'reported' | 'rejected' | 'reversed'
@@ -21,7 +22,7 @@ export const getPaymentState = ({ status, checkoutStatus }: Payment): PaymentSta
 
 export const getPaymentRoute = ({ id }: Pick<Payment, 'id'>): Route => ({ name: 'payment', paymentId: id })
 
-export interface PaymentPresenter {
+export interface PaymentPresenter extends SettlementPresenter<Payment> {
   getBadge: (payment: Payment) => Badge
   /** Returns Confirm and Reject for a manager and a reported transfer, and otherwise nothing. */
   listDecisionActions: (payment: Payment) => Action[]
@@ -67,5 +68,10 @@ export const usePaymentPresenter = (): PaymentPresenter => {
     ]
   }
 
-  return { getBadge, listDecisionActions }
+  const presenter = useSettlementPresenter((payment: Payment) => ({
+    date: payment.paymentDate,
+    badge: getBadge(payment),
+    route: getPaymentRoute(payment),
+  }))
+  return { ...presenter, getBadge, listDecisionActions }
 }

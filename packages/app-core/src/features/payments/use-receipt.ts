@@ -11,6 +11,7 @@ import {
   type QueryModel,
   type Tone,
 } from '../..'
+import { usePaymentCorrections } from './use-payment-corrections'
 import { getPaymentState, usePaymentPresenter } from './use-payment-presenter'
 
 const STATUS_ICONS: Record<Payment['status'], IconName> = {
@@ -29,6 +30,7 @@ export interface ReceiptModel {
   amount: string
   rows: DetailRow[]
   actions: Action[]
+  menuActions: Action[]
   invoiceRoute: Route
 }
 
@@ -39,7 +41,8 @@ export const useReceipt = (payment: Payment): ReceiptModel => {
   const { t } = useTranslation()
   const { business, isManager, formatter } = useBusiness()
   const { getBadge, listDecisionActions } = usePaymentPresenter()
-  const { status, invoiceId, clientId, reference, providerRef } = payment
+  const { getReverseAction } = usePaymentCorrections()
+  const { status, invoiceId, clientId, reference, providerRef, refunded, reversalReason } = payment
   const invoiceRoute: Route = { name: 'invoice', invoiceId }
 
   return {
@@ -50,7 +53,7 @@ export const useReceipt = (payment: Payment): ReceiptModel => {
     amount: formatter.formatAmount(payment.amount),
     rows: compact<DetailRow>([
       { label: t('invoices.invoice'), text: payment.invoiceNumber, route: invoiceRoute },
-      { label: t('common.date'), text: formatter.formatDateTime(payment.at) },
+      { label: t('common.date'), text: formatter.formatDate(payment.paymentDate) },
       {
         label: t('payments.payer'),
         text: payment.clientName,
@@ -60,8 +63,11 @@ export const useReceipt = (payment: Payment): ReceiptModel => {
       { label: t('payments.method'), text: t(`payments.methods.${payment.method}`) },
       reference && { label: t('payments.reference'), text: reference },
       providerRef && { label: t('payments.providerRef'), text: providerRef },
+      refunded > 0 && { label: t('refunds.statuses.succeeded'), text: formatter.formatAmount(refunded) },
+      reversalReason && { label: t('common.reason'), text: reversalReason },
     ]),
     actions: listDecisionActions(payment),
+    menuActions: compact([getReverseAction(payment)]),
     invoiceRoute,
   }
 }

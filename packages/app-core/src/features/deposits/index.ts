@@ -1,0 +1,2 @@
+export * from './use-deposit-actions'
+export * from './use-deposit-section'

@@ -1,0 +1,22 @@
+export const refunds = {
+  title: 'Refunds',
+  refund: 'Refund',
+  emptyHint: 'Money that is paid back after a credit note appears here.',
+  statuses: { pending: 'In progress', succeeded: 'Refunded', cancelled: 'Cancelled' },
+  dueForManager: 'The client has overpaid {{number}}.',
+  dueForClient: '{{businessName}} owes you this on {{number}}.',
+  formTitle: 'Refund payment',
+  formDescription: '{{clientName}} paid {{amount}} on {{date}} ({{method}}).',
+  cardHint: 'The money goes back to the card straight away.',
+  manualHint: 'Pay the money back yourself, then record it here.',
+  referenceHint: 'The client can see this.',
+  saved: 'Refund recorded',
+  pendingTitle: 'Card refund of {{amount}} in progress',
+  pendingMessage: 'The card payment service has not confirmed it yet. Rentlark keeps trying, and never pays it twice.',
+  cancel: {
+    label: 'Stop trying',
+    title: 'Stop this card refund?',
+    message: 'Check with your card payment service first that it has not been paid. You can then refund another way.',
+    keep: 'Keep trying',
+  },
+}
