@@ -4,7 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm'
 import type { BusinessContext, MemberContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
-import { createFieldError } from '../errors'
+import { createValidationError } from '../errors'
 import { assertCallerMayManageRole } from '../middlewares/api-keys'
 import { bookings } from '../models/bookings.model'
 import { memberships, type MembershipRow } from '../models/memberships.model'
@@ -15,6 +15,7 @@ import { revokeInvitesToOtherAddresses } from '../services/invites.service'
 import {
   archiveMembership,
   assertOtherManager,
+  findProfileIssues,
   insertMembership,
   loadMembership,
   lockMembership,
@@ -26,20 +27,14 @@ import { assertClientSettled } from '../services/obligations.service'
 
 type MembershipUpdate = EndpointOutput<'updateMembership', 'body'>
 
-const assertDateOfBirth = ({ today }: BusinessContext, { dateOfBirth }: MembershipUpdate): void => {
-  if (dateOfBirth && dateOfBirth > today) {
-    throw createFieldError('dateOfBirth', 'in_future', `date must not be after ${today}`)
-  }
-}
-
-const assertUpdateAllowed = (context: MemberContext, membership: MembershipRow, update: MembershipUpdate): void => {
-  if (membership.userId && update.email !== undefined && update.email !== membership.email) {
-    throw createFieldError('email', 'read_only', 'a member with an account has the email of that account')
-  }
-  if (context.membership.role === 'client') {
+const assertProfileValid = (context: MemberContext, update: MembershipUpdate, membership?: MembershipRow): void => {
+  if (membership && context.membership.role === 'client') {
     assertIdentityUnlocked(membership, update)
   }
-  assertDateOfBirth(context, update)
+  const issues = findProfileIssues(context, update, membership)
+  if (issues.length > 0) {
+    throw createValidationError(issues)
+  }
 }
 
 const assertNoOpenBooking = async (context: BusinessContext, clientId: string): Promise<void> => {
@@ -73,7 +68,7 @@ export const listMemberships: Handler<'listMemberships'> = (context, { query }) 
 
 /** Adds a client who has no account. */
 export const createMembership: Handler<'createMembership'> = async (context, { body }) => {
-  assertDateOfBirth(context, body)
+  assertProfileValid(context, body)
   const onboarding = getOnboardingAfterEdit('invited', body)
   const { id } = await insertMembership(context, { ...body, role: 'client', onboarding })
   return loadMembership(context, id)
@@ -84,7 +79,7 @@ export const getMembership: Handler<'getMembership'> = (context, { params }) =>
 
 export const updateMembership: Handler<'updateMembership'> = async (context, { params, body }) => {
   const membership = await lockMembership(context, params.membershipId)
-  assertUpdateAllowed(context, membership, body)
+  assertProfileValid(context, body, membership)
   const onboarding = getOnboardingAfterEdit(membership.onboarding, body)
   const saved = await saveMembership(context, membership, { ...body, onboarding })
   if (saved.email !== membership.email) {

@@ -37,19 +37,21 @@ const insertAuditEvent = defineStatement((db) =>
     .prepare('insert_audit_event'),
 )
 
-export const recordAuditEvent = async (
-  { db, business, membership, apiKey, now }: BusinessContext,
+export const buildAuditRow = (
+  { business, membership, apiKey, now }: BusinessContext,
   event: AuditEvent,
-): Promise<void> => {
-  await insertAuditEvent(db).execute({
-    parentIds: null,
-    changes: null,
-    ...event,
-    businessId: business.id,
-    actorId: membership?.id ?? null,
-    apiKeyId: apiKey?.id ?? null,
-    at: now,
-  })
+): typeof auditEvents.$inferInsert => ({
+  parentIds: null,
+  changes: null,
+  ...event,
+  businessId: business.id,
+  actorId: membership?.id ?? null,
+  apiKeyId: apiKey?.id ?? null,
+  at: now,
+})
+
+export const recordAuditEvent = async (context: BusinessContext, event: AuditEvent): Promise<void> => {
+  await insertAuditEvent(context.db).execute(buildAuditRow(context, event))
 }
 
 /** Returns the fields of `update` that differ from `record`, or null if none does. An undefined field is unchanged. */

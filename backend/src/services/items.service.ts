@@ -1,10 +1,12 @@
-import { ApiError } from '@rentlark/contract'
+import { ApiError, type FieldIssue } from '@rentlark/contract'
 import {
   ADDONS,
   countReservedUnits,
   listInvalidAttributes,
   mergeAttributes,
+  type Addon,
   type ItemAttributes,
+  type ReservedItem,
 } from '@rentlark/domain'
 import { and, eq, isNull } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
@@ -35,6 +37,13 @@ export const lockItem = async (context: BusinessContext, itemId: string): Promis
 
 type AttributeColumns = Pick<ItemRow, 'attrs' | 'meterReadAt'>
 
+export const findAttributeIssues = (addon: Addon, stored: ItemAttributes, attrs: ItemAttributes): FieldIssue[] =>
+  listInvalidAttributes(addon, stored, attrs).map((field) => ({
+    path: `attrs.${field.key}`,
+    code: 'invalid',
+    message: `value must be ${field.type === 'choice' ? `one of ${field.options.join(', ')}` : `of type ${field.type}`}`,
+  }))
+
 /** Merges and validates attributes. A changed meter value counts as a reading taken now. */
 export const resolveAttributes = (
   { business, now }: BusinessContext,
@@ -43,15 +52,9 @@ export const resolveAttributes = (
 ): AttributeColumns => {
   const addon = ADDONS[business.industryAddon]
   const attrs = mergeAttributes(addon, stored.attrs, update)
-  const invalidFields = listInvalidAttributes(addon, stored.attrs, attrs)
-  if (invalidFields.length > 0) {
-    throw createValidationError(
-      invalidFields.map((field) => ({
-        path: `attrs.${field.key}`,
-        code: 'invalid',
-        message: `value must be ${field.type === 'choice' ? `one of ${field.options.join(', ')}` : `of type ${field.type}`}`,
-      })),
-    )
+  const issues = findAttributeIssues(addon, stored.attrs, attrs)
+  if (issues.length > 0) {
+    throw createValidationError(issues)
   }
   const hasNewReading = addon.meterKey !== null && attrs[addon.meterKey] !== stored.attrs[addon.meterKey]
   return { attrs, meterReadAt: hasNewReading ? now : stored.meterReadAt }
@@ -64,17 +67,22 @@ export const rethrowDuplicateCode = (error: unknown): never => {
     : error
 }
 
+export const findStockIssues = ({ today }: BusinessContext, item: ReservedItem): FieldIssue[] => {
+  const reservedQuantity = countReservedUnits(item, today)
+  const message = `stockQuantity ${item.stockQuantity} is below reservedQuantity ${reservedQuantity} of itemId ${item.id}`
+  return item.stockQuantity < reservedQuantity
+    ? [{ path: 'stockQuantity', code: 'below_reserved', message, limit: reservedQuantity }]
+    : []
+}
+
 /** Throws `item_in_use` if the locked item's new `stockQuantity` is below what is reserved. */
 export const assertStockCoversReservations = async (context: BusinessContext, item: ItemRow): Promise<void> => {
   const { reservations } = getSingleRow(
     await loadReservedItems(context, eq(items.id, item.id), { start: context.today }),
   )
-  const reservedQuantity = countReservedUnits({ ...item, reservations }, context.today)
-  if (item.stockQuantity < reservedQuantity) {
-    const message = `stockQuantity ${item.stockQuantity} is below reservedQuantity ${reservedQuantity} of itemId ${item.id}`
-    throw new ApiError('item_in_use', message, {
-      issues: [{ path: 'stockQuantity', code: 'below_reserved', message, limit: reservedQuantity }],
-    })
+  const issues = findStockIssues(context, { ...item, reservations })
+  if (issues[0]) {
+    throw new ApiError('item_in_use', issues[0].message, { issues })
   }
 }
 

@@ -1,4 +1,4 @@
-import { ApiError, type MembershipDetail } from '@rentlark/contract'
+import { ApiError, type FieldIssue, type MembershipDetail } from '@rentlark/contract'
 import { assessEligibility, type AuditAction } from '@rentlark/domain'
 import { and, eq, getTableColumns, isNull, ne, or, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
@@ -20,11 +20,27 @@ export const MEMBERSHIP_COLUMNS = { ...getTableColumns(memberships), balance: se
 
 export type MembershipFields = Omit<typeof memberships.$inferInsert, 'id' | 'businessId' | 'joinedAt'>
 
-const describeMembership = ({ id, name }: MembershipRow): AuditSubject => ({
+export const describeMembership = ({ id, name }: MembershipRow): AuditSubject => ({
   recordType: 'membership',
   recordId: id,
   recordLabel: name,
 })
+
+/** Checks the fields of a new client, or an `update` of `membership`. */
+export const findProfileIssues = (
+  { today }: BusinessContext,
+  { email, dateOfBirth }: Partial<MembershipFields>,
+  membership?: MembershipRow,
+): FieldIssue[] => {
+  const issues: FieldIssue[] = []
+  if (membership?.userId && email !== undefined && email !== membership.email) {
+    issues.push({ path: 'email', code: 'read_only', message: 'a member with an account has the email of that account' })
+  }
+  if (dateOfBirth && dateOfBirth > today) {
+    issues.push({ path: 'dateOfBirth', code: 'in_future', message: `date must not be after ${today}` })
+  }
+  return issues
+}
 
 /** Returns the API record of a membership that the caller may read, archived or not. */
 export const loadMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipDetail> => {

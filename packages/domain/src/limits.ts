@@ -6,6 +6,8 @@ export const LIMITS = {
   documentImageCount: 4,
   reportImageCount: 8,
   itemImageCount: 8,
+  importBytes: 20 * 1024 * 1024,
+  importRowCount: 100_000,
   createdBusinessCount: 20,
   pageSize: 200,
   bookingItemCount: 500,
