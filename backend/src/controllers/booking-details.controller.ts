@@ -1,13 +1,14 @@
 import {
   assessEligibility,
   calculateDeposit,
-  calculatePriceLines,
+  getNextRecurringStep,
   getBillableBooking,
   isItemBookable,
   isStartFixed,
   listDocumentWarnings,
   resolveBillingOptions,
   summarizeBilling,
+  summarizePrice,
 } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
 import { defineStatement } from '../db/database'
@@ -51,12 +52,12 @@ export const getBooking: Handler<'getBooking'> = async (context, { params: { boo
     await selectBookingDetail(db).execute(identifyBooking(context, bookingId)),
     `bookingId ${bookingId}`,
   )
-  const priceLines = calculatePriceLines(booking)
   return {
     ...booking,
     ...presentBooking(context, booking),
     ...summarizeBilling(getBillableBooking(booking, today), booking.billedDocuments),
-    priceLines,
+    ...summarizePrice(booking),
+    nextInvoiceDate: booking.renewalFailure ? null : (getNextRecurringStep(booking)?.date ?? null),
     deposit: calculateDeposit(booking),
     eligibility: assessEligibility(booking, business.requiredDocTypes, today),
     documentWarnings: listDocumentWarnings(booking.documents, business.requiredDocTypes, booking.end),
@@ -79,7 +80,7 @@ export const quoteBooking: Handler<'quoteBooking'> = async (context, { body }) =
   const itemsToHandOver = booking && isStartFixed(booking) ? addedItems : itemSources
   return {
     subtotal: terms.subtotal,
-    priceLines: calculatePriceLines(terms),
+    ...summarizePrice({ pricesIncludeTax: context.business.pricesIncludeTax, ...booking, ...terms }),
     deposit: calculateDeposit(terms),
     conflicts: await findConflicts(context, { ...booking, ...terms }),
     itemWarnings: await findItemWarnings(context, terms),

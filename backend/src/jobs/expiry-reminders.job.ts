@@ -8,10 +8,7 @@ import { documents } from '../models/documents.model'
 import { createBusinessContext } from '../services/businesses.service'
 import { matchLatestApprovedDocuments } from '../services/documents.service'
 import { enqueueNotification } from '../services/notifications.service'
-import { getLocalDate } from '../services/time-zones.service'
-
-// No business has a later date than this zone, UTC+14.
-const EASTERNMOST_TIME_ZONE = 'Pacific/Kiritimati'
+import { getLatestLocalDate } from '../services/time-zones.service'
 
 const matchDueReminders = (today: IsoDate): SQL | undefined =>
   and(
@@ -43,7 +40,7 @@ export const sendExpiryReminders = async (context: Context): Promise<void> => {
   const dueDocuments = db
     .select({ id: documents.id })
     .from(documents)
-    .where(and(eq(documents.businessId, businesses.id), matchDueReminders(getLocalDate(now, EASTERNMOST_TIME_ZONE))))
+    .where(and(eq(documents.businessId, businesses.id), matchDueReminders(getLatestLocalDate(now))))
   for (const business of await db.select().from(businesses).where(exists(dueDocuments))) {
     await runTransaction(createBusinessContext(context, business), enqueueDueReminders)
   }

@@ -10,6 +10,7 @@ import { sendMail } from './mail.job'
 import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
 import { sendNotificationMail } from './notification-mail.job'
 import { sendOverdueReminders } from './overdue-reminders.job'
+import { billRecurringBookings } from './recurring-billing.job'
 import { reconcileRefunds } from './refunds.job'
 
 /** A job that throws is retried with back-off. */
@@ -28,6 +29,7 @@ export interface ScheduledJob {
 }
 
 export const SCHEDULED_JOBS = {
+  billRecurringBookings: { cron: '* * * * *', run: billRecurringBookings },
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
   deleteExpiredRequests: { cron: '30 3 * * *', run: deleteExpiredRequests },

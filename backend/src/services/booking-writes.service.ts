@@ -184,16 +184,24 @@ export const saveBooking = async (
   return savedBooking
 }
 
+export const getBookingNotificationParams = ({
+  number,
+  clientName,
+  items,
+  start,
+  end,
+}: BookingRecord): NotificationParams => ({ bookingNumber: number, clientName, itemName: items[0]?.name, start, end })
+
 /** Notifies the managers of what a client did to `booking`, or the client of what a manager did. */
 export const notifyCounterparty = (
   context: BusinessContext,
-  { id, number, clientId, clientName, items, start, end }: BookingRecord,
+  booking: BookingRecord,
   type: NotificationType,
   params?: NotificationParams,
 ): Promise<void> =>
   enqueueNotification(context, {
-    recipient: context.membership?.role === 'client' ? 'managers' : { clientId },
+    recipient: context.membership?.role === 'client' ? 'managers' : { clientId: booking.clientId },
     type,
-    recordId: id,
-    params: { bookingNumber: number, clientName, itemName: items[0]?.name, start, end, ...params },
+    recordId: booking.id,
+    params: { ...getBookingNotificationParams(booking), ...params },
   })

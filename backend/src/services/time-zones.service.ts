@@ -22,6 +22,9 @@ export const getInstantOnDate = (date: IsoDate, timeZone: string): number => {
   return getLocalDate(noon, timeZone) === date ? noon : Date.parse(date)
 }
 
+/** Returns the date of `instant` at UTC+14. No business has a later one. */
+export const getLatestLocalDate = (instant: number): IsoDate => getLocalDate(instant, 'Pacific/Kiritimati')
+
 const isTimeZoneName = (timeZone: string): boolean => {
   try {
     // Node 22 and later also accept an offset such as +01:00.

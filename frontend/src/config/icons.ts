@@ -28,6 +28,7 @@ import PeopleAltIcon from '@mui/icons-material/PeopleAltOutlined'
 import PersonAddAltIcon from '@mui/icons-material/PersonAddAltOutlined'
 import PhotoCameraIcon from '@mui/icons-material/PhotoCameraOutlined'
 import PrintIcon from '@mui/icons-material/PrintOutlined'
+import PercentIcon from '@mui/icons-material/Percent'
 import ReceiptLongIcon from '@mui/icons-material/ReceiptLongOutlined'
 import RefreshIcon from '@mui/icons-material/Refresh'
 import ReportProblemIcon from '@mui/icons-material/ReportProblemOutlined'
@@ -35,6 +36,7 @@ import RoomServiceIcon from '@mui/icons-material/RoomServiceOutlined'
 import SearchIcon from '@mui/icons-material/Search'
 import SendIcon from '@mui/icons-material/SendOutlined'
 import SettingsIcon from '@mui/icons-material/SettingsOutlined'
+import SunIcon from '@mui/icons-material/WbSunnyOutlined'
 import ShareIcon from '@mui/icons-material/ShareOutlined'
 import SouthWestIcon from '@mui/icons-material/SouthWest'
 import SpaceDashboardIcon from '@mui/icons-material/SpaceDashboardOutlined'
@@ -82,11 +84,13 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   refund: UndoOutlined,
   retry: RefreshIcon,
   return: SouthWestIcon,
+  seasons: SunIcon,
   send: SendIcon,
   services: RoomServiceIcon,
   settings: SettingsIcon,
   share: ShareIcon,
   signOut: LogoutIcon,
+  tax: PercentIcon,
   transfer: AccountBalanceIcon,
   upload: FileUploadIcon,
 }

@@ -41,11 +41,13 @@ export const ICONS: Record<IconName, GlyphName> = {
   refund: 'undo',
   retry: 'refresh',
   return: 'arrow-bottom-left',
+  seasons: 'weather-sunny',
   send: 'send-outline',
   services: 'room-service-outline',
   settings: 'cog-outline',
   share: 'share-variant-outline',
   signOut: 'logout',
+  tax: 'percent-outline',
   transfer: 'bank-outline',
   upload: 'cloud-upload-outline',
 }

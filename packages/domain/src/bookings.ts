@@ -3,8 +3,8 @@ import { countDays, formatIsoDate, getLaterDate, parseIsoDate, type DateRange, t
 import type { BookingStatus, Role } from './enums'
 import { RuleError } from './errors'
 import { LIMITS } from './limits'
-import { calculatePercentage, sumAmounts } from './percentages'
-import { calculateDeposit, calculatePriceLines, sumAmountsByTax, type BookingTerms, type ChargeLine } from './pricing'
+import { calculateDeposit, calculatePriceLines, type BookingTerms, type ChargeLine } from './pricing'
+import { calculateTotals } from './tax'
 import { getNextStatus, type TransitionTable } from './transitions'
 
 export type BookingAction = 'confirm' | 'start' | 'complete' | 'cancel'
@@ -58,10 +58,9 @@ export interface BookingIssue {
 type LimitedTerms = BookingTerms & { charges?: ChargeLine[]; pricesIncludeTax?: boolean }
 
 /** Whether the price, with charges and tax but before any reduction, is within the limit on amounts. */
-export const isPriceWithinLimit = ({ charges = [], pricesIncludeTax, ...terms }: LimitedTerms): boolean => {
-  const bases = sumAmountsByTax([...calculatePriceLines(terms), ...charges].filter(({ amount }) => amount > 0))
-  const taxes = bases.map(({ amount, taxRate }) => ({ amount: calculatePercentage(amount, taxRate) }))
-  return sumAmounts(bases) + (pricesIncludeTax ? 0 : sumAmounts(taxes)) <= LIMITS.amount
+export const isPriceWithinLimit = ({ charges = [], pricesIncludeTax = false, ...terms }: LimitedTerms): boolean => {
+  const lines = [...calculatePriceLines(terms), ...charges].filter(({ amount }) => amount > 0)
+  return calculateTotals(lines, pricesIncludeTax).total <= LIMITS.amount
 }
 
 /** Checks the date order, and the limits on length and amounts. */

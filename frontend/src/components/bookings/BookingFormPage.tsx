@@ -6,6 +6,7 @@ import { AmountList, Form, FormField, FormFields, FormFooter, Page, Section } fr
 import { HEADER_HEIGHT } from '@/config/theme'
 import { ItemRows } from './ItemRows'
 import { NoticeList } from './NoticeList'
+import { PriceOptions } from './PriceOptions'
 import { ServiceChoices } from './ServiceChoices'
 
 const PriceSection = ({ price: { title, rows, hint, isStale } }: { price: PriceModel }): ReactNode => (
@@ -44,6 +45,7 @@ export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; b
           )}
           <NoticeList notices={form.notices} />
           {form.services && <ServiceChoices services={form.services} />}
+          {form.priceOptions && <PriceOptions options={form.priceOptions} />}
           {form.fields.length > 0 && (
             <Section>
               <FormFields fields={form.fields} />
@@ -52,6 +54,11 @@ export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; b
         </Stack>
         <Stack sx={{ gap: 2, position: { md: 'sticky' }, top: HEADER_HEIGHT + 16 }}>
           {form.price && <PriceSection price={form.price} />}
+          {form.price?.schedule && (
+            <Section title={form.price.schedule.title}>
+              <AmountList rows={form.price.schedule.rows} />
+            </Section>
+          )}
           <FormFooter form={form} secondaryActions={form.secondaryActions} fullWidth />
         </Stack>
       </Box>

@@ -4,7 +4,10 @@ import {
   useAddonForm,
   useBusinessDetailsForm,
   useInvoicingForm,
+  useSeasonList,
   useSettingsSections,
+  useTaxForm,
+  useTaxRateList,
   useTeam,
   useTermsForm,
   type SettingsSectionName,
@@ -19,6 +22,16 @@ const DetailsPanel = (): ReactNode => <FormSection form={useBusinessDetailsForm(
 const AddonPanel = (): ReactNode => <FormSection form={useAddonForm()} />
 const TermsPanel = (): ReactNode => <FormSection form={useTermsForm()} />
 const InvoicingPanel = (): ReactNode => <FormSection form={useInvoicingForm()} />
+const TaxPanel = (): ReactNode => {
+  const form = useTaxForm()
+  return (
+    <>
+      <RelatedList list={useTaxRateList()} />
+      {form && <FormSection form={form} />}
+    </>
+  )
+}
+const SeasonsPanel = (): ReactNode => <RelatedList list={useSeasonList()} />
 const TeamPanel = (): ReactNode => (
   <>
     <RelatedList list={useTeam()} />
@@ -31,6 +44,8 @@ const PANELS: Record<SettingsSectionName, ComponentType> = {
   addon: AddonPanel,
   terms: TermsPanel,
   invoicing: InvoicingPanel,
+  tax: TaxPanel,
+  seasons: SeasonsPanel,
   team: TeamPanel,
 }
 

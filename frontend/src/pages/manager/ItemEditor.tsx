@@ -1,3 +1,4 @@
+import { Box } from '@mui/material'
 import type { Field } from '@rentlark/app-core'
 import { useEditedItem, useItemForm } from '@rentlark/app-core/items'
 import type { Item } from '@rentlark/contract'
@@ -14,6 +15,11 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
         <Section key={title ?? ''} title={title}>
           {!fields.every(isWide) && <FormFields fields={fields.filter((field) => !isWide(field))} columnCount={2} />}
           {fields.some(isWide) && <FormFields fields={fields.filter(isWide)} />}
+          {!title && form.ratesAction && (
+            <Box sx={{ m: -1 }}>
+              <ActionButton action={form.ratesAction} variant="text" />
+            </Box>
+          )}
         </Section>
       ))}
       {form.stockAction && <ActionButton action={form.stockAction} variant="text" />}

@@ -1,6 +1,7 @@
 import { Divider } from '@mui/material'
 import { useBookingRecords } from '@rentlark/app-core/booking-records'
 import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
+import { useBookingCharges } from '@rentlark/app-core/charges'
 import type { BookingDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import {
@@ -21,6 +22,7 @@ import { useIsNarrow } from '@/hooks/use-is-narrow'
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { title, badges, actions, cancelAction, notices, stepper, rental, contact, price } = useBookingDetail(booking)
   const { invoices, deposit, incidents, inspections } = useBookingRecords(booking)
+  const charges = useBookingCharges(booking)
   const isNarrow = useIsNarrow('md')
   const reports = (
     <>
@@ -30,7 +32,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   )
   const aside = (
     <>
-      <Section title={price.title}>
+      <Section title={price.title} actions={charges.actions}>
         <AmountList rows={price.rows} />
         {price.billingRows.length > 0 && (
           <>
@@ -39,6 +41,12 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
           </>
         )}
       </Section>
+      <RelatedList list={charges.list} />
+      {price.schedule && (
+        <Section title={price.schedule.title}>
+          <AmountList rows={price.schedule.rows} />
+        </Section>
+      )}
       <RelatedList list={invoices} />
       <RelatedList list={deposit} />
       {isNarrow && reports}

@@ -1,9 +1,10 @@
 import { Typography } from '@mui/material'
 import { useTranslation } from '@rentlark/app-core'
+import { useIncidentCharges } from '@rentlark/app-core/charges'
 import { useIncident, useIncidentDetail } from '@rentlark/app-core/incidents'
 import type { Incident as IncidentRecord } from '@rentlark/contract'
 import type { ReactNode } from 'react'
-import { Columns, DetailList, ImageGallery, Page, QueryView, Section, Stepper } from '@/components'
+import { Columns, DetailList, ImageGallery, Page, QueryView, RelatedList, Section, Stepper } from '@/components'
 
 const IncidentView = ({ incident }: { incident: IncidentRecord }): ReactNode => {
   const { t } = useTranslation()
@@ -31,6 +32,7 @@ const IncidentView = ({ incident }: { incident: IncidentRecord }): ReactNode => 
           <Typography sx={{ whiteSpace: 'pre-wrap' }}>{incident.description}</Typography>
           <ImageGallery imageKeys={incident.imageKeys} label={title} />
         </Section>
+        <RelatedList list={useIncidentCharges(incident)} />
       </Columns>
     </Page>
   )

@@ -14,6 +14,7 @@ import {
   ToggleRow,
 } from '..'
 import { NoticeList } from './NoticeList'
+import { PriceOptions } from './PriceOptions'
 
 const ItemRows = ({ items: { rows, addAction } }: { items: ItemRowsModel }): ReactNode => (
   <>
@@ -61,10 +62,10 @@ const ServiceChoices = ({ services: { title, choices, loadAction } }: { services
   </Section>
 )
 
-/** The subtotal stays in view above the submit buttons. */
+/** The total stays in view above the submit buttons. */
 export const BookingFormLayout = ({ form }: { form: BookingFormModel }): ReactNode => {
   const { price } = form
-  const totalRow = price?.rows.find(({ isTotal }) => isTotal)
+  const totalRow = price?.rows.filter(({ isTotal }) => isTotal).pop()
   return (
     <FormScreen
       form={form}
@@ -84,11 +85,17 @@ export const BookingFormLayout = ({ form }: { form: BookingFormModel }): ReactNo
       {form.items && <ItemRows items={form.items} />}
       <NoticeList notices={form.notices} />
       {form.services && <ServiceChoices services={form.services} />}
+      {form.priceOptions && <PriceOptions options={form.priceOptions} />}
       {price && (
         <Section title={price.title}>
           <View aria-live="polite" aria-busy={price.isStale} style={price.isStale && styles.stale}>
             {price.hint ? <Caption>{price.hint}</Caption> : <AmountList rows={price.rows} />}
           </View>
+        </Section>
+      )}
+      {price?.schedule && (
+        <Section title={price.schedule.title}>
+          <AmountList rows={price.schedule.rows} />
         </Section>
       )}
       <FormFields fields={form.fields} />

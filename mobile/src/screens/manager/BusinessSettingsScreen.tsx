@@ -3,7 +3,10 @@ import {
   useAddonForm,
   useBusinessDetailsForm,
   useInvoicingForm,
+  useSeasonList,
   useSettingsSections,
+  useTaxForm,
+  useTaxRateList,
   useTeam,
   useTermsForm,
   type SettingsSectionName,
@@ -11,12 +14,36 @@ import {
 import { useOpenInvites } from '@rentlark/app-core/invites'
 import { Fragment, type ComponentType, type ReactNode } from 'react'
 import { Divider } from 'react-native-paper'
-import { FormScreen, MenuRow, RelatedList, Screen, Section } from '../../components'
+import { FormFields, FormScreen, MenuRow, RelatedList, Screen, Section } from '../../components'
 
 const DetailsScreen = (): ReactNode => <FormScreen form={useBusinessDetailsForm()} />
 const AddonScreen = (): ReactNode => <FormScreen form={useAddonForm()} />
 const TermsScreen = (): ReactNode => <FormScreen form={useTermsForm()} />
 const InvoicingScreen = (): ReactNode => <FormScreen form={useInvoicingForm()} />
+
+const TaxScreen = (): ReactNode => {
+  const title = useTranslation().t('businessSettings.tax.title')
+  const form = useTaxForm()
+  const rates = <RelatedList list={useTaxRateList()} />
+  return form ? (
+    <FormScreen form={{ ...form, title }}>
+      {rates}
+      <FormFields fields={form.fields} />
+    </FormScreen>
+  ) : (
+    <Screen title={title}>{rates}</Screen>
+  )
+}
+
+const SeasonsScreen = (): ReactNode => {
+  const { t } = useTranslation()
+  const { actions, title, ...seasons } = useSeasonList()
+  return (
+    <Screen title={title} subtitle={t('businessSettings.seasons.description')} actions={actions}>
+      <RelatedList list={{ ...seasons, title: '' }} />
+    </Screen>
+  )
+}
 
 const TeamScreen = (): ReactNode => {
   const { t } = useTranslation()
@@ -38,6 +65,8 @@ const SECTION_SCREENS: Record<SettingsSectionName, ComponentType> = {
   addon: AddonScreen,
   terms: TermsScreen,
   invoicing: InvoicingScreen,
+  tax: TaxScreen,
+  seasons: SeasonsScreen,
   team: TeamScreen,
 }
 

@@ -17,6 +17,7 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
             </Text>
           ) : null}
           <FormFields fields={fields} />
+          {!title && form.ratesAction && <ActionButton action={form.ratesAction} variant="text" />}
         </Fragment>
       ))}
       {form.stockAction && <ActionButton action={form.stockAction} variant="text" />}

@@ -1,6 +1,7 @@
 import { useTranslation } from '@rentlark/app-core'
 import { useBookingRecords } from '@rentlark/app-core/booking-records'
 import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
+import { useBookingCharges } from '@rentlark/app-core/charges'
 import type { BookingDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Divider } from 'react-native-paper'
@@ -20,6 +21,7 @@ import { PendingChangeSection } from '../../components/bookings/PendingChangeSec
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
   const records = useBookingRecords(booking)
+  const charges = useBookingCharges(booking)
   return (
     <Screen {...heading}>
       {stepper && <Stepper {...stepper} />}
@@ -31,7 +33,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
       <Section title={contact.title} actions={contact.actions}>
         <DetailList rows={contact.rows} />
       </Section>
-      <Section title={price.title}>
+      <Section title={price.title} actions={charges.actions}>
         <AmountList rows={price.rows} />
         {price.billingRows.length > 0 && (
           <>
@@ -40,6 +42,12 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
           </>
         )}
       </Section>
+      <RelatedList list={charges.list} />
+      {price.schedule && (
+        <Section title={price.schedule.title}>
+          <AmountList rows={price.schedule.rows} />
+        </Section>
+      )}
       <RelatedList list={records.invoices} />
       <RelatedList list={records.deposit} />
       <RelatedList list={records.incidents} />

@@ -1,9 +1,10 @@
 import { useTranslation } from '@rentlark/app-core'
+import { useIncidentCharges } from '@rentlark/app-core/charges'
 import { useIncident, useIncidentDetail } from '@rentlark/app-core/incidents'
 import type { Incident } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Text } from 'react-native-paper'
-import { Caption, DetailList, ImageGallery, QueryView, Screen, Section, Stepper } from '../../components'
+import { Caption, DetailList, ImageGallery, QueryView, RelatedList, Screen, Section, Stepper } from '../../components'
 
 const IncidentView = ({ incident }: { incident: Incident }): ReactNode => {
   const { t } = useTranslation()
@@ -31,6 +32,7 @@ const IncidentView = ({ incident }: { incident: Incident }): ReactNode => {
       <Section title={t('incidents.details')}>
         <DetailList rows={rows} />
       </Section>
+      <RelatedList list={useIncidentCharges(incident)} />
     </Screen>
   )
 }

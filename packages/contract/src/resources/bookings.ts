@@ -20,7 +20,7 @@ import {
   itemRatesShape,
   lineTaxShape,
   optionalAmountSchema,
-  priceLineSchema,
+  priceSummaryShape,
   seasonTermsSchema,
 } from './prices'
 
@@ -112,7 +112,7 @@ const documentWarningSchema = z.object({ type: z.string(), expiry: z.string() })
 export type DocumentWarning = z.output<typeof documentWarningSchema>
 
 const assessmentSchema = z.object({
-  priceLines: z.array(priceLineSchema),
+  ...priceSummaryShape,
   /** The sum of the items' deposits. */
   deposit: z.number(),
   eligibility: eligibilitySchema,
@@ -123,6 +123,8 @@ export const bookingDetailSchema = bookingSchema.extend({
   ...assessmentSchema.shape,
   clientEmail: z.string().nullable(),
   clientPhone: z.string().nullable(),
+  /** When the recurring job next invoices the booking. */
+  nextInvoiceDate: z.string().nullable(),
   /** Why the automatic renewal at `end` failed. */
   renewalFailure: z.enum(RENEWAL_FAILURES).nullable(),
   /** The manager's rejection of the latest requested change, until the client requests another. */

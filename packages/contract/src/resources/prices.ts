@@ -49,8 +49,8 @@ const dateRangeSchema = z.object({ start: z.string(), end: z.string() })
 /** `end` is the season's last day, and a negative `percent` is a reduction. */
 export const seasonTermsSchema = dateRangeSchema.extend({ name: z.string(), percent: z.number() })
 
-/** Consecutive billing periods that each cost `amount`. */
-export const periodGroupSchema = dateRangeSchema.extend({ periodCount: z.number(), amount: z.number() })
+/** Consecutive billing periods that each cost `amount`, tax included. */
+const periodGroupSchema = dateRangeSchema.extend({ periodCount: z.number(), amount: z.number() })
 
 const priceBasisSchema = z.discriminatedUnion('type', [
   z.object({
@@ -83,3 +83,16 @@ export const priceLineSchema = z.object({
   /** What explains `unitAmount`. */
   basis: priceBasisSchema.nullable(),
 })
+
+export const priceSummaryShape = {
+  /** The breakdown of the subtotal, summed over all billing periods. */
+  priceLines: z.array(priceLineSchema),
+  chargeTotal: z.number(),
+  pricesIncludeTax: z.boolean(),
+  taxes: z.array(z.object({ ...lineTaxShape, netAmount: z.number(), taxAmount: z.number() })),
+  taxTotal: z.number(),
+  /** The subtotal, charges and tax. After a cancellation, only the charges and their tax. */
+  total: z.number(),
+  /** Empty for a booking that is billed once. */
+  periodGroups: z.array(periodGroupSchema),
+}

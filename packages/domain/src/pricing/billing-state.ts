@@ -52,7 +52,10 @@ const calculateBilledElsewhere = (terms: BilledTerms): number => {
   if (billedThrough === null) {
     return 0
   }
-  const end = isRecurring(terms) ? terms.end : getEarlierDate(terms.end, billedThrough)
+  // Renewals up to billedThrough add periods that were billed elsewhere too.
+  const renewedEnd =
+    terms.autoRenew && terms.end <= billedThrough ? getNextPeriodStart(terms, billedThrough) : terms.end
+  const end = isRecurring(terms) ? renewedEnd : getEarlierDate(terms.end, billedThrough)
   return sumAmounts(listStartedPeriods(pricePeriods({ ...terms, end }), billedThrough))
 }
 

@@ -1,14 +1,12 @@
-import type { DateRange } from '../dates'
 import { sumAmounts } from '../percentages'
 import { pricePeriods, type PricedPeriod } from './period-prices'
 import { createMixPrice, getTaxKey, PRICE_LINE_KINDS, type BookingPriceLine } from './price-line'
 import { RATE_UNITS, type RatePart } from './rate-mix'
 import type { BookingTerms } from './terms'
 
-/** Consecutive billing periods that each cost `amount`. */
-export interface PeriodGroup extends DateRange {
+/** Consecutive billing periods that each cost `amount`. `lines` are those of the first. */
+export interface PeriodGroup extends PricedPeriod {
   periodCount: number
-  amount: number
 }
 
 type LineGroup = [BookingPriceLine, ...BookingPriceLine[]]
@@ -64,12 +62,12 @@ export const calculatePriceLines = (terms: BookingTerms): BookingPriceLine[] => 
 
 export const groupEqualPeriods = (periods: PricedPeriod[]): PeriodGroup[] => {
   const groups: PeriodGroup[] = []
-  for (const { start, end, amount } of periods) {
+  for (const { start, end, amount, lines } of periods) {
     const group = groups.at(-1)
     if (group?.amount === amount) {
       Object.assign(group, { end, periodCount: group.periodCount + 1 })
     } else {
-      groups.push({ start, end, amount, periodCount: 1 })
+      groups.push({ start, end, amount, lines, periodCount: 1 })
     }
   }
   return groups

@@ -24,7 +24,6 @@ export const availability = {
   availableCount: '{{quantity}} verfügbar',
   partlyBooked: 'Teilweise belegt',
   bookedDates: 'Belegt: {{dates}}',
-  total: '{{amount}} für {{dayCount}} Tage',
   viewFreeDates: 'Freie Tage ansehen',
   viewDetails: 'Details ansehen',
   browseEmptyHint: '{{businessName}} hat noch keine Mietobjekte eingestellt.',

@@ -40,6 +40,16 @@ export const businessSettings = {
     prefix: 'Präfix der Rechnungsnummer',
     prefixHint: 'Nummern sehen so aus: {{example}}.',
   },
+  tax: {
+    title: 'Steuer',
+    summary: 'Steuersätze, Brutto- oder Nettopreise',
+    description: 'Dies gilt für neue Buchungen. Bestehende behalten ihre Steuer.',
+  },
+  seasons: {
+    title: 'Saisons',
+    summary: 'Höhere oder niedrigere Preise an bestimmten Tagen',
+    description: 'Eine Saison ändert den Artikelpreis neuer Buchungen und Abrechnungszeiträume, die in ihr beginnen.',
+  },
   team: {
     title: 'Team',
     summary: 'Manager einladen und entfernen',

@@ -35,6 +35,21 @@ export const notifications = {
       message: 'Diese Buchung wurde geändert. Dies sind die aktuellen Angaben.',
     },
     booking_cancelled: { title: 'Buchung #{{bookingNumber}} storniert', message: 'Diese Buchung wurde storniert.' },
+    booking_renewal_conflict: {
+      title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',
+      message:
+        'Ein Artikel ist im nächsten Zeitraum nicht frei. Sobald er frei ist, verlängert sich die Buchung von selbst.',
+    },
+    booking_renewal_ineligible: {
+      title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',
+      message:
+        'Die Freigabe des Kunden oder ein Pflichtdokument fehlt oder ist abgelaufen. Sobald das behoben ist, verlängert sich die Buchung von selbst.',
+    },
+    booking_renewal_limit: {
+      title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',
+      message:
+        'Die Buchung hat die Höchstdauer von 10 Jahren oder den Höchstbetrag erreicht. Legen Sie eine neue Buchung an.',
+    },
     change_requested: {
       title: 'Änderung zu Buchung #{{bookingNumber}} angefragt',
       message: 'Ein Kunde wünscht eine Änderung. Sie gilt erst nach Ihrer Freigabe.',

@@ -24,7 +24,6 @@ export const availability = {
   availableCount: '{{quantity}} available',
   partlyBooked: 'Partly booked',
   bookedDates: 'Booked {{dates}}',
-  total: '{{amount}} for {{dayCount}} days',
   viewFreeDates: 'See free dates',
   viewDetails: 'See details',
   browseEmptyHint: '{{businessName}} has not listed anything to rent yet.',

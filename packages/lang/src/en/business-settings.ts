@@ -37,6 +37,16 @@ export const businessSettings = {
     prefix: 'Invoice number prefix',
     prefixHint: 'Numbers look like {{example}}.',
   },
+  tax: {
+    title: 'Tax',
+    summary: 'Tax rates, and whether prices include tax',
+    description: 'These apply to new bookings. Existing ones keep their tax.',
+  },
+  seasons: {
+    title: 'Seasons',
+    summary: 'Higher or lower rates for certain dates',
+    description: 'A season adjusts the item price of each new rental or billing period that starts in it.',
+  },
   team: {
     title: 'Team',
     summary: 'Invite and remove managers',

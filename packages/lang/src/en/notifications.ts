@@ -34,6 +34,19 @@ export const notifications = {
       message: 'This booking has been changed. These are the current details.',
     },
     booking_cancelled: { title: 'Booking #{{bookingNumber}} cancelled', message: 'This booking has been cancelled.' },
+    booking_renewal_conflict: {
+      title: 'Booking #{{bookingNumber}} could not be renewed',
+      message: 'An item is not free for the next period. The booking renews by itself as soon as it is.',
+    },
+    booking_renewal_ineligible: {
+      title: 'Booking #{{bookingNumber}} could not be renewed',
+      message:
+        'The client’s approval or a required document is missing or has expired. The booking renews by itself once that is put right.',
+    },
+    booking_renewal_limit: {
+      title: 'Booking #{{bookingNumber}} could not be renewed',
+      message: 'The booking has reached the limit of 10 years, or the highest total. Add a new booking to carry on.',
+    },
     change_requested: {
       title: 'Change requested for booking #{{bookingNumber}}',
       message: 'A client has asked for a change. It applies only once you approve it.',

@@ -1,14 +1,6 @@
 import type { ItemAvailability, Route } from '@rentlark/contract'
+import { addDays, LIMITS } from '@rentlark/domain'
 import {
-  addDays,
-  calculateSubtotal,
-  copyItemPrices,
-  countRentalDays,
-  DEFAULT_BILLING_OPTIONS,
-  LIMITS,
-} from '@rentlark/domain'
-import {
-  useApiQuery,
   useBusiness,
   useFilters,
   usePagedQuery,
@@ -19,6 +11,7 @@ import {
   type PagedQueryModel,
 } from '../..'
 import { CATEGORY_SOURCE, useItemLabels } from '../items'
+import { useItemPrices } from '../pricing'
 import { groupRuns, type IndexRange } from './timeline-layout'
 import { useRouteRange, type RangeInput } from './use-route-range'
 
@@ -66,8 +59,7 @@ export const useBrowse = (): BrowseModel => {
     { ...filterModel.filterQuery, start, end },
     { isTransient: !isDefault },
   )
-  const { data: rules } = useApiQuery('getPricingRules', {})
-  const dayCount = countRentalDays({ start, end })
+  const { describeTotal } = useItemPrices()
 
   const describeDays = ({ days }: ItemAvailability): BrowseCard['partialAvailability'] => {
     const runs = groupRuns(days, ({ availableQuantity }) => availableQuantity > 0)
@@ -104,25 +96,13 @@ export const useBrowse = (): BrowseModel => {
     const { itemId } = item
     const isBookable = item.bookableQuantity > 0
     const route: Route = { name: 'item', itemId, query: { start, end } }
-    const subtotal =
-      rules &&
-      calculateSubtotal({
-        ...DEFAULT_BILLING_OPTIONS,
-        start,
-        end,
-        items: [{ ...item, ...copyItemPrices(item, rules), id: itemId, qty: 1 }],
-        services: [],
-      })
     return {
       key: itemId,
       title: item.name,
       category: item.category,
       imageKey: item.imageKeys[0] ?? null,
       rate: formatRate(item),
-      total:
-        isBookable && subtotal !== undefined && dayCount > 1
-          ? t('availability.total', { amount: formatter.formatAmount(subtotal), dayCount })
-          : null,
+      total: isBookable ? describeTotal(item, { start, end }) : null,
       badge: getBadge(item),
       partialAvailability: describeDays(item),
       route,

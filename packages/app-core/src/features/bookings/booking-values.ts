@@ -1,5 +1,5 @@
 import type { Booking } from '@rentlark/contract'
-import type { DateRange } from '@rentlark/domain'
+import type { BillingPeriod, DateRange, Discount } from '@rentlark/domain'
 import type { InputParsers } from '../..'
 
 interface TermsFields<Quantity> extends DateRange {
@@ -12,6 +12,12 @@ interface TermsFields<Quantity> extends DateRange {
 export interface BookingValues extends TermsFields<string> {
   notes: string
   internalNotes: string
+  items: { itemId: string; qty: string; priceOverride?: string }[]
+  // The change request has none of the price options.
+  discount?: { type: Discount['type']; value: string }
+  billingPeriod?: BillingPeriod
+  autoRenew?: boolean
+  billedThrough?: string
 }
 
 export const createBookingValues = (booking: Booking): BookingValues => ({

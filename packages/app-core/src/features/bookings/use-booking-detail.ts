@@ -15,6 +15,7 @@ import {
 } from '../..'
 import { useContactActions } from '../clients'
 import { useBillingRows } from './use-billing-rows'
+import { useBillingSchedule, type ScheduleModel } from '../pricing'
 import { useBookingActions } from './use-booking-actions'
 import { useBookingNotices } from './use-booking-notices'
 import { useBookingPresenter } from './use-booking-presenter'
@@ -33,7 +34,7 @@ export interface BookingDetailModel {
   rental: { title: string; rows: DetailRow[] }
   /** The client for a manager, and the business for a client. */
   contact: { title: string; rows: DetailRow[]; actions: Action[] }
-  price: { title: string; rows: AmountRow[]; billingRows: AmountRow[] }
+  price: { title: string; rows: AmountRow[]; schedule: ScheduleModel | null; billingRows: AmountRow[] }
 }
 
 export const useBooking = (): QueryModel<BookingDetail> =>
@@ -88,6 +89,7 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
   const { isManager } = useBusiness()
   const { listBadges, getReportAction } = useBookingPresenter()
   const { listPriceRows } = usePricePresenter()
+  const { getSchedule, listBillingRows } = useBillingSchedule()
   const { getNextAction, getCancelAction, refusal } = useBookingActions()
   const { id: bookingId, status, pendingChange } = booking
   const nextAction = getNextAction(booking)
@@ -117,8 +119,13 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
             steps: STEP_STATUSES.map((step) => t(`bookings.statuses.${step}`)),
             activeIndex: status === 'completed' ? STEP_STATUSES.length : STEP_STATUSES.indexOf(status),
           },
-    rental: { title: t('bookings.detail.rental'), rows: useRentalRows(booking) },
+    rental: { title: t('bookings.detail.rental'), rows: [...useRentalRows(booking), ...listBillingRows(booking)] },
     contact: useContact(booking),
-    price: { title: t('bookings.price.title'), rows: listPriceRows(booking), billingRows: useBillingRows(booking) },
+    price: {
+      title: t('bookings.price.title'),
+      rows: listPriceRows(booking),
+      schedule: getSchedule(booking.periodGroups),
+      billingRows: useBillingRows(booking),
+    },
   }
 }

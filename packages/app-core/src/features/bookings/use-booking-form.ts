@@ -18,11 +18,13 @@ import {
   type QueryModel,
 } from '../..'
 import { CLIENT_SOURCE } from '../clients'
-import { createBookingValues, parseTerms, pickEditedFields, type BookingValues } from './booking-values'
+import { createBookingValues, pickEditedFields, type BookingValues } from './booking-values'
+import { addPriceOptions, parsePricedTerms } from './price-option-values'
 import { getBookingRoute } from './use-booking-presenter'
 import { useDateFields } from './use-date-fields'
 import { useItemRows, type ItemRowsModel } from './use-item-rows'
 import { useObstacleNotices, type ConflictFixes } from './use-obstacle-notices'
+import { usePriceOptions, type PriceOptionsModel } from './use-price-options'
 import { useQuote, type PriceModel } from './use-quote'
 import { useServiceChoices, type ServiceChoicesModel } from './use-service-choices'
 
@@ -37,6 +39,7 @@ export interface BookingFormModel extends FormModel {
   dateFields: Field[]
   notices: Notice[]
   services: ServiceChoicesModel | null
+  priceOptions: PriceOptionsModel | null
   price: PriceModel | null
   /** Submit buttons beside the main one. */
   secondaryActions: Action[]
@@ -77,7 +80,7 @@ const useDefaultEnd = ({ values: { start }, methods }: AppForm<BookingValues>, i
 /** Edits `booking`, or creates one if it is null. A client's new booking is a request. */
 export const useBookingForm = (booking: BookingDetail | null): BookingFormModel => {
   const { t } = useTranslation()
-  const { business, membership, isManager } = useBusiness()
+  const { business, membership, isManager, formatter } = useBusiness()
   const { query, goBack, replace } = useNavigation()
   const api = useApi()
   const parsers = useInputParsers()
@@ -86,8 +89,8 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   const canConfirm = isManager && !booking
   const isClosed = booking !== null && isBookingClosed(booking)
   const businessName = business.name
-  const initialValues = booking ? createBookingValues(booking) : presetValues
-  const toInput = (values: BookingValues): BookingInput => ({ ...values, ...parseTerms(values, parsers) })
+  const initialValues = addPriceOptions(booking ? createBookingValues(booking) : presetValues, booking, formatter)
+  const toInput = (values: BookingValues): BookingInput => ({ ...values, ...parsePricedTerms(values, parsers) })
 
   const form = useAppForm({
     title: booking ? t('bookings.form.editTitle', { number: booking.number }) : t(`bookings.add.${membership.role}`),
@@ -136,12 +139,13 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
 
   const { values, methods, bindField } = form
   useDefaultEnd(form, !booking && !query.end)
+  const { priceOptions } = usePriceOptions(form, booking)
   const items = useItemRows(form)
   const services = useServiceChoices(form, booking?.services ?? [])
   const { dateFields, moveDates } = useDateFields(form, booking)
   const { quote, price } = useQuote(
     {
-      ...parseTerms(values, parsers),
+      ...parsePricedTerms(values, parsers),
       bookingId: booking?.id,
       // The client of a closed booking may be archived.
       clientId: (!isClosed && values.clientId) || undefined,
@@ -189,6 +193,7 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
       },
     ]),
     services: isClosed ? null : services,
+    priceOptions,
     price: booking?.status === 'cancelled' ? null : price,
     secondaryActions: canConfirm ? [{ label: t('common.save'), perform: () => form.submit(SAVE_ONLY_INTENT) }] : [],
   }

@@ -1,5 +1,5 @@
 import type { BookingDetail, EndpointInput } from '@rentlark/contract'
-import { areTermsEqual, countDays, isBookingClosed, isStartFixed } from '@rentlark/domain'
+import { areTermsEqual, countDays, isBookingClosed, isStartFixed, type RenewalFailure } from '@rentlark/domain'
 import { compact, useApi, useApiQuery, useBusiness, useTranslation, type Action, type Notice } from '../..'
 import type { BookingRefusal } from './use-booking-actions'
 import { useObstacleNotices } from './use-obstacle-notices'
@@ -51,6 +51,16 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
     },
   )
 
+  const { clientId, itemId } = booking
+  const renewalActions: Record<RenewalFailure, Action> = {
+    conflict: {
+      label: t('navigation.availability'),
+      route: { name: 'availability', query: { start: end, itemId: booking.items.length === 1 ? itemId : undefined } },
+    },
+    ineligible: { label: booking.clientName, route: { name: 'client', clientId } },
+    limit: { label: t('bookings.add.manager'), route: { name: 'newBooking', query: { clientId, itemId, start: end } } },
+  }
+
   return compact<Notice>([
     booking.isOverdue && {
       tone: 'danger',
@@ -60,6 +70,14 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
         { label: t('bookings.detail.extend'), route: { name: isManager ? 'editBooking' : 'changeBooking', bookingId } },
       ],
     },
+    isManager &&
+      !isBookingClosed(booking) &&
+      booking.renewalFailure && {
+        tone: 'warning',
+        title: t('pricing.billing.renewalFailed'),
+        lines: [t(`notifications.types.booking_renewal_${booking.renewalFailure}.message`)],
+        actions: [renewalActions[booking.renewalFailure]],
+      },
     ...obstacleNotices,
     !isManager &&
       changeRejection && {

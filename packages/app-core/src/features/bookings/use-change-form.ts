@@ -49,6 +49,7 @@ export const useChangeForm = (booking: BookingDetail): BookingFormModel => {
     dateFields,
     notices: useObstacleNotices(obstacles, booking.clientId, { moveDates }),
     services: useServiceChoices(form, booking.services),
+    priceOptions: null,
     price,
     secondaryActions: [],
   }

@@ -1,49 +1,67 @@
-import type { BookingQuote } from '@rentlark/contract'
-import type { BookingPriceLine } from '@rentlark/domain'
+import { describePriceLine, describeTax, type BookingQuote } from '@rentlark/contract'
+import type { BookingStatus } from '@rentlark/domain'
 import { compact, useFormatter, useTranslation, type AmountRow } from '../..'
 
+type Price = Pick<
+  BookingQuote,
+  'priceLines' | 'subtotal' | 'chargeTotal' | 'pricesIncludeTax' | 'taxes' | 'total' | 'deposit'
+> & { status?: BookingStatus }
+
 export interface PricePresenter {
-  /** Returns the factors of a line's amount, such as "2 × 3 days × $50.00". */
-  describePriceLine: (line: Pick<BookingPriceLine, 'qty' | 'dayCount' | 'unitAmount'>) => string
-  /** Returns the lines, the subtotal, any difference to `currentSubtotal`, and any deposit. */
-  listPriceRows: (
-    price: Pick<BookingQuote, 'priceLines' | 'subtotal' | 'deposit'>,
-    currentSubtotal?: number,
-  ) => AmountRow[]
+  /** Returns the lines, the subtotal, any difference to `currentSubtotal`, any charges, tax and total, and any deposit. */
+  listPriceRows: (price: Price, currentSubtotal?: number) => AmountRow[]
   getDifferenceRow: (difference: number) => AmountRow
 }
 
 export const usePricePresenter = (): PricePresenter => {
   const { t } = useTranslation()
-  const { formatAmount, formatNumber } = useFormatter()
-
-  const describePriceLine: PricePresenter['describePriceLine'] = ({ qty, dayCount, unitAmount }) =>
-    compact([
-      (qty !== 1 || dayCount === null) && formatNumber(qty),
-      dayCount !== null && t('common.dayCount', { count: dayCount }),
-      formatAmount(unitAmount),
-    ]).join(' × ')
+  const formatter = useFormatter()
+  const wording = { t, formatter }
+  const { formatAmount } = formatter
 
   const getDifferenceRow = (difference: number): AmountRow => ({
     label: t('bookings.price.difference'),
     amount: `${difference > 0 ? '+' : ''}${formatAmount(difference)}`,
   })
 
+  /** What leads from the subtotal to the total, if anything does, and then the tax that the prices include. */
+  const listTotalRows = ({ status, subtotal, chargeTotal, pricesIncludeTax, taxes, total }: Price): AmountRow[] => {
+    const taxRows = taxes
+      .filter(({ taxName }) => taxName !== null)
+      .map((tax) => ({
+        label: pricesIncludeTax
+          ? t('pricing.tax.included', { rate: describeTax(tax, wording) })
+          : describeTax(tax, wording),
+        description: taxes.length > 1 ? t('invoices.taxBase', { amount: formatAmount(tax.netAmount) }) : undefined,
+        amount: formatAmount(tax.taxAmount),
+      }))
+    const additions = compact<AmountRow>([
+      status === 'cancelled' &&
+        subtotal > 0 && { label: t('bookings.statuses.cancelled'), amount: formatAmount(-subtotal) },
+      chargeTotal > 0 && { label: t('pricing.charges.title'), amount: formatAmount(chargeTotal) },
+      ...(pricesIncludeTax ? [] : taxRows),
+    ])
+    return compact<AmountRow>([
+      ...additions,
+      additions.length > 0 && { label: t('common.total'), amount: formatAmount(total), isTotal: true },
+      ...(pricesIncludeTax ? taxRows : []),
+    ])
+  }
+
   return {
-    describePriceLine,
-    listPriceRows: ({ priceLines, subtotal, deposit }, currentSubtotal = subtotal) =>
+    listPriceRows: (price, currentSubtotal = price.subtotal) =>
       compact<AmountRow>([
-        ...priceLines.map((line) => ({
-          label: line.label,
-          description: describePriceLine(line),
-          amount: formatAmount(line.amount),
-        })),
-        { label: t('bookings.price.subtotal'), amount: formatAmount(subtotal), isTotal: true },
-        subtotal !== currentSubtotal && getDifferenceRow(subtotal - currentSubtotal),
-        deposit > 0 && {
+        ...price.priceLines.map((line) => ({ ...describePriceLine(line, wording), amount: formatAmount(line.amount) })),
+        { label: t('bookings.price.subtotal'), amount: formatAmount(price.subtotal), isTotal: true },
+        ...listTotalRows(price),
+        price.subtotal !== currentSubtotal && {
+          ...getDifferenceRow(price.subtotal - currentSubtotal),
+          description: price.taxes.length > 0 && !price.pricesIncludeTax ? t('pricing.tax.beforeTax') : undefined,
+        },
+        price.deposit > 0 && {
           label: t('bookings.price.deposit'),
           description: t('bookings.price.depositHint'),
-          amount: formatAmount(deposit),
+          amount: formatAmount(price.deposit),
         },
       ]),
     getDifferenceRow,

@@ -1,11 +1,13 @@
 import { quoteRequestSchema, type BookingQuote } from '@rentlark/contract'
 import { useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type AmountRow } from '../..'
+import { useBillingSchedule, type ScheduleModel } from '../pricing'
 import { usePricePresenter } from './use-price-presenter'
 
 /** The live price of a form. */
 export interface PriceModel {
   title: string
   rows: AmountRow[]
+  schedule: ScheduleModel | null
   /** Shown while there are no rows. */
   hint: string | null
   /** Whether `rows` belong to earlier values, while the current price loads. */
@@ -19,6 +21,7 @@ export const useQuote = (
 ): { quote: BookingQuote | undefined; price: PriceModel } => {
   const { t } = useTranslation()
   const { listPriceRows } = usePricePresenter()
+  const { getSchedule } = useBillingSchedule()
   const offlineReason = useOfflineReason()
   const requestText = JSON.stringify(request)
   const debouncedText = useDebouncedValue(requestText)
@@ -31,6 +34,7 @@ export const useQuote = (
     price: {
       title: t('bookings.price.title'),
       rows: quote ? listPriceRows(quote, currentSubtotal) : [],
+      schedule: getSchedule(quote?.periodGroups ?? []),
       hint: quote
         ? null
         : (offlineReason ?? query.errorMessage ?? t(body ? 'common.loading' : 'bookings.price.emptyHint')),

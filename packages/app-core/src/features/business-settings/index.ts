@@ -1,4 +1,6 @@
 export * from './use-addon-form'
 export * from './use-business-forms'
+export * from './use-season-list'
 export * from './use-settings-sections'
+export * from './use-tax-settings'
 export * from './use-team'

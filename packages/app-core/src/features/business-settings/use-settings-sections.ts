@@ -6,6 +6,8 @@ const SECTION_ICONS = {
   addon: 'compliance',
   terms: 'documents',
   invoicing: 'invoices',
+  tax: 'tax',
+  seasons: 'seasons',
   team: 'clients',
 } satisfies Record<string, IconName>
 

@@ -1,4 +1,4 @@
-import type { Item } from '@rentlark/contract'
+import { quoteRequestSchema, type Item } from '@rentlark/contract'
 import { useState } from 'react'
 import {
   compact,
@@ -16,6 +16,7 @@ import {
   type QueryModel,
 } from '../..'
 import { hasErrorCode } from '../../api'
+import { useItemPrices } from '../pricing'
 import { useAttributeFields } from './use-attribute-fields'
 import { useItemLabels } from './use-item-labels'
 
@@ -77,6 +78,9 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
   const { getIdentifier, listBadges } = useItemLabels()
   const attributes = useAttributeFields(item.attrs)
   const deletion = useItemDeletion(item)
+  const { listPriceRows, describeTotal } = useItemPrices()
+  const range = quoteRequestSchema.safeParse({ start, end }).data
+  const total = range && describeTotal(item, range)
 
   const actions = compact<Action>([
     {
@@ -94,7 +98,8 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
     subtitle: compact([item.category, getIdentifier(item)]).join(' · '),
     badges: listBadges(item),
     rows: compact<DetailRow>([
-      { label: t('items.dailyRate'), text: formatter.formatAmount(item.dailyRate) },
+      total && { label: t('common.total'), text: total, secondaryText: formatter.formatDateRange(range) },
+      ...listPriceRows(item),
       item.deposit > 0 && { label: t('items.deposit'), text: formatter.formatAmount(item.deposit) },
       ...attributes.rows,
       item.stockQuantity > 1 && { label: t('items.stockQuantity'), text: formatter.formatNumber(item.stockQuantity) },

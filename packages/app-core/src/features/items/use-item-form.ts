@@ -16,12 +16,15 @@ import {
 import { listItemStatusOptions } from './item-options'
 import { CATEGORY_SOURCE } from './item-sources'
 import { useAttributeFields } from './use-attribute-fields'
+import { useRateFields } from './use-rate-fields'
 
 export interface ItemFormModel extends FormModel {
   /** The first section has no title. */
   sections: { title?: string; fields: Field[] }[]
   /** Reveals the stock section, which a business of single items does not need. Null once it shows. */
   stockAction: Action | null
+  /** Likewise for the weekly, monthly and flat rates. */
+  ratesAction: Action | null
 }
 
 export const useEditedItem = (): QueryModel<Item | null> => {
@@ -36,6 +39,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
   const { goBack } = useNavigation()
   const api = useApi()
   const attributes = useAttributeFields(item?.attrs)
+  const rates = useRateFields(item)
   const [hasStockSection, setHasStockSection] = useState(
     item !== null && (item.stockQuantity > 1 || item.bufferDays > 0 || item.code !== null),
   )
@@ -47,6 +51,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       name: item?.name ?? '',
       category: item?.category ?? '',
       dailyRate: formatAmountInput(item?.dailyRate),
+      ...rates.initialValues,
       deposit: formatAmountInput(item?.deposit || null),
       status: item?.status ?? 'available',
       attrs: attributes.initialTexts,
@@ -61,6 +66,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       category: { type: 'suggest', label: t('items.category'), hint: t('items.categoryHint'), source: CATEGORY_SOURCE },
       dailyRate: { type: 'amount', label: t('items.dailyRate') },
       deposit: { type: 'amount', label: t('items.deposit'), isOptional: true },
+      ...rates.specs,
       status: {
         type: 'choice',
         label: t('common.status'),
@@ -92,12 +98,13 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
     toInput: (values, { parseAmount, parseNumber }) => ({
       ...values,
       dailyRate: parseAmount(values.dailyRate),
+      ...rates.parseValues(values),
       deposit: parseAmount(values.deposit) ?? 0,
       attrs: attributes.parseEdits(values.attrs),
       stockQuantity: parseNumber(values.stockQuantity) ?? 1,
       bufferDays: parseNumber(values.bufferDays) ?? 0,
     }),
-    validate: ({ attrs }) => attributes.validateEdits(attrs),
+    validate: (values) => ({ ...attributes.validateEdits(values.attrs), ...rates.validateValues(values) }),
     submit: async (body) => {
       await (item ? api.updateItem({ itemId: item.id, body }) : api.createItem({ body }))
       goBack(item ? { name: 'item', itemId: item.id } : { name: 'items' })
@@ -111,10 +118,12 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
   return {
     ...form,
     sections: [
-      { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'status') },
+      { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'taxRateId', 'status') },
+      { title: t('items.rates'), fields: pickFields('weeklyRate', 'monthlyRate', 'flatRate') },
       { title: t('items.details'), fields: pickFields('attrs', 'description', 'imageKeys') },
       { title: t('items.stock'), fields: pickFields('stockQuantity', 'bufferDays', 'code') },
     ].filter(({ fields }) => fields.length > 0),
+    ratesAction: rates.revealAction,
     stockAction: hasStockSection
       ? null
       : {

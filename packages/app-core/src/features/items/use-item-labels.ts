@@ -12,7 +12,7 @@ export interface ItemLabels {
   getIdentifier: (item: Pick<Item, 'attrs' | 'code'>) => string | null
   /** Returns the identifier and the stock of more than one unit. The text can be empty. */
   describeUnits: (item: Pick<Item, 'attrs' | 'code' | 'stockQuantity'>) => string
-  formatRate: (item: Pick<Item, 'dailyRate'>) => string
+  formatRate: (item: Pick<Item, 'dailyRate' | 'flatRate'>) => string
   getStatusBadge: (item: ItemState) => Badge
   /** Returns the status badge of an item that cannot be booked, and otherwise none. */
   listBadges: (item: ItemState) => Badge[]
@@ -36,7 +36,10 @@ export const useItemLabels = (): ItemLabels => {
           getItemIdentifier(addon, item),
           item.stockQuantity > 1 && t('items.stockCount', { quantity: formatter.formatNumber(item.stockQuantity) }),
         ]).join(' · '),
-      formatRate: ({ dailyRate }) => t('items.ratePerDay', { amount: formatter.formatAmount(dailyRate) }),
+      formatRate: ({ dailyRate, flatRate }) =>
+        t(flatRate === null ? 'items.ratePerDay' : 'items.ratePerRental', {
+          amount: formatter.formatAmount(flatRate ?? dailyRate),
+        }),
       getStatusBadge,
       listBadges: (item) => (item.archivedAt || item.status !== 'available' ? [getStatusBadge(item)] : []),
     }

@@ -9,7 +9,9 @@ const getItemRoute = ({ id }: Item): Route => ({ name: 'item', itemId: id })
 export const useItemList = (): ListModel<Item> => {
   const { t } = useTranslation()
   const { formatAmount } = useFormatter()
-  const { describeUnits, getStatusBadge, listBadges } = useItemLabels()
+  const { describeUnits, getStatusBadge, listBadges, formatRate } = useItemLabels()
+  const describeRate: typeof formatRate = (item) =>
+    item.flatRate === null ? formatAmount(item.dailyRate) : formatRate(item)
 
   return useList('listItems', {
     title: t('navigation.items'),
@@ -46,14 +48,14 @@ export const useItemList = (): ListModel<Item> => {
         label: t('items.dailyRate'),
         isSortable: true,
         isNumeric: true,
-        getCell: ({ dailyRate }) => ({ text: formatAmount(dailyRate) }),
+        getCell: (item) => ({ text: describeRate(item) }),
       },
     ],
     getSummary: (item) => ({
       key: item.id,
       title: item.name,
       lines: [compact([describeUnits(item), item.category]).join(' · ')],
-      trailingText: formatAmount(item.dailyRate),
+      trailingText: describeRate(item),
       badges: listBadges(item),
       imageKey: item.imageKeys[0] ?? null,
       route: getItemRoute(item),
