@@ -16,32 +16,43 @@ export interface SmtpSink {
   /** While true, the sink answers each message with a temporary failure. */
   setFailing: (isFailing: boolean) => void
   stop: () => Promise<void>
+  /** After `stop`, listens again at the same address. */
+  restart: () => Promise<void>
 }
 
 export const startSmtpSink = async (): Promise<SmtpSink> => {
   const messages: ReceivedMail[] = []
   let shouldFail = false
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onMailFrom: (_address, _session, respond) =>
-      respond(shouldFail ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : undefined),
-    onData: (stream, { envelope }, respond) => {
-      simpleParser(stream).then((mail) => {
-        messages.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) })
-        respond()
-      }, respond)
-    },
-  })
-  // A sender that exits resets its pooled connections.
-  smtpServer.on('error', () => undefined)
-  const listener = smtpServer.listen(0, '127.0.0.1')
-  await once(listener, 'listening')
+
+  const startListening = async (port: number): Promise<SMTPServer> => {
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      closeTimeout: 100,
+      onMailFrom: (_address, _session, respond) =>
+        respond(shouldFail ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : undefined),
+      onData: (stream, { envelope }, respond) => {
+        simpleParser(stream).then((mail) => {
+          messages.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) })
+          respond()
+        }, respond)
+      },
+    })
+    // A sender that exits resets its pooled connections.
+    smtpServer.on('error', () => undefined)
+    await once(smtpServer.listen(port, '127.0.0.1'), 'listening')
+    return smtpServer
+  }
+
+  let currentServer = await startListening(0)
+  const { port } = currentServer.server.address() as AddressInfo
   return {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${port}`,
     messages,
     setFailing: (isFailing) => (shouldFail = isFailing),
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    stop: () => new Promise((resolve) => currentServer.close(resolve)),
+    restart: async () => {
+      currentServer = await startListening(port)
+    },
   }
 }

@@ -13,8 +13,12 @@ import { startReplica, type Replica, type ReplicaOptions } from './replica'
 /** A temporary database, media directory and SMTP sink, on which replicas of the production build run. */
 export interface Deployment {
   db: Database
+  databaseUrl: string
+  mediaDirectory: string
   smtpSink: SmtpSink
   startReplica: (options?: Partial<ReplicaOptions>) => Promise<Replica>
+  /** Waits for the first sign-in code that was sent to `email`. */
+  readEmailCode: (email: string) => Promise<string>
   /** Signs a new user in with an email code. */
   signInNewUser: (replica: Replica) => Promise<TestUser>
   /** Stops every replica, and removes the data. */
@@ -35,8 +39,17 @@ export const createDeployment = async (): Promise<Deployment> => {
     MEDIA_DIRECTORY: join(workingDirectory, 'media'),
   }
 
+  const readEmailCode: Deployment['readEmailCode'] = (email) =>
+    waitUntil(
+      `the sign-in code of ${email}`,
+      () => smtpSink.messages.find(({ recipients }) => recipients.includes(email))?.text?.match(/\d{8}/)?.[0],
+    )
+
   return {
     db: getDatabase(pool),
+    databaseUrl: database.url,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
+    readEmailCode,
     smtpSink,
     startReplica: async (options) => {
       const replica = await startReplica({
@@ -51,10 +64,7 @@ export const createDeployment = async (): Promise<Deployment> => {
       const email = createTestEmail()
       const api = createHttpApi({ serverUrl })
       await api.requestEmailCode({ body: { email } })
-      const code = await waitUntil(
-        `the sign-in code of ${email}`,
-        () => smtpSink.messages.find(({ recipients }) => recipients.includes(email))?.text?.match(/\d{8}/)?.[0],
-      )
+      const code = await readEmailCode(email)
       const { user, token } = await api.createSession({ body: { grantType: 'email_code', email, code } })
       return { ...createHttpApi({ serverUrl, getToken: () => token }), user, token }
     },
