@@ -10,6 +10,7 @@ import { diffFields, recordAuditEvent, type AuditSubject } from '../services/aud
 import { createBookingNumberSequence } from '../services/booking-numbers.service'
 import { refreshBookingSearch } from '../services/booking-search.service'
 import { createBusinessContext, lockBusiness, presentBusiness } from '../services/businesses.service'
+import { attachMedia } from '../services/media.service'
 import { insertMembership } from '../services/memberships.service'
 import { assertTaxRateExists } from '../services/pricing-rules.service'
 import { assertTimeZone } from '../services/time-zones.service'
@@ -85,6 +86,10 @@ export const updateBusiness: Handler<'updateBusiness'> = async (context, { body:
   const updatedContext = createBusinessContext(context, { ...business, ...update })
   if (hasNewTerms) {
     await context.db.insert(termsVersions).values({ businessId: business.id, version: termsVersion, text: terms })
+  }
+  if (changes?.logoKey && fields.logoKey) {
+    // Earlier logos stay attached, because issued invoices show them.
+    await attachMedia(context, { recordType: 'business', recordId: business.id }, [fields.logoKey])
   }
   if (changes) {
     await context.db.update(businesses).set(update).where(eq(businesses.id, business.id))

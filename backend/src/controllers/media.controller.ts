@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
 import { defineStatement } from '../db/database'
 import { getSingleRow, requireRow } from '../errors'
 import { processImage } from '../media/image-processing'
@@ -10,7 +10,7 @@ import { matchAttachedMedia } from '../services/media.service'
 
 const CATALOGUE_CACHE_CONTROL = 'private, max-age=2592000, immutable'
 
-const isCatalogueImage = matchAttachedMedia(eq(mediaAttachments.recordType, 'item'))
+const isCatalogueImage = matchAttachedMedia(inArray(mediaAttachments.recordType, ['business', 'item']))
 
 const selectReadableMedia = defineStatement((db) =>
   db
@@ -49,7 +49,7 @@ export const uploadMedia: StagedHandler<'uploadMedia'> = async (
   return () => Promise.resolve({ key })
 }
 
-/** A browser may keep catalogue photos. It stores no client's images, which would outlive the session. */
+/** A browser may keep catalogue photos and logos. It stores no client's images, which would outlive the session. */
 export const getMedia: Handler<'getMedia'> = async ({ db, config, user, apiKey }, { params: { key }, query }) => {
   const images = await selectReadableMedia(db).execute({ key, userId: user.id })
   const image = requireRow(

@@ -25,9 +25,9 @@ export const mediaAttachments = pgTable(
   {
     mediaId: uuid().notNull(),
     businessId: uuid().notNull(),
-    recordType: text().$type<'document' | 'incident' | 'inspection' | 'item'>().notNull(),
+    recordType: text().$type<'business' | 'document' | 'incident' | 'inspection' | 'item'>().notNull(),
     recordId: uuid().notNull(),
-    /** The client whose record it is; null for an item. */
+    /** The client whose record it is; null for an item or a logo. */
     clientId: uuid(),
   },
   (table) => [

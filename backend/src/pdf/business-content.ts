@@ -1,16 +1,11 @@
 import { buffer } from 'node:stream/consumers'
-import type { InvoiceParty } from '@rentlark/contract'
-import { createFormatter, type Formatter } from '@rentlark/domain'
+import type { InvoiceParty, Wording } from '@rentlark/contract'
+import { createFormatter } from '@rentlark/domain'
 import { loadTranslator, type Language, type Translate } from '@rentlark/lang'
 import type { BusinessContext, Context } from '../context'
 import { openImageFile } from '../media/media-files'
 import { describeError } from '../setup/logger'
 import type { LabelledValue, Party } from './definition'
-
-export interface Wording {
-  t: Translate
-  formatter: Formatter
-}
 
 export const loadWording = async ({ business }: BusinessContext, language: Language): Promise<Wording> => ({
   t: (await loadTranslator(language)).t,
@@ -37,7 +32,7 @@ export const describeParty = (
     phone,
     taxId,
   }: Pick<InvoiceParty, 'name' | 'email' | 'phone' | 'taxId'> & { address: string | null },
-): Party => ({ label, name, lines: [address, email, phone, taxId && `${t('pdf.taxId')}: ${taxId}`] })
+): Party => ({ label, name, lines: [address, email, phone, taxId && t('invoices.taxId', { taxId })] })
 
 /** Omits the pairs that have no value. */
 export const listDetails = (...pairs: [label: string, value: string | false | null][]): LabelledValue[] =>

@@ -19,6 +19,7 @@ import { mediaRoutes } from './media.routes'
 import { membershipRoutes } from './memberships.routes'
 import { notificationRoutes } from './notifications.routes'
 import { paymentRoutes } from './payments.routes'
+import { pdfRoutes } from './pdfs.routes'
 import { refundRoutes } from './refunds.routes'
 import { pricingRoutes } from './pricing.routes'
 import { serviceRoutes } from './services.routes'
@@ -45,6 +46,7 @@ export const ROUTES: RouteBinding[] = [
   ...membershipRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  ...pdfRoutes,
   ...refundRoutes,
   ...pricingRoutes,
   ...serviceRoutes,

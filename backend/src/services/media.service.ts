@@ -5,9 +5,9 @@ import type { Context, MemberContext } from '../context'
 import { documents } from '../models/documents.model'
 import { media, mediaAttachments } from '../models/media.model'
 
-/** A record that has images. Those of an item are readable by every member, and others by `clientId` and managers. */
+/** A record that has images. Every member reads a logo or an item's images; `clientId` and managers read others. */
 export type MediaOwner =
-  | { recordType: 'item'; recordId: string; clientId?: undefined }
+  | { recordType: 'business' | 'item'; recordId: string; clientId?: undefined }
   | { recordType: 'document' | 'incident' | 'inspection'; recordId: string; clientId: string }
 
 /** Matches the images that have an attachment which satisfies `condition`. */

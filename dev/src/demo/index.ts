@@ -10,6 +10,7 @@ import type { DemoBusiness } from './definition'
 import { HISTORY_DAY_COUNT, seedCurrentBookings, seedHistory } from './seed-bookings'
 import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
+import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
 import { seedReports } from './seed-reports'
 import { getCyclicElement, setDayOffset } from './seeder'
 
@@ -23,6 +24,7 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   })
   const seeder = { server, clock, definition, manager, today: getLocalDate(Date.now(), definition.details.timeZone) }
   await manager.updateBusiness({ body: definition.settings })
+  await seedLetterhead(seeder)
   const [catalogue, clients] = await Promise.all([seedCatalogue(seeder), seedApprovedClients(seeder)])
   await seedHistory(seeder, catalogue, clients)
   await Promise.all([manager, ...Object.values(clients)].map((member) => member.markNotificationsRead()))
@@ -30,6 +32,7 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   const activeBooking = await seedCurrentBookings(seeder, catalogue, clients)
   await seedReports(seeder, catalogue, clients.regular, activeBooking)
   await seedNewClients(seeder)
+  await seedItemRequirements(seeder, catalogue)
   await manager.updateItem({
     itemId: getCyclicElement(catalogue.items, catalogue.items.length - 1).id,
     body: { status: 'maintenance' },

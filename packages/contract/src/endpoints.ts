@@ -23,6 +23,7 @@ import { mediaEndpoints } from './resources/media'
 import { membershipEndpoints } from './resources/memberships'
 import { notificationEndpoints } from './resources/notifications'
 import { paymentEndpoints } from './resources/payments'
+import { pdfEndpoints } from './resources/pdfs'
 import { refundEndpoints } from './resources/refunds'
 import { seasonEndpoints } from './resources/seasons'
 import { serviceEndpoints } from './resources/services'
@@ -54,6 +55,7 @@ export const ENDPOINTS = {
   ...membershipEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,
+  ...pdfEndpoints,
   ...refundEndpoints,
   ...seasonEndpoints,
   ...serviceEndpoints,

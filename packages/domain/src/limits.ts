@@ -10,6 +10,8 @@ export const LIMITS = {
   importRowCount: 100_000,
   createdBusinessCount: 20,
   pageSize: 200,
+  /** Fills whole sheets of either format. */
+  labelCount: 420,
   bookingItemCount: 500,
   bookingServiceCount: 100,
   bookingChargeCount: 1000,

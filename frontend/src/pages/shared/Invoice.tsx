@@ -7,12 +7,10 @@ import { Columns, NoticeView, Page, QueryView, RelatedList } from '@/components'
 import { InvoiceDocument } from '@/components/invoices/InvoiceDocument'
 import { PaymentPanel } from '@/components/invoices/PaymentPanel'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
-import { usePrintAction } from '@/hooks/use-print-action'
 
 const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
-  const { notice, menuActions, ...heading } = useInvoiceDetail(invoice)
+  const { notice, ...heading } = useInvoiceDetail(invoice)
   const { panel, lists } = useInvoiceSettlement(invoice)
-  const printAction = usePrintAction()
   const isNarrow = useIsNarrow('md')
   const hasAside = !isNarrow && (panel !== null || invoice.paid > 0 || invoice.credited !== 0)
   const paymentPanel = panel && <PaymentPanel payment={panel} />
@@ -25,12 +23,7 @@ const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
   )
 
   return (
-    <Page
-      {...heading}
-      menuActions={[printAction, ...menuActions]}
-      backRoute={{ name: 'invoices' }}
-      width={hasAside ? 'medium' : 'narrow'}
-    >
+    <Page {...heading} backRoute={{ name: 'invoices' }} width={hasAside ? 'medium' : 'narrow'}>
       <NoticeView notice={notice} />
       {hasAside ? (
         <Columns

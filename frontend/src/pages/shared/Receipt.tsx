@@ -4,20 +4,12 @@ import type { Payment } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { DetailList, Icon, Page, QueryView, Section } from '@/components'
 import { LargeAmount } from '@/components/invoices/LargeAmount'
-import { usePrintAction } from '@/hooks/use-print-action'
 
 const ReceiptView = ({ payment }: { payment: Payment }): ReactNode => {
   const { title, icon, tone, headline, amount, rows, actions, menuActions, invoiceRoute } = useReceipt(payment)
-  const printAction = usePrintAction()
 
   return (
-    <Page
-      title={title}
-      actions={payment.status === 'succeeded' ? [printAction] : actions}
-      menuActions={menuActions}
-      backRoute={invoiceRoute}
-      width="narrow"
-    >
+    <Page title={title} actions={actions} menuActions={menuActions} backRoute={invoiceRoute} width="narrow">
       <Section>
         <Stack sx={{ alignItems: 'center', py: 2, textAlign: 'center' }}>
           <Avatar

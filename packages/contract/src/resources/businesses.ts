@@ -12,6 +12,7 @@ import {
 } from '../fields'
 import { documentTypeSchema } from './documents'
 import { checklistLabelSchema, MAX_CHECKLIST_LENGTH } from './inspections'
+import { taxIdSchema } from './memberships'
 
 export const businessSchema = z.object({
   id: z.string(),
@@ -29,6 +30,9 @@ export const businessSchema = z.object({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string(),
+  taxId: z.string().nullable(),
+  /** A media key. */
+  logoKey: z.string().nullable(),
   /** While this is empty, the apps show a short default text. */
   terms: z.string(),
   /** Starts at 1 and increments when `terms` changes. */
@@ -70,6 +74,8 @@ export const businessUpdateSchema = businessInputSchema
     email: createClearableSchema(emailSchema),
     phone: createClearableSchema(phoneSchema),
     address: createTextSchema(0, 500),
+    taxId: taxIdSchema,
+    logoKey: idSchema.nullable(),
     terms: createTextSchema(0, 50_000),
     transferInstructions: createTextSchema(0, 2000),
     paymentTermDays: z.int().min(0).max(365),

@@ -65,7 +65,7 @@ export const itemInputSchema = z.object({
   imageKeys: createImageKeysSchema(0, LIMITS.itemImageCount).optional(),
 })
 
-const itemQuerySchema = listQuerySchema.extend({
+export const itemQuerySchema = listQuerySchema.extend({
   category: categorySchema.optional(),
   status: createFilterSchema(ITEM_STATUSES),
   sort: createSortSchema(['name', 'category', 'dailyRate'], 'name'),

@@ -25,6 +25,7 @@ export const membershipSchema = z.object({
   legalName: z.string().nullable(),
   dateOfBirth: z.string().nullable(),
   address: z.string().nullable(),
+  taxId: z.string().nullable(),
   onboarding: z.enum(ONBOARDING_STATES),
   rejectionReason: z.string().nullable(),
   /** The accepted version of the business's terms. */
@@ -55,6 +56,8 @@ export const membershipDetailSchema = membershipRowSchema.extend({ eligibility: 
 
 export type MembershipDetail = z.output<typeof membershipDetailSchema>
 
+export const taxIdSchema = createClearableSchema(createTextSchema(1, 60))
+
 export const membershipInputSchema = z.object({
   name: nameSchema,
   /** Writable only by a manager, while the client has no account. */
@@ -63,6 +66,7 @@ export const membershipInputSchema = z.object({
   legalName: createClearableSchema(nameSchema),
   dateOfBirth: createClearableSchema(dateSchema),
   address: createClearableSchema(createTextSchema(1, 500)),
+  taxId: taxIdSchema,
 })
 
 const membershipQuerySchema = listQuerySchema.extend({

@@ -1,7 +1,6 @@
 export const payments = {
   payment: 'Zahlung',
   receipt: 'Quittung',
-  print: 'Drucken',
   pay: 'Bezahlen',
   emptyHint: 'Hier erscheinen Kartenzahlungen, Barzahlungen und Überweisungen zu Rechnungen.',
   viewUnpaid: 'Offene Rechnungen',

@@ -1,8 +1,8 @@
 export const pdf = {
   open: 'PDF öffnen',
   pageNumber: 'Seite {{page}} von {{pageCount}}',
-  taxId: 'USt-IdNr./Steuernr.',
-  taxIdHint: 'Wird auf Rechnungen gedruckt.',
+  taxId: 'Steuernummer',
+  taxIdHint: 'Steuernummer oder USt-IdNr., wird auf Rechnungen gedruckt.',
   logo: 'Logo',
   logoHint: 'Erscheint auf Rechnungen, Belegen und anderen PDFs. Ausgestellte Rechnungen behalten ihr bisheriges Logo.',
   quantity: 'Menge',
@@ -15,7 +15,6 @@ export const pdf = {
   amountReceived: 'Erhaltener Betrag',
   payee: 'Zahlungsempfänger',
   payer: 'Erhalten von',
-  allocations: 'Verrechnet mit',
   packingList: {
     title: 'Packliste',
     pickup: 'Abholung',

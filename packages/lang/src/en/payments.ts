@@ -1,7 +1,6 @@
 export const payments = {
   payment: 'Payment',
   receipt: 'Receipt',
-  print: 'Print',
   pay: 'Pay',
   emptyHint: 'Card, cash and transfer payments on invoices will appear here.',
   viewUnpaid: 'Unpaid invoices',

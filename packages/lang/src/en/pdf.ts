@@ -15,7 +15,6 @@ export const pdf = {
   amountReceived: 'Amount received',
   payee: 'Received by',
   payer: 'Received from',
-  allocations: 'Credited against',
   packingList: {
     title: 'Packing list',
     pickup: 'Pickup',

@@ -1,17 +1,26 @@
 import { DEFAULT_OVERDUE_REMINDER_DAYS, formatInvoiceNumber } from '@rentlark/domain'
 import { useMemo } from 'react'
-import { useBusiness, useTranslation, type FormModel } from '../..'
+import { compact, useBusiness, useTranslation, type FormModel } from '../..'
 import { listCurrencyOptions, listTimeZoneOptions } from '../auth'
 import { useSectionForm } from './use-section-form'
 
 export const useBusinessDetailsForm = (): FormModel => {
   const { t, locale } = useTranslation()
-  const { name, email, phone, address, timeZone, currency, isCurrencyFixed } = useBusiness().business
+  const { name, email, phone, address, taxId, logoKey, timeZone, currency, isCurrencyFixed } = useBusiness().business
   const currencyOptions = useMemo(() => listCurrencyOptions(locale), [locale])
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone])
 
   return useSectionForm('details', {
-    initialValues: { name, email: email ?? '', phone: phone ?? '', address, timeZone, currency },
+    initialValues: {
+      name,
+      email: email ?? '',
+      phone: phone ?? '',
+      address,
+      taxId: taxId ?? '',
+      logoKeys: compact([logoKey]),
+      timeZone,
+      currency,
+    },
     fields: {
       name: { type: 'text', label: t('auth.business.name'), autoComplete: 'organization' },
       email: {
@@ -22,6 +31,15 @@ export const useBusinessDetailsForm = (): FormModel => {
       },
       phone: { type: 'phone', label: t('common.phone'), isOptional: true },
       address: { type: 'multiline', label: t('clients.address'), rowCount: 3, isOptional: true },
+      taxId: { type: 'text', label: t('pdf.taxId'), hint: t('pdf.taxIdHint'), isOptional: true },
+      logoKeys: {
+        type: 'images',
+        label: t('pdf.logo'),
+        hint: t('pdf.logoHint'),
+        maxCount: 1,
+        isUploadedDirectly: true,
+        isOptional: true,
+      },
       timeZone: {
         type: 'select',
         label: t('auth.business.timeZone'),
@@ -36,6 +54,7 @@ export const useBusinessDetailsForm = (): FormModel => {
         isDisabled: isCurrencyFixed,
       },
     },
+    toInput: ({ logoKeys, ...values }) => ({ ...values, logoKey: logoKeys[0] ?? null }),
   })
 }
 

@@ -72,6 +72,7 @@ export const useClientDetail = (client: MembershipDetail): ClientDetailModel => 
       actions: actions.profile,
       rows: compact([
         ...profileRows,
+        client.taxId && createOptionalRow(t, t('pdf.taxId'), client.taxId),
         client.rejectionReason && createOptionalRow(t, t('clients.review.reason'), client.rejectionReason),
       ]),
     },

@@ -33,6 +33,7 @@ export const useClientForm = (client: Membership | null): FormModel => {
       legalName: client?.legalName ?? '',
       dateOfBirth: client?.dateOfBirth ?? '',
       address: client?.address ?? '',
+      taxId: client?.taxId ?? '',
     },
     fields: {
       name: { type: 'text', label: t('common.name') },
@@ -45,6 +46,7 @@ export const useClientForm = (client: Membership | null): FormModel => {
       legalName: { type: 'text', label: t('clients.legalName'), hint: t('clients.legalNameHint'), isOptional: true },
       dateOfBirth: { type: 'date', label: t('clients.dateOfBirth'), maxDate: business.today, isOptional: true },
       address: { type: 'multiline', label: t('clients.address'), rowCount: 3, isOptional: true },
+      taxId: { type: 'text', label: t('pdf.taxId'), hint: t('pdf.taxIdHint'), isOptional: true },
     },
     submit: async (body) => {
       if (client) {

@@ -6,6 +6,7 @@ import {
   useApi,
   useApiQuery,
   useBusiness,
+  useDownloadAction,
   useNavigation,
   useRouteParam,
   useTranslation,
@@ -91,12 +92,14 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
   const { getBadges } = useInvoicePresenter()
   const actions = useInvoiceActions(invoice)
   const { kind, status, isIssuable } = invoice
+  const title = getInvoiceTitle(invoice, t)
+  const pdfAction = useDownloadAction()('getInvoicePdf', { invoiceId: invoice.id }, { label: t('pdf.open'), title })
   const isDraft = status === 'draft'
   const draftNoticeName = isIssuable ? 'draft' : 'emptyDraft'
   const noticeName = isDraft ? draftNoticeName : status === 'void' && status
 
   return {
-    title: getInvoiceTitle(invoice, t),
+    title,
     badges: isDraft || kind === 'credit_note' ? [] : getBadges(invoice),
     notice: noticeName
       ? {
@@ -105,8 +108,9 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
           lines: [t(`invoices.notices.${noticeName}Message`)],
         }
       : null,
-    actions: isIssuable ? [actions.issue, actions.changeDueDate] : [],
+    actions: isIssuable ? [actions.issue, actions.changeDueDate] : [pdfAction],
     menuActions: compact([
+      isIssuable && pdfAction,
       isDraft && actions.delete,
       isManager && kind === 'invoice' && canTransition(INVOICE_TRANSITIONS, status, 'void') && actions.void,
     ]),

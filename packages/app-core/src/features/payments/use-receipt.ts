@@ -3,6 +3,7 @@ import {
   compact,
   useApiQuery,
   useBusiness,
+  useDownloadAction,
   useRouteParam,
   useTranslation,
   type Action,
@@ -43,6 +44,11 @@ export const useReceipt = (payment: Payment): ReceiptModel => {
   const { getBadge, listDecisionActions } = usePaymentPresenter()
   const { getReverseAction } = usePaymentCorrections()
   const { status, invoiceId, clientId, reference, providerRef, refunded, reversalReason } = payment
+  const pdfAction = useDownloadAction()(
+    'getReceiptPdf',
+    { paymentId: payment.id },
+    { label: t('pdf.open'), title: t('pdf.receiptTitle', { number: payment.invoiceNumber }) },
+  )
   const invoiceRoute: Route = { name: 'invoice', invoiceId }
 
   return {
@@ -66,7 +72,7 @@ export const useReceipt = (payment: Payment): ReceiptModel => {
       refunded > 0 && { label: t('refunds.statuses.succeeded'), text: formatter.formatAmount(refunded) },
       reversalReason && { label: t('common.reason'), text: reversalReason },
     ]),
-    actions: listDecisionActions(payment),
+    actions: status === 'succeeded' ? [pdfAction] : listDecisionActions(payment),
     menuActions: compact([getReverseAction(payment)]),
     invoiceRoute,
   }
