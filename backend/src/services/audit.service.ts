@@ -1,4 +1,4 @@
-import type { AuditAction, AuditChanges, AuditRecordType } from '@rentlark/domain'
+import type { AuditAction, AuditChanges, AuditField, AuditRecordType } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
@@ -55,9 +55,22 @@ export const recordAuditEvent = async (context: BusinessContext, event: AuditEve
 }
 
 /** Returns the fields of `update` that differ from `record`, or null if none does. An undefined field is unchanged. */
-export const diffFields = <Row extends object>(record: Row, update: Partial<Row>): AuditChanges | null => {
+export const compareFields = <Row extends object>(
+  record: Row,
+  update: Partial<Row>,
+): Record<string, { from: unknown; to: unknown }> | null => {
   const changes = Object.entries(update)
     .map(([name, to]) => [name, { from: record[name as keyof Row] ?? null, to }] as const)
     .filter(([, { from, to }]) => to !== undefined && JSON.stringify(from) !== JSON.stringify(to))
   return changes.length > 0 ? Object.fromEntries(changes) : null
 }
+
+type AuditedUpdate<Update> = keyof Update extends AuditField
+  ? Update
+  : { missingFromAuditFields: Exclude<keyof Update, AuditField> }
+
+/** `compareFields` for an audit event. A field that `AUDIT_FIELDS` lacks is a type error, because the log cannot show it. */
+export const diffFields = <Row extends object, Update extends Partial<Row> = Partial<Row>>(
+  record: Row,
+  update: Update & AuditedUpdate<Update>,
+): AuditChanges | null => compareFields<Row>(record, update)

@@ -4,7 +4,7 @@ import type { BusinessContext, Context } from '../context'
 import { businesses } from '../models/businesses.model'
 import { memberships, type MembershipRow } from '../models/memberships.model'
 import { users, type UserRow } from '../models/users.model'
-import { diffFields } from './audit.service'
+import { compareFields } from './audit.service'
 import { createBusinessContext } from './businesses.service'
 import { saveMembership } from './memberships.service'
 
@@ -42,7 +42,7 @@ export const updateUser = async (
   user: UserRow,
   update: Partial<Omit<UserRow, 'id' | 'createdAt'>>,
 ): Promise<void> => {
-  const changes = diffFields(user, update)
+  const changes = compareFields(user, update)
   if (!changes) {
     return
   }

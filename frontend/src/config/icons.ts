@@ -16,10 +16,12 @@ import EventNoteIcon from '@mui/icons-material/EventNoteOutlined'
 import FactCheckIcon from '@mui/icons-material/FactCheckOutlined'
 import FileDownloadIcon from '@mui/icons-material/FileDownloadOutlined'
 import FileUploadIcon from '@mui/icons-material/FileUploadOutlined'
+import HistoryIcon from '@mui/icons-material/History'
 import HomeIcon from '@mui/icons-material/HomeOutlined'
 import ImageIcon from '@mui/icons-material/ImageOutlined'
 import Inventory2Icon from '@mui/icons-material/Inventory2Outlined'
 import LockOutlined from '@mui/icons-material/LockOutlined'
+import KeyIcon from '@mui/icons-material/KeyOutlined'
 import LogoutIcon from '@mui/icons-material/Logout'
 import NorthEastIcon from '@mui/icons-material/NorthEast'
 import NotificationsIcon from '@mui/icons-material/NotificationsOutlined'
@@ -48,7 +50,9 @@ import type { IconName } from '@rentlark/app-core'
 
 export const ICONS: Record<IconName, typeof SvgIcon> = {
   add: AddIcon,
+  apiKey: KeyIcon,
   approve: CheckIcon,
+  auditLog: HistoryIcon,
   availability: DateRangeIcon,
   bookings: EventNoteIcon,
   browse: SearchIcon,

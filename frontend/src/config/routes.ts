@@ -43,6 +43,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   editItem: { manager: () => import('@/pages/manager/ItemEditor') },
 
   settings: { user: () => import('@/pages/shared/Settings') },
+  auditLog: { manager: () => import('@/pages/manager/AuditLog') },
   businessSettings: { manager: () => import('@/pages/manager/BusinessSettings') },
 
   clients: { manager: () => import('@/pages/manager/Clients') },

@@ -5,7 +5,9 @@ export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap
 
 export const ICONS: Record<IconName, GlyphName> = {
   add: 'plus',
+  apiKey: 'key-outline',
   approve: 'check',
+  auditLog: 'history',
   availability: 'chart-timeline',
   bookings: 'calendar-check-outline',
   browse: 'magnify',

@@ -1,3 +1,5 @@
+export * from './audit-changes'
+export * from './audit-content'
 export * from './endpoint'
 export * from './endpoints'
 export * from './errors'

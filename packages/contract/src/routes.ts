@@ -20,6 +20,7 @@ export const ROUTE_PATHS = {
   notifications: '/b/:businessId/notifications',
   uploads: '/b/:businessId/uploads',
   businessSettings: '/b/:businessId/business-settings',
+  auditLog: '/b/:businessId/business-settings/audit-log',
 
   bookings: '/b/:businessId/bookings',
   newBooking: '/b/:businessId/bookings/new',

@@ -1,9 +1,12 @@
+import type { AuditField } from './audit-fields'
+
 export const AUDIT_RECORD_TYPES = [
   'api_key',
   'booking',
   'business',
   'calendar_feed',
   'charge',
+  'credit_note',
   'document',
   'incident',
   'inspection',
@@ -54,4 +57,4 @@ export const AUDIT_ACTIONS = [
 export type AuditAction = (typeof AUDIT_ACTIONS)[number]
 
 /** The old and the new value of each changed field. */
-export type AuditChanges = Record<string, { from: unknown; to: unknown }>
+export type AuditChanges = Partial<Record<AuditField, { from: unknown; to: unknown }>>

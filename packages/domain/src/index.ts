@@ -1,5 +1,6 @@
 export * from './addons'
 export * from './audit'
+export * from './audit-fields'
 export * from './availability'
 export * from './billing'
 export * from './booking-edits'

@@ -15,6 +15,8 @@ import {
 import { useOpenInvites } from '@rentlark/app-core/invites'
 import type { ComponentType, ReactNode } from 'react'
 import { Icon, Page, RelatedList } from '@/components'
+import { AuditPanel } from '@/components/audit/HistorySection'
+import { ApiPanel, CalendarPanel } from '@/components/integrations/CredentialPanels'
 import { FormSection } from '@/components/settings/FormSection'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 
@@ -47,6 +49,9 @@ const PANELS: Record<SettingsSectionName, ComponentType> = {
   tax: TaxPanel,
   seasons: SeasonsPanel,
   team: TeamPanel,
+  calendar: CalendarPanel,
+  api: ApiPanel,
+  audit: AuditPanel,
 }
 
 const BusinessSettings = (): ReactNode => {

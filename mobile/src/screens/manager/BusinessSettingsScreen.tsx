@@ -60,7 +60,8 @@ const TeamScreen = (): ReactNode => {
   )
 }
 
-const SECTION_SCREENS: Record<SettingsSectionName, ComponentType> = {
+/** Null marks a section that only the web app has. */
+const SECTION_SCREENS: Record<SettingsSectionName, ComponentType | null> = {
   details: DetailsScreen,
   addon: AddonScreen,
   terms: TermsScreen,
@@ -68,24 +69,29 @@ const SECTION_SCREENS: Record<SettingsSectionName, ComponentType> = {
   tax: TaxScreen,
   seasons: SeasonsScreen,
   team: TeamScreen,
+  calendar: null,
+  api: null,
+  audit: null,
 }
 
 export const BusinessSettingsScreen = (): ReactNode => {
   const { title, sections, activeSection } = useSettingsSections()
   const { navigate } = useNavigation()
-  if (activeSection) {
-    const SectionScreen = SECTION_SCREENS[activeSection.name]
+  const SectionScreen = activeSection && SECTION_SCREENS[activeSection.name]
+  if (SectionScreen) {
     return <SectionScreen />
   }
   return (
     <Screen title={title}>
       <Section isFlush>
-        {sections.map(({ name, route, ...entry }, index) => (
-          <Fragment key={name}>
-            {index > 0 && <Divider />}
-            <MenuRow {...entry} onPress={() => navigate(route)} />
-          </Fragment>
-        ))}
+        {sections
+          .filter(({ name }) => SECTION_SCREENS[name])
+          .map(({ name, route, ...entry }, index) => (
+            <Fragment key={name}>
+              {index > 0 && <Divider />}
+              <MenuRow {...entry} onPress={() => navigate(route)} />
+            </Fragment>
+          ))}
       </Section>
     </Screen>
   )

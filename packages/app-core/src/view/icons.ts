@@ -1,7 +1,9 @@
 /** The icons that shared code can name. Each app maps them to its own icon set. */
 export type IconName =
   | 'add'
+  | 'apiKey'
   | 'approve'
+  | 'auditLog'
   | 'availability'
   | 'bookings'
   | 'browse'

@@ -64,4 +64,21 @@ export const businessSettings = {
     leaveMessage:
       'Ihr Zugang endet sofort, und Ihre offenen Einladungen werden widerrufen. Für eine Rückkehr brauchen Sie eine neue Einladung.',
   },
+  calendar: {
+    title: 'Kalender-Abos',
+    summary: 'Buchungen in Ihrer Kalender-App',
+    description:
+      'Sehen Sie Buchungen in Google Kalender, Outlook oder Apple Kalender. Ein Abo enthält künftige Buchungen und die der letzten {{dayCount}} Tage, höchstens die {{eventCount}} zeitlich nächsten.',
+  },
+  api: {
+    title: 'API-Schlüssel',
+    summary: 'Zugriff für Ihre Website und andere Programme',
+    description:
+      'Geben Sie Ihrer Website oder einem anderen Programm Zugriff auf diese Firma. Ein Schlüssel wird ungültig, wenn der Manager ausscheidet, der ihn erstellt hat.',
+  },
+  audit: {
+    title: 'Änderungsprotokoll',
+    summary: 'Wer wann was geändert hat',
+    description: 'Wer hat wann was geändert? Suchen Sie nach dem Namen oder der Nummer eines Eintrags.',
+  },
 }

@@ -1,4 +1,5 @@
 export { addons } from './addons'
+export { audit } from './audit'
 export { auth } from './auth'
 export { availability } from './availability'
 export { bookings } from './bookings'

@@ -7,8 +7,6 @@ export const integrations = {
   secretLost:
     'Die Verbindung wurde unterbrochen, daher kann {{name}} nicht angezeigt werden. Widerrufen Sie den Eintrag und erstellen Sie einen neuen.',
   keys: {
-    description:
-      'Geben Sie Ihrer Website oder einem anderen Programm Zugriff auf diese Firma. Ein Schlüssel wird ungültig, wenn der Manager ausscheidet, der ihn erstellt hat.',
     emptyHint: 'Noch hat kein Programm Zugriff.',
     create: 'Schlüssel erstellen',
     nameHint: 'Wofür der Schlüssel ist, etwa „Website“. Dieser Name erscheint im Änderungsprotokoll.',
@@ -27,12 +25,10 @@ export const integrations = {
     viewActivity: 'Änderungen ansehen',
   },
   feeds: {
-    description:
-      'Sehen Sie Buchungen in Google Kalender, Outlook oder Apple Kalender. Ein Abo enthält künftige Buchungen und die der letzten {{dayCount}} Tage, höchstens die {{eventCount}} zeitlich nächsten.',
-    emptyHint: 'Erstellen Sie ein Abo für alle Buchungen oder für einen Artikel.',
+    emptyHint: 'Erstellen Sie ein Abo für alle Buchungen oder für ein Mietobjekt.',
     create: 'Abo erstellen',
     nameHint: 'Der Name des Kalenders in Ihrer Kalender-App.',
-    itemHint: 'Leer lassen für die Buchungen aller Artikel.',
+    itemHint: 'Leer lassen für die Buchungen aller Mietobjekte.',
     allItems: 'Alle Buchungen',
     secretTitle: 'Fügen Sie {{name}} jetzt Ihrem Kalender hinzu',
     secretMessage:
@@ -48,6 +44,5 @@ export const integrations = {
     baseUrl: 'Adresse dieser Firma',
     openApi: 'OpenAPI-Dokument',
   },
-  copyNamed: 'Kopieren: {{label}}',
   event: { pickup: 'Abholung: {{date}}', return: 'Rückgabe: {{date}}' },
 }

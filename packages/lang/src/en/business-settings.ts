@@ -61,4 +61,21 @@ export const businessSettings = {
     leaveMessage:
       'You lose access at once, and the open invites that you sent are revoked. To return, you need a new invite.',
   },
+  calendar: {
+    title: 'Calendar feeds',
+    summary: 'Bookings in your calendar app',
+    description:
+      'See bookings in Google Calendar, Outlook or Apple Calendar. A feed holds upcoming bookings and those of the last {{dayCount}} days, up to the {{eventCount}} nearest to today.',
+  },
+  api: {
+    title: 'API keys',
+    summary: 'Access for your website and other programs',
+    description:
+      'Let your website or another program work with this business. A key stops working when the manager who created it leaves.',
+  },
+  audit: {
+    title: 'Audit log',
+    summary: 'Who changed what, and when',
+    description: 'Who changed what, and when. Search by the name or number of a record.',
+  },
 }

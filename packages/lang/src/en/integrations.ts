@@ -6,8 +6,6 @@ export const integrations = {
   revokeTitle: 'Revoke {{name}}?',
   secretLost: 'The connection was interrupted, so {{name}} cannot be shown. Revoke it and create another.',
   keys: {
-    description:
-      'Let your website or another program work with this business. A key stops working when the manager who created it leaves.',
     emptyHint: 'No program has access yet.',
     create: 'Create key',
     nameHint: 'What will use the key, such as “Website”. The audit log shows this name.',
@@ -26,8 +24,6 @@ export const integrations = {
     viewActivity: 'View its changes',
   },
   feeds: {
-    description:
-      'See bookings in Google Calendar, Outlook or Apple Calendar. A feed holds upcoming bookings and those of the last {{dayCount}} days, up to the {{eventCount}} nearest to today.',
     emptyHint: 'Create a feed of all bookings, or of one item.',
     create: 'Create feed',
     nameHint: 'The name of the calendar in your calendar app.',
@@ -47,6 +43,5 @@ export const integrations = {
     baseUrl: 'Address of this business',
     openApi: 'OpenAPI document',
   },
-  copyNamed: 'Copy: {{label}}',
   event: { pickup: 'Pickup: {{date}}', return: 'Return: {{date}}' },
 }

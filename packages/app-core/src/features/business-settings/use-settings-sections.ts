@@ -9,6 +9,9 @@ const SECTION_ICONS = {
   tax: 'tax',
   seasons: 'seasons',
   team: 'clients',
+  calendar: 'availability',
+  api: 'apiKey',
+  audit: 'auditLog',
 } satisfies Record<string, IconName>
 
 export type SettingsSectionName = keyof typeof SECTION_ICONS

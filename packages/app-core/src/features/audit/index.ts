@@ -1,0 +1,3 @@
+export * from './use-audit-entries'
+export * from './use-audit-log'
+export * from './use-record-history'
