@@ -4,6 +4,7 @@ import { Typography } from '@mui/material'
 import type { MembershipDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { ActionBar, Columns, DetailList, NoticeView, Page, QueryView, RelatedList, Section } from '@/components'
+import { HistorySection } from '@/components/audit/HistorySection'
 
 const TermsSection = ({ client }: { client: MembershipDetail }): ReactNode => {
   const { title, rows, actions, textQuery } = useAcceptedTerms(client)
@@ -48,6 +49,7 @@ const ClientDetail = ({ client }: { client: MembershipDetail }): ReactNode => {
         </Section>
         <TermsSection client={client} />
       </Columns>
+      <HistorySection recordId={client.id} />
     </Page>
   )
 }

@@ -15,6 +15,7 @@ import {
   Section,
   Stepper,
 } from '@/components'
+import { HistorySection } from '@/components/audit/HistorySection'
 import { NoticeList } from '@/components/bookings/NoticeList'
 import { PendingChangeSection } from '@/components/bookings/PendingChangeSection'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
@@ -28,6 +29,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
     <>
       <RelatedList list={incidents} />
       <RelatedList list={inspections} />
+      <HistorySection recordId={booking.id} />
     </>
   )
   const aside = (

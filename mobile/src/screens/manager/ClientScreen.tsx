@@ -16,6 +16,7 @@ import {
   Section,
   StatusChips,
 } from '../../components'
+import { HistorySection } from '../../components/audit/HistorySection'
 
 const styles = StyleSheet.create({ heading: { gap: 6 } })
 
@@ -63,6 +64,7 @@ const ClientDetail = ({ client }: { client: MembershipDetail }): ReactNode => {
         <RelatedList key={list.title} list={list} />
       ))}
       <TermsSection client={client} />
+      <HistorySection recordId={client.id} />
     </Screen>
   )
 }

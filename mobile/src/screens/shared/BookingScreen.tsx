@@ -15,6 +15,7 @@ import {
   Section,
   Stepper,
 } from '../../components'
+import { HistorySection } from '../../components/audit/HistorySection'
 import { NoticeList } from '../../components/bookings/NoticeList'
 import { PendingChangeSection } from '../../components/bookings/PendingChangeSection'
 
@@ -52,6 +53,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
       <RelatedList list={records.deposit} />
       <RelatedList list={records.incidents} />
       <RelatedList list={records.inspections} />
+      <HistorySection recordId={booking.id} />
       {cancelAction && <ActionButton action={cancelAction} />}
     </Screen>
   )
