@@ -3,13 +3,14 @@ import { createApp } from './app'
 import type { Config } from './config/settings'
 import type { Context } from './context'
 import { createPool, getDatabase } from './db/database'
-import { createJobQueue, startBoss } from './jobs/job-queue'
-import { startWorkers } from './jobs/workers'
+import { createBoss, createJobQueue } from './jobs/job-queue'
+import { startQueues, startWorkers } from './jobs/workers'
 import { createMailer } from './mail/mailer'
 import { createRateLimiter } from './middlewares/rate-limits'
 import type { CardProcessor } from './payment/card-processor'
 import { startHttpServer, type HttpServer } from './setup/http-server'
 import type { Logger } from './setup/logger'
+import { prepareMediaDirectory } from './setup/media-directory'
 import { migrateDatabase } from './setup/migrate'
 
 const MAIN_POOL_SIZE = 10
@@ -36,10 +37,10 @@ export const startServer = async (
   config: Config,
   { logger, getTime, cardProcessor, webApp }: Adapters,
 ): Promise<RunningServer> => {
-  await migrateDatabase(config.databaseUrl)
+  await prepareMediaDirectory(config.mediaDirectory)
   const mainPool = createPool(config.databaseUrl, MAIN_POOL_SIZE, logger)
   const auxiliaryPool = createPool(config.databaseUrl, AUXILIARY_POOL_SIZE, logger)
-  const boss = await startBoss(auxiliaryPool, logger)
+  const boss = createBoss(auxiliaryPool, logger)
   const mailer = createMailer(config)
   const dependencies = {
     config,
@@ -61,6 +62,7 @@ export const startServer = async (
   }
 
   try {
+    await migrateDatabase(config.databaseUrl, () => startQueues(boss))
     await startWorkers(boss, createContext)
     httpServer = await startHttpServer(createApp(createContext, webApp), config)
   } catch (error) {

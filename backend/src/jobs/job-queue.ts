@@ -29,11 +29,11 @@ export interface JobQueue {
 const wrapPool = (pool: pg.Pool): PgBoss.Db =>
   ({ executeSql: async (text, values) => (pool.ending ? undefined : pool.query(text, values)) }) as PgBoss.Db
 
-export const startBoss = (pool: pg.Pool, logger: Logger): Promise<PgBoss> => {
+export const createBoss = (pool: pg.Pool, logger: Logger): PgBoss => {
   // Maintenance returns the jobs of a replica that died to their queue.
   const boss = new PgBoss({ db: wrapPool(pool), maintenanceIntervalSeconds: 15 })
   boss.on('error', (error) => logger.warn('job queue failed', describeError(error)))
-  return boss.start()
+  return boss
 }
 
 export const createJobQueue = (boss: PgBoss): JobQueue => {

@@ -11,7 +11,18 @@ const SCHEDULED_WORK_OPTIONS = { pollingIntervalSeconds: 5 }
 
 type RunJob = (context: Context, payload: never) => Promise<void>
 
-/** Creates the queues, and runs their jobs until `boss` stops. */
+/** Starts `boss`, and creates its schema and queues. Two concurrent calls on a new database would deadlock. */
+export const startQueues = async (boss: PgBoss): Promise<void> => {
+  await boss.start()
+  for (const name of Object.keys(QUEUED_JOBS)) {
+    await boss.createQueue(name, { name, ...RETRY_OPTIONS, expireInSeconds: QUEUED_JOB_TIMEOUT_SECONDS })
+  }
+  for (const name of Object.keys(SCHEDULED_JOBS)) {
+    await boss.createQueue(name, { name, policy: 'short', retryLimit: 0 })
+  }
+}
+
+/** Runs the jobs of every queue until `boss` stops. */
 export const startWorkers = async (boss: PgBoss, createContext: () => Context): Promise<void> => {
   // pg-boss would fail a whole batch for one job. A finished job is deleted, because its payload can hold a code.
   const settleJob = async ({ id, name, data }: PgBoss.Job<never>, run: RunJob): Promise<void> => {
@@ -26,18 +37,16 @@ export const startWorkers = async (boss: PgBoss, createContext: () => Context): 
     await boss.deleteJob(name, id)
   }
 
-  const startQueue = async (queue: PgBoss.Queue, options: PgBoss.WorkOptions, run: RunJob): Promise<void> => {
-    await boss.createQueue(queue.name, queue)
-    await boss.work<never>(queue.name, options, (jobs) => Promise.all(jobs.map((job) => settleJob(job, run))))
-  }
+  const startWorker = (name: string, options: PgBoss.WorkOptions, run: RunJob): Promise<string> =>
+    boss.work<never>(name, options, (jobs) => Promise.all(jobs.map((job) => settleJob(job, run))))
 
   for (const [name, run] of Object.entries(QUEUED_JOBS)) {
-    await startQueue({ name, ...RETRY_OPTIONS, expireInSeconds: QUEUED_JOB_TIMEOUT_SECONDS }, QUEUED_WORK_OPTIONS, run)
+    await startWorker(name, QUEUED_WORK_OPTIONS, run)
   }
   for (const [name, { cron, run }] of Object.entries<ScheduledJob>(SCHEDULED_JOBS)) {
-    await startQueue({ name, policy: 'short', retryLimit: 0 }, SCHEDULED_WORK_OPTIONS, run)
     await boss.schedule(name, cron)
     // One run at start catches up after downtime.
     await boss.send(name, {})
+    await startWorker(name, SCHEDULED_WORK_OPTIONS, run)
   }
 }
