@@ -73,6 +73,8 @@ CREATE TABLE "booking_items" (
 	"price_override" bigint,
 	"seasons" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"deposit" bigint NOT NULL,
+	"daily_allowance" double precision,
+	"usage_price" bigint,
 	"tax_rate" numeric(8, 4) DEFAULT 0 NOT NULL,
 	"tax_name" text,
 	CONSTRAINT "booking_items_id_businessId_unique" UNIQUE("id","business_id"),
@@ -105,6 +107,8 @@ CREATE TABLE "bookings" (
 	"status" text DEFAULT 'requested' NOT NULL,
 	"pickup_date" date,
 	"return_date" date,
+	"last_inspection_date" date,
+	"reminded_inspection_date" date,
 	"pending_change" jsonb,
 	"change_rejection" jsonb,
 	"subtotal" bigint NOT NULL,
@@ -138,6 +142,7 @@ CREATE TABLE "businesses" (
 	"industry_addon" text NOT NULL,
 	"required_doc_types" text[] NOT NULL,
 	"checklist" text[] NOT NULL,
+	"inspection_interval_days" integer,
 	"email" text,
 	"phone" text,
 	"address" text DEFAULT '' NOT NULL,
@@ -386,6 +391,8 @@ CREATE TABLE "items" (
 	"flat_rate" bigint,
 	"tax_rate_id" uuid,
 	"deposit" bigint DEFAULT 0 NOT NULL,
+	"daily_allowance" double precision,
+	"usage_price" bigint,
 	"status" text DEFAULT 'available' NOT NULL,
 	"attrs" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"meter_read_at" timestamp(3) with time zone,
@@ -648,6 +655,7 @@ CREATE INDEX "bookings_business_id_end_date_number_index" ON "bookings" USING bt
 CREATE INDEX "bookings_business_id_subtotal_number_index" ON "bookings" USING btree ("business_id","subtotal","number");--> statement-breakpoint
 CREATE INDEX "bookings_pickup_index" ON "bookings" USING btree ("business_id","start_date","number") WHERE "bookings"."status" = 'confirmed';--> statement-breakpoint
 CREATE INDEX "bookings_return_index" ON "bookings" USING btree ("business_id","end_date","number") WHERE "bookings"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "bookings_inspection_index" ON "bookings" USING btree ("business_id",greatest(coalesce("pickup_date", "start_date"), "last_inspection_date")) WHERE "bookings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "bookings_pending_change_index" ON "bookings" USING btree ("business_id","number") WHERE "bookings"."pending_change" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_recurring_index" ON "bookings" USING btree (least("next_billing_date", "end_date")) WHERE "bookings"."status" in ('confirmed', 'active') and ("bookings"."auto_renew" or "bookings"."next_billing_date" < "bookings"."end_date" or "bookings"."next_billing_date" = "bookings"."start_date");--> statement-breakpoint
 CREATE INDEX "bookings_unbilled_index" ON "bookings" USING btree ("business_id","number","status","unbilled_from") WHERE "bookings"."unbilled_from" is not null;--> statement-breakpoint

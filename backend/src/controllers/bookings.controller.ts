@@ -28,6 +28,7 @@ import { resolveClientId, resolveSelection } from '../services/booking-sources.s
 import { insertBooking, notifyCounterparty, saveBooking, type BookingUpdate } from '../services/booking-writes.service'
 import { BOOKING_RECORD_COLUMNS, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
 import { assertClientEligible } from '../services/eligibility.service'
+import { matchInspectionState } from '../services/inspections.service'
 import { assertItemsBookable } from '../services/reservations.service'
 
 export const listBookings: Handler<'listBookings'> = async (context, { query }) => {
@@ -50,6 +51,7 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchPendingChange(query.hasPendingChange),
       matchFlag(matchUnbilledBookings(context.today), query.unbilled),
       matchFlag(HAS_DEPOSIT, query.depositHeld),
+      matchInspectionState(context, query.inspection),
       period.condition,
       matchSearch(bookings.searchText, query.search),
     ],

@@ -21,6 +21,7 @@ import {
 } from '../services/billing.service'
 import { matchDueBookings, matchPendingChange } from '../services/booking-conditions.service'
 import { countDueRequirements } from '../services/item-requirements.service'
+import { matchInspectionState } from '../services/inspections.service'
 
 type ScopedTable = PgTable & { businessId: PgColumn }
 type Conditions = (SQL | undefined)[]
@@ -49,6 +50,7 @@ export const getDashboard: Handler<'getDashboard'> = async (context) => {
         unsettledDepositCount: countRows(bookings, HAS_DEPOSIT, IS_FINISHED),
         refundDueCount: countRows(invoices, HAS_REFUND_DUE),
         dueRequirementCount: countDueRequirements(context),
+        overdueInspectionCount: countRows(bookings, matchInspectionState(context, 'overdue')),
         hasItem: hasRows(items),
         hasClient: hasRows(memberships, isClient),
         hasInvite: hasRows(invites, eq(invites.role, 'client')),

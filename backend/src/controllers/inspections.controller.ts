@@ -1,6 +1,6 @@
 import type { Inspection } from '@rentlark/contract'
 import { applyMeterReading, getMeterValue } from '@rentlark/domain'
-import { and, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
@@ -12,18 +12,12 @@ import type { Handler } from '../routes/handler'
 import { recordAuditEvent } from '../services/audit.service'
 import {
   describeReport,
-  listReportJoins,
   matchReportFilters,
   registerReport,
-  REPORT_NAME_COLUMNS,
   resolveReportSubject,
 } from '../services/booking-reports.service'
-
-const INSPECTION_SOURCE = {
-  table: inspections,
-  columns: { ...getTableColumns(inspections), ...REPORT_NAME_COLUMNS },
-  joins: listReportJoins(inspections),
-}
+import { INSPECTION_SOURCE, restartInspectionInterval } from '../services/inspections.service'
+import { enqueueNotification } from '../services/notifications.service'
 
 const loadInspection = async (context: MemberContext, inspectionId: string): Promise<Inspection> =>
   requireRow(
@@ -58,6 +52,7 @@ export const listInspections: Handler<'listInspections'> = (context, { query }) 
       ...matchReportFilters(context, inspections, query),
       matchFilter(inspections.kind, query.kind),
       matchFilter(inspections.hasIssue, query.hasIssue),
+      query.hasReading === undefined ? undefined : (query.hasReading ? isNotNull : isNull)(inspections.reading),
       query.reviewed === undefined ? undefined : (query.reviewed ? isNotNull : isNull)(inspections.reviewedAt),
       query.search ? and(matchScope(context, bookings), matchSearch(bookings.searchText, query.search)) : undefined,
     ],
@@ -69,6 +64,8 @@ export const createInspection: Handler<'createInspection'> = async (context, { b
   const { db, membership, now } = context
   const subject = await resolveReportSubject(context, body)
   const fields = { ...body, ...subject, reading: body.reading ?? null, at: body.at ?? now }
+  // Mutations lock a booking before its items.
+  await restartInspectionInterval(context, body.bookingId, fields.at)
   const previousReading = await updateMeter(context, fields)
   const reviewedAt = membership.role === 'manager' ? now : null
   const row = getSingleRow(
@@ -79,6 +76,15 @@ export const createInspection: Handler<'createInspection'> = async (context, { b
   )
   const inspection = { ...subject, ...row }
   await registerReport(context, 'inspection', inspection)
+  if (inspection.hasIssue) {
+    const { bookingNumber, clientName, itemName } = subject
+    await enqueueNotification(context, {
+      recipient: 'managers',
+      type: 'inspection_issue',
+      recordId: inspection.id,
+      params: { bookingNumber, clientName, itemName: itemName ?? undefined },
+    })
+  }
   return inspection
 }
 

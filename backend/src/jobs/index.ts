@@ -5,6 +5,7 @@ import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
 import { deleteExpiredRequests } from './expired-requests.job'
 import { sendExpiryReminders } from './expiry-reminders.job'
+import { sendInspectionReminders } from './inspection-reminders.job'
 import type { JobPayloads } from './job-queue'
 import { sendMail } from './mail.job'
 import { deleteExpiredMedia, deleteMediaFiles } from './media.job'
@@ -36,6 +37,7 @@ export const SCHEDULED_JOBS = {
   deleteExpiredReservations: { cron: '50 3 * * *', run: deleteExpiredReservations },
   markRenewedDocuments: { cron: '20 3 * * *', run: markRenewedDocuments },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
+  sendInspectionReminders: { cron: '5 * * * *', run: sendInspectionReminders },
   reconcileCheckouts: { cron: '* * * * *', run: reconcileCheckouts },
   reconcileRefunds: { cron: '*/5 * * * *', run: reconcileRefunds },
   sendOverdueReminders: { cron: '25 * * * *', run: sendOverdueReminders },

@@ -5,6 +5,7 @@ import {
   boolean,
   check,
   date,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -47,6 +48,9 @@ export const bookings = pgTable(
     status: text().$type<BookingStatus>().notNull().default('requested'),
     pickupDate: date(),
     returnDate: date(),
+    lastInspectionDate: date(),
+    /** The due date of the regular inspection that the client was last reminded of. */
+    remindedInspectionDate: date(),
     pendingChange: jsonb().$type<PendingChange>(),
     changeRejection: jsonb().$type<BookingDetail['changeRejection']>(),
     subtotal: amount().notNull(),
@@ -87,6 +91,9 @@ export const bookings = pgTable(
     index('bookings_return_index')
       .on(table.businessId, table.end, table.number)
       .where(sql`${table.status} = 'active'`),
+    index('bookings_inspection_index')
+      .on(table.businessId, sql`greatest(coalesce(${table.pickupDate}, ${table.start}), ${table.lastInspectionDate})`)
+      .where(sql`${table.status} = 'active'`),
     index('bookings_pending_change_index').on(table.businessId, table.number).where(isNotNull(table.pendingChange)),
     index('bookings_recurring_index').on(selectRecurringWorkDate(table)).where(matchRecurringWork(table)),
     index('bookings_unbilled_index')
@@ -120,6 +127,8 @@ export const bookingItems = pgTable(
     priceOverride: amount(),
     seasons: jsonb().$type<SeasonTerms[]>().notNull().default([]),
     deposit: amount().notNull(),
+    dailyAllowance: doublePrecision(),
+    usagePrice: amount(),
     ...lineTaxColumns,
   },
   (table) => [

@@ -29,6 +29,7 @@ export const businesses = pgTable(
     industryAddon: text().$type<AddonName>().notNull(),
     requiredDocTypes: text().array().notNull(),
     checklist: text().array().notNull(),
+    inspectionIntervalDays: integer(),
     email: text(),
     phone: text(),
     address: text().notNull().default(''),

@@ -1,6 +1,17 @@
 import type { ItemStatus } from '@rentlark/domain'
 import { isNull, sql } from 'drizzle-orm'
-import { check, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
 import { taxRates } from './businesses.model'
 import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
@@ -24,6 +35,8 @@ export const items = pgTable(
     ...itemRateColumns,
     taxRateId: uuid(),
     deposit: amount().notNull().default(0),
+    dailyAllowance: doublePrecision(),
+    usagePrice: amount(),
     status: text().$type<ItemStatus>().notNull().default('available'),
     attrs: jsonb().$type<Record<string, string>>().notNull().default({}),
     /** When the meter value in `attrs` was read. An older reading never overwrites it. */

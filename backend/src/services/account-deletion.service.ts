@@ -3,6 +3,7 @@ import { auditEvents } from '../models/audit.model'
 import { bookings } from '../models/bookings.model'
 import { documents } from '../models/documents.model'
 import { incidents } from '../models/incidents.model'
+import { inspections } from '../models/inspections.model'
 import { invites } from '../models/invites.model'
 import { invoices } from '../models/invoices.model'
 import { notifications } from '../models/notifications.model'
@@ -62,7 +63,7 @@ const eraseNotifications = async (
   name: string,
 ): Promise<void> => {
   const isInBusiness = eq(notifications.businessId, business.id)
-  const recordConditions = [bookings, invoices, incidents].map((table) =>
+  const recordConditions = [bookings, invoices, incidents, inspections].map((table) =>
     inArray(notifications.recordId, db.select({ id: table.id }).from(table).where(eq(table.clientId, membership.id))),
   )
   await db

@@ -101,6 +101,7 @@ export const insertBooking = async (
     | 'number'
     | 'pickupDate'
     | 'returnDate'
+    | 'lastInspectionDate'
     | 'pendingChange'
     | 'changeRejection'
     | 'charges'
@@ -113,6 +114,7 @@ export const insertBooking = async (
     ...fields,
     pickupDate: null,
     returnDate: null,
+    lastInspectionDate: null,
     pendingChange: null,
     changeRejection: null,
     charges: [],

@@ -1,5 +1,5 @@
 import type { Booking, BookingItem } from '@rentlark/contract'
-import { isBookingOverdue } from '@rentlark/domain'
+import { getInspectionDueDate, isBookingOverdue } from '@rentlark/domain'
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
@@ -25,7 +25,7 @@ export type BookingServiceLine = Omit<BookingServiceRow, ParentColumn>
 export type BookingChargeLine = Omit<BookingChargeRow, ParentColumn>
 
 /** A booking row with its client's name, and its items, services and charges in order. */
-export interface BookingRecord extends Omit<BookingRow, 'searchText' | 'unbilledFrom'> {
+export interface BookingRecord extends Omit<BookingRow, 'searchText' | 'remindedInspectionDate' | 'unbilledFrom'> {
   clientName: string
   items: BookingItemLine[]
   services: BookingServiceLine[]
@@ -41,7 +41,12 @@ const selectLines = <Line>(
   return sql`(select coalesce(${lines}, '[]') from ${table} where ${eq(bookingId, bookings.id)})`
 }
 
-const { searchText: _searchText, unbilledFrom: _unbilledFrom, ...storedColumns } = getTableColumns(bookings)
+const {
+  searchText: _searchText,
+  remindedInspectionDate: _remindedInspectionDate,
+  unbilledFrom: _unbilledFrom,
+  ...storedColumns
+} = getTableColumns(bookings)
 
 /** Selects a `BookingRecord` from `bookings` with no join. */
 export const BOOKING_RECORD_COLUMNS = {
@@ -88,7 +93,13 @@ export const lockBooking = async (context: BusinessContext, bookingId: string): 
 }
 
 /** Adds the fields of the API's Booking that are computed when read. */
-export const presentBooking = ({ today }: BusinessContext, booking: BookingRecord): Booking => {
+export const presentBooking = ({ business, today }: BusinessContext, booking: BookingRecord): Booking => {
   const { itemId, name: itemName } = getSingleRow(booking.items)
-  return { ...booking, itemId, itemName, isOverdue: isBookingOverdue(booking, today) }
+  return {
+    ...booking,
+    itemId,
+    itemName,
+    isOverdue: isBookingOverdue(booking, today),
+    inspectionDueDate: getInspectionDueDate(booking, business.inspectionIntervalDays),
+  }
 }

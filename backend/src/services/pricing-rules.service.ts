@@ -19,6 +19,8 @@ export const ITEM_PRICE_COLUMNS = {
   monthlyRate: items.monthlyRate,
   flatRate: items.flatRate,
   deposit: items.deposit,
+  dailyAllowance: items.dailyAllowance,
+  usagePrice: items.usagePrice,
   taxRateId: items.taxRateId,
 }
 

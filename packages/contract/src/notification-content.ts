@@ -24,9 +24,11 @@ const ROUTE_BUILDERS: Record<Topic, (recordId: string, role: Role) => Route> = {
   credit: (invoiceId) => ({ name: 'invoice', invoiceId }),
   document: (documentId) => ({ name: 'document', documentId }),
   incident: (incidentId) => ({ name: 'incident', incidentId }),
+  inspection: (inspectionId) => ({ name: 'inspection', inspectionId }),
   invoice: (invoiceId) => ({ name: 'invoice', invoiceId }),
   onboarding: (clientId, role) => (role === 'manager' ? { name: 'client', clientId } : { name: 'onboarding' }),
   payment: (invoiceId) => ({ name: 'invoice', invoiceId }),
+  reminder: (bookingId) => ({ name: 'newInspection', query: { bookingId } }),
 }
 
 export const describeNotification = (

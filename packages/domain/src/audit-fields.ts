@@ -119,6 +119,7 @@ export const AUDIT_FIELDS = {
     'invoiceId',
     'invoiceNumber',
     'joinedAt',
+    'lastInspectionDate',
     'meterReadAt',
     'nextBillingDate',
     'paymentId',

@@ -22,6 +22,7 @@ import {
   optionalAmountSchema,
   priceSummaryShape,
   seasonTermsSchema,
+  usageTermsShape,
 } from './prices'
 
 /** Name, rates, seasons, tax and deposit are those of the time when the item was added. */
@@ -38,6 +39,7 @@ const bookingItemSchema = z.object({
   seasons: z.array(seasonTermsSchema),
   ...lineTaxShape,
   deposit: z.number(),
+  ...usageTermsShape,
 })
 
 export type BookingItem = z.output<typeof bookingItemSchema>
@@ -86,6 +88,8 @@ export const bookingSchema = z.object({
   isOverdue: z.boolean(),
   pickupDate: z.string().nullable(),
   returnDate: z.string().nullable(),
+  /** The date of an active booking's next regular inspection. */
+  inspectionDueDate: z.string().nullable(),
   pendingChange: pendingChangeSchema.nullable(),
   /** The rental price after seasons and the discount. Charges and the deposit are outside it. */
   subtotal: z.number(),
@@ -202,6 +206,8 @@ const bookingQuerySchema = listQuerySchema.extend({
   /** Confirmed bookings that start, or active bookings that end, today or earlier. */
   due: z.enum(['pickup', 'return']).optional(),
   hasPendingChange: flagSchema,
+  /** Active bookings whose regular inspection is due today or earlier, or was due before today. */
+  inspection: z.enum(['due', 'overdue']).optional(),
   /** Bookings, other than requests, that need an invoice or a credit note. */
   unbilled: flagSchema,
   depositHeld: flagSchema,

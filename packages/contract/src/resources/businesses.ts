@@ -1,4 +1,4 @@
-import { ADDON_NAMES, CURRENCY_CODES, getDocumentTypeKey } from '@rentlark/domain'
+import { ADDON_NAMES, CURRENCY_CODES, getDocumentTypeKey, MAX_INSPECTION_INTERVAL_DAYS } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
@@ -27,6 +27,8 @@ export const businessSchema = z.object({
   requiredDocTypes: z.array(z.string()),
   /** Each entry is a key of an add-on's checklist, or text that the business entered. */
   checklist: z.array(z.string()),
+  /** The days between a client's regular inspections. Null asks for none. */
+  inspectionIntervalDays: z.number().nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string(),
@@ -71,6 +73,7 @@ export const businessUpdateSchema = businessInputSchema
   .extend({
     requiredDocTypes: z.array(documentTypeSchema).max(20).check(createUniqueCheck(getDocumentTypeKey)),
     checklist: z.array(checklistLabelSchema).min(1).max(MAX_CHECKLIST_LENGTH).check(createUniqueCheck()),
+    inspectionIntervalDays: z.int().min(1).max(MAX_INSPECTION_INTERVAL_DAYS).nullable(),
     email: createClearableSchema(emailSchema),
     phone: createClearableSchema(phoneSchema),
     address: createTextSchema(0, 500),

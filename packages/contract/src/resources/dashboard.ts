@@ -21,6 +21,8 @@ export const dashboardSchema = z.object({
   submittedOnboardingCount: z.number(),
   /** `payments?status=pending&method=transfer` */
   pendingTransferCount: z.number(),
+  /** `bookings?inspection=overdue` */
+  overdueInspectionCount: z.number(),
   /** `bookings?unbilled=true&status=completed,cancelled` */
   unbilledBookingCount: z.number(),
   /** `bookings?depositHeld=true&status=completed,cancelled` */

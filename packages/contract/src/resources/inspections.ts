@@ -9,6 +9,8 @@ export const MAX_CHECKLIST_LENGTH = 100
 
 export const checklistLabelSchema = createTextSchema(1, 120)
 
+export const readingSchema = z.number().min(0).max(LIMITS.reading)
+
 export const inspectionSchema = bookingReportSchema.extend({
   kind: z.enum(INSPECTION_KINDS),
   checklist: z.array(z.object({ label: z.string(), result: z.enum(CHECKLIST_RESULTS) })),
@@ -29,7 +31,7 @@ export const inspectionInputSchema = bookingReportInputSchema.extend({
     .array(z.object({ label: checklistLabelSchema, result: z.enum(CHECKLIST_RESULTS) }))
     .max(MAX_CHECKLIST_LENGTH),
   /** Updates the item's meter, unless the meter has a value that is newer than `at`. */
-  reading: z.number().min(0).max(LIMITS.reading).nullish(),
+  reading: readingSchema.nullish(),
   notes: notesSchema.optional(),
   at: instantSchema.optional(),
 })
@@ -37,6 +39,7 @@ export const inspectionInputSchema = bookingReportInputSchema.extend({
 const inspectionQuerySchema = bookingReportQuerySchema.extend({
   kind: createFilterSchema(INSPECTION_KINDS),
   hasIssue: flagSchema,
+  hasReading: flagSchema,
   reviewed: flagSchema,
   sort: createSortSchema(['at'], '-at'),
 })

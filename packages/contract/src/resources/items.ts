@@ -12,7 +12,8 @@ import {
   quantitySchema,
 } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, listQuerySchema } from '../lists'
-import { itemRatesShape, optionalAmountSchema, taxRateIdSchema } from './prices'
+import { readingSchema } from './inspections'
+import { itemRatesShape, optionalAmountSchema, taxRateIdSchema, usageTermsShape } from './prices'
 
 const MAX_ATTRIBUTE_COUNT = 50
 
@@ -28,6 +29,7 @@ export const itemSchema = z.object({
   /** Null selects the business's default rate. */
   taxRateId: z.string().nullable(),
   deposit: z.number(),
+  ...usageTermsShape,
   status: z.enum(ITEM_STATUSES),
   attrs: z.record(z.string(), z.string()),
   stockQuantity: z.number(),
@@ -51,6 +53,8 @@ export const itemInputSchema = z.object({
   flatRate: optionalAmountSchema,
   taxRateId: taxRateIdSchema,
   deposit: amountSchema.optional(),
+  dailyAllowance: readingSchema.nullish(),
+  usagePrice: optionalAmountSchema,
   status: z.enum(ITEM_STATUSES).optional(),
   /** An update merges these into the stored attributes; an empty value removes its key. */
   attrs: z

@@ -10,6 +10,7 @@ export const NOTIFICATION_TYPES = [
   'booking_confirmed',
   'booking_changed',
   'booking_cancelled',
+  'booking_signed',
   'booking_renewal_conflict',
   'booking_renewal_ineligible',
   'booking_renewal_limit',
@@ -35,6 +36,8 @@ export const NOTIFICATION_TYPES = [
   'incident_reported',
   'incident_replied',
   'incident_closed',
+  'inspection_issue',
+  'reminder_inspection',
 ] as const
 
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number]
@@ -45,6 +48,7 @@ export const notificationParamsSchema = z
     clientName: z.string(),
     itemName: z.string(),
     bookingNumber: z.number(),
+    agreementId: z.string(),
     start: z.string(),
     end: z.string(),
     documentType: z.string(),

@@ -37,6 +37,13 @@ export const itemRatesShape = {
   flatRate: z.number().nullable(),
 }
 
+export const usageTermsShape = {
+  /** The meter use that one rental day includes. */
+  dailyAllowance: z.number().nullable(),
+  /** The price of each meter unit above the allowance. Null makes all use free. */
+  usagePrice: z.number().nullable(),
+}
+
 export const lineTaxShape = {
   /** A percentage, such as 8.875. */
   taxRate: z.number(),

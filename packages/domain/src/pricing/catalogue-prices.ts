@@ -1,3 +1,4 @@
+import type { UsageTerms } from '../return-charges'
 import type { ItemLine, ItemRates, LineTax, SeasonTerms } from './terms'
 
 export interface NamedTaxRate {
@@ -22,7 +23,7 @@ export interface PricingRules extends TaxRules {
   seasons: SeasonRule[]
 }
 
-export interface CatalogueItem extends ItemRates {
+export interface CatalogueItem extends ItemRates, Partial<UsageTerms> {
   category: string
   deposit: number
   taxRateId: string | null
@@ -41,14 +42,26 @@ export const listCategorySeasons = (seasons: SeasonRule[], itemCategory: string)
 
 /** Returns the prices that a booking stores when `item` is added to it. */
 export const copyItemPrices = (
-  { dailyRate, weeklyRate, monthlyRate, flatRate, deposit, category, taxRateId }: CatalogueItem,
+  {
+    dailyRate,
+    weeklyRate,
+    monthlyRate,
+    flatRate,
+    deposit,
+    dailyAllowance = null,
+    usagePrice = null,
+    category,
+    taxRateId,
+  }: CatalogueItem,
   rules: PricingRules,
-): Omit<ItemLine, 'id' | 'itemId' | 'name' | 'qty'> => ({
+): Omit<ItemLine, 'id' | 'itemId' | 'name' | 'qty'> & UsageTerms => ({
   dailyRate,
   weeklyRate,
   monthlyRate,
   flatRate,
   deposit,
+  dailyAllowance,
+  usagePrice,
   priceOverride: null,
   seasons: listCategorySeasons(rules.seasons, category),
   ...resolveLineTax(rules, taxRateId),

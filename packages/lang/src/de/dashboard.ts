@@ -11,6 +11,7 @@ export const dashboard = {
     submittedOnboardingCount: 'Kunden zur Freigabe',
     dueRequirementCount: 'Nachweise und Wartung fällig',
     pendingTransferCount: 'Gemeldete Überweisungen',
+    overdueInspectionCount: 'Überfällige Inspektionen',
     unbilledBookingCount: 'Beendet, nicht abgerechnet',
     unsettledDepositCount: 'Abzurechnende Kautionen',
     refundDueCount: 'Offene Erstattungen',

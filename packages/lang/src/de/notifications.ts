@@ -17,9 +17,11 @@ export const notifications = {
     credit: 'Gutschrift öffnen',
     document: 'Dokument öffnen',
     incident: 'Meldung öffnen',
+    inspection: 'Inspektion öffnen',
     invoice: 'Rechnung öffnen',
     onboarding: 'Registrierung öffnen',
     payment: 'Rechnung öffnen',
+    reminder: 'Jetzt prüfen',
   },
   types: {
     booking_requested: {
@@ -49,6 +51,10 @@ export const notifications = {
       title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',
       message:
         'Die Buchung hat die Höchstdauer von 10 Jahren oder den Höchstbetrag erreicht. Legen Sie eine neue Buchung an.',
+    },
+    booking_signed: {
+      title: 'Mietvertrag zu Buchung #{{bookingNumber}}',
+      message: 'Ihr unterschriebener Mietvertrag ist angehängt. Bitte bewahren Sie ihn auf.',
     },
     change_requested: {
       title: 'Änderung zu Buchung #{{bookingNumber}} angefragt',
@@ -123,6 +129,15 @@ export const notifications = {
     payment_reversed: {
       title: 'Zahlung zu Rechnung {{invoiceNumber}} storniert',
       message: 'Diese Zahlung zählt nicht mehr zu Ihrer Rechnung. Die Quittung dazu ist ungültig.',
+    },
+    inspection_issue: {
+      title: 'Mangel bei Inspektion festgestellt',
+      message: 'Mindestens ein Prüfpunkt dieser Inspektion ist als Mangel markiert.',
+    },
+    reminder_inspection: {
+      title: 'Inspektion für Buchung #{{bookingNumber}} fällig',
+      message:
+        'Die Routineinspektion Ihres Mietobjekts steht an. Bitte gehen Sie die Checkliste durch und senden Sie Ihren Bericht.',
     },
     incident_reported: { title: 'Vorfall gemeldet', message: 'Ein Schaden oder Unfall wurde gemeldet.' },
     incident_replied: { title: 'Antwort auf Ihre Meldung', message: 'Zu Ihrer Meldung gibt es eine Antwort.' },

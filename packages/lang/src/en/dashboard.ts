@@ -11,6 +11,7 @@ export const dashboard = {
     submittedOnboardingCount: 'Clients to approve',
     dueRequirementCount: 'Certificates and service due',
     pendingTransferCount: 'Transfers to check',
+    overdueInspectionCount: 'Overdue inspections',
     unbilledBookingCount: 'Finished bookings to bill',
     unsettledDepositCount: 'Deposits to settle',
     refundDueCount: 'Refunds due',

@@ -16,9 +16,11 @@ export const notifications = {
     credit: 'Open credit note',
     document: 'Open document',
     incident: 'Open report',
+    inspection: 'Open inspection',
     invoice: 'Open invoice',
     onboarding: 'Open onboarding',
     payment: 'Open invoice',
+    reminder: 'Inspect now',
   },
   types: {
     booking_requested: {
@@ -46,6 +48,10 @@ export const notifications = {
     booking_renewal_limit: {
       title: 'Booking #{{bookingNumber}} could not be renewed',
       message: 'The booking has reached the limit of 10 years, or the highest total. Add a new booking to carry on.',
+    },
+    booking_signed: {
+      title: 'Rental agreement for booking #{{bookingNumber}}',
+      message: 'Your signed rental agreement is attached. Please keep it for your records.',
     },
     change_requested: {
       title: 'Change requested for booking #{{bookingNumber}}',
@@ -113,6 +119,15 @@ export const notifications = {
     payment_reversed: {
       title: 'Payment for invoice {{invoiceNumber}} reversed',
       message: 'This payment has been taken off your invoice, and its receipt no longer applies.',
+    },
+    inspection_issue: {
+      title: 'Inspection found an issue',
+      message: 'At least one checklist row of this inspection is marked as an issue.',
+    },
+    reminder_inspection: {
+      title: 'Inspection due for booking #{{bookingNumber}}',
+      message:
+        'It is time for the regular inspection of your rental. Please go through the checklist and send your report.',
     },
     incident_reported: { title: 'Incident reported', message: 'Damage or an accident has been reported.' },
     incident_replied: { title: 'Reply to your incident report', message: 'There is a reply to your report.' },

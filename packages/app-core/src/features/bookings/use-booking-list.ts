@@ -18,7 +18,7 @@ type BookingFilter = ListDefinition<'listBookings'>['filters'][number]
 
 export const useBookingList = (): ListModel<Booking> => {
   const { t } = useTranslation()
-  const { isManager, membership, formatter } = useBusiness()
+  const { business, isManager, membership, formatter } = useBusiness()
   const { describeItems, describeLength, listBadges, getSummary, getCreateAction } = useBookingPresenter()
   const itemSource = useItemSource()
   const amountField = useNavigation().query.depositHeld ? 'depositBalance' : 'subtotal'
@@ -44,6 +44,12 @@ export const useBookingList = (): ListModel<Booking> => {
       isManager && { name: 'hasPendingChange', type: 'flag', label: t('bookings.changeRequested') },
       isManager && { name: 'unbilled', type: 'flag', label: t('invoices.unbilled') },
       isManager && { name: 'depositHeld', type: 'flag', label: t('deposits.held') },
+      business.inspectionIntervalDays !== null && {
+        name: 'inspection',
+        type: 'single',
+        label: t('handovers.schedule.filter'),
+        options: (['due', 'overdue'] as const).map((value) => ({ value, label: t(`handovers.schedule.${value}`) })),
+      },
       isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
       { name: 'itemId', type: 'picker', label: t('common.item'), source: itemSource },
       { name: 'from', type: 'date', label: t('bookings.filters.from') },

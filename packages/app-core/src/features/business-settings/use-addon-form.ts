@@ -8,10 +8,12 @@ import { useSectionForm } from './use-section-form'
 /** The add-on with its required documents and checklist. Choosing another add-on previews its defaults in both lists. */
 export const useAddonForm = (): FormModel => {
   const { t, translateValue } = useTranslation()
-  const { industryAddon, requiredDocTypes, checklist } = useBusiness().business
+  const { business, formatter } = useBusiness()
+  const { industryAddon, requiredDocTypes, checklist } = business
+  const inspectionIntervalDays = formatter.formatNumberInput(business.inspectionIntervalDays)
 
-  const form = useSectionForm<AddonSettings>('addon', {
-    initialValues: { industryAddon, requiredDocTypes, checklist },
+  const form = useSectionForm<AddonSettings & { inspectionIntervalDays: string }>('addon', {
+    initialValues: { industryAddon, requiredDocTypes, checklist, inspectionIntervalDays },
     fields: (values) => ({
       industryAddon: {
         type: 'select',
@@ -34,6 +36,16 @@ export const useAddonForm = (): FormModel => {
           label: translateValue('addons.checklist', value),
         })),
       },
+      inspectionIntervalDays: {
+        type: 'integer',
+        label: t('handovers.schedule.interval'),
+        hint: t('handovers.schedule.intervalHint'),
+        isOptional: true,
+      },
+    }),
+    toInput: (values, { parseNumber }) => ({
+      ...values,
+      inspectionIntervalDays: parseNumber(values.inspectionIntervalDays) ?? null,
     }),
   })
 

@@ -74,6 +74,7 @@ const REVIEW_COUNTS: CountSpec[] = [
   ],
   ['refundDueCount', 'refund', 'warning', { name: 'invoices', query: { refundDue: 'true' } }],
   ['dueRequirementCount', 'compliance', 'warning', { name: 'compliance', query: { view: 'items' } }],
+  ['overdueInspectionCount', 'inspections', 'warning', { name: 'bookings', query: { inspection: 'overdue' } }],
 ]
 
 const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [
