@@ -12,4 +12,11 @@ CREATE FUNCTION build_search_pattern(search text) RETURNS text LANGUAGE sql IMMU
 RETURN '%' || regexp_replace(normalize_search_text(search), '[\\%_]', '\\\&', 'g') || '%';--> statement-breakpoint
 
 CREATE FUNCTION join_json_values(object jsonb) RETURNS text LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN (SELECT string_agg(value, chr(31)) FROM jsonb_each_text(object));
+RETURN (SELECT string_agg(value, chr(31)) FROM jsonb_each_text(object));--> statement-breakpoint
+
+-- Returns a registration, serial number or code without its spaces and hyphens, or null for other text.
+CREATE FUNCTION compact_identifier(value text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN value ~ '[0-9]' AND value !~ '[a-z]{5}' THEN nullif(translate(value, ' -', ''), value) END;--> statement-breakpoint
+
+CREATE FUNCTION join_compact_identifiers(object jsonb) RETURNS text LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN (SELECT string_agg(compact_identifier(value), chr(31)) FROM jsonb_each_text(object));

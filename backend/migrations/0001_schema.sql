@@ -350,7 +350,7 @@ CREATE TABLE "invoices" (
 	"buyer" jsonb NOT NULL,
 	"rental_period" jsonb NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(number, '') || chr(31) || coalesce(client_name, ''))) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(number, '') || chr(31) || coalesce(translate(regexp_replace(number, '(?<![0-9])0+(?=[0-9]+$)', ''), ' -', ''), '') || chr(31) || coalesce(client_name, ''))) STORED NOT NULL,
 	CONSTRAINT "invoices_id_businessId_unique" UNIQUE("id","business_id"),
 	CONSTRAINT "invoices_number_unique" UNIQUE("business_id","number"),
 	CONSTRAINT "invoices_number_check" CHECK (("invoices"."status" = 'draft') = ("invoices"."number" is null)),
@@ -400,7 +400,7 @@ CREATE TABLE "items" (
 	"buffer_days" integer DEFAULT 0 NOT NULL,
 	"image_keys" uuid[] DEFAULT '{}' NOT NULL,
 	"archived_at" timestamp(3) with time zone,
-	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(category, '') || chr(31) || coalesce(code, '') || chr(31) || coalesce(join_json_values(attrs), ''))) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(name, '') || chr(31) || coalesce(category, '') || chr(31) || coalesce(code, '') || chr(31) || coalesce(join_json_values(attrs), '') || chr(31) || coalesce(compact_identifier(code), '') || chr(31) || coalesce(join_compact_identifiers(attrs), ''))) STORED NOT NULL,
 	CONSTRAINT "items_id_businessId_unique" UNIQUE("id","business_id"),
 	CONSTRAINT "items_amounts_check" CHECK (least("items"."daily_rate", "items"."weekly_rate", "items"."monthly_rate", "items"."flat_rate", "items"."deposit") >= 0)
 );

@@ -10,8 +10,9 @@ import {
 } from '@rentlark/domain'
 import { and, eq, gte, isNull, lt, ne, or, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
+import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
 import { bookingItems, bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
@@ -86,7 +87,7 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
     isNull(items.archivedAt),
     query.itemId ? eq(items.id, query.itemId) : ne(items.status, 'retired'),
     matchFilter(items.category, query.category),
-    matchSearch(items.searchText, query.search),
+    matchIdentifierSearch(items.searchText, query.search),
   )
   const page = await fetchPage(db, query, {
     table: items,

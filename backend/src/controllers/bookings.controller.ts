@@ -9,8 +9,9 @@ import {
 } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchFilter, matchFlag, matchScope, matchSearch } from '../db/conditions'
+import { matchFilter, matchFlag, matchScope } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { createFieldError } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { depositTransactions } from '../models/deposits.model'
@@ -53,7 +54,7 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchFlag(HAS_DEPOSIT, query.depositHeld),
       matchInspectionState(context, query.inspection),
       period.condition,
-      matchSearch(bookings.searchText, query.search),
+      matchIdentifierSearch(bookings.searchText, query.search),
     ],
     order: period.order,
   })

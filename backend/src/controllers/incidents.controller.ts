@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { incidents } from '../models/incidents.model'
@@ -43,7 +44,7 @@ const matchIncidentSearch = (context: MemberContext, search: string): SQL =>
           .select({ id: incidents.id })
           .from(incidents)
           .innerJoin(bookings, eq(bookings.id, incidents.bookingId))
-          .where(and(matchScope(context, bookings), matchSearch(bookings.searchText, search))),
+          .where(and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, search))),
       ),
   )
 

@@ -2,8 +2,9 @@ import type { Inspection } from '@rentlark/contract'
 import { applyMeterReading, getMeterValue } from '@rentlark/domain'
 import { and, eq, isNotNull, isNull } from 'drizzle-orm'
 import type { MemberContext } from '../context'
-import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
+import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { createFieldError, getSingleRow, requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { inspections } from '../models/inspections.model'
@@ -54,7 +55,9 @@ export const listInspections: Handler<'listInspections'> = (context, { query }) 
       matchFilter(inspections.hasIssue, query.hasIssue),
       query.hasReading === undefined ? undefined : (query.hasReading ? isNotNull : isNull)(inspections.reading),
       query.reviewed === undefined ? undefined : (query.reviewed ? isNotNull : isNull)(inspections.reviewedAt),
-      query.search ? and(matchScope(context, bookings), matchSearch(bookings.searchText, query.search)) : undefined,
+      query.search
+        ? and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, query.search))
+        : undefined,
     ],
     order: resolveOrder(query.sort, { at: [inspections.at, inspections.id] }),
   })

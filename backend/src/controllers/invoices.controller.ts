@@ -2,8 +2,9 @@ import type { InvoiceDetail } from '@rentlark/contract'
 import { assertVoidable, getNextStatus, INVOICE_TRANSITIONS } from '@rentlark/domain'
 import { eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchDateRange, matchFilter, matchFlag, matchSearch } from '../db/conditions'
+import { matchDateRange, matchFilter, matchFlag } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow } from '../errors'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
@@ -45,7 +46,7 @@ export const listInvoices: Handler<'listInvoices'> = async (context, { query }) 
       matchFilter(invoices.status, query.status),
       matchFilter(invoices.clientId, query.clientId),
       matchFilter(invoices.bookingId, query.bookingId),
-      matchSearch(invoices.searchText, query.search),
+      matchIdentifierSearch(invoices.searchText, query.search),
       matchDateRange(invoices.issueDate, query),
       matchFlag(matchOverdueInvoices(context), query.overdue),
       matchFlag(HAS_REFUND_DUE, query.refundDue),

@@ -3,6 +3,7 @@ import { ADDONS, applyMeterReading, getMeterValue, scheduleNextService } from '@
 import { eq, or } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchSearch } from '../db/conditions'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { createFieldError, getSingleRow, requireRow } from '../errors'
 import { itemRequirements, type ItemRequirementRow } from '../models/item-requirements.model'
 import { items, type ItemRow } from '../models/items.model'
@@ -102,7 +103,7 @@ export const listItemRequirements: Handler<'listItemRequirements'> = (context, {
     query.itemId ? eq(itemRequirements.itemId, query.itemId) : IS_ITEM_IN_USE,
     matchFilter(itemRequirements.kind, query.kind),
     matchRequirementState(context, query.state),
-    or(matchSearch(items.searchText, query.search), matchSearch(itemRequirements.searchText, query.search)),
+    or(matchIdentifierSearch(items.searchText, query.search), matchSearch(itemRequirements.searchText, query.search)),
   ])
 
 export const createItemRequirement: Handler<'createItemRequirement'> = async (context, { body }) => {

@@ -2,6 +2,7 @@ import { and, count, eq, exists, getTableColumns, isNull, ne, or, sql, type SQL 
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
+import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookingItems } from '../models/bookings.model'
 import { items } from '../models/items.model'
@@ -34,7 +35,7 @@ export const listItems: Handler<'listItems'> = (context, { query }) =>
       matchListedItems(context),
       matchFilter(items.category, query.category),
       matchFilter(items.status, query.status),
-      matchSearch(items.searchText, query.search),
+      matchIdentifierSearch(items.searchText, query.search),
     ],
     order: resolveOrder(query.sort, {
       name: [items.name, items.id],

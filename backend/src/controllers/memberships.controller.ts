@@ -2,8 +2,9 @@ import { ApiError, type EndpointOutput } from '@rentlark/contract'
 import { assertIdentityUnlocked, getOnboardingAfterEdit } from '@rentlark/domain'
 import { and, eq, isNull } from 'drizzle-orm'
 import type { BusinessContext, MemberContext } from '../context'
-import { matchFilter, matchScope, matchSearch } from '../db/conditions'
+import { matchFilter, matchScope } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
+import { matchPhoneSearch } from '../db/search-spellings'
 import { createValidationError } from '../errors'
 import { assertCallerMayManageRole } from '../middlewares/api-keys'
 import { bookings } from '../models/bookings.model'
@@ -58,7 +59,7 @@ export const listMemberships: Handler<'listMemberships'> = (context, { query }) 
       isNull(memberships.archivedAt),
       matchFilter(memberships.role, query.role),
       matchFilter(memberships.onboarding, query.onboarding),
-      matchSearch(memberships.searchText, query.search),
+      matchPhoneSearch(memberships.searchText, query.search),
     ],
     order: resolveOrder(query.sort, {
       name: [memberships.name, memberships.id],

@@ -23,6 +23,9 @@ import { memberships } from './memberships.model'
 
 export const INVOICE_NUMBER_CONSTRAINT = 'invoices_number_unique'
 
+/** "INV-0007" as "INV7", which a search for "INV-7" matches. */
+const SHORT_NUMBER = "translate(regexp_replace(number, '(?<![0-9])0+(?=[0-9]+$)', ''), ' -', '')"
+
 /** The statuses are literals, so that a prepared statement can use the partial index. */
 export const matchUnpaidStatus = (status: Column): SQL => inArray(status, UNPAID_INVOICE_STATUSES).inlineParams()
 
@@ -67,7 +70,9 @@ export const invoices = pgTable(
     buyer: jsonb().$type<InvoiceParty>().notNull(),
     rentalPeriod: jsonb().$type<InvoiceDetail['rentalPeriod']>().notNull(),
     createdAt: instant().notNull(),
-    searchText: text().notNull().generatedAlwaysAs(buildSearchText('number', 'client_name')),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(buildSearchText('number', SHORT_NUMBER, 'client_name')),
   },
   (table) => [
     unique().on(table.id, table.businessId),

@@ -47,7 +47,16 @@ export const items = pgTable(
     archivedAt: instant(),
     searchText: text()
       .notNull()
-      .generatedAlwaysAs(buildSearchText('name', 'category', 'code', 'join_json_values(attrs)')),
+      .generatedAlwaysAs(
+        buildSearchText(
+          'name',
+          'category',
+          'code',
+          'join_json_values(attrs)',
+          'compact_identifier(code)',
+          'join_compact_identifiers(attrs)',
+        ),
+      ),
   },
   (table) => [
     unique().on(table.id, table.businessId),

@@ -22,6 +22,7 @@ import { paymentRoutes } from './payments.routes'
 import { pdfRoutes } from './pdfs.routes'
 import { refundRoutes } from './refunds.routes'
 import { pricingRoutes } from './pricing.routes'
+import { searchRoutes } from './search.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
 
@@ -49,6 +50,7 @@ export const ROUTES: RouteBinding[] = [
   ...pdfRoutes,
   ...refundRoutes,
   ...pricingRoutes,
+  ...searchRoutes,
   ...serviceRoutes,
   ...systemRoutes,
 ]

@@ -31,7 +31,9 @@ export const buildBookingSearchText = ({ number, clientId, lines, identifierKey 
           line.name,
           nullif(${items.name}, line.name),
           ${items.code},
-          ${items.attrs} ->> ${identifierKey}::text
+          ${items.attrs} ->> ${identifierKey}::text,
+          compact_identifier(${items.code}),
+          compact_identifier(${items.attrs} ->> ${identifierKey}::text)
         ),
         chr(31) order by line.position
       )

@@ -12,6 +12,7 @@ import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
+import { matchPhoneSearch } from '../db/search-spellings'
 import { DOCUMENT_TYPE_SEARCH_TEXT, documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 import { matchDocumentSearch, matchDocumentType, matchLatestApprovedDocuments } from './documents.service'
@@ -87,7 +88,7 @@ const selectClientsWithout = (context: BusinessContext, query: ComplianceQuery, 
       and ${documents.status} = 'approved'`
   const condition = and(
     ...matchClients(context, query),
-    or(matchSearch(memberships.searchText, query.search), matchSearch(typeSearchText, query.search)),
+    or(matchPhoneSearch(memberships.searchText, query.search), matchSearch(typeSearchText, query.search)),
     sql`not exists (${approvedDocuments})`,
   )
   // Without OFFSET 0, PostgreSQL looks up one client after another in name order, which is slow when few are missing.

@@ -3,6 +3,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext, Context } from '../context'
 import { matchScope, matchSearch } from '../db/conditions'
+import { matchPhoneSearch } from '../db/search-spellings'
 import { documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 
@@ -37,6 +38,6 @@ export const matchDocumentSearch = (context: BusinessContext, search: string | u
   const clientIds = context.db
     .select({ id: memberships.id })
     .from(memberships)
-    .where(and(matchScope(context, memberships), matchSearch(memberships.searchText, search)))
+    .where(and(matchScope(context, memberships), matchPhoneSearch(memberships.searchText, search)))
   return or(matchSearch(documents.searchText, search), inArray(documents.clientId, clientIds))
 }

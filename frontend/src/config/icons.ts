@@ -89,6 +89,7 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   retry: RefreshIcon,
   return: SouthWestIcon,
   seasons: SunIcon,
+  search: SearchIcon,
   send: SendIcon,
   services: RoomServiceIcon,
   settings: SettingsIcon,

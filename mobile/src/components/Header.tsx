@@ -61,14 +61,14 @@ const useIsTopLevel = (): boolean => {
 
 export const Header = ({ title, menuActions }: { title: string; menuActions: Action[] }): ReactNode => {
   const { t } = useTranslation()
-  const { goBack } = useNavigation()
+  const { goBack, navigate } = useNavigation()
   const { dispatch } = useStackNavigation()
   const { onHeader } = usePalette()
   const { top } = useSafeAreaInsets()
   const styles = useStyles()
   const startRoute = useStartRoute()
   const isTopLevel = useIsTopLevel()
-  const hasBusiness = useOptionalBusiness() !== null
+  const scope = useOptionalBusiness()
   return (
     <View style={[styles.header, { paddingTop: top + 4 }]}>
       {isTopLevel ? (
@@ -84,8 +84,16 @@ export const Header = ({ title, menuActions }: { title: string; menuActions: Act
       <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
-      {isTopLevel && hasBusiness && <UploadIndicator />}
-      {isTopLevel && hasBusiness && <NotificationButton />}
+      {isTopLevel && scope?.isManager && (
+        <IconButton
+          icon="search"
+          label={t('search.label')}
+          color={onHeader}
+          onPress={() => navigate({ name: 'search' })}
+        />
+      )}
+      {isTopLevel && scope && <UploadIndicator />}
+      {isTopLevel && scope && <NotificationButton />}
       <ActionMenu actions={menuActions} color={onHeader} />
     </View>
   )

@@ -1,11 +1,17 @@
 import { useTranslation } from '@rentlark/app-core'
+import { MAX_SEARCH_LENGTH } from '@rentlark/contract'
 import type { ReactNode } from 'react'
-import { TextInput, View } from 'react-native'
+import { TextInput, View, type TextInputProps } from 'react-native'
 import { CONTROL_HEIGHT, createStylesHook, RADIUS, usePalette } from '../config/theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 
-export const SearchInput = ({ value, onChange }: { value: string; onChange: (text: string) => void }): ReactNode => {
+interface SearchInputProps extends Pick<TextInputProps, 'autoFocus' | 'placeholder'> {
+  value: string
+  onChange: (text: string) => void
+}
+
+export const SearchInput = ({ value, onChange, ...inputProps }: SearchInputProps): ReactNode => {
   const { t } = useTranslation()
   const { textSecondary, accent } = usePalette()
   const styles = useStyles()
@@ -23,7 +29,9 @@ export const SearchInput = ({ value, onChange }: { value: string; onChange: (tex
         autoCorrect={false}
         value={value}
         style={styles.input}
+        maxLength={MAX_SEARCH_LENGTH}
         onChangeText={onChange}
+        {...inputProps}
       />
       {value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />}
     </View>

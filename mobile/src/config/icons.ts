@@ -44,6 +44,7 @@ export const ICONS: Record<IconName, GlyphName> = {
   retry: 'refresh',
   return: 'arrow-bottom-left',
   seasons: 'weather-sunny',
+  search: 'magnify',
   send: 'send-outline',
   services: 'room-service-outline',
   settings: 'cog-outline',

@@ -20,6 +20,7 @@ import { InvitesScreen } from '../screens/manager/InvitesScreen'
 import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
 import { ItemsScreen } from '../screens/manager/ItemsScreen'
 import { NewInviteScreen } from '../screens/manager/NewInviteScreen'
+import { SearchScreen } from '../screens/manager/SearchScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
 import { BookingFormScreen } from '../screens/shared/BookingFormScreen'
@@ -102,6 +103,7 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   newDocument: { member: DocumentFormScreen },
   document: { member: DocumentScreen },
   compliance: { manager: ComplianceScreen },
+  search: { manager: SearchScreen },
   notifications: { member: NotificationsScreen },
 }
 

@@ -25,6 +25,7 @@ import { notificationEndpoints } from './resources/notifications'
 import { paymentEndpoints } from './resources/payments'
 import { pdfEndpoints } from './resources/pdfs'
 import { refundEndpoints } from './resources/refunds'
+import { searchEndpoints } from './resources/search'
 import { seasonEndpoints } from './resources/seasons'
 import { serviceEndpoints } from './resources/services'
 import { systemEndpoints } from './resources/system'
@@ -57,6 +58,7 @@ export const ENDPOINTS = {
   ...paymentEndpoints,
   ...pdfEndpoints,
   ...refundEndpoints,
+  ...searchEndpoints,
   ...seasonEndpoints,
   ...serviceEndpoints,
   ...systemEndpoints,

@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { createTextSchema } from './fields'
 
 export const DEFAULT_PAGE_SIZE = 30
+export const MAX_SEARCH_LENGTH = 200
 
 export interface Page<Row> {
   data: Row[]
@@ -21,7 +22,7 @@ export const flagSchema = z.union([z.boolean(), z.stringbool()]).optional()
 export const listQuerySchema = z.object({
   limit: z.coerce.number<number>().int().min(1).max(LIMITS.pageSize).default(DEFAULT_PAGE_SIZE),
   cursor: createTextSchema(0, 2000).optional(),
-  search: createTextSchema(0, 200).optional(),
+  search: createTextSchema(0, MAX_SEARCH_LENGTH).optional(),
   includeTotal: flagSchema,
 })
 

@@ -19,6 +19,8 @@ export const ROUTE_PATHS = {
   compliance: '/b/:businessId/compliance',
   notifications: '/b/:businessId/notifications',
   uploads: '/b/:businessId/uploads',
+  /** On the phone only. The web app searches in a dialog. */
+  search: '/b/:businessId/search',
   businessSettings: '/b/:businessId/business-settings',
   auditLog: '/b/:businessId/business-settings/audit-log',
 

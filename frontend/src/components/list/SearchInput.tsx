@@ -1,11 +1,10 @@
 import SearchIcon from '@mui/icons-material/Search'
 import { InputAdornment, OutlinedInput } from '@mui/material'
 import { useTranslation } from '@rentlark/app-core'
+import { MAX_SEARCH_LENGTH } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
 import type { InputProps } from '../form/input-props'
-
-const MAX_SEARCH_LENGTH = 200
 
 export const SearchInput = ({ value, onChange }: Pick<InputProps, 'value' | 'onChange'>): ReactNode => {
   const { t } = useTranslation()

@@ -7,6 +7,7 @@ import { HEADER_HEIGHT, TOUCH_TARGET_SIZE } from '@/config/theme'
 import { Icon } from '../Icon'
 import { Logo } from '../Logo'
 import { RouteAnchor } from '../RouteLink'
+import { SearchButton } from '../search/SearchButton'
 import { UploadIndicator } from '../uploads/UploadIndicator'
 
 // The header is dark in both colour schemes.
@@ -68,6 +69,7 @@ export const Header = ({ onOpenMenu }: { onOpenMenu?: () => void }): ReactNode =
         <Logo size={32} color={accent} />
         {t('common.appName')}
       </Link>
+      {scope?.isManager && <SearchButton key={scope.business.id} />}
       {scope && <UploadIndicator />}
       {scope && <NotificationButton />}
     </Box>

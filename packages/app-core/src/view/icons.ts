@@ -40,6 +40,7 @@ export type IconName =
   | 'retry'
   | 'return'
   | 'seasons'
+  | 'search'
   | 'send'
   | 'services'
   | 'settings'
