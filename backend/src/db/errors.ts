@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import pg from 'pg'
 
-// Connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/
+// A lost or refused connection, insufficient resources, operator intervention, an I/O error, or a read-only standby.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|55000|53|57|58|25006)/
 // node-postgres gives these failures no code.
 const LOST_CONNECTION_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/
