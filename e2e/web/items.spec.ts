@@ -50,7 +50,7 @@ test('explains a refused deletion, and deletes once the booking is cancelled', a
     await page.getByRole('menuitem', { name: 'Delete' }).click()
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
   }
-  await expect(page.getByRole('region', { name: 'Bookings' })).toContainText('Carl Client')
+  await expect(page.getByRole('region', { name: 'Next bookings' })).toContainText('Carl Client')
   await expectAccessible(page)
 
   await deleteItem()

@@ -9,8 +9,7 @@ type LayOutBlock<Type extends Block['type']> = (frame: Frame, block: Extract<Blo
 const GRID_GAP = 16
 const DETAIL_COLUMN_COUNT = 4
 const SECTION_GAP = 22
-const LOGO_BOX: [number, number] = [170, 52]
-const TOTALS_WIDTH = 270
+const LOGO_BOX: [number, number] = [170, 44]
 const SIGNATURE_BOX = { width: 240, height: 80 }
 
 /** Lays out `cells` in one row of `columnCount` equal columns. */
@@ -81,7 +80,7 @@ const layOutParagraph: LayOutBlock<'paragraph'> = ({ document, left, width }, { 
   }))
 
 const layOutTotals: LayOutBlock<'totals'> = ({ document, left, width }, { rows }) => {
-  const frame = { document, left: left + width - TOTALS_WIDTH, width: TOTALS_WIDTH }
+  const frame = { document, left: left + (width + GRID_GAP) / 2, width: (width - GRID_GAP) / 2 }
   return keepTogether(
     rows.flatMap(({ label, value, isTotal }, index) => {
       const style = isTotal ? STYLES.heading : STYLES.body
@@ -89,7 +88,7 @@ const layOutTotals: LayOutBlock<'totals'> = ({ document, left, width }, { rows }
       const boxes = layOutColumns(
         document,
         [
-          { ...frame, width: TOTALS_WIDTH - measureText(document, amount) - GRID_GAP, texts: [{ text: label, style }] },
+          { ...frame, width: frame.width - measureText(document, amount) - GRID_GAP, texts: [{ text: label, style }] },
           { ...frame, align: 'right', texts: [amount] },
         ],
         isTotal ? 5 : 2.5,

@@ -1,7 +1,12 @@
-import { useItemList } from '@rentlark/app-core/items'
+import { compact } from '@rentlark/app-core'
+import { useItemList, useLabelSheetAction } from '@rentlark/app-core/items'
 import type { ReactNode } from 'react'
 import { ListPage } from '@/components'
 
-const Items = (): ReactNode => <ListPage list={useItemList()} />
+const Items = (): ReactNode => {
+  const list = useItemList()
+  const labelAction = useLabelSheetAction(list)
+  return <ListPage list={list} menuActions={compact([labelAction])} />
+}
 
 export default Items

@@ -37,7 +37,7 @@ export const itemCompliance = {
     intervalMonths: 'Intervall in Monaten',
     intervalUsage: 'Intervall ({{meter}})',
     dueDate: 'Nächster Termin',
-    dueReading: 'Fällig bei ({{meter}})',
+    dueReading: 'Fällig bei Stand',
     dueHint: 'Ohne Angabe zählt das Intervall ab jetzt.',
     states: { overdue: 'Überfällig', due_soon: 'Bald fällig', valid: 'Aktuell' },
     dueOn: 'Fällig am {{date}}',

@@ -3,5 +3,6 @@ export const itemRecords = {
   next: 'Nächste Buchungen',
   noneNext: 'Es stehen keine Buchungen an.',
   past: 'Frühere Buchungen',
+  swappedOut: 'Ausgetauscht',
   readings: 'Zählerstände',
 }

@@ -31,7 +31,7 @@ export const itemCompliance = {
     intervalMonths: 'Interval in months',
     intervalUsage: 'Interval ({{meter}})',
     dueDate: 'Next due date',
-    dueReading: 'Next due at ({{meter}})',
+    dueReading: 'Next due at reading',
     dueHint: 'If you leave this empty, the interval counts from now.',
     states: { overdue: 'Overdue', due_soon: 'Due soon', valid: 'Up to date' },
     dueOn: 'Due {{date}}',

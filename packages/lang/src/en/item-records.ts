@@ -3,5 +3,6 @@ export const itemRecords = {
   next: 'Next bookings',
   noneNext: 'Nothing is booked ahead.',
   past: 'Past bookings',
+  swappedOut: 'Swapped for another item',
   readings: 'Meter readings',
 }

@@ -28,7 +28,7 @@ export const useItemRequirements = ({ id: itemId, archivedAt }: Item): RelatedLi
       return {
         key: requirement.id,
         title: name,
-        lines: compact([compact([dueText, readingText]).join(' · '), note]),
+        lines: compact([dueText, readingText, note]),
         badges: requirement.state === 'valid' ? [] : [badge],
         actions: actions.slice(0, buttonCount),
         menuActions: actions.slice(buttonCount),

@@ -47,7 +47,7 @@ export const useItemWarnings = (): ItemWarnings => {
       return (
         notice && {
           title: notice.title,
-          message: notice.lines?.join('\n'),
+          message: notice.lines?.join('\n\n'),
           confirmLabel: t(`itemCompliance.warning.${action}`),
         }
       )

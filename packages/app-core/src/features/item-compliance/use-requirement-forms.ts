@@ -77,7 +77,7 @@ export const useRequirementForms = (): Record<RequirementKind, DefineRequirement
         dueDate: intervalMonths !== '' && { type: 'date', label: t('itemCompliance.service.dueDate'), ...dueOptions },
         dueReading: intervalUsage !== '' && {
           type: 'decimal',
-          label: t('itemCompliance.service.dueReading', { meter }),
+          label: t('itemCompliance.service.dueReading'),
           ...dueOptions,
         },
       }),

@@ -5,6 +5,7 @@ import {
   useApi,
   useApiQuery,
   useBusiness,
+  useDownloadAction,
   useNavigation,
   useRouteParam,
   useRuntime,
@@ -78,6 +79,11 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
   const { getIdentifier, listBadges } = useItemLabels()
   const attributes = useAttributeFields(item.attrs)
   const deletion = useItemDeletion(item)
+  const labelAction = useDownloadAction()(
+    'getItemLabelsPdf',
+    { query: { itemId: item.id } },
+    { label: t('pdf.labels.printOne'), title: t('pdf.labels.title'), icon: 'print' },
+  )
   const { listPriceRows, describeTotal } = useItemPrices()
   const range = quoteRequestSchema.safeParse({ start, end }).data
   const total = range && describeTotal(item, range)
@@ -108,7 +114,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
       isManager && item.code && { label: t('items.code'), text: item.code },
     ]),
     actions: item.archivedAt === null ? actions : [],
-    menuActions: isManager && item.archivedAt === null ? [deletion.action] : [],
+    menuActions: isManager && item.archivedAt === null ? [labelAction, deletion.action] : [],
     notice: deletion.notice,
   }
 }

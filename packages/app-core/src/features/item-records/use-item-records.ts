@@ -1,0 +1,117 @@
+import type { EndpointInput, Item } from '@rentlark/contract'
+import {
+  useBusiness,
+  useRelatedList,
+  useTranslation,
+  type Action,
+  type RelatedListDefinition,
+  type RelatedListModel,
+} from '../..'
+import { useBookingPresenter, useRelatedBookings } from '../bookings'
+import { useRelatedIncidents } from '../incidents'
+import { listInspectionBadges } from '../inspections'
+import { useItemRequirements } from '../item-compliance'
+
+/** The sections of an item's page, by position. */
+export interface ItemRecords {
+  /** What is happening with the item now. */
+  leading: RelatedListModel[]
+  /** What is planned. Shown with the calendar. */
+  schedule: RelatedListModel[]
+  /** The item's other records. */
+  trailing: RelatedListModel[]
+}
+
+type BookingFilter = Pick<NonNullable<EndpointInput<'listBookings', 'query'>>, 'status' | 'sort' | 'from'>
+
+const useItemBookings = (
+  itemId: string,
+  filter: BookingFilter,
+  presentation: Pick<RelatedListDefinition<'listBookings'>, 'title' | 'emptyHint'>,
+  listActions?: (bookingId: string) => Action[],
+): RelatedListModel => {
+  const { t } = useTranslation()
+  const { formatter } = useBusiness()
+  const { getSummary } = useBookingPresenter()
+  const query = { itemId, ...filter }
+  return useRelatedList('listBookings', {
+    ...presentation,
+    query,
+    viewAllRoute: { name: 'bookings', query },
+    getSummary: (booking) => ({
+      ...getSummary(booking),
+      lines: [`#${booking.number} · ${formatter.formatDateRange(booking)}`],
+      ...(booking.items.every((line) => line.itemId !== itemId) && {
+        badges: [{ label: t('itemRecords.swappedOut'), tone: 'neutral' }],
+      }),
+      actions: listActions?.(booking.id),
+    }),
+  })
+}
+
+const useMeterReadings = (itemId: string): RelatedListModel => {
+  const { t } = useTranslation()
+  const { formatter } = useBusiness()
+  return useRelatedList('listInspections', {
+    title: t('itemRecords.readings'),
+    query: { itemId, hasReading: true },
+    viewAllRoute: { name: 'inspections', query: { itemId } },
+    getSummary: (inspection) => ({
+      key: inspection.id,
+      title: formatter.formatDateTime(inspection.at),
+      lines: [
+        [t(`inspections.titles.${inspection.kind}`), `#${inspection.bookingNumber}`, inspection.clientName].join(' · '),
+      ],
+      trailingText: formatter.formatNumber(inspection.reading ?? 0),
+      badges: listInspectionBadges(t, inspection).filter(({ tone }) => tone === 'danger' || tone === 'warning'),
+      route: { name: 'inspection', inspectionId: inspection.id },
+    }),
+  })
+}
+
+export const useManagerItemRecords = (item: Item): ItemRecords => {
+  const { t } = useTranslation()
+  const { business } = useBusiness()
+  const itemId = item.id
+  return {
+    leading: [useItemBookings(itemId, { status: 'active', sort: 'end' }, { title: t('itemRecords.current.manager') })],
+    schedule: [
+      useItemBookings(
+        itemId,
+        { status: 'requested,confirmed', from: business.today, sort: 'start' },
+        { title: t('itemRecords.next'), emptyHint: item.archivedAt === null ? t('itemRecords.noneNext') : undefined },
+      ),
+    ],
+    trailing: [
+      useItemRequirements(item),
+      useRelatedIncidents({ itemId }, { canReport: false }),
+      useMeterReadings(itemId),
+      useItemBookings(itemId, { status: 'completed', sort: '-end' }, { title: t('itemRecords.past') }),
+    ],
+  }
+}
+
+/** A client who scans an item's label first sees their current booking of it, with its report actions. */
+export const useClientItemRecords = ({ id: itemId }: Item): ItemRecords => {
+  const { t } = useTranslation()
+  const current = useItemBookings(
+    itemId,
+    { status: 'active' },
+    { title: t('itemRecords.current.client') },
+    (bookingId) => [
+      { label: t('incidents.report'), icon: 'incidents', route: { name: 'newIncident', query: { bookingId, itemId } } },
+      {
+        label: t('inspections.add'),
+        icon: 'inspections',
+        route: { name: 'newInspection', query: { bookingId, itemId } },
+      },
+    ],
+  )
+  const { query, title, viewAllRoute } = useRelatedBookings({ itemId })
+  const otherBookings = query.data?.filter(({ key }) => !current.query.data?.some((booking) => booking.key === key))
+  return {
+    leading: [current],
+    schedule: [],
+    trailing: [{ title, viewAllRoute, query: { ...query, data: otherBookings } }],
+  }
+}
