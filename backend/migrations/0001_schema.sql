@@ -58,6 +58,21 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "booking_swaps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"booking_item_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"replacement_item_id" uuid NOT NULL,
+	CONSTRAINT "booking_swaps_values_check" CHECK ("booking_swaps"."qty" > 0 and "booking_swaps"."end_date" >= "booking_swaps"."start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "booking_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -65,6 +80,7 @@ CREATE TABLE "booking_items" (
 	"position" integer NOT NULL,
 	"item_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"swap_date" date,
 	"qty" integer NOT NULL,
 	"daily_rate" bigint NOT NULL,
 	"weekly_rate" bigint,
@@ -104,6 +120,8 @@ CREATE TABLE "bookings" (
 	"client_id" uuid NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
+	"pickup_time" text,
+	"return_time" text,
 	"status" text DEFAULT 'requested' NOT NULL,
 	"pickup_date" date,
 	"return_date" date,
@@ -361,6 +379,19 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_void_check" CHECK ("invoices"."status" <> 'void' or ("invoices"."paid" = 0 and "invoices"."credited" = 0))
 );
 --> statement-breakpoint
+CREATE TABLE "item_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"qty" integer DEFAULT 1 NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "item_blocks_id_businessId_unique" UNIQUE("id","business_id"),
+	CONSTRAINT "item_blocks_values_check" CHECK ("item_blocks"."qty" > 0 and "item_blocks"."end_date" >= "item_blocks"."start_date")
+);
+--> statement-breakpoint
 CREATE TABLE "item_requirements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -520,15 +551,18 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 CREATE TABLE "reservations" (
 	"business_id" uuid NOT NULL,
-	"booking_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"block_id" uuid,
 	"item_id" uuid NOT NULL,
 	"qty" integer NOT NULL,
+	"swap_date" date,
 	"status" text NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
 	"pickup_date" date,
-	"held_until" date GENERATED ALWAYS AS (case when status = 'active' then 'infinity'::date else greatest(end_date, start_date + 1) end) STORED NOT NULL,
-	CONSTRAINT "reservations_booking_id_item_id_pk" PRIMARY KEY("booking_id","item_id"),
+	"holder_id" uuid GENERATED ALWAYS AS (coalesce(booking_id, block_id)) STORED NOT NULL,
+	"held_until" date GENERATED ALWAYS AS (case when status = 'active' then 'infinity'::date else greatest(end_date, start_date + 1, swap_date + 1) end) STORED NOT NULL,
+	CONSTRAINT "reservations_holder_id_item_id_pk" PRIMARY KEY("holder_id","item_id"),
 	CONSTRAINT "reservations_values_check" CHECK ("reservations"."qty" > 0 and "reservations"."end_date" >= "reservations"."start_date")
 );
 --> statement-breakpoint
@@ -574,6 +608,9 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_fk" FOREIGN KEY
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_api_key_id_fk" FOREIGN KEY ("api_key_id","business_id") REFERENCES "public"."api_keys"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_swaps" ADD CONSTRAINT "booking_swaps_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_swaps" ADD CONSTRAINT "booking_swaps_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_swaps" ADD CONSTRAINT "booking_swaps_replacement_item_id_fk" FOREIGN KEY ("replacement_item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_items" ADD CONSTRAINT "booking_items_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_services" ADD CONSTRAINT "booking_services_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -609,6 +646,7 @@ ALTER TABLE "invoice_counters" ADD CONSTRAINT "invoice_counters_business_id_busi
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_client_name_fk" FOREIGN KEY ("client_id","client_name") REFERENCES "public"."memberships"("id","name") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "item_blocks" ADD CONSTRAINT "item_blocks_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_requirements" ADD CONSTRAINT "item_requirements_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_tax_rate_id_fk" FOREIGN KEY ("tax_rate_id","business_id") REFERENCES "public"."tax_rates"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -629,6 +667,7 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_client_name_fk" FOREIGN KEY ("clie
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_fk" FOREIGN KEY ("payment_id","business_id") REFERENCES "public"."payments"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_block_id_fk" FOREIGN KEY ("block_id","business_id") REFERENCES "public"."item_blocks"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -643,6 +682,8 @@ CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("paren
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "booking_swaps_booking_id_index" ON "booking_swaps" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_swaps_item_id_index" ON "booking_swaps" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "booking_items_booking_id_index" ON "booking_items" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "booking_items_item_id_index" ON "booking_items" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "booking_services_booking_id_index" ON "booking_services" USING btree ("booking_id");--> statement-breakpoint
@@ -650,8 +691,8 @@ CREATE INDEX "booking_services_service_id_index" ON "booking_services" USING btr
 CREATE UNIQUE INDEX "bookings_reference_index" ON "bookings" USING btree ("business_id",lower("reference")) WHERE "bookings"."reference" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_business_id_status_number_index" ON "bookings" USING btree ("business_id","status","number");--> statement-breakpoint
 CREATE INDEX "bookings_client_id_number_index" ON "bookings" USING btree ("client_id","number");--> statement-breakpoint
-CREATE INDEX "bookings_business_id_start_date_number_index" ON "bookings" USING btree ("business_id","start_date","number");--> statement-breakpoint
-CREATE INDEX "bookings_business_id_end_date_number_index" ON "bookings" USING btree ("business_id","end_date","number");--> statement-breakpoint
+CREATE INDEX "bookings_start_index" ON "bookings" USING btree ("business_id","start_date",coalesce(replace(pickup_time, ':', '')::integer, 2400),"number");--> statement-breakpoint
+CREATE INDEX "bookings_end_index" ON "bookings" USING btree ("business_id","end_date",coalesce(replace(return_time, ':', '')::integer, 2400),"number");--> statement-breakpoint
 CREATE INDEX "bookings_business_id_subtotal_number_index" ON "bookings" USING btree ("business_id","subtotal","number");--> statement-breakpoint
 CREATE INDEX "bookings_pickup_index" ON "bookings" USING btree ("business_id","start_date","number") WHERE "bookings"."status" = 'confirmed';--> statement-breakpoint
 CREATE INDEX "bookings_return_index" ON "bookings" USING btree ("business_id","end_date","number") WHERE "bookings"."status" = 'active';--> statement-breakpoint
@@ -708,6 +749,8 @@ CREATE INDEX "invoices_refund_due_index" ON "invoices" USING btree ("business_id
 CREATE INDEX "invoices_client_balance_index" ON "invoices" USING btree ("client_id","balance") WHERE "invoices"."balance" <> 0;--> statement-breakpoint
 CREATE INDEX "invoices_business_id_issue_date_index" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_search_text_index" ON "invoices" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "item_blocks_business_id_start_date_id_index" ON "item_blocks" USING btree ("business_id","start_date","id");--> statement-breakpoint
+CREATE INDEX "item_blocks_item_id_start_date_id_index" ON "item_blocks" USING btree ("item_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "item_requirements_business_id_item_id_index" ON "item_requirements" USING btree ("business_id","item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_code_index" ON "items" USING btree ("business_id",lower("code")) WHERE "items"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business_id","name","id");--> statement-breakpoint
@@ -744,5 +787,6 @@ CREATE UNIQUE INDEX "refunds_payment_id_request_key_index" ON "refunds" USING bt
 CREATE INDEX "refunds_business_id_refund_date_index" ON "refunds" USING btree ("business_id","refund_date");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "reservations_item_id_held_until_index" ON "reservations" USING btree ("item_id","held_until");--> statement-breakpoint
+CREATE INDEX "reservations_block_id_index" ON "reservations" USING btree ("block_id") WHERE "reservations"."block_id" is not null;--> statement-breakpoint
 CREATE INDEX "seasons_business_id_end_date_id_index" ON "seasons" USING btree ("business_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

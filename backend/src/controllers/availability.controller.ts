@@ -1,29 +1,15 @@
-import type { ListQuery, Occupancy } from '@rentlark/contract'
-import {
-  countBookableUnits,
-  extendToOneDay,
-  hasOverlap,
-  listDates,
-  listDayAvailability,
-  type DateRange,
-  type ReservedItem,
-} from '@rentlark/domain'
-import { and, eq, gte, isNull, lt, ne, or, type SQL } from 'drizzle-orm'
+import type { ListQuery } from '@rentlark/contract'
+import { countBookableUnits, extendToOneDay, listDates, listDayAvailability, type DateRange } from '@rentlark/domain'
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
-import { bookingItems, bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
-import {
-  loadOccupancies,
-  matchIds,
-  matchReservationPeriod,
-  selectReservations,
-  STOCK_COLUMNS,
-} from '../services/item-usage.service'
+import { matchIds, matchReservationPeriod, selectReservations, STOCK_COLUMNS } from '../services/item-usage.service'
+import { loadTimelineHolders } from '../services/occupancies.service'
 import { ITEM_PRICE_COLUMNS } from '../services/pricing-rules.service'
 
 const ITEM_ORDER = { keys: [items.name, items.id], isDescending: false }
@@ -55,28 +41,6 @@ const findBookableItemIds = async (
     cursor = batch.nextCursor ?? undefined
   } while (cursor && (query.includeTotal || itemIds.length <= query.limit))
   return itemIds
-}
-
-/** Returns the requested, confirmed and active bookings of `pageItems` that overlap `range`. */
-const loadTimelineBookings = async (
-  context: BusinessContext,
-  pageItems: ReservedItem[],
-  range: DateRange,
-): Promise<(Occupancy & { itemId: string })[]> => {
-  const itemIds = pageItems.map(({ id }) => id)
-  const bookingIds = pageItems
-    .flatMap((item) => item.reservations)
-    .flatMap(({ status, bookingId }) => (status === 'completed' ? [] : [bookingId]))
-  const isRequested = and(
-    eq(bookings.status, 'requested'),
-    lt(bookings.start, range.end),
-    gte(bookings.end, range.start),
-  )
-  const occupancies = await loadOccupancies(
-    context,
-    and(matchIds(bookingItems.itemId, itemIds), or(matchIds(bookings.id, bookingIds), isRequested)),
-  )
-  return occupancies.filter((occupancy) => hasOverlap(occupancy, range))
 }
 
 export const listAvailability: Handler<'listAvailability'> = async (context, { query }) => {
@@ -114,16 +78,16 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
   }
 
   const includesBookings = query.includeBookings && membership.role === 'manager'
-  const occupancies = includesBookings ? await loadTimelineBookings(context, page.data, range) : undefined
+  const holders = includesBookings ? await loadTimelineHolders(context, page.data, range) : []
   const dates = listDates(range)
   return {
     ...page,
-    data: page.data.map((item) => ({
+    data: page.data.map((item, index) => ({
       ...item,
       itemId: item.id,
       bookableQuantity: countBookableUnits(item, range, today),
       days: listDayAvailability(item, dates, today),
-      bookings: occupancies?.filter(({ itemId }) => itemId === item.id),
+      ...holders[index],
     })),
   }
 }

@@ -28,7 +28,7 @@ import {
 } from '../services/bookings.service'
 import { loadClientWithDocuments, selectClientDocuments } from '../services/eligibility.service'
 import { findItemWarnings } from '../services/item-requirements.service'
-import { findConflicts } from '../services/reservations.service'
+import { assessAvailability } from '../services/reservations.service'
 
 const selectBookingDetail = defineStatement((db) =>
   db
@@ -82,7 +82,7 @@ export const quoteBooking: Handler<'quoteBooking'> = async (context, { body }) =
     subtotal: terms.subtotal,
     ...summarizePrice({ pricesIncludeTax: context.business.pricesIncludeTax, ...booking, ...terms }),
     deposit: calculateDeposit(terms),
-    conflicts: await findConflicts(context, { ...booking, ...terms }),
+    ...(await assessAvailability(context, { ...booking, ...terms })),
     itemWarnings: await findItemWarnings(context, terms),
     unavailableItems: itemsToHandOver
       .filter((item) => !isItemBookable(item))

@@ -1,4 +1,4 @@
-import type { ClientDocument } from '@rentlark/contract'
+import { ApiError, type ClientDocument } from '@rentlark/contract'
 import { DOCUMENT_TRANSITIONS, getNextStatus } from '@rentlark/domain'
 import { eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
@@ -71,8 +71,11 @@ export const listDocuments: Handler<'listDocuments'> = (context, { query }) =>
     order: resolveOrder(query.sort, { createdAt: [documents.createdAt, documents.id] }),
   })
 
-/** A client adds their own document, and a manager that of any client. Either way, it awaits review. */
+/** A client adds their own document, and a manager that of any client. Without `approve`, it awaits review. */
 export const createDocument: Handler<'createDocument'> = async (context, { body }) => {
+  if (body.approve && context.membership.role === 'client') {
+    throw new ApiError('forbidden', 'role client may not set approve')
+  }
   const { id: clientId, name: clientName } = await loadClientWithDocuments(context, body.clientId)
   const document = getSingleRow(
     await context.db
@@ -90,7 +93,7 @@ export const createDocument: Handler<'createDocument'> = async (context, { body 
       params: { clientName, documentType: document.type },
     })
   }
-  return { ...document, clientName }
+  return body.approve ? reviewDocument(context, document.id, 'approve', {}) : { ...document, clientName }
 }
 
 export const getDocument: Handler<'getDocument'> = async (context, { params: { documentId } }) =>

@@ -4,7 +4,7 @@ import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditi
 import { fetchPage, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
-import { bookingItems } from '../models/bookings.model'
+import { bookedItems } from '../models/booking-swaps.model'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
@@ -78,7 +78,7 @@ export const createItem: Handler<'createItem'> = async (context, { body }) => {
 /** A deleted item stays readable only if a booking refers to it. */
 export const getItem: Handler<'getItem'> = async (context, { params: { itemId } }) => {
   const hasBookings = exists(
-    context.db.select({ id: bookingItems.id }).from(bookingItems).where(eq(bookingItems.itemId, itemId)),
+    context.db.select({ id: bookedItems.bookingId }).from(bookedItems).where(eq(bookedItems.itemId, itemId)),
   )
   return requireRow(
     await context.db

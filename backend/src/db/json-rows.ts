@@ -11,8 +11,8 @@ export const buildJsonObject = (columns: Record<string, SQLWrapper>): SQL =>
 /** Selects the rows of a JSON array of complete `table` rows, so that one prepared statement inserts any count. */
 export const selectJsonRows = (table: PgTable, rows: SQLWrapper): SQL =>
   sql`select * from json_to_recordset(${rows}) as json_row(${sql.join(
-    Object.entries(getTableColumns(table)).map(
-      ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
-    ),
+    Object.entries(getTableColumns(table))
+      .filter(([, column]) => !column.generated)
+      .map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`),
     sql`, `,
   )})`

@@ -1,6 +1,5 @@
 import type { Context } from '../context'
 import { markRenewedDocuments } from '../services/documents.service'
-import { deleteExpiredReservations } from '../services/reservations.service'
 import { reconcileCheckouts } from './checkouts.job'
 import { deleteExpiredCredentials } from './expired-credentials.job'
 import { deleteExpiredRequests } from './expired-requests.job'
@@ -34,7 +33,6 @@ export const SCHEDULED_JOBS = {
   deleteExpiredCredentials: { cron: '10 * * * *', run: deleteExpiredCredentials },
   deleteExpiredMedia: { cron: '40 3 * * *', run: deleteExpiredMedia },
   deleteExpiredRequests: { cron: '30 3 * * *', run: deleteExpiredRequests },
-  deleteExpiredReservations: { cron: '50 3 * * *', run: deleteExpiredReservations },
   markRenewedDocuments: { cron: '20 3 * * *', run: markRenewedDocuments },
   sendExpiryReminders: { cron: '*/5 * * * *', run: sendExpiryReminders },
   sendInspectionReminders: { cron: '5 * * * *', run: sendInspectionReminders },

@@ -34,6 +34,9 @@ export const selectRecurringWorkDate = ({ end, nextBillingDate }: ScheduleColumn
 /** A copy of a tax rate, so that its edit never rewrites a booking. */
 export const lineTaxColumns = { taxRate: percentage().notNull().default(0), taxName: text() }
 
+/** The sort key of an `HH:MM` column. No time sorts after every time. */
+export const buildTimeKey = (time: SQLWrapper): SQL<number> => sql`coalesce(replace(${time}, ':', '')::integer, 2400)`
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -45,6 +48,8 @@ export const bookings = pgTable(
     clientId: uuid().notNull(),
     start: date('start_date').notNull(),
     end: date('end_date').notNull(),
+    pickupTime: text(),
+    returnTime: text(),
     status: text().$type<BookingStatus>().notNull().default('requested'),
     pickupDate: date(),
     returnDate: date(),
@@ -82,8 +87,8 @@ export const bookings = pgTable(
     referenceInBusiness(table.businessId, table.clientId, memberships),
     index().on(table.businessId, table.status, table.number),
     index().on(table.clientId, table.number),
-    index().on(table.businessId, table.start, table.number),
-    index().on(table.businessId, table.end, table.number),
+    index('bookings_start_index').on(table.businessId, table.start, buildTimeKey(sql`pickup_time`), table.number),
+    index('bookings_end_index').on(table.businessId, table.end, buildTimeKey(sql`return_time`), table.number),
     index().on(table.businessId, table.subtotal, table.number),
     index('bookings_pickup_index')
       .on(table.businessId, table.start, table.number)
@@ -122,6 +127,8 @@ export const bookingItems = pgTable(
     position: integer().notNull(),
     itemId: uuid().notNull(),
     name: text().notNull(),
+    /** The day on which `itemId` replaced another item. */
+    swapDate: date(),
     qty: integer().notNull(),
     ...itemRateColumns,
     priceOverride: amount(),

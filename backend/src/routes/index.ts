@@ -12,6 +12,7 @@ import { integrationRoutes } from './integrations.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
 import { itemRequirementRoutes } from './item-requirements.routes'
+import { itemBlockRoutes } from './item-blocks.routes'
 import { itemRoutes } from './items.routes'
 import { incidentRoutes } from './incidents.routes'
 import { inspectionRoutes } from './inspections.routes'
@@ -39,6 +40,7 @@ export const ROUTES: RouteBinding[] = [
   ...integrationRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,
+  ...itemBlockRoutes,
   ...itemRoutes,
   ...itemRequirementRoutes,
   ...incidentRoutes,

@@ -2,6 +2,7 @@ import { countDays, type IsoDate } from '@rentlark/domain'
 import { and, eq, gte, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import type { PageOrder } from '../db/pagination'
+import { bookedItems } from '../models/booking-swaps.model'
 import { bookingItems, bookings } from '../models/bookings.model'
 
 const MAX_SHORT_PERIOD_DAY_COUNT = 62
@@ -29,10 +30,16 @@ export const matchDueBookings = (due: 'pickup' | 'return' | undefined, today: Is
 export const matchPendingChange = (hasPendingChange: boolean | undefined): SQL | undefined =>
   hasPendingChange === undefined ? undefined : (hasPendingChange ? isNotNull : isNull)(bookings.pendingChange)
 
+const matchItemIn = (table: typeof bookingItems | typeof bookedItems, itemId: string): SQL =>
+  sql`${bookings.id} in (select ${table.bookingId} from ${table} where ${eq(table.itemId, itemId)})`
+
+/** Matches the bookings that have the item, or had it until a swap. */
 export const matchBookedItem = (itemId: string | undefined): SQL | undefined =>
-  itemId === undefined
-    ? undefined
-    : sql`${bookings.id} in (select ${bookingItems.bookingId} from ${bookingItems} where ${eq(bookingItems.itemId, itemId)})`
+  itemId === undefined ? undefined : matchItemIn(bookedItems, itemId)
+
+/** Matches the open bookings that have the item now. */
+export const matchNeededItem = (context: BusinessContext, itemId: string | undefined): SQL | undefined =>
+  itemId === undefined ? undefined : and(matchOpenBookings(context), matchItemIn(bookingItems, itemId))
 
 /**
  * Returns the condition for bookings that end on or after `from` and start on or before `to`, and an equivalent of

@@ -1,9 +1,10 @@
 import type { BookingReport, BookingReportQuery } from '@rentlark/contract'
-import { eq, sql, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { alias, type PgTable } from 'drizzle-orm/pg-core'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { createFieldError, requireRow } from '../errors'
+import { bookedItems } from '../models/booking-swaps.model'
 import { bookingItems, bookings } from '../models/bookings.model'
 import type { incidents } from '../models/incidents.model'
 import type { inspections } from '../models/inspections.model'
@@ -55,14 +56,18 @@ export const resolveReportSubject = async (
     .select({
       booking: { bookingNumber: bookings.number, clientId: bookings.clientId, clientName: memberships.name },
       item: { itemId: items.id, itemName: items.name },
+      currentItemId: bookingItems.itemId,
     })
     .from(bookings)
     .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-    .innerJoin(bookingItems, eq(bookingItems.bookingId, bookings.id))
-    .innerJoin(items, eq(items.id, bookingItems.itemId))
+    .innerJoin(bookedItems, eq(bookedItems.bookingId, bookings.id))
+    .innerJoin(items, eq(items.id, bookedItems.itemId))
+    .leftJoin(bookingItems, and(eq(bookingItems.bookingId, bookings.id), eq(bookingItems.itemId, items.id)))
     .where(matchRecord(context, bookings, bookingId))
   const { booking } = requireRow(rows, `bookingId ${bookingId}`)
-  const item = rows.find((row) => (itemId ? row.item.itemId === itemId : rows.length === 1))?.item
+  const currentItemIds = [...new Set(rows.flatMap(({ currentItemId }) => currentItemId ?? []))]
+  const subjectItemId = itemId ?? (currentItemIds.length === 1 ? currentItemIds[0] : undefined)
+  const item = rows.find((row) => row.item.itemId === subjectItemId)?.item
   if (itemId && !item) {
     requireRow(
       await db

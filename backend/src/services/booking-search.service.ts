@@ -2,7 +2,8 @@ import { ADDONS } from '@rentlark/domain'
 import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter } from '../db/conditions'
-import { bookingItems, bookings } from '../models/bookings.model'
+import { bookedItems } from '../models/booking-swaps.model'
+import { bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import { matchBookedItem } from './booking-conditions.service'
@@ -50,7 +51,7 @@ export const refreshBookingSearch = async (
   const searchText = buildBookingSearchText({
     number: bookings.number,
     clientId: bookings.clientId,
-    lines: db.select().from(bookingItems).where(eq(bookingItems.bookingId, bookings.id)),
+    lines: db.select().from(bookedItems).where(eq(bookedItems.bookingId, bookings.id)),
     identifierKey: getIdentifierKey(context),
   })
   await db

@@ -102,7 +102,14 @@ export const resolveSelection = async (
 
   const createItemLine = (itemId: string): Omit<BookingLines['items'][number], 'qty'> => {
     const item = requireSource(itemSources, 'itemId', itemId)
-    return { id: randomUUID(), itemId, name: item.name, identifier: item.identifier, ...copyItemPrices(item, rules) }
+    return {
+      id: randomUUID(),
+      itemId,
+      name: item.name,
+      identifier: item.identifier,
+      swapDate: null,
+      ...copyItemPrices(item, rules),
+    }
   }
   const createServiceLine = (serviceId: string): Omit<BookingLines['services'][number], 'qty'> => {
     const { name, price, per, taxRateId } = requireSource(serviceSources, 'serviceId', serviceId)

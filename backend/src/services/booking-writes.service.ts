@@ -5,6 +5,7 @@ import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
 import { selectJsonRows } from '../db/json-rows'
 import { getSingleRow } from '../errors'
+import { bookingSwaps } from '../models/booking-swaps.model'
 import { bookingItems, bookings, bookingServices } from '../models/bookings.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { getBookingNumberSequence } from './booking-numbers.service'
@@ -15,10 +16,13 @@ import { reserveItems } from './reservations.service'
 
 export type BookingUpdate = Partial<Omit<BookingRecord, 'id' | 'businessId' | 'number' | 'createdAt' | 'charges'>>
 
-const LINE_TABLES = { items: bookingItems, services: bookingServices }
+const LINE_TABLES = { items: bookingItems, services: bookingServices, swaps: bookingSwaps }
 
 // Drizzle ignores a column that the table lacks.
 const EDITABLE_LINE_COLUMNS = {
+  itemId: sql`excluded.item_id`,
+  name: sql`excluded.name`,
+  swapDate: sql`excluded.swap_date`,
   qty: sql`excluded.qty`,
   position: sql`excluded.position`,
   priceOverride: sql`excluded.price_override`,
@@ -68,6 +72,8 @@ const insertBookingWithLines = defineStatement((db) => {
       clientId,
       start: sql.placeholder('start'),
       end: sql.placeholder('end'),
+      pickupTime: sql.placeholder('pickupTime'),
+      returnTime: sql.placeholder('returnTime'),
       status: sql.placeholder('status'),
       subtotal: sql.placeholder('subtotal'),
       pricesIncludeTax: sql.placeholder('pricesIncludeTax'),
@@ -105,6 +111,7 @@ export const insertBooking = async (
     | 'pendingChange'
     | 'changeRejection'
     | 'charges'
+    | 'swaps'
     | 'reference'
     | 'billedAmount'
     | 'depositBalance'
@@ -118,6 +125,7 @@ export const insertBooking = async (
     pendingChange: null,
     changeRejection: null,
     charges: [],
+    swaps: [],
     billedAmount: 0,
     depositBalance: 0,
     reference: null,
@@ -165,7 +173,7 @@ export const saveBooking = async (
     return booking
   }
   const savedBooking = { ...booking, ...update }
-  const { clientName: _clientName, items: _items, services: _services, ...columns } = update
+  const { clientName: _clientName, items: _items, services: _services, swaps, ...columns } = update
   await context.db
     .update(bookings)
     .set({ ...columns, unbilledFrom: findUnbilledDate(savedBooking, context.today) })
@@ -176,12 +184,15 @@ export const saveBooking = async (
   if (changes.services) {
     await writeLines(context, savedBooking, 'services')
   }
+  if (changes.swaps) {
+    await writeLines(context, savedBooking, 'swaps')
+  }
   if (changes.items || changes.clientId) {
     await refreshBookingSearch(context, { bookingId: booking.id })
   }
   await recordAuditEvent(context, { ...describeBooking(booking), action, changes })
   if (changes.status || changes.start || changes.end || changes.items) {
-    await reserveItems(context, savedBooking)
+    await reserveItems(context, savedBooking, swaps?.[booking.swaps.length]?.itemId)
   }
   return savedBooking
 }

@@ -1,10 +1,11 @@
 import type { Booking, BookingItem } from '@rentlark/contract'
-import { getInspectionDueDate, isBookingOverdue } from '@rentlark/domain'
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import { getInspectionDueDate, isBookingOverdue, type ItemSwap } from '@rentlark/domain'
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
 import { buildJsonObject } from '../db/json-rows'
 import { getSingleRow, requireRow } from '../errors'
+import { bookingSwaps } from '../models/booking-swaps.model'
 import {
   bookingItems,
   bookings,
@@ -28,12 +29,13 @@ export type BookingChargeLine = Omit<BookingChargeRow, ParentColumn>
 export interface BookingRecord extends Omit<BookingRow, 'searchText' | 'remindedInspectionDate' | 'unbilledFrom'> {
   clientName: string
   items: BookingItemLine[]
+  swaps: ItemSwap[]
   services: BookingServiceLine[]
   charges: BookingChargeLine[]
 }
 
 const selectLines = <Line>(
-  table: typeof bookingItems | typeof bookingServices | typeof bookingCharges,
+  table: typeof bookingItems | typeof bookingSwaps | typeof bookingServices | typeof bookingCharges,
   extraColumns?: Record<string, SQL>,
 ): SQL<Line[]> => {
   const { businessId: _businessId, bookingId, position, ...columns } = getTableColumns(table)
@@ -48,13 +50,15 @@ const {
   ...storedColumns
 } = getTableColumns(bookings)
 
+const selectIdentifier = (itemId: SQLWrapper): SQL =>
+  sql`(select ${ITEM_IDENTIFIER} from ${items} where ${eq(items.id, itemId)})`
+
 /** Selects a `BookingRecord` from `bookings` with no join. */
 export const BOOKING_RECORD_COLUMNS = {
   ...storedColumns,
   clientName: sql<string>`(select ${memberships.name} from ${memberships} where ${eq(memberships.id, bookings.clientId)})`,
-  items: selectLines<BookingItemLine>(bookingItems, {
-    identifier: sql`(select ${ITEM_IDENTIFIER} from ${items} where ${eq(items.id, bookingItems.itemId)})`,
-  }),
+  items: selectLines<BookingItemLine>(bookingItems, { identifier: selectIdentifier(bookingItems.itemId) }),
+  swaps: selectLines<ItemSwap>(bookingSwaps, { identifier: selectIdentifier(bookingSwaps.itemId) }),
   services: selectLines<BookingServiceLine>(bookingServices),
   charges: selectLines<BookingChargeLine>(bookingCharges),
 }

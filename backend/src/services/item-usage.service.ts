@@ -1,11 +1,8 @@
-import type { Occupancy } from '@rentlark/contract'
-import { getOccupiedRange, isBookingOverdue, type IsoDate, type Reservation, type ReservedItem } from '@rentlark/domain'
+import type { IsoDate, Reservation, ReservedItem } from '@rentlark/domain'
 import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
-import { bookingItems, bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
-import { memberships } from '../models/memberships.model'
 import { reservations } from '../models/reservations.model'
 
 /** Without `end`, the period is unbounded. */
@@ -45,8 +42,9 @@ export const matchReservationPeriod = ({ start, end }: UsagePeriod): SQL | undef
 export const selectReservations = (condition: SQL | undefined): SQL<Reservation[]> => {
   const subquery = sql`
     select coalesce(json_agg(json_build_object(
-      'bookingId', ${reservations.bookingId}, 'qty', ${reservations.qty}, 'status', ${reservations.status},
-      'start', ${reservations.start}, 'end', ${reservations.end}, 'pickupDate', ${reservations.pickupDate}
+      'holderId', ${reservations.holderId}, 'qty', ${reservations.qty}, 'status', ${reservations.status},
+      'start', ${reservations.start}, 'end', ${reservations.end}, 'pickupDate', ${reservations.pickupDate},
+      'swapDate', ${reservations.swapDate}
     ) order by ${reservations.start}), '[]')
     from ${reservations}
     where ${and(eq(reservations.itemId, items.id), condition)}`
@@ -65,32 +63,3 @@ export const loadReservedItems = (
     .from(items)
     .where(and(matchScope(context, items), condition))
     .orderBy(items.name, items.id)
-
-/** Returns one entry per booking item that matches `condition`, in date order. The entries name clients. */
-export const loadOccupancies = async (
-  context: BusinessContext,
-  condition: SQL | undefined,
-): Promise<(Occupancy & { itemId: string })[]> => {
-  const rows = await context.db
-    .select({
-      itemId: bookingItems.itemId,
-      qty: bookingItems.qty,
-      bookingId: bookings.id,
-      bookingNumber: bookings.number,
-      clientName: memberships.name,
-      status: bookings.status,
-      start: bookings.start,
-      end: bookings.end,
-      pickupDate: bookings.pickupDate,
-    })
-    .from(bookings)
-    .innerJoin(bookingItems, eq(bookingItems.bookingId, bookings.id))
-    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-    .where(and(matchScope(context, bookings), condition))
-    .orderBy(bookings.start, bookings.number)
-  return rows.map((row) => ({
-    ...row,
-    ...getOccupiedRange(row, context.today),
-    isOverdue: isBookingOverdue(row, context.today),
-  }))
-}

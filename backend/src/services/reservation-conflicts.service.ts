@@ -8,9 +8,9 @@ import {
 } from '@rentlark/domain'
 import { and, inArray, isNull } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { bookingItems, bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
-import { loadOccupancies, loadReservedItems, matchIds } from './item-usage.service'
+import { loadReservedItems } from './item-usage.service'
+import { loadHolders } from './occupancies.service'
 
 /** Returns the conflicts of `booking` with the ways to proceed. Runs no query if there is no conflict. */
 export const describeConflicts = async (
@@ -22,18 +22,16 @@ export const describeConflicts = async (
   if (conflicts.length === 0) {
     return []
   }
-  const candidates = await loadReservedItems(
-    context,
-    and(inArray(items.category, [...new Set(conflicts.map(({ category }) => category))]), isNull(items.archivedAt)),
-    { start: getPlannedRange(booking).start },
-  )
+  const categories = [...new Set(conflicts.map(({ category }) => category))]
+  const candidates =
+    booking.status === 'blocked'
+      ? []
+      : await loadReservedItems(context, and(inArray(items.category, categories), isNull(items.archivedAt)), {
+          start: getPlannedRange(booking).start,
+        })
   const listAlternatives = createAlternativeFinder(booking, candidates, context.today)
-  const holdingIds = conflicts.flatMap(({ holdingBookingIds }) => holdingBookingIds)
-  const itemIds = conflicts.map(({ itemId }) => itemId)
-  const occupancies =
-    context.membership?.role === 'client'
-      ? undefined
-      : await loadOccupancies(context, and(matchIds(bookings.id, holdingIds), matchIds(bookingItems.itemId, itemIds)))
+  const holders = conflicts.flatMap((conflict) => conflict.holders)
+  const describeHolders = context.membership?.role === 'client' ? undefined : await loadHolders(context, holders)
 
   // Error details are not filtered by a response schema, so each field is listed.
   return conflicts.map((conflict) => ({
@@ -45,8 +43,6 @@ export const describeConflicts = async (
     availableQuantity: conflict.availableQuantity,
     nextFreeRange: conflict.nextFreeRange,
     alternatives: listAlternatives(conflict),
-    bookings: occupancies?.filter(
-      ({ itemId, bookingId }) => itemId === conflict.itemId && conflict.holdingBookingIds.includes(bookingId),
-    ),
+    ...describeHolders?.(conflict.holders),
   }))
 }

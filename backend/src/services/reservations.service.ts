@@ -1,91 +1,74 @@
 import { ApiError, type BookingConflict } from '@rentlark/contract'
 import {
-  DAY_MS,
-  formatIsoDate,
   getPlannedRange,
+  isHoldingUnits,
   isItemBookable,
+  listFreeQuantities,
   listUnavailableItems,
-  MAX_BUFFER_DAY_COUNT,
   type BookableItem,
   type ReservableBooking,
   type Reservation,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, lt, ne, not, sql } from 'drizzle-orm'
-import type { BusinessContext, Context } from '../context'
+import { and, eq, ne, not, sql } from 'drizzle-orm'
+import type { BusinessContext } from '../context'
+import { matchFilter } from '../db/conditions'
 import { defineStatement } from '../db/database'
 import { items } from '../models/items.model'
 import { reservations } from '../models/reservations.model'
 import { matchIds, matchReservationPeriod, selectReservations, STOCK_COLUMNS } from './item-usage.service'
 import { describeConflicts } from './reservation-conflicts.service'
+import {
+  buildReservationRows,
+  buildReservationUpsert,
+  lockRequestedItems,
+  REQUESTED_ITEMS,
+} from './reservation-rows.service'
+
+/** An unsaved draft has no `id`. */
+type BookingDraft = Pick<ReservableBooking, 'start' | 'end' | 'items'> & Partial<ReservableBooking>
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000'
 
-const businessId = sql.placeholder('businessId')
-const bookingId = sql.placeholder('id')
-const itemIds = sql.placeholder('itemIds')
-
-const BOOKED_ITEMS = and(eq(items.businessId, businessId), matchIds(items.id, itemIds))
+const holderId = sql.placeholder('holderId')
 
 // The period has no end, because a conflict's next free range depends on every later reservation.
 const USAGE_COLUMNS = {
   ...STOCK_COLUMNS,
-  ownReservations: selectReservations(eq(reservations.bookingId, bookingId)),
+  ownReservations: selectReservations(eq(reservations.holderId, holderId)),
   reservations: selectReservations(
-    and(ne(reservations.bookingId, bookingId), matchReservationPeriod({ start: sql.placeholder('plannedStart') })),
+    and(ne(reservations.holderId, holderId), matchReservationPeriod({ start: sql.placeholder('plannedStart') })),
   ),
 }
 
-// Lock item rows in id order to prevent a deadlock between multi-item bookings.
-const lockItems = defineStatement((db) =>
-  db
-    .select({ id: items.id })
-    .from(items)
-    .where(BOOKED_ITEMS)
-    .orderBy(items.id)
-    .for('no key update')
-    .prepare('lock_items'),
-)
-
 const selectUsage = defineStatement((db) =>
-  db.select(USAGE_COLUMNS).from(items).where(BOOKED_ITEMS).prepare('select_item_usage'),
+  db.select(USAGE_COLUMNS).from(items).where(REQUESTED_ITEMS).prepare('select_item_usage'),
 )
 
-/** Stores a booking's reservations and returns the usage before that write, which its own statement does not see. */
+/** Stores a holder's reservations and returns the usage before that write, which its own statement does not see. */
 const replaceReservations = defineStatement((db) => {
   const removal = db
     .delete(reservations)
-    .where(and(eq(reservations.bookingId, bookingId), not(matchIds(reservations.itemId, itemIds))))
-  const upsert = db
-    .insert(reservations)
-    .select(
-      sql`select ${businessId}::uuid, ${bookingId}::uuid, item_id, qty, ${sql.placeholder('status')}::text,
-        ${sql.placeholder('start')}::date, ${sql.placeholder('end')}::date, ${sql.placeholder('pickupDate')}::date
-      from unnest(${itemIds}::uuid[], ${sql.placeholder('quantities')}::integer[]) as booked (item_id, qty)`,
+    .where(
+      and(
+        eq(reservations.holderId, holderId),
+        ne(reservations.status, 'completed'),
+        not(matchIds(reservations.itemId, sql.placeholder('itemIds'))),
+      ),
     )
-    .onConflictDoUpdate({
-      target: [reservations.bookingId, reservations.itemId],
-      set: {
-        qty: sql`excluded.qty`,
-        status: sql`excluded.status`,
-        start: sql`excluded.start_date`,
-        end: sql`excluded.end_date`,
-        pickupDate: sql`excluded.pickup_date`,
-      },
-    })
+  const upsert = buildReservationUpsert(db, sql.placeholder('rows')).getSQL()
   return db
-    .with(db.$with('removal').as(removal), db.$with('upsert').as(upsert))
+    .with(db.$with('removal').as(removal), db.$with('upsert', {}).as(upsert))
     .select(USAGE_COLUMNS)
     .from(items)
-    .where(BOOKED_ITEMS)
+    .where(REQUESTED_ITEMS)
     .prepare('replace_reservations')
 })
 
 const buildParameters = ({ business }: BusinessContext, booking: ReservableBooking): Record<string, unknown> => ({
-  ...booking,
   businessId: business.id,
+  holderId: booking.id,
   itemIds: booking.items.map(({ itemId }) => itemId),
-  quantities: booking.items.map(({ qty }) => qty),
   plannedStart: getPlannedRange(booking).start,
 })
 
@@ -108,8 +91,9 @@ export const assertItemsBookable = (bookedItems: readonly BookableItem[]): void 
 }
 
 const holdItems = async (context: BusinessContext, booking: ReservableBooking): Promise<void> => {
-  const parameters = buildParameters(context, booking)
-  await lockItems(context.db).execute(parameters)
+  const rows = JSON.stringify(buildReservationRows(context.business.id, booking))
+  const parameters = { ...buildParameters(context, booking), rows }
+  await lockRequestedItems(context.db).execute(parameters)
   // Only a statement that starts after the lock sees what the lock's previous holder committed.
   const reservedItems = (await replaceReservations(context.db).execute(parameters)).map(mergeOwnReservations)
   assertItemsBookable(listUnavailableItems(booking, reservedItems, context.today))
@@ -124,40 +108,60 @@ const holdItems = async (context: BusinessContext, booking: ReservableBooking): 
   }
 }
 
+/** Ends the booking's hold on `itemId`, by default on all of its items, and stores the days on which they were out. */
+const returnItems = async ({ db, today }: BusinessContext, bookingId: string, itemId?: string): Promise<void> => {
+  const { status, start, pickupDate, swapDate } = reservations
+  await db
+    .update(reservations)
+    .set({
+      status: 'completed',
+      start: sql`least(greatest(coalesce(${pickupDate}, ${start}), ${swapDate}), ${today})`,
+      end: today,
+      pickupDate: null,
+      swapDate: null,
+    })
+    .where(and(eq(reservations.holderId, bookingId), ne(status, 'completed'), matchFilter(reservations.itemId, itemId)))
+}
+
 /**
- * Makes the reservations match `booking`, which is in its new state. Checks only the days and units that it adds.
+ * Makes the reservations match a booking or an item block, which is in its new state. Checks only the days and units
+ * that it adds. `swappedItemId` came back with this change, and keeps its buffer days.
  * Throws `item_unavailable` or `booking_conflict` after writing, so the caller's transaction must then roll back.
  */
-export const reserveItems = async (context: BusinessContext, booking: ReservableBooking): Promise<void> => {
-  const { db, today } = context
-  if (booking.status === 'confirmed' || booking.status === 'active') {
-    await holdItems(context, booking)
-  } else if (booking.status === 'completed') {
-    await db
-      .update(reservations)
-      .set({ status: 'completed', start: today, end: today, pickupDate: null })
-      .where(and(eq(reservations.bookingId, booking.id), ne(reservations.status, 'completed')))
-  } else if (booking.status === 'cancelled') {
-    await db.delete(reservations).where(eq(reservations.bookingId, booking.id))
+export const reserveItems = async (
+  context: BusinessContext,
+  holder: ReservableBooking,
+  swappedItemId?: string,
+): Promise<void> => {
+  if (swappedItemId) {
+    await returnItems(context, holder.id, swappedItemId)
+  }
+  if (isHoldingUnits(holder)) {
+    await holdItems(context, holder)
+  } else if (holder.status === 'completed') {
+    await returnItems(context, holder.id)
+  } else if (holder.status === 'cancelled') {
+    await context.db.delete(reservations).where(eq(reservations.holderId, holder.id))
   }
 }
 
-/** Returns the conflicts that `reserveItems` would report for `draft`, without locks. An unsaved draft has no `id`. */
-export const findConflicts = async (
+/** Returns the conflicts that `reserveItems` would report for `draft`, and its items' free units, without locks. */
+export const assessAvailability = async (
   context: BusinessContext,
-  draft: Pick<ReservableBooking, 'start' | 'end' | 'items'> & Partial<ReservableBooking>,
-): Promise<BookingConflict[]> => {
+  draft: BookingDraft,
+): Promise<{ conflicts: BookingConflict[]; freeQuantities: ReturnType<typeof listFreeQuantities> }> => {
   const { id = NIL_UUID, status = 'requested', pickupDate = null } = draft
   if (status === 'completed' || status === 'cancelled') {
-    return []
+    return { conflicts: [], freeQuantities: [] }
   }
   const booking = { ...draft, id, status, pickupDate }
   const rows = await selectUsage(context.db).execute(buildParameters(context, booking))
-  return describeConflicts(context, booking, rows.map(mergeOwnReservations))
+  const reservedItems = rows.map(mergeOwnReservations)
+  return {
+    conflicts: await describeConflicts(context, booking, reservedItems),
+    freeQuantities: listFreeQuantities(booking, reservedItems, context.today),
+  }
 }
 
-/** Deletes the completed reservations that no value of `bufferDays` can extend to today, in any time zone. */
-export const deleteExpiredReservations = async ({ db, now }: Context): Promise<void> => {
-  const expiryDate = formatIsoDate(new Date(now - (MAX_BUFFER_DAY_COUNT + 2) * DAY_MS))
-  await db.delete(reservations).where(and(eq(reservations.status, 'completed'), lt(reservations.end, expiryDate)))
-}
+export const findConflicts = async (context: BusinessContext, draft: BookingDraft): Promise<BookingConflict[]> =>
+  (await assessAvailability(context, draft)).conflicts

@@ -37,7 +37,7 @@ const CHOICE_SCOPES: Record<AuditField<'choice'>, string | Partial<Record<AuditR
   billingPeriod: 'pricing.billing.periods',
   checklist: 'addons.checklist',
   industryAddon: 'addons.names',
-  kind: { charge: 'pricing.charges.kinds' },
+  kind: { charge: 'pricing.charges.kinds', item_block: 'itemBlocks.kinds' },
   method: 'payments.methods',
   onboarding: 'clients.states',
   per: 'services.units',
@@ -89,6 +89,7 @@ const VALUE_FORMATTERS: Record<
   reference: (id: string, { event }) => event.referenceNames[id] ?? '',
   rejection: ({ reason }: { reason: string }) => reason,
   text: (text: string) => text,
+  time: (time: string, { formatter }) => formatter.formatTime(time),
 }
 
 /** Shortens two long texts to the part in which they first differ. */

@@ -45,6 +45,7 @@ const ROUTE_BUILDERS: Record<AuditRecordType, RouteBuilder> = {
   invite: ({ recordLabel }) => ({ name: 'invites', query: { search: recordLabel } }),
   invoice: (event) => (isDraftInvoice(event) ? routeToParentBooking : routeToInvoice)(event),
   item: ({ recordId }) => ({ name: 'item', itemId: recordId }),
+  item_block: routeToParentItem,
   item_certificate: routeToParentItem,
   item_service: routeToParentItem,
   membership: (event) =>

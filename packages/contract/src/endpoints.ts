@@ -5,6 +5,7 @@ import { auditEndpoints } from './resources/audit-events'
 import { authEndpoints } from './resources/auth'
 import { availabilityEndpoints } from './resources/availability'
 import { bookingChangeEndpoints } from './resources/booking-changes'
+import { bookingItemEndpoints } from './resources/booking-items'
 import { bookingEndpoints } from './resources/bookings'
 import { businessEndpoints } from './resources/businesses'
 import { chargeEndpoints } from './resources/charges'
@@ -18,6 +19,7 @@ import { inspectionEndpoints } from './resources/inspections'
 import { inviteEndpoints } from './resources/invites'
 import { invoiceEndpoints } from './resources/invoices'
 import { itemRequirementEndpoints } from './resources/item-requirements'
+import { itemBlockEndpoints } from './resources/item-blocks'
 import { itemEndpoints } from './resources/items'
 import { mediaEndpoints } from './resources/media'
 import { membershipEndpoints } from './resources/memberships'
@@ -39,6 +41,7 @@ export const ENDPOINTS = {
   ...availabilityEndpoints,
   ...bookingChangeEndpoints,
   ...bookingEndpoints,
+  ...bookingItemEndpoints,
   ...businessEndpoints,
   ...chargeEndpoints,
   ...complianceEndpoints,
@@ -50,6 +53,7 @@ export const ENDPOINTS = {
   ...inspectionEndpoints,
   ...inviteEndpoints,
   ...invoiceEndpoints,
+  ...itemBlockEndpoints,
   ...itemEndpoints,
   ...itemRequirementEndpoints,
   ...mediaEndpoints,

@@ -77,6 +77,9 @@ export const dateSchema = z.iso
     describeIssue('invalid_date', `date must be from ${LIMITS.minDate} to ${LIMITS.maxDate}`),
   )
 
+/** A time of day as `HH:MM`. */
+export const timeSchema = z.iso.time({ precision: -1 })
+
 /** Epoch milliseconds. */
 export const instantSchema = z
   .int()

@@ -29,11 +29,14 @@ export const ROUTE_PATHS = {
   booking: '/b/:businessId/bookings/:bookingId',
   editBooking: '/b/:businessId/bookings/:bookingId/edit',
   changeBooking: '/b/:businessId/bookings/:bookingId/change',
+  swapItem: '/b/:businessId/bookings/:bookingId/swap',
 
   items: '/b/:businessId/items',
   newItem: '/b/:businessId/items/new',
   item: '/b/:businessId/items/:itemId',
   editItem: '/b/:businessId/items/:itemId/edit',
+  newItemBlock: '/b/:businessId/item-blocks/new',
+  editItemBlock: '/b/:businessId/item-blocks/:blockId/edit',
 
   services: '/b/:businessId/services',
   newService: '/b/:businessId/services/new',

@@ -72,8 +72,8 @@ const toItem = (stock: Stock, previous?: Hold): ReservedItem => ({
   status: 'available',
   archivedAt: null,
   reservations: [
-    ...stock.holds.map((hold, index) => ({ ...toTerm(hold), qty: hold.qty, bookingId: `other-${index}` })),
-    ...(previous ? [{ ...toTerm(previous), qty: previous.qty, bookingId: 'own' }] : []),
+    ...stock.holds.map((hold, index) => ({ ...toTerm(hold), qty: hold.qty, holderId: `other-${index}` })),
+    ...(previous ? [{ ...toTerm(previous), qty: previous.qty, holderId: 'own' }] : []),
   ],
 })
 

@@ -102,6 +102,7 @@ export const AUDIT_FIELDS = {
     'timeZone',
     'transferInstructions',
   ],
+  time: ['pickupTime', 'returnTime'],
   /** Internal values, and those that the event's action or another field already conveys. */
   hidden: [
     'archivedAt',
@@ -128,6 +129,7 @@ export const AUDIT_FIELDS = {
     'requestKey',
     'returnUrl',
     'searchText',
+    'swaps',
     'taxName',
     'termsAcceptedAt',
     'userId',

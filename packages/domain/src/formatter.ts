@@ -13,6 +13,8 @@ export interface Formatter {
   formatPercent: (percent: number) => string
   formatDate: (date: IsoDate) => string
   formatDateRange: (range: DateRange) => string
+  /** `time` is `HH:MM`. */
+  formatTime: (time: string) => string
   /** `instant` is in epoch milliseconds, and is shown in the host's time zone. */
   formatDateTime: (instant: number) => string
   /** Like `formatDateTime`, without the time. */
@@ -35,6 +37,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
     hour: 'numeric',
     minute: '2-digit',
   })
+  const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
   const numberFormat = new Intl.NumberFormat(locale)
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: PERCENT_DIGIT_COUNT })
   const formatDate = (date: IsoDate): string => dateFormat.format(Date.parse(date))
@@ -59,6 +62,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
     formatPercent: (percent) => percentFormat.format(percent / 100),
     formatDate,
     formatDateRange,
+    formatTime: (time) => timeFormat.format(Date.parse(`1970-01-01T${time}Z`)),
     formatDateTime: (instant) => dateTimeFormat.format(instant),
     formatInstantDate: (instant) => formatDate(formatIsoDate(new Date(instant))),
     formatAmountInput: (amount) => (typeof amount === 'number' ? formatAmountInput(amount, currency, locale) : ''),

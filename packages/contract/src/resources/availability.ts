@@ -4,6 +4,7 @@ import { BUSINESS_PATH, MEMBERS, type EndpointGroup } from '../endpoint'
 import { describeIssue } from '../field-issues'
 import { dateOrderCheck, dateSchema, idSchema } from '../fields'
 import { createPageSchema, flagSchema, listQuerySchema } from '../lists'
+import { itemBlockSchema } from './item-blocks'
 import { categorySchema, itemSchema } from './items'
 
 /** A booking's use of an item over `[start, end)`: an early pickup and overdue days included, buffer days excluded. */
@@ -11,6 +12,7 @@ export const occupancySchema = z.object({
   bookingId: z.string(),
   bookingNumber: z.number(),
   clientName: z.string(),
+  /** `completed` once the item is back, also if it was swapped out of a booking that goes on. */
   status: z.enum(BOOKING_STATUSES),
   isOverdue: z.boolean(),
   start: z.string(),
@@ -32,8 +34,9 @@ export const bookingConflictSchema = z.object({
   nextFreeRange: z.object({ start: z.string(), end: z.string() }).nullable(),
   /** Up to 3 items of the same category that are free in the requested range. */
   alternatives: z.array(z.object({ itemId: z.string(), name: z.string() })),
-  /** Up to 5 of the bookings that hold the units. Managers only. */
+  /** Up to 5 of the bookings and blocks that hold the units. Managers only. */
   bookings: z.array(occupancySchema).optional(),
+  blocks: z.array(itemBlockSchema).optional(),
 })
 
 export type BookingConflict = z.output<typeof bookingConflictSchema>
@@ -61,8 +64,9 @@ export const itemAvailabilitySchema = itemSchema
     bookableQuantity: z.number(),
     /** `availableQuantity` is 0 on every day while the item is in maintenance. */
     days: z.array(z.object({ date: z.string(), availableQuantity: z.number() })),
-    /** The requested, confirmed and active bookings in the range. Managers only, with `includeBookings=true`. */
+    /** The blocks and the bookings in the range, except cancelled ones. Managers only, with `includeBookings=true`. */
     bookings: z.array(occupancySchema).optional(),
+    blocks: z.array(itemBlockSchema).optional(),
   })
 
 export type ItemAvailability = z.output<typeof itemAvailabilitySchema>
@@ -95,6 +99,6 @@ export const availabilityEndpoints = {
     access: MEMBERS,
     query: availabilityQuerySchema,
     response: createPageSchema(itemAvailabilitySchema),
-    clientResponse: createPageSchema(itemAvailabilitySchema.omit({ bookings: true })),
+    clientResponse: createPageSchema(itemAvailabilitySchema.omit({ bookings: true, blocks: true })),
   },
 } as const satisfies EndpointGroup

@@ -8,7 +8,16 @@ import {
 } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
-import { createUniqueCheck, dateOrderCheck, dateSchema, idSchema, notesSchema, quantitySchema } from '../fields'
+import {
+  createClearableSchema,
+  createUniqueCheck,
+  dateOrderCheck,
+  dateSchema,
+  idSchema,
+  notesSchema,
+  quantitySchema,
+  timeSchema,
+} from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema, flagSchema, listQuerySchema } from '../lists'
 import { bookingConflictSchema } from './availability'
 import { chargeSchema } from './charges'
@@ -32,6 +41,8 @@ const bookingItemSchema = z.object({
   name: z.string(),
   /** The item's current registration, serial number or code, which tells items of one name apart. */
   identifier: z.string().nullable(),
+  /** The day on which this item replaced another, whose prices it keeps. */
+  swapDate: z.string().nullable(),
   qty: z.number(),
   ...itemRatesShape,
   /** The price of one unit for the rental, or for a full period of a recurring booking. */
@@ -43,6 +54,11 @@ const bookingItemSchema = z.object({
 })
 
 export type BookingItem = z.output<typeof bookingItemSchema>
+
+/** An item that was out from `start`, and came back on `end` in exchange for `replacementItemId`. */
+const itemSwapSchema = bookingItemSchema
+  .pick({ id: true, itemId: true, name: true, identifier: true, qty: true })
+  .extend({ bookingItemId: z.string(), start: z.string(), end: z.string(), replacementItemId: z.string() })
 
 const bookingServiceSchema = z.object({
   id: z.string(),
@@ -81,9 +97,13 @@ export const bookingSchema = z.object({
   itemId: z.string(),
   itemName: z.string(),
   items: z.array(bookingItemSchema),
+  swaps: z.array(itemSwapSchema),
   services: z.array(bookingServiceSchema),
   start: z.string(),
   end: z.string(),
+  /** The agreed times of day as `HH:MM`. They order a day's bookings, and never change the day count. */
+  pickupTime: z.string().nullable(),
+  returnTime: z.string().nullable(),
   status: z.enum(BOOKING_STATUSES),
   isOverdue: z.boolean(),
   pickupDate: z.string().nullable(),
@@ -148,6 +168,8 @@ export type BookingDetail = z.output<typeof bookingDetailSchema>
 export const bookingQuoteSchema = assessmentSchema.extend({
   subtotal: z.number(),
   conflicts: z.array(bookingConflictSchema),
+  /** The most units of each item that the booking could have over its dates. */
+  freeQuantities: z.array(z.object({ itemId: z.string(), stockQuantity: z.number(), availableQuantity: z.number() })),
   /** The items' certificates and services that are overdue or fall due before `end`. Empty for a client. */
   itemWarnings: z.array(itemRequirementSchema),
   /** The items whose status would prevent the next save, Confirm or Start. */
@@ -177,6 +199,8 @@ export const bookingFieldsSchema = z.object({
   itemId: idSchema.optional(),
   start: dateSchema,
   end: dateSchema,
+  pickupTime: createClearableSchema(timeSchema),
+  returnTime: createClearableSchema(timeSchema),
   services: bookingServicesInputSchema.optional(),
   billingPeriod: z.enum(BILLING_PERIODS).optional(),
   /** Extends a recurring booking by one period whenever it reaches its `end`. */
@@ -202,7 +226,10 @@ export const bookingCompletionSchema = z.object({ shortenEnd: z.boolean().option
 const bookingQuerySchema = listQuerySchema.extend({
   status: createFilterSchema(BOOKING_STATUSES),
   clientId: idSchema.optional(),
+  /** Bookings that have the item, or had it until a swap. */
   itemId: idSchema.optional(),
+  /** Bookings that have the item now, and are active or have not ended. */
+  neededItemId: idSchema.optional(),
   /** Confirmed bookings that start, or active bookings that end, today or earlier. */
   due: z.enum(['pickup', 'return']).optional(),
   hasPendingChange: flagSchema,
@@ -248,7 +275,9 @@ export const bookingEndpoints = {
     isReadOnly: true,
     body: quoteRequestSchema,
     response: bookingQuoteSchema,
-    clientResponse: bookingQuoteSchema.extend({ conflicts: z.array(bookingConflictSchema.omit({ bookings: true })) }),
+    clientResponse: bookingQuoteSchema.extend({
+      conflicts: z.array(bookingConflictSchema.omit({ bookings: true, blocks: true })),
+    }),
   },
   getBooking: {
     method: 'get',

@@ -42,6 +42,8 @@ export const documentInputSchema = z.object({
   type: documentTypeSchema,
   expiry: createClearableSchema(dateSchema),
   imageKeys: createImageKeysSchema(1, LIMITS.documentImageCount),
+  /** A manager who has checked the original approves the document with its upload. */
+  approve: z.boolean().optional(),
 })
 
 const documentQuerySchema = listQuerySchema.extend({

@@ -2,17 +2,19 @@ import { addDays, getEarlierDate, getLaterDate, type DateRange, type IsoDate } f
 import type { ItemStatus } from '../enums'
 import {
   addBufferDays,
+  countBufferDays,
   getHeldRange,
   getOccupiedRange,
   getPlannedRange,
   hasOverlap,
+  type BookingTerm,
   type ReservableBooking,
   type Reservation,
 } from './reservations'
 import { countActiveUnits, countBookableUnits, findNextFreeRange, listUsageSegments, type ItemStock } from './usage'
 
 const MAX_ALTERNATIVE_COUNT = 3
-const MAX_HOLDING_BOOKING_COUNT = 5
+const MAX_HOLDER_COUNT = 5
 
 export interface BookableItem {
   id: string
@@ -39,42 +41,65 @@ export interface ItemConflict extends DateRange {
   requestedQuantity: number
   availableQuantity: number
   nextFreeRange: DateRange | null
-  holdingBookingIds: string[]
+  holders: Reservation[]
 }
 
 export const isItemBookable = ({ status, archivedAt }: BookableItem): boolean =>
   status === 'available' && archivedAt === null
 
-/** What `booking` asks of one item, beside what it held before. */
+/** What a booking or a block asks of one item, beside what it held before. */
 interface ItemRequest {
   item: ReservedItem
-  qty: number
+  reservation: Reservation
   previous: Reservation | undefined
   hasAddedUnits: boolean
   /** Whether units leave the business with this change. */
   isPickup: boolean
 }
 
+/** `stored` is the holder's reservation of `item`. If that is completed, the item was swapped out and is asked anew. */
+export const createItemRequest = (
+  item: ReservedItem,
+  reservation: Reservation,
+  stored: Reservation | undefined,
+): ItemRequest => {
+  const previous = stored?.status === 'completed' ? undefined : stored
+  const hasAddedUnits = reservation.qty > (previous?.qty ?? 0)
+  const isPickup = reservation.status === 'active' && (hasAddedUnits || previous?.status !== 'active')
+  return { item, reservation, previous, hasAddedUnits, isPickup }
+}
+
 const listItemRequests = (booking: ReservableBooking, items: readonly ReservedItem[]): ItemRequest[] => {
+  const { id, status, start, end, pickupDate } = booking
   const itemsById = new Map(items.map((item) => [item.id, item]))
-  return booking.items.flatMap(({ itemId, qty }) => {
+  return booking.items.flatMap(({ itemId, qty, swapDate }) => {
     const item = itemsById.get(itemId)
-    const previous = item?.reservations.find(({ bookingId }) => bookingId === booking.id)
-    const hasAddedUnits = qty > (previous?.qty ?? 0)
-    const isPickup = booking.status === 'active' && (hasAddedUnits || previous?.status !== 'active')
-    return item ? [{ item, qty, previous, hasAddedUnits, isPickup }] : []
+    const stored = item?.reservations.find(({ holderId }) => holderId === id)
+    return item
+      ? [createItemRequest(item, { holderId: id, status, start, end, pickupDate, swapDate, qty }, stored)]
+      : []
   })
 }
 
+/** Returns the item with the reservations that compete with a request. Returned units can be blocked for repair at once. */
+const getContestedStock = ({ item, reservation }: ItemRequest): ItemStock => ({
+  ...item,
+  reservations: item.reservations.filter(
+    ({ holderId, status }) =>
+      holderId !== reservation.holderId && !(reservation.status === 'blocked' && status === 'completed'),
+  ),
+})
+
 /** Returns the days on which the request needs more units than it held, in date order. */
-const listAddedRanges = (booking: ReservableBooking, request: ItemRequest, today: IsoDate): DateRange[] => {
-  const { item, previous, hasAddedUnits } = request
+export const listAddedRanges = (request: ItemRequest, today: IsoDate): DateRange[] => {
+  const { item, reservation, previous, hasAddedUnits } = request
+  const bufferDays = countBufferDays(reservation, item.bufferDays)
   if (!previous || hasAddedUnits) {
-    return [addBufferDays(getOccupiedRange(booking, today), item.bufferDays)]
+    return [addBufferDays(getOccupiedRange(reservation, today), bufferDays)]
   }
   // Overdue days are not compared: they never entitle a booking to an extension, and never prevent its late Start.
-  const range = addBufferDays(getPlannedRange(booking), item.bufferDays)
-  const previousRange = addBufferDays(getPlannedRange(previous), item.bufferDays)
+  const range = addBufferDays(getPlannedRange(reservation), bufferDays)
+  const previousRange = addBufferDays(getPlannedRange(previous), bufferDays)
   return [
     { start: range.start, end: getEarlierDate(range.end, previousRange.start) },
     { start: getLaterDate(range.start, previousRange.end), end: range.end },
@@ -115,6 +140,12 @@ const findPickupShortage = (stock: ItemStock, qty: number, today: IsoDate): Shor
   return qty > availableQuantity ? { start: today, end: addDays(today, 1), availableQuantity, holders } : null
 }
 
+const countFreeUnits = (stock: ItemStock, term: BookingTerm, today: IsoDate): number =>
+  Math.min(
+    countBookableUnits(stock, getOccupiedRange(term, today), today),
+    Math.max(0, stock.stockQuantity - (term.status === 'active' ? countActiveUnits(stock.reservations) : 0)),
+  )
+
 /** Returns the items whose status forbids `booking`'s new state: its Confirm, its Start, or added units. */
 export const listUnavailableItems = (
   booking: ReservableBooking,
@@ -124,11 +155,11 @@ export const listUnavailableItems = (
   listItemRequests(booking, items)
     .filter(
       (request) =>
+        booking.status !== 'blocked' &&
         !isItemBookable(request.item) &&
         (request.hasAddedUnits ||
           request.isPickup ||
-          (request.item.archivedAt !== null &&
-            listAddedRanges(booking, request, today).some(({ end }) => end > today))),
+          (request.item.archivedAt !== null && listAddedRanges(request, today).some(({ end }) => end > today))),
     )
     .map(({ item }) => item)
 
@@ -139,10 +170,11 @@ export const listItemConflicts = (
   today: IsoDate,
 ): ItemConflict[] =>
   listItemRequests(booking, items).flatMap((request) => {
-    const { item, qty, previous, isPickup } = request
-    const stock = { ...item, reservations: item.reservations.filter((reservation) => reservation !== previous) }
+    const { item, reservation, isPickup } = request
+    const { qty, status } = reservation
+    const stock = getContestedStock(request)
     const shortage =
-      findDateShortage(stock, listAddedRanges(booking, request, today), qty, today) ??
+      findDateShortage(stock, listAddedRanges(request, today), qty, today) ??
       (isPickup ? findPickupShortage(stock, qty, today) : null)
     if (!shortage) {
       return []
@@ -155,8 +187,25 @@ export const listItemConflicts = (
       category: item.category,
       requestedQuantity: qty,
       // An active booking's start cannot move.
-      nextFreeRange: booking.status === 'active' ? null : findNextFreeRange(stock, booking, qty, today),
-      holdingBookingIds: holders.slice(0, MAX_HOLDING_BOOKING_COUNT).map(({ bookingId }) => bookingId),
+      nextFreeRange: status === 'active' || status === 'blocked' ? null : findNextFreeRange(stock, booking, qty, today),
+      holders: holders.slice(0, MAX_HOLDER_COUNT),
+    }
+  })
+
+/** Returns the most units of each of its items that `booking` could have over its dates. */
+export const listFreeQuantities = (
+  booking: ReservableBooking,
+  items: readonly ReservedItem[],
+  today: IsoDate,
+): { itemId: string; stockQuantity: number; availableQuantity: number }[] =>
+  listItemRequests(booking, items).map((request) => {
+    const { item, reservation, previous } = request
+    // An item's status takes nothing from a rental that already has it.
+    const stock = { ...getContestedStock(request), status: previous?.status === 'active' ? 'available' : item.status }
+    return {
+      itemId: item.id,
+      stockQuantity: item.stockQuantity,
+      availableQuantity: countFreeUnits(stock, reservation, today),
     }
   })
 
@@ -166,19 +215,16 @@ export const createAlternativeFinder = (
   candidates: readonly ReservedItem[],
   today: IsoDate,
 ): ((conflict: ItemConflict) => { itemId: string; name: string }[]) => {
-  const bookedItemIds = new Set(booking.items.map(({ itemId }) => itemId))
-  const range = getOccupiedRange(booking, today)
-  const offers = candidates
-    .filter((item) => isItemBookable(item) && !bookedItemIds.has(item.id))
-    .map((item) => ({
-      item,
-      freeQuantity: Math.min(
-        countBookableUnits(item, range, today),
-        item.stockQuantity - (booking.status === 'active' ? countActiveUnits(item.reservations) : 0),
-      ),
-    }))
-  return ({ category, requestedQuantity }) =>
-    offers
+  const swapDates = new Map(booking.items.map(({ itemId, swapDate = null }) => [itemId, swapDate]))
+  const spareItems = candidates.filter((item) => isItemBookable(item) && !swapDates.has(item.id))
+  const offersBySwapDate = new Map(
+    [...new Set(swapDates.values())].map((swapDate) => [
+      swapDate,
+      spareItems.map((item) => ({ item, freeQuantity: countFreeUnits(item, { ...booking, swapDate }, today) })),
+    ]),
+  )
+  return ({ itemId, category, requestedQuantity }) =>
+    (offersBySwapDate.get(swapDates.get(itemId) ?? null) ?? [])
       .filter(({ item, freeQuantity }) => item.category === category && freeQuantity >= requestedQuantity)
       .slice(0, MAX_ALTERNATIVE_COUNT)
       .map(({ item }) => ({ itemId: item.id, name: item.name }))

@@ -1,3 +1,5 @@
+export * from './batches'
 export * from './conflicts'
 export * from './reservations'
+export * from './swaps'
 export * from './usage'

@@ -59,7 +59,7 @@ export const countBookableUnits = (stock: ItemStock, range: DateRange, today: Is
 export const countActiveUnits = (reservations: readonly Reservation[]): number =>
   reservations.reduce((sum, { status, qty }) => (status === 'active' ? sum + qty : sum), 0)
 
-/** Returns the lowest `stockQuantity` that serves the confirmed and active bookings from `today` on. */
+/** Returns the lowest `stockQuantity` that serves the blocks and the confirmed and active bookings from `today` on. */
 export const countReservedUnits = (stock: ItemStock, today: IsoDate): number => {
   const reservations = stock.reservations.filter(({ status }) => status !== 'completed')
   const segments = listUsageSegments({ ...stock, reservations }, today).filter(({ end }) => end > today)
