@@ -1,3 +1,4 @@
+import type { IsoDate } from '@rentlark/domain'
 import type { Language } from '@rentlark/lang'
 import { eq } from 'drizzle-orm'
 import { buildTextSection, getPageSize, renderPdf, type PdfFile } from '.'
@@ -20,6 +21,8 @@ export const renderPackingList = async (
   const { formatNumber } = formatter
   const client = getSingleRow(await db.select().from(memberships).where(eq(memberships.id, booking.clientId)))
   const title = `${t('pdf.packingList.title')} #${booking.number}`
+  const formatAppointment = (date: IsoDate, time: string | null): string =>
+    [formatter.formatDate(date), time && formatter.formatTime(time)].filter(Boolean).join(', ')
 
   return renderPdf({
     title,
@@ -37,8 +40,8 @@ export const renderPackingList = async (
         details: listDetails(
           [t('common.booking'), `#${booking.number}`],
           [t('common.status'), t(`bookings.statuses.${booking.status}`)],
-          [t('pdf.packingList.pickup'), formatter.formatDate(booking.start)],
-          [t('pdf.packingList.return'), formatter.formatDate(booking.end)],
+          [t('pdf.packingList.pickup'), formatAppointment(booking.start, booking.pickupTime)],
+          [t('pdf.packingList.return'), formatAppointment(booking.end, booking.returnTime)],
         ),
       },
       {
