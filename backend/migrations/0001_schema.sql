@@ -566,6 +566,20 @@ CREATE TABLE "reservations" (
 	CONSTRAINT "reservations_values_check" CHECK ("reservations"."qty" > 0 and "reservations"."end_date" >= "reservations"."start_date")
 );
 --> statement-breakpoint
+CREATE TABLE "revenue_lines" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "revenue_lines_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"issue_date" date NOT NULL,
+	"item_id" uuid,
+	"net_amount" bigint NOT NULL,
+	"tax_amount" bigint NOT NULL,
+	"source" text NOT NULL,
+	"tax_rate" numeric(8, 4) DEFAULT 0 NOT NULL,
+	"tax_name" text,
+	"label" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "seasons" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -669,6 +683,8 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_block_id_fk" FOREIGN KEY ("block_id","business_id") REFERENCES "public"."item_blocks"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revenue_lines" ADD CONSTRAINT "revenue_lines_invoice_id_fk" FOREIGN KEY ("invoice_id","business_id") REFERENCES "public"."invoices"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revenue_lines" ADD CONSTRAINT "revenue_lines_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_options" ADD CONSTRAINT "service_options_tax_rate_id_fk" FOREIGN KEY ("tax_rate_id","business_id") REFERENCES "public"."tax_rates"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -701,6 +717,10 @@ CREATE INDEX "bookings_pending_change_index" ON "bookings" USING btree ("busines
 CREATE INDEX "bookings_recurring_index" ON "bookings" USING btree (least("next_billing_date", "end_date")) WHERE "bookings"."status" in ('confirmed', 'active') and ("bookings"."auto_renew" or "bookings"."next_billing_date" < "bookings"."end_date" or "bookings"."next_billing_date" = "bookings"."start_date");--> statement-breakpoint
 CREATE INDEX "bookings_unbilled_index" ON "bookings" USING btree ("business_id","number","status","unbilled_from") WHERE "bookings"."unbilled_from" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_deposit_index" ON "bookings" USING btree ("business_id","number","status") WHERE "bookings"."deposit_balance" > 0;--> statement-breakpoint
+CREATE INDEX "bookings_rental_index" ON "bookings" USING btree ("business_id",greatest(least("start_date", "pickup_date") + 1, case
+    when "status" = 'active' then 'infinity'::date
+    when "pickup_date" > "end_date" and "pickup_date" = "return_date" then "end_date"
+    else coalesce("return_date", "end_date") end),least("start_date", "pickup_date"),"start_date","end_date","pickup_date","return_date","number","id","status") WHERE "bookings"."status" in ('active', 'completed');--> statement-breakpoint
 CREATE INDEX "bookings_period_index" ON "bookings" USING gist (daterange("start_date", "end_date", '[]'));--> statement-breakpoint
 CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "businesses_created_by_index" ON "businesses" USING btree ("created_by");--> statement-breakpoint
@@ -777,7 +797,7 @@ CREATE UNIQUE INDEX "payments_pending_checkout_index" ON "payments" USING btree 
 CREATE INDEX "payments_business_id_status_at_id_index" ON "payments" USING btree ("business_id","status","at","id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_method_at_id_index" ON "payments" USING btree ("business_id","method","at","id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_amount_id_index" ON "payments" USING btree ("business_id","amount","id");--> statement-breakpoint
-CREATE INDEX "payments_business_id_payment_date_index" ON "payments" USING btree ("business_id","payment_date");--> statement-breakpoint
+CREATE INDEX "payments_business_id_payment_date_status_amount_index" ON "payments" USING btree ("business_id","payment_date","status","amount");--> statement-breakpoint
 CREATE INDEX "refunds_invoice_id_index" ON "refunds" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "refunds_business_id_at_id_index" ON "refunds" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "refunds_client_id_at_id_index" ON "refunds" USING btree ("client_id","at","id");--> statement-breakpoint
@@ -788,5 +808,8 @@ CREATE INDEX "refunds_business_id_refund_date_index" ON "refunds" USING btree ("
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING brin ("created_at");--> statement-breakpoint
 CREATE INDEX "reservations_item_id_held_until_index" ON "reservations" USING btree ("item_id","held_until");--> statement-breakpoint
 CREATE INDEX "reservations_block_id_index" ON "reservations" USING btree ("block_id") WHERE "reservations"."block_id" is not null;--> statement-breakpoint
+CREATE INDEX "revenue_lines_business_id_issue_date_id_index" ON "revenue_lines" USING btree ("business_id","issue_date","id");--> statement-breakpoint
+CREATE INDEX "revenue_lines_item_id_issue_date_id_index" ON "revenue_lines" USING btree ("item_id","issue_date","id");--> statement-breakpoint
+CREATE INDEX "revenue_lines_invoice_id_index" ON "revenue_lines" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "seasons_business_id_end_date_id_index" ON "seasons" USING btree ("business_id","end_date","id");--> statement-breakpoint
 CREATE INDEX "service_options_business_id_name_id_index" ON "service_options" USING btree ("business_id","name","id");

@@ -9,6 +9,7 @@ import { getSingleRow } from '../errors'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
+import { matchReceivableAges } from '../services/balance-report.service'
 import { HAS_REFUND_DUE, matchOverdueInvoices, saveBillingProgress } from '../services/billing.service'
 import { loadBooking, lockBooking } from '../services/bookings.service'
 import { cancelPendingCheckout } from '../services/checkout-results.service'
@@ -22,6 +23,7 @@ import {
   presentInvoice,
   saveInvoiceChanges,
 } from '../services/invoices.service'
+import { deleteRevenueLines } from '../services/revenue-lines.service'
 
 const lockDraft = async (
   context: BusinessContext,
@@ -49,6 +51,7 @@ export const listInvoices: Handler<'listInvoices'> = async (context, { query }) 
       matchIdentifierSearch(invoices.searchText, query.search),
       matchDateRange(invoices.issueDate, query),
       matchFlag(matchOverdueInvoices(context), query.overdue),
+      matchReceivableAges(context, query.age),
       matchFlag(HAS_REFUND_DUE, query.refundDue),
     ],
     order: resolveOrder(query.sort, {
@@ -91,6 +94,7 @@ export const voidInvoice: Handler<'voidInvoice'> = async (context, { params }) =
   await cancelPendingCheckout(context, invoice)
   const booking = await loadBooking(context, invoice.bookingId)
   await saveBillingProgress(context, { ...booking, billedAmount: booking.billedAmount - invoice.total })
+  await deleteRevenueLines(context.db, invoice.id)
   await recordAuditEvent(context, { ...describeInvoice(invoice), action: 'voided' })
   return presentInvoice(context, await saveInvoiceChanges(context, invoice, { status: 'void' }))
 }

@@ -31,6 +31,25 @@ export const matchRecurringWork = ({ status, start, end, autoRenew, nextBillingD
 export const selectRecurringWorkDate = ({ end, nextBillingDate }: ScheduleColumns): SQL =>
   sql`least(${nextBillingDate}, ${end})`
 
+type RentalColumns = Record<'status' | 'start' | 'end' | 'pickupDate' | 'returnDate', SQLWrapper>
+
+export const matchStartedStatus = ({ status }: RentalColumns): SQL => sql`${status} in ('active', 'completed')`
+
+/** The first day out of a booking of `matchStartedStatus`. */
+export const selectRentalStart = ({ start, pickupDate }: RentalColumns): SQL => sql`least(${start}, ${pickupDate})`
+
+/**
+ * The exclusive end of those days. A pickup and return on one day after `end` record a past rental, which keeps its
+ * booked dates.
+ */
+export const selectRentalEnd = (columns: RentalColumns): SQL => {
+  const { status, end, pickupDate, returnDate } = columns
+  return sql`greatest(${selectRentalStart(columns)} + 1, case
+    when ${status} = 'active' then 'infinity'::date
+    when ${pickupDate} > ${end} and ${pickupDate} = ${returnDate} then ${end}
+    else coalesce(${returnDate}, ${end}) end)`
+}
+
 /** A copy of a tax rate, so that its edit never rewrites a booking. */
 export const lineTaxColumns = { taxRate: percentage().notNull().default(0), taxName: text() }
 
@@ -107,6 +126,21 @@ export const bookings = pgTable(
     index('bookings_deposit_index')
       .on(table.businessId, table.number, table.status)
       .where(sql`${table.depositBalance} > 0`),
+    // Holds every column that utilization reads.
+    index('bookings_rental_index')
+      .on(
+        table.businessId,
+        selectRentalEnd(table),
+        selectRentalStart(table),
+        table.start,
+        table.end,
+        table.pickupDate,
+        table.returnDate,
+        table.number,
+        table.id,
+        table.status,
+      )
+      .where(matchStartedStatus(table)),
     index('bookings_period_index').using('gist', sql`daterange(${table.start}, ${table.end}, '[]')`),
     createSearchIndex(table.searchText),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),

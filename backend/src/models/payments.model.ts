@@ -76,7 +76,7 @@ export const payments = pgTable(
     index().on(table.businessId, table.status, table.at, table.id),
     index().on(table.businessId, table.method, table.at, table.id),
     index().on(table.businessId, table.amount, table.id),
-    index().on(table.businessId, table.paymentDate),
+    index().on(table.businessId, table.paymentDate, table.status, table.amount),
     check('payments_amount_check', sql`${table.amount} > 0 and ${table.refunded} between 0 and ${table.amount}`),
   ],
 )

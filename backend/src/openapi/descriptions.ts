@@ -27,6 +27,12 @@ export const ENDPOINT_DESCRIPTIONS: Partial<Record<EndpointName, string>> = {
   deleteMembership: 'Archives a client, or removes a manager. An API key cannot remove a manager.',
   createInvite: 'Emails a code and a link that are valid for 14 days. An API key cannot invite a manager.',
   listInvites: 'Needs scope `write`, because the code of an invite grants access.',
+  searchRecords: 'Up to 5 clients, items, bookings and invoices each, exact matches first.',
+  getBusinessReport:
+    'Revenue, payments, utilization and tax from `from` to `to`, both inclusive. `receivables`, `refundsDue` and `deposits` are those of today.',
+  listRevenueLines:
+    'The lines of credit notes, and of issued invoices that are not void. `tax` is a rate, a percent sign and a name, such as `20%VAT`; `0%` matches untaxed lines.',
+  listRentals: 'Per booking and item, the days of the range on which the item was out.',
   deleteItem: 'Archives an item that no open booking includes.',
   uploadMedia: 'Stores a JPEG. The uploader attaches the returned key to a record through `imageKeys`.',
   listAuditEvents: "Newest first. `recordId` selects a record's history, and `search` matches its name or number.",

@@ -23,6 +23,7 @@ import { paymentRoutes } from './payments.routes'
 import { pdfRoutes } from './pdfs.routes'
 import { refundRoutes } from './refunds.routes'
 import { pricingRoutes } from './pricing.routes'
+import { reportRoutes } from './reports.routes'
 import { searchRoutes } from './search.routes'
 import { serviceRoutes } from './services.routes'
 import { systemRoutes } from './system.routes'
@@ -52,6 +53,7 @@ export const ROUTES: RouteBinding[] = [
   ...pdfRoutes,
   ...refundRoutes,
   ...pricingRoutes,
+  ...reportRoutes,
   ...searchRoutes,
   ...serviceRoutes,
   ...systemRoutes,

@@ -27,6 +27,7 @@ import {
 } from './invoice-drafts.service'
 import { describeInvoice, saveInvoiceChanges } from './invoices.service'
 import { enqueueNotification } from './notifications.service'
+import { insertRevenueLines } from './revenue-lines.service'
 
 /** The counter row stays locked until the commit, so the booking and its invoices must be locked before it. */
 const takeNumber = async ({ db, business }: BusinessContext, kind: InvoiceKind): Promise<string> => {
@@ -68,6 +69,7 @@ const issueDocument = async (
       : error
   })
   const { id, kind, clientId, total, dueDate } = document
+  await insertRevenueLines(context.db, eq(invoices.id, id))
   await recordAuditEvent(context, { ...describeInvoice(document), action: 'issued' })
   await enqueueNotification(context, {
     recipient: { clientId },

@@ -2,6 +2,7 @@ import AccountBalanceIcon from '@mui/icons-material/AccountBalanceOutlined'
 import AddBusinessIcon from '@mui/icons-material/AddBusinessOutlined'
 import AddIcon from '@mui/icons-material/Add'
 import BadgeIcon from '@mui/icons-material/BadgeOutlined'
+import BarChartIcon from '@mui/icons-material/BarChartOutlined'
 import CallIcon from '@mui/icons-material/CallOutlined'
 import CheckIcon from '@mui/icons-material/Check'
 import CloseIcon from '@mui/icons-material/Close'
@@ -86,6 +87,7 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   pickup: NorthEastIcon,
   print: PrintIcon,
   refund: UndoOutlined,
+  reports: BarChartIcon,
   retry: RefreshIcon,
   return: SouthWestIcon,
   seasons: SunIcon,

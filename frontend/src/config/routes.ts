@@ -53,6 +53,11 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   invites: { manager: () => import('@/pages/manager/Invites') },
   newInvite: { manager: () => import('@/pages/manager/NewInvite') },
 
+  reports: { manager: () => import('@/pages/manager/Reports') },
+  revenueLines: { manager: () => import('@/pages/manager/RevenueLines') },
+  itemFigures: { manager: () => import('@/pages/manager/ItemFigures') },
+  rentals: { manager: () => import('@/pages/manager/Rentals') },
+
   services: { manager: () => import('@/pages/manager/Services') },
   newService: { manager: () => import('@/pages/manager/ServiceEditor') },
   editService: { manager: () => import('@/pages/manager/ServiceEditor') },

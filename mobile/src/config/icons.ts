@@ -41,6 +41,7 @@ export const ICONS: Record<IconName, GlyphName> = {
   pickup: 'arrow-top-right',
   print: 'printer-outline',
   refund: 'undo',
+  reports: 'chart-bar',
   retry: 'refresh',
   return: 'arrow-bottom-left',
   seasons: 'weather-sunny',

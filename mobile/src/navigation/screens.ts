@@ -16,10 +16,12 @@ import { ClientScreen } from '../screens/manager/ClientScreen'
 import { ClientsScreen } from '../screens/manager/ClientsScreen'
 import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
 import { DashboardScreen } from '../screens/manager/DashboardScreen'
+import { ItemFiguresScreen, RentalsScreen, RevenueLinesScreen } from '../screens/manager/FigureListScreens'
 import { InvitesScreen } from '../screens/manager/InvitesScreen'
 import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
 import { ItemsScreen } from '../screens/manager/ItemsScreen'
 import { NewInviteScreen } from '../screens/manager/NewInviteScreen'
+import { ReportsScreen } from '../screens/manager/ReportsScreen'
 import { SearchScreen } from '../screens/manager/SearchScreen'
 import { ServiceFormScreen } from '../screens/manager/ServiceFormScreen'
 import { ServicesScreen } from '../screens/manager/ServicesScreen'
@@ -93,6 +95,11 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   payments: { member: PaymentsScreen },
   payment: { member: ReceiptScreen },
   refunds: { member: RefundsScreen },
+
+  reports: { manager: ReportsScreen },
+  revenueLines: { manager: RevenueLinesScreen },
+  itemFigures: { manager: ItemFiguresScreen },
+  rentals: { manager: RentalsScreen },
 
   services: { manager: ServicesScreen },
   newService: { manager: ServiceFormScreen },

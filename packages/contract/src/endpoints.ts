@@ -27,6 +27,7 @@ import { notificationEndpoints } from './resources/notifications'
 import { paymentEndpoints } from './resources/payments'
 import { pdfEndpoints } from './resources/pdfs'
 import { refundEndpoints } from './resources/refunds'
+import { reportEndpoints } from './resources/reports'
 import { searchEndpoints } from './resources/search'
 import { seasonEndpoints } from './resources/seasons'
 import { serviceEndpoints } from './resources/services'
@@ -62,6 +63,7 @@ export const ENDPOINTS = {
   ...paymentEndpoints,
   ...pdfEndpoints,
   ...refundEndpoints,
+  ...reportEndpoints,
   ...searchEndpoints,
   ...seasonEndpoints,
   ...serviceEndpoints,

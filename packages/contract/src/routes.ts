@@ -56,6 +56,11 @@ export const ROUTE_PATHS = {
   payment: '/b/:businessId/payments/:paymentId',
   refunds: '/b/:businessId/refunds',
 
+  reports: '/b/:businessId/reports',
+  revenueLines: '/b/:businessId/reports/invoiced-lines',
+  itemFigures: '/b/:businessId/reports/items',
+  rentals: '/b/:businessId/reports/days-out',
+
   documents: '/b/:businessId/documents',
   newDocument: '/b/:businessId/documents/new',
   document: '/b/:businessId/documents/:documentId',

@@ -24,6 +24,7 @@ export const LIMITS = {
   calendarPastDayCount: 90,
   calendarEventCount: 2000,
   availabilityDayCount: 366,
+  reportDayCount: 3653,
   /** In minor units; applies to totals too. */
   amount: 10 ** 13,
   quantity: 1_000_000,

@@ -17,6 +17,7 @@ const MENU_ROUTES = {
     'compliance',
     'incidents',
     'inspections',
+    'reports',
     'businessSettings',
   ],
   client: ['browse', 'bookings', 'invoices', 'documents', 'incidents', 'inspections'],

@@ -37,6 +37,7 @@ export type IconName =
   | 'pickup'
   | 'print'
   | 'refund'
+  | 'reports'
   | 'retry'
   | 'return'
   | 'seasons'

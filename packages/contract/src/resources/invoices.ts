@@ -1,4 +1,4 @@
-import { INVOICE_KINDS, INVOICE_STATUSES } from '@rentlark/domain'
+import { INVOICE_KINDS, INVOICE_STATUSES, RECEIVABLE_AGES } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
 import { dateSchema, idSchema } from '../fields'
@@ -86,6 +86,8 @@ const invoiceQuerySchema = listQuerySchema.extend({
   clientId: idSchema.optional(),
   bookingId: idSchema.optional(),
   overdue: flagSchema,
+  /** Unpaid invoices, by their days overdue. */
+  age: createFilterSchema(RECEIVABLE_AGES),
   refundDue: flagSchema,
   /** Inclusive bounds of `issueDate`. */
   from: dateSchema.optional(),

@@ -69,6 +69,12 @@ export const createPriceLine = (
 
 export const getTaxKey = ({ taxRate, taxName }: LineTax): string => `${taxRate}%${taxName ?? ''}`
 
+/** The inverse of `getTaxKey`. */
+export const parseTaxKey = (taxKey: string): LineTax => ({
+  taxRate: Number.parseFloat(taxKey),
+  taxName: taxKey.slice(taxKey.indexOf('%') + 1) || null,
+})
+
 /** Returns one sum per tax rate. */
 export const sumAmountsByTax = (lines: TaxedAmount[]): TaxedAmount[] => {
   const sums = new Map<string, TaxedAmount>()

@@ -17,6 +17,7 @@ export const navigation = {
   menu: 'Menü',
   notifications: 'Benachrichtigungen',
   payments: 'Zahlungen',
+  reports: 'Auswertungen',
   roles: { manager: 'Manager', client: 'Kunde' },
   services: 'Zusatzleistungen',
   settings: 'Einstellungen',

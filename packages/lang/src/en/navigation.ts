@@ -17,6 +17,7 @@ export const navigation = {
   menu: 'Menu',
   notifications: 'Notifications',
   payments: 'Payments',
+  reports: 'Reports',
   roles: { manager: 'Manager', client: 'Client' },
   services: 'Services',
   settings: 'Settings',

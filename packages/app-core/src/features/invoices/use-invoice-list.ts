@@ -1,5 +1,5 @@
 import { invoiceInputSchema, type Invoice } from '@rentlark/contract'
-import { INVOICE_KINDS, INVOICE_STATUSES } from '@rentlark/domain'
+import { INVOICE_KINDS, INVOICE_STATUSES, RECEIVABLE_AGES } from '@rentlark/domain'
 import {
   compact,
   defineForm,
@@ -75,6 +75,12 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         type: 'single',
         label: t('common.type'),
         options: INVOICE_KINDS.map((value) => ({ value, label: t(`invoices.kinds.${value}`) })),
+      },
+      isManager && {
+        name: 'age',
+        type: 'multiple',
+        label: t('reports.columns.age'),
+        options: RECEIVABLE_AGES.map((value) => ({ value, label: t(`reports.ages.${value}`) })),
       },
       isManager && { name: 'clientId', type: 'picker', label: t('common.client'), source: CLIENT_SOURCE },
       { name: 'bookingId', type: 'picker', label: t('common.booking'), source: bookingSource },

@@ -1,0 +1,6 @@
+export type * from './report-models'
+export * from './use-business-report'
+export * from './use-item-figure-list'
+export * from './use-rental-list'
+export * from './use-report-range'
+export * from './use-revenue-line-list'
