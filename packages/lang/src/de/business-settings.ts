@@ -48,7 +48,7 @@ export const businessSettings = {
   seasons: {
     title: 'Saisons',
     summary: 'Höhere oder niedrigere Preise an bestimmten Tagen',
-    description: 'Eine Saison ändert den Artikelpreis neuer Buchungen und Abrechnungszeiträume, die in ihr beginnen.',
+    description: 'Eine Saison ändert den Mietpreis neuer Buchungen und Abrechnungszeiträume, die in ihr beginnen.',
   },
   team: {
     title: 'Team',

@@ -17,7 +17,7 @@ export const items = {
   freeDailyRate:
     'Mit einem Tagespreis von 0 ist die günstigste Kombination kostenlos. Geben Sie den Preis für einen Tag ein.',
   rates: 'Längere Mieten',
-  ratesSection: 'Wochenpreis, Monatspreis oder Pauschale',
+  ratesSection: 'Woche, Monat oder Pauschale',
   ratePerRental: '{{amount}} pauschal',
   ratePerDay: '{{amount}} pro Tag',
   deposit: 'Kaution',

@@ -40,7 +40,7 @@ export const notifications = {
     booking_renewal_conflict: {
       title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',
       message:
-        'Ein Artikel ist im nächsten Zeitraum nicht frei. Sobald er frei ist, verlängert sich die Buchung von selbst.',
+        'Ein Mietobjekt ist im nächsten Zeitraum nicht frei. Sobald es frei ist, verlängert sich die Buchung von selbst.',
     },
     booking_renewal_ineligible: {
       title: 'Buchung #{{bookingNumber}} konnte nicht verlängert werden',

@@ -23,7 +23,7 @@ export const pricing = {
     defaults: 'Voreinstellungen',
     defaultOption: 'Standard ({{rate}})',
     defaultRate: 'Standardsteuersatz',
-    defaultRateHint: 'Für alle Artikel, Leistungen und Zusatzkosten ohne eigenen Steuersatz.',
+    defaultRateHint: 'Für alle Mietobjekte, Leistungen und Zusatzkosten ohne eigenen Steuersatz.',
     useAsDefault: 'Als Standardsteuersatz verwenden',
     pricesIncludeTax: 'Preise enthalten die Steuer',
     includedHint: 'Sie geben Bruttopreise ein.',
@@ -41,7 +41,7 @@ export const pricing = {
     archive: 'Archivieren',
     archiveTitle: '{{name}} archivieren?',
     archiveMessage:
-      'Artikel und Leistungen mit diesem Satz wechseln zu Ihrem Standard. Bestehende Buchungen und Rechnungen behalten ihn.',
+      'Mietobjekte und Leistungen mit diesem Satz wechseln zu Ihrem Standard. Bestehende Buchungen und Rechnungen behalten ihn.',
     archiveDefaultMessage:
       'Dies ist Ihr Standardsteuersatz. Bis Sie einen anderen wählen, wird für neue Buchungen keine Steuer berechnet. Bestehende Buchungen und Rechnungen behalten ihn.',
     archived: 'Steuersatz archiviert',
@@ -56,8 +56,8 @@ export const pricing = {
     direction: 'Die Preise sind',
     increase: 'Höher',
     reduction: 'Niedriger',
-    categoryHint: 'Für alle Artikel leer lassen.',
-    allItems: 'Alle Artikel',
+    categoryHint: 'Für alle Mietobjekte leer lassen.',
+    allItems: 'Alle Mietobjekte',
     forStarts: 'Bei Mietbeginn {{dates}}',
     current: 'Aktuell',
     ended: 'Beendet',
@@ -68,7 +68,7 @@ export const pricing = {
   },
   options: {
     title: 'Rabatt und Abrechnung',
-    reveal: 'Sonderpreis, Rabatt oder laufende Abrechnung',
+    reveal: 'Preis, Rabatt und Abrechnung',
     override: { once: 'Preis pro Stück', week: 'Preis pro Woche', month: 'Preis pro Monat' },
     overrideHint: {
       once: 'Für die ganze Mietdauer. Leer lassen für den Listenpreis.',
@@ -79,7 +79,7 @@ export const pricing = {
     discountTypes: { percent: 'Prozentsatz', amount: 'Fester Betrag' },
     repricingTitle: 'Änderungen gelten auch für berechnete Zeiträume',
     repricingHint:
-      'Neue Preise, Rabatte, Artikel und Leistungen gelten ab Mietbeginn. Um die Miete ab einem späteren Datum zu ändern, beenden Sie diese Buchung dann und legen Sie eine neue an.',
+      'Neue Preise, Rabatte, Mietobjekte und Leistungen gelten ab Mietbeginn. Um die Miete ab einem späteren Datum zu ändern, beenden Sie diese Buchung dann und legen Sie eine neue an.',
   },
   billing: {
     period: 'Abrechnung',

@@ -15,7 +15,7 @@ export const validation = {
   range_too_long: 'Der Zeitraum darf höchstens {{limit}} Tage umfassen.',
   read_only: 'Sie können dies nicht ändern.',
   required: 'Diese Angabe ist erforderlich.',
-  season_overlap: 'Für dieselben Artikel gilt an einigen dieser Tage schon eine andere Saison.',
+  season_overlap: 'Für dieselben Mietobjekte gilt an einigen dieser Tage schon eine andere Saison.',
   too_few: 'Fügen Sie mindestens {{limit}} hinzu.',
   too_large: 'Geben Sie höchstens {{limit}} ein.',
   too_long: 'Verwenden Sie höchstens {{limit}} Zeichen.',
