@@ -1,6 +1,13 @@
 import { expect, test } from '@jest/globals'
-import { createManager, createTestBusiness, loadMember, signInUser, uploadTestImage } from '@rentlark/dev/testing'
-import { createKeyCaller, dumpDatabase } from './support/credentials'
+import {
+  createKeyCaller,
+  createManager,
+  createTestBusiness,
+  loadMember,
+  signInUser,
+  uploadTestImage,
+} from '@rentlark/dev/testing'
+import { dumpDatabase } from './support/database-dump'
 import { createInvite, inviteMember } from './support/members'
 import { setUpServer } from './support/server'
 

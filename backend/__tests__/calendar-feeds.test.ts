@@ -7,7 +7,7 @@ import {
   type TestMember,
 } from '@rentlark/dev/testing'
 import ICAL from 'ical.js'
-import { dumpDatabase } from './support/credentials'
+import { dumpDatabase } from './support/database-dump'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

@@ -47,7 +47,7 @@ test("lists, counts and marks only the caller's notifications", async () => {
 
   expect(await listRecordIds()).toEqual([insurance.id, licence.id])
   expect(await listRecordIds({ search: 'INSUR' })).toEqual([insurance.id])
-  expect(await client.markNotificationsRead({ body: { ids } })).toEqual({ unreadCount: 1 })
+  await expect(client.markNotificationsRead({ body: { ids } })).rejects.toMatchObject({ status: 404 })
   expect(await manager.markNotificationsRead({ body: { ids: [] } })).toEqual({ unreadCount: 2 })
   expect(await manager.markNotificationsRead({ body: { ids } })).toEqual({ unreadCount: 1 })
   expect(await listRecordIds({ unread: true })).toEqual([licence.id])

@@ -1,3 +1,4 @@
+import { ApiError } from '@rentlark/contract'
 import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchSearch } from '../db/conditions'
@@ -30,6 +31,13 @@ export const listNotifications: Handler<'listNotifications'> = (context, { query
 export const countUnreadNotifications: Handler<'countUnreadNotifications'> = countUnread
 
 export const markNotificationsRead: Handler<'markNotificationsRead'> = async (context, { body }) => {
+  const matchRequested = and(
+    eq(notifications.recipientId, context.membership.id),
+    matchFilter(notifications.id, body.ids),
+  )
+  if (body.ids && (await context.db.$count(notifications, matchRequested)) < new Set(body.ids).size) {
+    throw new ApiError('not_found', 'one of ids is not a notification of the caller')
+  }
   await context.db
     .update(notifications)
     .set({ readAt: context.now })

@@ -10,6 +10,7 @@ import type { DemoBusiness } from './definition'
 import { HISTORY_DAY_COUNT, seedCurrentBookings, seedHistory } from './seed-bookings'
 import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
+import { seedIntegrations } from './seed-integrations'
 import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
 import { seedReports } from './seed-reports'
 import { getCyclicElement, setDayOffset } from './seeder'
@@ -32,6 +33,7 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   const activeBooking = await seedCurrentBookings(seeder, catalogue, clients)
   await seedReports(seeder, catalogue, clients.regular, activeBooking)
   await seedNewClients(seeder)
+  await seedIntegrations(seeder)
   await seedItemRequirements(seeder, catalogue)
   await manager.updateItem({
     itemId: getCyclicElement(catalogue.items, catalogue.items.length - 1).id,

@@ -47,6 +47,7 @@ const CHOICE_SCOPES: Record<AuditField<'choice'>, string | Partial<Record<AuditR
   status: {
     booking: 'bookings.statuses',
     incident: 'incidents.statuses',
+    invoice: 'invoices.statuses',
     item: 'items.statuses',
     payment: 'payments.statuses',
   },
