@@ -22,13 +22,11 @@ test('acceptance check 10: an expired licence is listed in Compliance and blocks
   await expect(page.getByText('Onboarding and the required documents must be approved first.')).toBeVisible()
   expect((await manager.listBookings({})).data).toEqual([])
 
-  await page.getByRole('link', { name: 'Upload Driving licence' }).click()
-  await page.getByRole('button', { name: 'Discard' }).click()
+  await page.getByRole('button', { name: 'Add documents and approve' }).click()
   await addPhotos(page)
-  await page.getByRole('button', { name: 'Upload', exact: true }).click()
-  await page.getByRole('button', { name: 'Approve' }).click()
+  await page.getByRole('button', { name: 'Approve client' }).click()
 
-  await expect(page.getByText('Document approved')).toBeVisible()
+  await expect(page.getByText('Document sent')).toBeVisible()
   expect((await manager.listCompliance({})).data).toEqual([])
   expect((await manager.getMembership({ membershipId: client.membershipId })).eligibility.isEligible).toBe(true)
 })

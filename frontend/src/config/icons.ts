@@ -13,6 +13,7 @@ import DateRangeIcon from '@mui/icons-material/DateRangeOutlined'
 import DeleteIcon from '@mui/icons-material/DeleteOutlined'
 import EditIcon from '@mui/icons-material/EditOutlined'
 import EmailIcon from '@mui/icons-material/EmailOutlined'
+import EventBusyIcon from '@mui/icons-material/EventBusyOutlined'
 import EventNoteIcon from '@mui/icons-material/EventNoteOutlined'
 import FactCheckIcon from '@mui/icons-material/FactCheckOutlined'
 import FileDownloadIcon from '@mui/icons-material/FileDownloadOutlined'
@@ -21,29 +22,31 @@ import HistoryIcon from '@mui/icons-material/History'
 import HomeIcon from '@mui/icons-material/HomeOutlined'
 import ImageIcon from '@mui/icons-material/ImageOutlined'
 import Inventory2Icon from '@mui/icons-material/Inventory2Outlined'
-import LockOutlined from '@mui/icons-material/LockOutlined'
 import KeyIcon from '@mui/icons-material/KeyOutlined'
+import LockOutlined from '@mui/icons-material/LockOutlined'
 import LogoutIcon from '@mui/icons-material/Logout'
 import NorthEastIcon from '@mui/icons-material/NorthEast'
 import NotificationsIcon from '@mui/icons-material/NotificationsOutlined'
 import PaymentsIcon from '@mui/icons-material/PaymentsOutlined'
 import PeopleAltIcon from '@mui/icons-material/PeopleAltOutlined'
+import PercentIcon from '@mui/icons-material/Percent'
 import PersonAddAltIcon from '@mui/icons-material/PersonAddAltOutlined'
 import PhotoCameraIcon from '@mui/icons-material/PhotoCameraOutlined'
 import PrintIcon from '@mui/icons-material/PrintOutlined'
-import PercentIcon from '@mui/icons-material/Percent'
 import ReceiptLongIcon from '@mui/icons-material/ReceiptLongOutlined'
 import RefreshIcon from '@mui/icons-material/Refresh'
 import ReportProblemIcon from '@mui/icons-material/ReportProblemOutlined'
 import RoomServiceIcon from '@mui/icons-material/RoomServiceOutlined'
+import ScheduleIcon from '@mui/icons-material/ScheduleOutlined'
 import SearchIcon from '@mui/icons-material/Search'
 import SendIcon from '@mui/icons-material/SendOutlined'
 import SettingsIcon from '@mui/icons-material/SettingsOutlined'
-import SunIcon from '@mui/icons-material/WbSunnyOutlined'
 import ShareIcon from '@mui/icons-material/ShareOutlined'
 import SouthWestIcon from '@mui/icons-material/SouthWest'
 import SpaceDashboardIcon from '@mui/icons-material/SpaceDashboardOutlined'
 import StorefrontIcon from '@mui/icons-material/StorefrontOutlined'
+import SunIcon from '@mui/icons-material/WbSunnyOutlined'
+import SwapHorizIcon from '@mui/icons-material/SwapHorizOutlined'
 import UndoOutlined from '@mui/icons-material/UndoOutlined'
 import VerifiedUserIcon from '@mui/icons-material/VerifiedUserOutlined'
 import type { SvgIcon } from '@mui/material'
@@ -55,6 +58,7 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   approve: CheckIcon,
   auditLog: HistoryIcon,
   availability: DateRangeIcon,
+  block: EventBusyIcon,
   bookings: EventNoteIcon,
   browse: SearchIcon,
   business: StorefrontIcon,
@@ -97,7 +101,9 @@ export const ICONS: Record<IconName, typeof SvgIcon> = {
   settings: SettingsIcon,
   share: ShareIcon,
   signOut: LogoutIcon,
+  swap: SwapHorizIcon,
   tax: PercentIcon,
+  time: ScheduleIcon,
   transfer: AccountBalanceIcon,
   upload: FileUploadIcon,
 }

@@ -25,6 +25,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   newBooking: { member: () => import('@/pages/shared/BookingEditor') },
   booking: { member: () => import('@/pages/shared/Booking') },
   editBooking: { manager: () => import('@/pages/shared/BookingEditor') },
+  swapItem: { manager: () => import('@/pages/manager/ItemSwap') },
   changeBooking: { client: () => import('@/pages/client/BookingChange') },
 
   incidents: { member: () => import('@/pages/shared/Incidents') },
@@ -40,6 +41,8 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   items: { manager: () => import('@/pages/manager/Items') },
   newItem: { manager: () => import('@/pages/manager/ItemEditor') },
   item: { member: () => import('@/pages/shared/ItemDetail') },
+  newItemBlock: { manager: () => import('@/pages/manager/ItemBlockEditor') },
+  editItemBlock: { manager: () => import('@/pages/manager/ItemBlockEditor') },
   editItem: { manager: () => import('@/pages/manager/ItemEditor') },
 
   settings: { user: () => import('@/pages/shared/Settings') },

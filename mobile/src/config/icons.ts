@@ -9,6 +9,7 @@ export const ICONS: Record<IconName, GlyphName> = {
   approve: 'check',
   auditLog: 'history',
   availability: 'chart-timeline',
+  block: 'calendar-remove-outline',
   bookings: 'calendar-check-outline',
   browse: 'magnify',
   business: 'storefront-outline',
@@ -51,7 +52,9 @@ export const ICONS: Record<IconName, GlyphName> = {
   settings: 'cog-outline',
   share: 'share-variant-outline',
   signOut: 'logout',
+  swap: 'swap-horizontal',
   tax: 'percent-outline',
+  time: 'clock-outline',
   transfer: 'bank-outline',
   upload: 'cloud-upload-outline',
 }

@@ -18,7 +18,9 @@ import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
 import { DashboardScreen } from '../screens/manager/DashboardScreen'
 import { ItemFiguresScreen, RentalsScreen, RevenueLinesScreen } from '../screens/manager/FigureListScreens'
 import { InvitesScreen } from '../screens/manager/InvitesScreen'
+import { ItemBlockFormScreen } from '../screens/manager/ItemBlockFormScreen'
 import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
+import { ItemSwapScreen } from '../screens/manager/ItemSwapScreen'
 import { ItemsScreen } from '../screens/manager/ItemsScreen'
 import { NewInviteScreen } from '../screens/manager/NewInviteScreen'
 import { ReportsScreen } from '../screens/manager/ReportsScreen'
@@ -72,6 +74,7 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   newBooking: { member: BookingFormScreen },
   booking: { member: BookingScreen },
   editBooking: { manager: BookingFormScreen },
+  swapItem: { manager: ItemSwapScreen },
   changeBooking: { client: BookingChangeScreen },
 
   availability: { manager: AvailabilityScreen },
@@ -79,6 +82,8 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   items: { manager: ItemsScreen },
   newItem: { manager: ItemFormScreen },
   item: { member: ItemScreen },
+  newItemBlock: { manager: ItemBlockFormScreen },
+  editItemBlock: { manager: ItemBlockFormScreen },
   editItem: { manager: ItemFormScreen },
 
   settings: { user: SettingsScreen },

@@ -65,7 +65,7 @@ const Row = ({ row, rowIndex, columns, dayWidth, selectedRange, tabStopIndex, ..
         <div role="gridcell" aria-colindex={columns.length + 2} className="bars">
           {bars.map((bar) => (
             <RouteAnchor
-              key={bar.occupancy.bookingId}
+              key={bar.key}
               route={bar.route}
               tabIndex={linkTabIndex}
               title={bar.label}

@@ -4,13 +4,14 @@ import type { Route } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { AmountList, Form, FormField, FormFields, FormFooter, Page, Section } from '@/components'
 import { HEADER_HEIGHT } from '@/config/theme'
+import { InlineActions } from './InlineActions'
 import { ItemRows } from './ItemRows'
 import { NoticeList } from './NoticeList'
 import { PriceOptions } from './PriceOptions'
 import { ServiceChoices } from './ServiceChoices'
 
-const PriceSection = ({ price: { title, rows, hint, isStale } }: { price: PriceModel }): ReactNode => (
-  <Section title={title}>
+const PriceSection = ({ price: { title, rows, actions, hint, isStale } }: { price: PriceModel }): ReactNode => (
+  <Section title={title} actions={actions}>
     <Box aria-live="polite" aria-busy={isStale} sx={{ color: isStale ? 'text.secondary' : undefined }}>
       {hint ? (
         <Typography variant="body2" color="textSecondary">
@@ -39,7 +40,9 @@ export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; b
           {form.dateFields.length > 0 && (
             <Section>
               {form.clientField && <FormField field={form.clientField} />}
-              <FormFields fields={form.dateFields} columnCount={2} />
+              <InlineActions actions={[form.clientAction]} />
+              <FormFields fields={[...form.dateFields, ...form.timeFields]} columnCount={2} />
+              <InlineActions actions={[form.timeAction]} />
               {form.items && <ItemRows items={form.items} />}
             </Section>
           )}

@@ -21,7 +21,7 @@ import { PendingChangeSection } from '@/components/bookings/PendingChangeSection
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
-  const { title, badges, actions, cancelAction, notices, stepper, rental, contact, price } = useBookingDetail(booking)
+  const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
   const { invoices, deposit, incidents, inspections } = useBookingRecords(booking)
   const charges = useBookingCharges(booking)
   const isNarrow = useIsNarrow('md')
@@ -57,7 +57,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   )
 
   return (
-    <Page title={title} badges={badges} actions={actions} backRoute={{ name: 'bookings' }}>
+    <Page {...heading} backRoute={{ name: 'bookings' }}>
       <NoticeList notices={notices} />
       <Columns aside={aside}>
         {stepper && (
@@ -66,7 +66,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
           </Section>
         )}
         {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
-        <Section title={rental.title}>
+        <Section title={rental.title} actions={rental.actions}>
           <DetailList rows={rental.rows} />
         </Section>
         <Section title={contact.title} actions={contact.actions}>

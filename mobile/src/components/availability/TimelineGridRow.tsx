@@ -19,7 +19,13 @@ import { createStylesHook, TOUCH_TARGET, usePalette } from '../../config/theme'
 import { MAX_FONT_SCALE, PinnedView } from './PinnedView'
 
 const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }
-const STATE_ICONS = { free: null, booked: null, buffer: 'timer-sand', unavailable: 'wrench-outline' } as const
+const STATE_ICONS = {
+  free: null,
+  booked: null,
+  blocked: null,
+  buffer: 'timer-sand',
+  unavailable: 'wrench-outline',
+} as const
 
 /** The `IndexRange` is that of the days to render. */
 export interface TimelineGeometry extends IndexRange {
@@ -138,7 +144,7 @@ const Row = ({
         {row.bars
           .filter((bar) => bar.startIndex < dayRange.endIndex && bar.endIndex > dayRange.startIndex)
           .map((bar) => (
-            <Bar key={bar.occupancy.bookingId} bar={bar} dayWidth={dayWidth} scrollX={scrollX} />
+            <Bar key={bar.key} bar={bar} dayWidth={dayWidth} scrollX={scrollX} />
           ))}
       </View>
       {row.overflow && (

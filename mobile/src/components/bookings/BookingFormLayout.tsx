@@ -1,43 +1,23 @@
-import { compact } from '@rentlark/app-core'
-import type { BookingFormModel, ItemRowsModel, ServiceChoicesModel } from '@rentlark/app-core/bookings'
+import { compact, type Field } from '@rentlark/app-core'
+import type { BookingFormModel, ServiceChoicesModel } from '@rentlark/app-core/bookings'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import {
-  ActionButton,
-  AmountList,
-  Caption,
-  FormField,
-  FormFields,
-  FormScreen,
-  IconButton,
-  Section,
-  ToggleRow,
-} from '..'
+import { AmountList, Caption, FormField, FormFields, FormScreen, Section, ToggleRow } from '..'
+import { InlineActions } from './InlineActions'
+import { ItemRows } from './ItemRows'
 import { NoticeList } from './NoticeList'
 import { PriceOptions } from './PriceOptions'
 
-const ItemRows = ({ items: { rows, addAction } }: { items: ItemRowsModel }): ReactNode => (
-  <>
-    {rows.map(({ key, itemField, quantityField, removal }) => (
-      <View key={key} style={styles.row}>
-        <View style={styles.wideField}>
-          <FormField field={itemField} />
+const FieldRow = ({ fields }: { fields: Field[] }): ReactNode =>
+  fields.length > 0 && (
+    <View style={styles.row}>
+      {fields.map((field) => (
+        <View key={field.name} style={styles.wideField}>
+          <FormField field={field} />
         </View>
-        <View style={styles.quantity}>
-          <FormField field={quantityField} />
-        </View>
-        {removal && (
-          <View style={styles.removal}>
-            <IconButton icon="delete" label={removal.label} onPress={removal.removeRow} />
-          </View>
-        )}
-      </View>
-    ))}
-    <View style={styles.addition}>
-      <ActionButton action={addAction} variant="text" />
+      ))}
     </View>
-  </>
-)
+  )
 
 const ServiceChoices = ({ services: { title, choices, loadAction } }: { services: ServiceChoicesModel }): ReactNode => (
   <Section title={title} actions={compact([loadAction])}>
@@ -73,21 +53,16 @@ export const BookingFormLayout = ({ form }: { form: BookingFormModel }): ReactNo
       footer={totalRow && <AmountList rows={[totalRow]} />}
     >
       {form.clientField && <FormField field={form.clientField} />}
-      {form.dateFields.length > 0 && (
-        <View style={styles.row}>
-          {form.dateFields.map((field) => (
-            <View key={field.name} style={styles.wideField}>
-              <FormField field={field} />
-            </View>
-          ))}
-        </View>
-      )}
+      <InlineActions actions={[form.clientAction]} />
+      <FieldRow fields={form.dateFields} />
+      <FieldRow fields={form.timeFields} />
+      <InlineActions actions={[form.timeAction]} />
       {form.items && <ItemRows items={form.items} />}
       <NoticeList notices={form.notices} />
       {form.services && <ServiceChoices services={form.services} />}
       {form.priceOptions && <PriceOptions options={form.priceOptions} />}
       {price && (
-        <Section title={price.title}>
+        <Section title={price.title} actions={price.actions}>
           <View aria-live="polite" aria-busy={price.isStale} style={price.isStale && styles.stale}>
             {price.hint ? <Caption>{price.hint}</Caption> : <AmountList rows={price.rows} />}
           </View>
@@ -108,7 +83,5 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   wideField: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   quantity: { width: 80 },
-  removal: { justifyContent: 'flex-end', marginHorizontal: -8 },
-  addition: { alignItems: 'flex-start', margin: -8 },
   stale: { opacity: 0.7 },
 })

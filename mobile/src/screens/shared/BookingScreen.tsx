@@ -28,7 +28,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
       {stepper && <Stepper {...stepper} />}
       <NoticeList notices={notices} />
       {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
-      <Section title={rental.title}>
+      <Section title={rental.title} actions={rental.actions}>
         <DetailList rows={rental.rows} />
       </Section>
       <Section title={contact.title} actions={contact.actions}>

@@ -38,3 +38,10 @@ export const useSelectedOption = (source: OptionSource, value: string): Option |
   })
   return data ?? null
 }
+
+/** Returns a function that finds an option which a picker has shown as its value, without a request. */
+export const useCachedOption = (source: OptionSource): ((value: string) => Option | undefined) => {
+  const { queryClient } = useRuntime()
+  const businessId = useBusiness().business.id
+  return (value) => queryClient.getQueryData([businessId, 'option', source.key, value])
+}

@@ -93,7 +93,7 @@ export const bookings = {
   conflict: {
     title: '{{name}} ist bereits gebucht: {{dates}}',
     shortageTitle: 'Von {{name}} ist nicht genug frei: {{dates}}',
-    shortage: 'Benötigt: {{requested}}. Frei: {{available}}.',
+    shortage: '{{missing}} zu wenig: {{requested}} benötigt, {{available}} frei.',
     moveDates: 'Auf {{dates}} verschieben',
     replaceItem: 'Stattdessen {{name}}',
     fixTitle: 'Buchung #{{number}} ändern?',

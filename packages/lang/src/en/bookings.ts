@@ -88,8 +88,8 @@ export const bookings = {
   },
   conflict: {
     title: '{{name}} is already booked: {{dates}}',
-    shortageTitle: 'Not enough free of {{name}}: {{dates}}',
-    shortage: 'Needed: {{requested}}. Free: {{available}}.',
+    shortageTitle: 'Not enough stock of {{name}}: {{dates}}',
+    shortage: '{{missing}} short: {{requested}} needed, {{available}} free.',
     moveDates: 'Move to {{dates}}',
     replaceItem: 'Use {{name}} instead',
     fixTitle: 'Change booking #{{number}}?',

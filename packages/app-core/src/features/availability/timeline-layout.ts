@@ -1,5 +1,6 @@
-import type { ItemAvailability, Occupancy } from '@rentlark/contract'
-import { countDays } from '@rentlark/domain'
+import type { ItemAvailability, ItemBlock, Occupancy } from '@rentlark/contract'
+import { countDays, extendToOneDay, isHoldingUnits } from '@rentlark/domain'
+import { includesDate } from './day-selection'
 
 /** The least width of a day and the height of a lane, in pixels: the size of a touch target. */
 export const TIMELINE_CELL_SIZE = 44
@@ -12,10 +13,10 @@ export interface IndexRange {
   endIndex: number
 }
 
-export type DayState = 'free' | 'booked' | 'buffer' | 'unavailable'
+export type DayState = 'free' | 'booked' | 'blocked' | 'buffer' | 'unavailable'
 
 export interface BarLayout extends IndexRange {
-  occupancy: Occupancy
+  occupancy: Occupancy | ItemBlock
   laneIndex: number
   /** Whether the booking continues outside the shown days. */
   isClippedAtStart: boolean
@@ -51,21 +52,23 @@ export const groupRuns = <Element, Key>(
   return runs
 }
 
-/** Assigns an item's bookings to lanes. The first lane of a stocked item is left for its free counts. */
+/** Assigns an item's blocks and bookings to lanes. The first lane of a stocked item is left for its free counts. */
 export const layOutRow = ({
   days,
   bookings = [],
+  blocks = [],
   status,
   stockQuantity,
-}: Pick<ItemAvailability, 'days' | 'bookings' | 'status' | 'stockQuantity'>): RowLayout => {
+}: Pick<ItemAvailability, 'days' | 'bookings' | 'blocks' | 'status' | 'stockQuantity'>): RowLayout => {
   const firstDate = days[0]?.date ?? ''
-  const holds = bookings.filter((booking) => booking.status !== 'requested')
+  const holds = bookings.filter(isHoldingUnits)
+  const returns = bookings.filter((booking) => booking.status === 'completed')
   const requests = bookings.filter((booking) => booking.status === 'requested')
   const bars: BarLayout[] = []
 
-  for (const occupancy of [...holds, ...requests]) {
+  for (const occupancy of [...blocks, ...holds, ...returns, ...requests]) {
     const startIndex = countDays(firstDate, occupancy.start)
-    const endIndex = countDays(firstDate, occupancy.end)
+    const endIndex = countDays(firstDate, extendToOneDay(occupancy).end)
     const usedLanes = bars
       .filter((bar) => bar.startIndex < endIndex && startIndex < bar.endIndex)
       .map((bar) => bar.laneIndex)
@@ -92,7 +95,10 @@ export const layOutRow = ({
     if (status !== 'available') {
       return 'unavailable'
     }
-    return holds.some(({ start, end }) => start <= date && date < end) ? 'booked' : 'buffer'
+    if (blocks.some((block) => includesDate(extendToOneDay(block), date))) {
+      return 'blocked'
+    }
+    return holds.some((hold) => includesDate(hold, date)) ? 'booked' : 'buffer'
   }
 
   return {

@@ -1,6 +1,6 @@
 import { countRentalDays, type DateRange, type IsoDate } from '@rentlark/domain'
 import { useState } from 'react'
-import { useBusiness, useNavigation, useTranslation, type Action } from '../..'
+import { compact, useBusiness, useNavigation, useTranslation, type Action } from '../..'
 import { clampToFreeDays, spanDays, type SelectableRow } from './day-selection'
 
 interface Selection extends DateRange {
@@ -31,7 +31,7 @@ export interface DaySelectionModel {
   clearSelection: () => void
 }
 
-/** Selects free days of one item, and opens the booking form with them. */
+/** Selects free days of one item, and opens the booking form or the block form with them. */
 export const useDaySelection = (): DaySelectionModel => {
   const { t } = useTranslation()
   const { isManager, formatter } = useBusiness()
@@ -45,24 +45,29 @@ export const useDaySelection = (): DaySelectionModel => {
     const anchorDays = selection?.itemId === itemId && selection.anchor === anchor ? selection.anchorDays : days
     return { itemId, anchor, anchorDays, ...clampToFreeDays([...anchorDays, ...days], anchor, spanDays(anchor, date)) }
   }
-  const openForm = ({ itemId, start, end }: Selection): void => {
+  const openForm = ({ itemId, start, end }: Selection, name: 'newBooking' | 'newItemBlock' = 'newBooking'): void => {
     clearSelection()
-    navigate({ name: 'newBooking', query: { itemId, start, end } })
+    navigate({ name, query: { itemId, start, end } })
   }
 
   return {
     prompt: selection && {
       title: `${formatter.formatDateRange(selection)} · ${t('common.dayCount', { count: countRentalDays(selection) })}`,
       hint: t('availability.lastDayHint'),
-      actions: [
+      actions: compact<Action>([
         { label: t('common.cancel'), perform: clearSelection, isAvailableOffline: true },
+        isManager && {
+          label: t('itemBlocks.addShort'),
+          perform: () => openForm(selection, 'newItemBlock'),
+          isAvailableOffline: true,
+        },
         {
           label: t(isManager ? 'availability.bookDays' : 'availability.requestDays'),
           variant: 'primary',
           perform: () => openForm(selection),
           isAvailableOffline: true,
         },
-      ],
+      ]),
     },
     getSelectedRange: (row) => (selection?.itemId === row.itemId ? selection : null),
     pressDay: (row, date) => {

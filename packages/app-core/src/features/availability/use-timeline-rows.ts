@@ -1,4 +1,4 @@
-import type { ItemAvailability, Occupancy, Route } from '@rentlark/contract'
+import type { ItemAvailability, ItemBlock, Occupancy, Route } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import type { Translate } from '@rentlark/lang'
 import { useMemo } from 'react'
@@ -7,15 +7,18 @@ import { BOOKING_STATUS_TONES } from '../bookings'
 import { useItemLabels } from '../items'
 import { layOutRow, type BarLayout, type DayState } from './timeline-layout'
 
-export interface TimelineBar extends BarLayout {
+interface BarContent {
+  key: string
   text: string
   /** The status, and the quantity of a stocked item. */
   secondaryText: string
   badge: Badge
-  /** Everything about the booking, for screen readers and tooltips. */
+  /** Everything about the booking or block, for screen readers and tooltips. */
   label: string
   route: Route
 }
+
+export type TimelineBar = BarLayout & BarContent
 
 export interface TimelineDay {
   date: IsoDate
@@ -40,10 +43,16 @@ export interface TimelineRow {
   overflow: { label: string; route: Route } | null
 }
 
+/** A completed bar reads "Returned", because the booking of a swapped-out item goes on. */
 export const getBarBadge = (t: Translate, { status, isOverdue }: Pick<Occupancy, 'status' | 'isOverdue'>): Badge =>
   isOverdue
     ? { label: t('bookings.overdue'), tone: 'danger' }
-    : { label: t(`bookings.statuses.${status}`), tone: BOOKING_STATUS_TONES[status] }
+    : {
+        label: t(status === 'completed' ? 'bookings.detail.returned' : `bookings.statuses.${status}`),
+        tone: BOOKING_STATUS_TONES[status],
+      }
+
+export const getBlockBadge = (t: Translate): Badge => ({ label: t('itemBlocks.blocked'), tone: 'neutral' })
 
 /** A request reserves nothing, so its bar has a dashed outline. */
 export const getBarBorderStyle = (tone: Tone): 'dashed' | 'solid' =>
@@ -58,24 +67,42 @@ export const useTimelineRows = (items: ItemAvailability[] | undefined): Timeline
     const stateLabels: Record<DayState, string> = {
       free: t('availability.states.free'),
       booked: t('availability.states.booked'),
+      blocked: t('itemBlocks.blocked'),
       buffer: t('availability.states.buffer'),
       unavailable: t('availability.states.unavailable'),
     }
 
+    const describeBooking = (booking: Occupancy, quantityText: string | false): BarContent => {
+      const { bookingId, clientName: text } = booking
+      const badge = getBarBadge(t, booking)
+      const secondaryText = compact([quantityText, badge.label]).join(' · ')
+      // The end of an overdue booking's bar is not a date of the booking.
+      const dates = !booking.isOverdue && formatDateRange(booking)
+      const label = compact([`#${booking.bookingNumber}`, text, secondaryText, dates]).join(' · ')
+      return { key: bookingId, text, secondaryText, badge, label, route: { name: 'booking', bookingId } }
+    }
+
+    const describeBlock = (block: ItemBlock, quantityText: string | false): BarContent => {
+      const badge = getBlockBadge(t)
+      const kind = t(`itemBlocks.kinds.${block.kind}`)
+      return {
+        key: block.id,
+        text: block.note || kind,
+        secondaryText: compact([quantityText, badge.label]).join(' · '),
+        badge,
+        label: compact([block.note, kind, quantityText, badge.label, formatDateRange(block)]).join(' · '),
+        route: { name: 'editItemBlock', blockId: block.id },
+      }
+    }
+
     const createBar = (bar: BarLayout, isStocked: boolean): TimelineBar => {
       const { occupancy } = bar
-      const badge = getBarBadge(t, occupancy)
-      const text = occupancy.clientName
-      const secondaryText = compact([isStocked && `${formatNumber(occupancy.qty)}×`, badge.label]).join(' · ')
-      // The end of an overdue booking's bar is not a date of the booking.
-      const dates = !occupancy.isOverdue && formatDateRange(occupancy)
+      const quantityText = isStocked && `${formatNumber(occupancy.qty)}×`
       return {
         ...bar,
-        text,
-        secondaryText,
-        badge,
-        label: compact([`#${occupancy.bookingNumber}`, text, secondaryText, dates]).join(' · '),
-        route: { name: 'booking', bookingId: occupancy.bookingId },
+        ...('bookingId' in occupancy
+          ? describeBooking(occupancy, quantityText)
+          : describeBlock(occupancy, quantityText)),
       }
     }
 

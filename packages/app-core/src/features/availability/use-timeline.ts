@@ -13,7 +13,7 @@ import {
 import { CATEGORY_SOURCE, useItemSource } from '../items'
 import { useCalendarLabels, type CalendarDay, type PeriodNavigation } from './use-calendar-labels'
 import { useRouteRange, type RangeInput } from './use-route-range'
-import { getBarBadge, useTimelineRows, type TimelineRow } from './use-timeline-rows'
+import { getBarBadge, getBlockBadge, useTimelineRows, type TimelineRow } from './use-timeline-rows'
 
 const DEFAULT_DAY_COUNT = 21
 
@@ -80,6 +80,8 @@ export const useTimeline = (): TimelineModel => {
     legend: [
       ...(['requested', 'confirmed', 'active'] as const).map((status) => getBarBadge(t, { status, isOverdue: false })),
       getBarBadge(t, { status: 'active', isOverdue: true }),
+      getBarBadge(t, { status: 'completed', isOverdue: false }),
+      getBlockBadge(t),
     ],
   }
 }

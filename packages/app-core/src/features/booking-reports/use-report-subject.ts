@@ -1,5 +1,5 @@
 import type { Booking, Page } from '@rentlark/contract'
-import type { BookingStatus } from '@rentlark/domain'
+import { listBookedItems, type BookingStatus, type ItemReference } from '@rentlark/domain'
 import type { InfiniteData, QueryClient } from '@tanstack/react-query'
 import {
   useApiQuery,
@@ -85,8 +85,11 @@ export const useReportSubject = (draft: { bookingId: string; itemId?: string | n
       (await api.listBookings({ query: { status, search } })).data.map(describeBooking),
     loadOption: async (api, bookingId) => describeBooking(await api.getBooking({ bookingId })),
   }
-  const listItems = (bookingId: string): Booking['items'] => cachedBookings.get(bookingId)?.items ?? []
-  const hasSeveralItems = (bookingId: string): boolean => listItems(bookingId).length > 1
+  const listItems = (bookingId: string): ItemReference[] =>
+    listBookedItems(cachedBookings.get(bookingId) ?? { items: [], swaps: [] })
+  const hasSeveralItems = (bookingId: string): boolean => (cachedBookings.get(bookingId)?.items.length ?? 0) > 1
+  const getOnlyItemId = (bookingId: string): string | undefined =>
+    hasSeveralItems(bookingId) ? undefined : cachedBookings.get(bookingId)?.itemId
 
   const getFields: ReportSubject['getFields'] = ({ bookingId }) => {
     const label = t('common.booking')
@@ -100,11 +103,14 @@ export const useReportSubject = (draft: { bookingId: string; itemId?: string | n
         !isOffline && (isManager || recentQuery.data?.nextCursor)
           ? { type: 'picker', label, source }
           : { type: 'select', label, options },
-      itemId: hasSeveralItems(bookingId) && {
+      itemId: listItems(bookingId).length > 1 && {
         type: 'select',
         label: t('common.item'),
         isOptional: true,
-        options: listItems(bookingId).map(({ itemId, name }) => ({ value: itemId, label: name })),
+        options: listItems(bookingId).map(({ itemId, name, identifier }) => ({
+          value: itemId,
+          label: compact([name, identifier]).join(' · '),
+        })),
       },
     }
   }
@@ -118,7 +124,7 @@ export const useReportSubject = (draft: { bookingId: string; itemId?: string | n
     getFields,
     resolveItemId: ({ bookingId, itemId }) =>
       cachedBookings.has(bookingId)
-        ? listItems(bookingId).find((item) => item.itemId === itemId || !hasSeveralItems(bookingId))?.itemId
+        ? (listItems(bookingId).find((item) => item.itemId === itemId)?.itemId ?? getOnlyItemId(bookingId))
         : itemId || undefined,
     hasSeveralItems,
     buildLabel: (title, bookingId) => {

@@ -10,6 +10,8 @@ interface TermsFields<Quantity> extends DateRange {
 
 /** What the inputs of the booking form and of the change request hold. */
 export interface BookingValues extends TermsFields<string> {
+  pickupTime: string
+  returnTime: string
   notes: string
   internalNotes: string
   items: { itemId: string; qty: string; priceOverride?: string }[]
@@ -24,6 +26,8 @@ export const createBookingValues = (booking: Booking): BookingValues => ({
   clientId: booking.clientId,
   start: booking.start,
   end: booking.end,
+  pickupTime: booking.pickupTime ?? '',
+  returnTime: booking.returnTime ?? '',
   items: booking.items.map(({ itemId, qty }) => ({ itemId, qty: String(qty) })),
   services: booking.services.map(({ serviceId, qty }) => ({ serviceId, qty: String(qty) })),
   notes: booking.notes,

@@ -19,6 +19,7 @@ import { useBillingSchedule, type ScheduleModel } from '../pricing'
 import { useBookingActions } from './use-booking-actions'
 import { useBookingNotices } from './use-booking-notices'
 import { useBookingPresenter } from './use-booking-presenter'
+import { useItemFolding } from './use-item-folding'
 import { usePricePresenter } from './use-price-presenter'
 
 const STEP_STATUSES = BOOKING_STATUSES.filter((status) => status !== 'cancelled')
@@ -27,11 +28,12 @@ export interface BookingDetailModel {
   title: string
   badges: Badge[]
   actions: Action[]
+  menuActions: Action[]
   cancelAction: Action | null
   notices: Notice[]
   /** Null for a cancelled booking. */
   stepper: { steps: string[]; activeIndex: number } | null
-  rental: { title: string; rows: DetailRow[] }
+  rental: { title: string; rows: DetailRow[]; actions: Action[] }
   /** The client for a manager, and the business for a client. */
   contact: { title: string; rows: DetailRow[]; actions: Action[] }
   price: { title: string; rows: AmountRow[]; schedule: ScheduleModel | null; billingRows: AmountRow[] }
@@ -65,17 +67,29 @@ const useContact = ({
   }
 }
 
-const useRentalRows = (booking: BookingDetail): DetailRow[] => {
+const useRentalRows = (booking: BookingDetail, maxItemCount: number): DetailRow[] => {
   const { t } = useTranslation()
-  const { formatDate, formatDateRange } = useBusiness().formatter
+  const { formatDate, formatDateRange, formatTime } = useBusiness().formatter
   const { describeLine, describeLength } = useBookingPresenter()
-  const { items, pickupDate, returnDate, notes, internalNotes } = booking
+  const { items, swaps, pickupTime, returnTime, pickupDate, returnDate, notes, internalNotes } = booking
   return compact<DetailRow>([
     { label: t('common.dates'), text: formatDateRange(booking), secondaryText: describeLength(booking) },
-    ...items.map((item, index): DetailRow => ({
+    pickupTime && { label: t('orders.times.pickup'), text: formatTime(pickupTime) },
+    returnTime && { label: t('orders.times.return'), text: formatTime(returnTime) },
+    ...items.slice(0, maxItemCount).map((item, index): DetailRow => ({
       label: items.length > 1 ? t('bookings.form.numberedItem', { number: index + 1 }) : t('common.item'),
       text: describeLine(item),
+      secondaryText:
+        item.swapDate && swaps.some(({ bookingItemId }) => bookingItemId === item.id)
+          ? t('orders.swap.since', { date: formatDate(item.swapDate) })
+          : null,
       route: { name: 'item', itemId: item.itemId },
+    })),
+    ...swaps.map((swap): DetailRow => ({
+      label: t('orders.swap.swappedOut'),
+      text: describeLine(swap),
+      secondaryText: formatDateRange(swap),
+      route: { name: 'item', itemId: swap.itemId },
     })),
     pickupDate && { label: t('bookings.detail.pickedUp'), text: formatDate(pickupDate) },
     returnDate && { label: t('bookings.detail.returned'), text: formatDate(returnDate) },
@@ -87,10 +101,11 @@ const useRentalRows = (booking: BookingDetail): DetailRow[] => {
 export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => {
   const { t } = useTranslation()
   const { isManager } = useBusiness()
-  const { listBadges, getReportAction } = useBookingPresenter()
+  const { listBadges, getReportAction, getSwapAction } = useBookingPresenter()
   const { listPriceRows } = usePricePresenter()
   const { getSchedule, listBillingRows } = useBillingSchedule()
   const { getNextAction, getCancelAction, refusal } = useBookingActions()
+  const { maxItemCount, actions: foldingActions } = useItemFolding(booking.items.length)
   const { id: bookingId, status, pendingChange } = booking
   const nextAction = getNextAction(booking)
 
@@ -110,6 +125,14 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
           route: { name: 'changeBooking', bookingId },
         },
     ]),
+    menuActions: compact<Action>([
+      isManager && !isBookingClosed(booking) && getSwapAction(booking),
+      isManager && {
+        label: t('orders.duplicate.action'),
+        icon: 'copy',
+        route: { name: 'newBooking', query: { duplicateOf: bookingId } },
+      },
+    ]),
     cancelAction: getCancelAction(booking),
     notices: useBookingNotices(booking, refusal),
     stepper:
@@ -119,11 +142,15 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
             steps: STEP_STATUSES.map((step) => t(`bookings.statuses.${step}`)),
             activeIndex: status === 'completed' ? STEP_STATUSES.length : STEP_STATUSES.indexOf(status),
           },
-    rental: { title: t('bookings.detail.rental'), rows: [...useRentalRows(booking), ...listBillingRows(booking)] },
+    rental: {
+      title: t('bookings.detail.rental'),
+      rows: [...useRentalRows(booking, maxItemCount), ...listBillingRows(booking)],
+      actions: foldingActions,
+    },
     contact: useContact(booking),
     price: {
       title: t('bookings.price.title'),
-      rows: listPriceRows(booking),
+      rows: listPriceRows({ ...booking, maxItemCount }),
       schedule: getSchedule(booking.periodGroups),
       billingRows: useBillingRows(booking),
     },

@@ -1,4 +1,11 @@
-import { bookingCreationSchema, dateSchema, type BookingDetail, type EndpointInput } from '@rentlark/contract'
+import {
+  ApiError,
+  bookingCreationSchema,
+  dateSchema,
+  type Booking,
+  type BookingDetail,
+  type EndpointInput,
+} from '@rentlark/contract'
 import { addDays, getLaterDate, isBookingClosed, isExtension, isStartFixed } from '@rentlark/domain'
 import { useEffect, useRef, useState } from 'react'
 import {
@@ -21,20 +28,26 @@ import { CLIENT_SOURCE } from '../clients'
 import { createBookingValues, pickEditedFields, type BookingValues } from './booking-values'
 import { addPriceOptions, parsePricedTerms } from './price-option-values'
 import { getBookingRoute } from './use-booking-presenter'
+import { useBookingTemplate } from './use-booking-template'
+import { useConflictNotices, type ConflictFixes } from './use-conflict-notices'
 import { useDateFields } from './use-date-fields'
 import { useItemRows, type ItemRowsModel } from './use-item-rows'
-import { useObstacleNotices, type ConflictFixes } from './use-obstacle-notices'
+import { useObstacleNotices } from './use-obstacle-notices'
 import { usePriceOptions, type PriceOptionsModel } from './use-price-options'
 import { useQuote, type PriceModel } from './use-quote'
 import { useServiceChoices, type ServiceChoicesModel } from './use-service-choices'
+import { useTimeFields, type TimeFieldsModel } from './use-time-fields'
+import { useWalkIn } from './use-walk-in'
 
 type BookingInput = EndpointInput<'createBooking', 'body'>
 
 const SAVE_ONLY_INTENT = 'save'
 
 /** The booking form or the change request. `fields` holds the notes; a part that is null is hidden. */
-export interface BookingFormModel extends FormModel {
+export interface BookingFormModel extends FormModel, TimeFieldsModel {
   clientField: Field | null
+  /** Adds a walk-in client. */
+  clientAction: Action | null
   items: ItemRowsModel | null
   dateFields: Field[]
   notices: Notice[]
@@ -50,16 +63,22 @@ export const useEditedBooking = (): QueryModel<BookingDetail | null> => {
   return useEditedRecord('getBooking', bookingId ? { bookingId } : null)
 }
 
-/** The values of a new booking: the presets in the route's query, or else one day from today. */
-const usePresetValues = (): BookingValues => {
+/** The values of a new booking: those of `template`, the presets in the route's query, or else one day from today. */
+const usePresetValues = (template: Booking | null): BookingValues => {
   const { business, membership, isManager } = useBusiness()
   const { query } = useNavigation()
+  const items = [{ itemId: query.itemId ?? '', qty: '1' }]
+  if (template) {
+    return { ...createBookingValues(template), ...(template.items.length === 0 && { items }) }
+  }
   const start = dateSchema.safeParse(query.start).data ?? business.today
   return {
     clientId: isManager ? (query.clientId ?? '') : membership.id,
     start,
     end: getLaterDate(start, dateSchema.safeParse(query.end).data ?? addDays(start, 1)),
-    items: [{ itemId: query.itemId ?? '', qty: '1' }],
+    pickupTime: '',
+    returnTime: '',
+    items,
     services: [],
     notes: '',
     internalNotes: '',
@@ -84,12 +103,14 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   const { query, goBack, replace } = useNavigation()
   const api = useApi()
   const parsers = useInputParsers()
-  const presetValues = usePresetValues()
+  const { template, notice: templateNotice } = useBookingTemplate()
+  const presetValues = usePresetValues(template)
+  const source = booking ?? template
   const [isCreated, setIsCreated] = useState(false)
   const canConfirm = isManager && !booking
   const isClosed = booking !== null && isBookingClosed(booking)
   const businessName = business.name
-  const initialValues = addPriceOptions(booking ? createBookingValues(booking) : presetValues, booking, formatter)
+  const initialValues = addPriceOptions(booking ? createBookingValues(booking) : presetValues, source, formatter)
   const toInput = (values: BookingValues): BookingInput => ({ ...values, ...parsePricedTerms(values, parsers) })
 
   const form = useAppForm({
@@ -138,14 +159,17 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   })
 
   const { values, methods, bindField } = form
-  useDefaultEnd(form, !booking && !query.end)
-  const { priceOptions } = usePriceOptions(form, booking)
-  const items = useItemRows(form)
-  const services = useServiceChoices(form, booking?.services ?? [])
+  useDefaultEnd(form, !booking && !query.end && !query.duplicateOf)
+  const { priceOptions, getPriceField } = usePriceOptions(form, booking)
+  const times = useTimeFields(form)
+  const services = useServiceChoices(form, source?.services ?? [])
   const { dateFields, moveDates } = useDateFields(form, booking)
+  const terms = parsePricedTerms(values, parsers)
   const { quote, price } = useQuote(
     {
-      ...parsePricedTerms(values, parsers),
+      ...terms,
+      // A row that is being filled in does not hide the price and the free counts of the others.
+      items: terms.items.filter(({ itemId, qty }) => itemId && qty !== 0),
       bookingId: booking?.id,
       // The client of a closed booking may be archived.
       clientId: (!isClosed && values.clientId) || undefined,
@@ -162,16 +186,28 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
       }),
   })
   const needsEligibility = !booking || !isStartFixed(booking) || isExtension(booking, values)
-  const obstacles = needsEligibility ? quote : { ...quote, eligibility: null }
   // Until the next screen opens, the quote reports the new booking as a conflict.
-  const obstacleNotices = useObstacleNotices(isCreated ? undefined : obstacles, values.clientId, {
+  const currentQuote = isCreated ? undefined : quote
+  const items = useItemRows(form, {
+    bookedItems: source?.items,
+    freeQuantities: currentQuote?.freeQuantities,
+    getPriceField,
+  })
+  const obstacleNotices = useObstacleNotices({ ...currentQuote, eligibility: null }, values.clientId, {
     moveDates,
     replaceItem,
   })
+  const walkIn = useWalkIn(values.clientId, needsEligibility ? currentQuote?.eligibility : null, (clientId) =>
+    methods.setValue('clientId', clientId, { shouldDirty: true, shouldValidate: true }),
+  )
+  const refusedConflicts = form.submitError instanceof ApiError ? form.submitError.details?.conflicts : undefined
+  const [refusal] = useConflictNotices(refusedConflicts ?? [], true, {})
   const isClientFixed = booking !== null && (booking.status !== 'requested' || booking.billedAmount > 0)
 
   return {
     ...form,
+    // The notices of a long order are far from its submit button.
+    errorMessage: refusal ? compact([refusal.title, refusal.lines?.[0]]).join('. ') : form.errorMessage,
     clientField:
       isManager && !isClosed
         ? bindField('clientId', {
@@ -182,10 +218,14 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
             hint: isClientFixed ? t('errors.reasons.client_fixed') : undefined,
           })
         : null,
+    clientAction: isManager && !booking ? walkIn.addAction : null,
+    ...(isClosed ? { timeFields: [], timeAction: null } : times),
     items: isClosed ? null : items,
     dateFields,
     notices: compact<Notice>([
+      templateNotice,
       ...obstacleNotices,
+      walkIn.notice,
       booking?.pendingChange && {
         tone: 'info',
         title: t('bookings.change.supersedeTitle'),

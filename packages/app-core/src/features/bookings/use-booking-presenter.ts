@@ -26,6 +26,7 @@ export interface BookingPresenter {
   /** Returns the action that opens the booking form, filled in with `presets`. */
   getCreateAction: (presets?: Route['query']) => Action
   getReportAction: (booking: Booking) => Action
+  getSwapAction: (booking: Booking, itemId?: string) => Action
 }
 
 export const useBookingPresenter = (): BookingPresenter => {
@@ -77,6 +78,11 @@ export const useBookingPresenter = (): BookingPresenter => {
         label: t(`bookings.add.${membership.role}`),
         icon: 'add',
         route: { name: 'newBooking', query: presets },
+      }),
+      getSwapAction: ({ id }, itemId) => ({
+        label: t('orders.swap.action'),
+        icon: 'swap',
+        route: { name: 'swapItem', bookingId: id, query: { itemId } },
       }),
       getReportAction: ({ id }) => ({
         label: t('incidents.report'),

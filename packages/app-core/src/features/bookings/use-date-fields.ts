@@ -2,7 +2,7 @@ import { dateSchema, type Booking } from '@rentlark/contract'
 import { isStartFixed } from '@rentlark/domain'
 import { useBusiness, useTranslation, type AppForm, type Field } from '../..'
 import type { BookingValues } from './booking-values'
-import type { ConflictFixes } from './use-obstacle-notices'
+import type { ConflictFixes } from './use-conflict-notices'
 
 /** The start and end fields, as far as the status of `booking` lets them change. */
 export const useDateFields = (

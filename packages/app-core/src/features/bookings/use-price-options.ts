@@ -28,11 +28,9 @@ interface PriceOptions {
   getPriceField: (index: number) => Field | null
 }
 
-const hasPriceOptions = (booking: BookingDetail): boolean =>
-  isRecurring(booking) ||
-  booking.discount !== null ||
-  booking.billedThrough !== null ||
-  booking.items.some(({ priceOverride }) => priceOverride !== null)
+const hasPriceOptions = ({ billingPeriod = 'once', discount, billedThrough, items }: BookingValues): boolean =>
+  isRecurring({ billingPeriod }) ||
+  [discount?.value, billedThrough, ...items.map(({ priceOverride }) => priceOverride)].some(Boolean)
 
 /** Returns how many periods the recurring job would invoice at once. */
 const countDuePeriods = (
@@ -63,7 +61,10 @@ export const usePriceOptions = (
   if (!isManager || (booking && isBookingClosed(booking))) {
     return { priceOptions: null, getPriceField: () => null }
   }
-  if (!isRevealed && !(booking && hasPriceOptions(booking))) {
+  if (!isRevealed && hasPriceOptions(values)) {
+    setIsRevealed(true)
+  }
+  if (!isRevealed) {
     const revealAction: Action = {
       label: t('pricing.options.reveal'),
       icon: 'add',

@@ -1,11 +1,15 @@
 import { describePriceLine, describeTax, type BookingQuote } from '@rentlark/contract'
-import type { BookingStatus } from '@rentlark/domain'
+import { sumAmounts, type BookingStatus } from '@rentlark/domain'
 import { compact, useFormatter, useTranslation, type AmountRow } from '../..'
 
 type Price = Pick<
   BookingQuote,
   'priceLines' | 'subtotal' | 'chargeTotal' | 'pricesIncludeTax' | 'taxes' | 'total' | 'deposit'
-> & { status?: BookingStatus }
+> & {
+  status?: BookingStatus
+  /** The lines of any further items are summed in one row. */
+  maxItemCount?: number
+}
 
 export interface PricePresenter {
   /** Returns the lines, the subtotal, any difference to `currentSubtotal`, any charges, tax and total, and any deposit. */
@@ -48,10 +52,25 @@ export const usePricePresenter = (): PricePresenter => {
     ])
   }
 
+  const listLineRows = ({ priceLines, maxItemCount = Infinity }: Price): AmountRow[] => {
+    const hiddenItemIds = new Set([...new Set(compact(priceLines.map(({ itemId }) => itemId)))].slice(maxItemCount))
+    const hiddenLines = priceLines.filter(({ itemId }) => itemId !== null && hiddenItemIds.has(itemId))
+    const hiddenRow = {
+      label: t('orders.rows.morePriceLines', { count: hiddenItemIds.size }),
+      amount: formatAmount(sumAmounts(hiddenLines)),
+    }
+    return priceLines.flatMap((line) => {
+      if (hiddenLines.includes(line)) {
+        return line === hiddenLines[0] ? hiddenRow : []
+      }
+      return { ...describePriceLine(line, wording), amount: formatAmount(line.amount) }
+    })
+  }
+
   return {
     listPriceRows: (price, currentSubtotal = price.subtotal) =>
       compact<AmountRow>([
-        ...price.priceLines.map((line) => ({ ...describePriceLine(line, wording), amount: formatAmount(line.amount) })),
+        ...listLineRows(price),
         { label: t('bookings.price.subtotal'), amount: formatAmount(price.subtotal), isTotal: true },
         ...listTotalRows(price),
         price.subtotal !== currentSubtotal && {

@@ -1,12 +1,14 @@
 import { quoteRequestSchema, type BookingQuote } from '@rentlark/contract'
-import { useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type AmountRow } from '../..'
+import { useApiQuery, useDebouncedValue, useOfflineReason, useTranslation, type Action, type AmountRow } from '../..'
 import { useBillingSchedule, type ScheduleModel } from '../pricing'
+import { useItemFolding } from './use-item-folding'
 import { usePricePresenter } from './use-price-presenter'
 
 /** The live price of a form. */
 export interface PriceModel {
   title: string
   rows: AmountRow[]
+  actions: Action[]
   schedule: ScheduleModel | null
   /** Shown while there are no rows. */
   hint: string | null
@@ -28,12 +30,16 @@ export const useQuote = (
   const body = quoteRequestSchema.safeParse(JSON.parse(debouncedText)).data
   const query = useApiQuery('quoteBooking', body ? { body } : null, { isTransient: true })
   const quote = offlineReason ? undefined : query.data
+  const { maxItemCount, actions } = useItemFolding(
+    new Set(quote?.priceLines.flatMap(({ itemId }) => itemId ?? [])).size,
+  )
 
   return {
     quote,
     price: {
       title: t('bookings.price.title'),
-      rows: quote ? listPriceRows(quote, currentSubtotal) : [],
+      rows: quote ? listPriceRows({ ...quote, maxItemCount }, currentSubtotal) : [],
+      actions,
       schedule: getSchedule(quote?.periodGroups ?? []),
       hint: quote
         ? null

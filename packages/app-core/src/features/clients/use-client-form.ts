@@ -1,4 +1,4 @@
-import { membershipInputSchema, type Membership } from '@rentlark/contract'
+import { membershipInputSchema, type EndpointInput, type Membership } from '@rentlark/contract'
 import {
   useApi,
   useAppForm,
@@ -6,6 +6,7 @@ import {
   useEditedRecord,
   useNavigation,
   useTranslation,
+  type FormDefinition,
   type FormModel,
   type QueryModel,
 } from '../..'
@@ -15,16 +16,16 @@ export const useEditedClient = (): QueryModel<Membership | null> => {
   return useEditedRecord('getMembership', clientId ? { membershipId: clientId } : null)
 }
 
-/** Edits `client`, or adds a client with no account if it is null. */
-export const useClientForm = (client: Membership | null): FormModel => {
+type ClientInput = EndpointInput<'createMembership', 'body'>
+type ClientFields = Pick<
+  FormDefinition<Record<keyof ClientInput, string>, ClientInput>,
+  'schema' | 'initialValues' | 'fields'
+>
+
+export const useClientFields = (client: Membership | null): ClientFields => {
   const { t } = useTranslation()
   const { business } = useBusiness()
-  const { goBack, replace } = useNavigation()
-  const api = useApi()
-
-  return useAppForm({
-    title: t(client ? 'clients.edit' : 'clients.add'),
-    description: client ? undefined : t('clients.addDescription'),
+  return {
     schema: membershipInputSchema,
     initialValues: {
       name: client?.name ?? '',
@@ -48,6 +49,19 @@ export const useClientForm = (client: Membership | null): FormModel => {
       address: { type: 'multiline', label: t('clients.address'), rowCount: 3, isOptional: true },
       taxId: { type: 'text', label: t('pdf.taxId'), hint: t('pdf.taxIdHint'), isOptional: true },
     },
+  }
+}
+
+/** Edits `client`, or adds a client with no account if it is null. */
+export const useClientForm = (client: Membership | null): FormModel => {
+  const { t } = useTranslation()
+  const { goBack, replace } = useNavigation()
+  const api = useApi()
+
+  return useAppForm({
+    title: t(client ? 'clients.edit' : 'clients.add'),
+    description: client ? undefined : t('clients.addDescription'),
+    ...useClientFields(client),
     submit: async (body) => {
       if (client) {
         await api.updateMembership({ membershipId: client.id, body })

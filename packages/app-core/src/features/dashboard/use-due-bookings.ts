@@ -1,5 +1,6 @@
 import {
   compact,
+  useFormatter,
   useRelatedList,
   useTranslation,
   type Notice,
@@ -20,6 +21,7 @@ export interface DueBookingsModel {
 /** The pickups and returns that are due, with their Start and Complete buttons. */
 export const useDueBookings = (): DueBookingsModel => {
   const { t } = useTranslation()
+  const { formatTime } = useFormatter()
   const { getSummary, listAlertBadges } = useBookingPresenter()
   const { getNextAction, refusal } = useBookingActions()
 
@@ -30,7 +32,7 @@ export const useDueBookings = (): DueBookingsModel => {
     viewAllRoute: { name: 'bookings', query: { due, sort } },
     getSummary: (booking) => ({
       ...getSummary(booking),
-      trailingText: undefined,
+      trailingText: compact([booking[`${due}Time`]]).map(formatTime)[0],
       badges: listAlertBadges(booking),
       actions: compact([getNextAction(booking)]),
     }),

@@ -7,9 +7,10 @@ import {
   type RelatedListDefinition,
   type RelatedListModel,
 } from '../..'
-import { useBookingPresenter, useRelatedBookings } from '../bookings'
+import { useAffectedBookings, useBookingPresenter, useRelatedBookings } from '../bookings'
 import { useRelatedIncidents } from '../incidents'
 import { listInspectionBadges } from '../inspections'
+import { useItemBlocks } from '../item-blocks'
 import { useItemRequirements } from '../item-compliance'
 
 /** The sections of an item's page, by position. */
@@ -73,15 +74,22 @@ export const useManagerItemRecords = (item: Item): ItemRecords => {
   const { t } = useTranslation()
   const { business } = useBusiness()
   const itemId = item.id
+  const affected = useAffectedBookings(item)
+  const current = useItemBookings(
+    itemId,
+    { status: 'active', sort: 'end' },
+    { title: t('itemRecords.current.manager') },
+  )
+  const next = useItemBookings(
+    itemId,
+    { status: 'requested,confirmed', from: business.today, sort: 'start' },
+    { title: t('itemRecords.next'), emptyHint: item.archivedAt === null ? t('itemRecords.noneNext') : undefined },
+  )
+  // The affected bookings of an unavailable item are its current and next ones.
+  const isAvailable = item.status === 'available'
   return {
-    leading: [useItemBookings(itemId, { status: 'active', sort: 'end' }, { title: t('itemRecords.current.manager') })],
-    schedule: [
-      useItemBookings(
-        itemId,
-        { status: 'requested,confirmed', from: business.today, sort: 'start' },
-        { title: t('itemRecords.next'), emptyHint: item.archivedAt === null ? t('itemRecords.noneNext') : undefined },
-      ),
-    ],
+    leading: [isAvailable ? current : affected],
+    schedule: [...(isAvailable ? [next] : []), useItemBlocks(item)],
     trailing: [
       useItemRequirements(item),
       useRelatedIncidents({ itemId }, { canReport: false }),

@@ -36,7 +36,7 @@ export const useEditedItem = (): QueryModel<Item | null> => {
 export const useItemForm = (item: Item | null): ItemFormModel => {
   const { t } = useTranslation()
   const { formatAmountInput, formatNumberInput } = useFormatter()
-  const { goBack } = useNavigation()
+  const { goBack, replace } = useNavigation()
   const api = useApi()
   const attributes = useAttributeFields(item?.attrs)
   const rates = useRateFields(item)
@@ -107,7 +107,12 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
     validate: (values) => ({ ...attributes.validateEdits(values.attrs), ...rates.validateValues(values) }),
     submit: async (body) => {
       await (item ? api.updateItem({ itemId: item.id, body }) : api.createItem({ body }))
-      goBack(item ? { name: 'item', itemId: item.id } : { name: 'items' })
+      if (item?.status === 'available' && body.status !== 'available') {
+        // The item's screen lists the bookings that the new status affects.
+        replace({ name: 'item', itemId: item.id })
+      } else {
+        goBack(item ? { name: 'item', itemId: item.id } : { name: 'items' })
+      }
     },
     successMessage: t('items.saved'),
   })

@@ -1,0 +1,65 @@
+import { areItemRowsEqual, type ItemRowModel, type ItemRowsModel } from '@rentlark/app-core/bookings'
+import { memo, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { FormField, IconButton } from '..'
+import { createStylesHook } from '../../config/theme'
+import { InlineActions } from './InlineActions'
+
+const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
+  const { itemField, name, availability, quantityField, priceField, removal } = row
+  const styles = useStyles()
+  const availabilityText = availability && (
+    <Text variant="bodySmall" style={availability.isShort ? styles.short : styles.free}>
+      {availability.text}
+    </Text>
+  )
+  return (
+    <View {...(!itemField && { role: 'group', 'aria-label': name })} style={styles.group}>
+      <View style={styles.row}>
+        {itemField ? (
+          <View style={styles.item}>
+            <FormField field={itemField} />
+          </View>
+        ) : (
+          <View style={[styles.item, styles.settledItem]}>
+            <Text variant="titleSmall">{name}</Text>
+            {availabilityText}
+          </View>
+        )}
+        <View style={styles.quantity}>
+          <FormField field={quantityField} />
+        </View>
+        {removal && (
+          <View style={styles.removal}>
+            <IconButton icon="delete" label={removal.label} onPress={removal.removeRow} />
+          </View>
+        )}
+      </View>
+      {itemField && availabilityText}
+      {priceField && <FormField field={priceField} />}
+    </View>
+  )
+}
+
+const ItemRow = memo(Row, areItemRowsEqual)
+
+export const ItemRows = ({ items: { rows, addAction } }: { items: ItemRowsModel }): ReactNode => (
+  <>
+    {rows.map((row) => (
+      <ItemRow key={row.key} row={row} />
+    ))}
+    <InlineActions actions={[addAction]} />
+  </>
+)
+
+const useStyles = createStylesHook((palette) => ({
+  group: { gap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  item: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  settledItem: { justifyContent: 'flex-end', paddingBottom: 6 },
+  quantity: { width: 80 },
+  removal: { justifyContent: 'flex-end', marginHorizontal: -8 },
+  free: { color: palette.textSecondary },
+  short: { fontWeight: '600', color: palette.tones.danger.text },
+}))

@@ -1,0 +1,32 @@
+import type { Booking } from '@rentlark/contract'
+import { addDays, countDays, getLaterDate, isBookingClosed } from '@rentlark/domain'
+import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type Notice } from '../..'
+
+/**
+ * The booking that the route's `duplicateOf` names, as the start of a new one. It keeps its length, and begins today or
+ * when the original ends. `notice` says where the values come from, or why they are missing.
+ */
+export const useBookingTemplate = (): { template: Booking | null; notice: Notice | null } => {
+  const { t } = useTranslation()
+  const { business, isManager } = useBusiness()
+  const bookingId = useNavigation().query.duplicateOf
+  const input = isManager && bookingId ? { bookingId } : null
+  const { data, errorMessage, refetch } = useApiQuery('getBookingTemplate', input, { isTransient: true })
+  if (!data) {
+    const notice: Notice = errorMessage
+      ? { tone: 'danger', title: errorMessage, actions: [{ label: t('common.retry'), perform: refetch }] }
+      : { tone: 'info', title: t('common.loading') }
+    return { template: null, notice: input && notice }
+  }
+
+  const start = isBookingClosed(data) ? business.today : getLaterDate(business.today, data.end)
+  const names = data.omittedNames.join(', ')
+  return {
+    template: { ...data, start, end: addDays(start, countDays(data.start, data.end)), billedThrough: null },
+    notice: {
+      tone: names ? 'warning' : 'info',
+      title: t('orders.duplicate.title', { number: data.number }),
+      lines: compact([t('orders.duplicate.hint'), names && t('orders.duplicate.omitted', { names })]),
+    },
+  }
+}

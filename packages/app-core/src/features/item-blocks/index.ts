@@ -1,0 +1,2 @@
+export * from './use-item-block-form'
+export * from './use-item-blocks'

@@ -1,0 +1,53 @@
+export const orders = {
+  rows: {
+    free: 'Im Zeitraum frei',
+    notFree: 'Im Zeitraum nicht frei',
+    freeCount: '{{available}} von {{stock}} frei',
+    shortCount: '{{missing}} zu wenig: {{available}} von {{stock}} frei',
+    showAll: 'Alle {{count}} Mietobjekte anzeigen',
+    morePriceLines: '{{count}} weitere Mietobjekte',
+  },
+  moreConflicts: {
+    one: 'Bei {{count}} weiteren Mietobjekt ist nicht genug frei',
+    other: 'Bei {{count}} weiteren Mietobjekten ist nicht genug frei',
+  },
+  times: { add: 'Uhrzeiten angeben', pickup: 'Abholzeit', return: 'Rückgabezeit' },
+  duplicate: {
+    action: 'Buchung duplizieren',
+    title: 'Aus Buchung #{{number}} übernommen',
+    hint: 'Prüfen Sie den Zeitraum. Es gelten die aktuellen Preise.',
+    omitted: 'Nicht übernommen, weil nicht mehr im Angebot: {{names}}.',
+  },
+  swap: {
+    action: 'Mietobjekt tauschen',
+    onBooking: 'In Buchung #{{number}} tauschen',
+    description: 'Der Preis der Buchung #{{number}} für {{clientName}} bleibt gleich.',
+    item: 'Bisheriges Mietobjekt',
+    replacement: 'Ersatz',
+    replacementHint: 'Frei im Zeitraum {{dates}}.',
+    blockNext: 'Zurückgegebenes Mietobjekt zur Reparatur sperren',
+    blockNextHint: 'Den Zeitraum wählen Sie im nächsten Schritt.',
+    done: 'Mietobjekt getauscht',
+    since: 'Seit {{date}}',
+    swappedOut: 'Ausgetauscht',
+  },
+  affected: {
+    title: 'Betroffene Buchungen',
+    emptyHint: 'Keine laufende oder bevorstehende Buchung benötigt dieses Mietobjekt.',
+  },
+  walkIn: {
+    add: 'Neuer Kunde',
+    addAndApprove: 'Anlegen und freigeben',
+    documentsNext: 'Danach fotografieren Sie die Dokumente. In die App können Sie den Kunden später einladen.',
+    verify: 'Dokumente erfassen und freigeben',
+    approve: 'Kunden freigeben',
+    documentsTitle: 'Dokumente von {{name}}',
+    documentsDescription:
+      'Prüfen Sie jedes Original und fotografieren Sie es. Damit geben Sie den Kunden und die Dokumente frei.',
+    expiry: '{{type}}: Ablaufdatum',
+    expired: 'Dieses Dokument ist abgelaufen.',
+    approved: 'Kunde freigegeben',
+    uploading: 'Die Dokumente werden hochgeladen',
+    uploadingHint: 'Sobald sie angekommen sind, lässt sich die Buchung speichern.',
+  },
+}
