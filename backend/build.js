@@ -5,7 +5,7 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'))
 
 await rm('dist', { recursive: true, force: true })
 await build({
-  entryPoints: ['src/index.ts'],
+  entryPoints: ['src/index.ts', 'src/import-worker.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -278,6 +278,13 @@ CREATE TABLE "documents" (
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(type, '') || chr(31) || coalesce(replace(type, '_', ' '), ''))) STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"membership_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"fraction" real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "incidents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -645,6 +652,7 @@ ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_booking_
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_payment_id_fk" FOREIGN KEY ("payment_id","business_id") REFERENCES "public"."payments"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_membership_id_fk" FOREIGN KEY ("membership_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_item_id_fk" FOREIGN KEY ("item_id","business_id") REFERENCES "public"."items"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

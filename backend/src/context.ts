@@ -2,6 +2,7 @@ import type { ApiKeyScope } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import type { Config } from './config/settings'
 import type { Database } from './db/database'
+import type { ImportWorkers } from './import/workers'
 import type { JobQueue } from './jobs/job-queue'
 import type { Mailer } from './mail/mailer'
 import type { RateLimiter } from './middlewares/rate-limits'
@@ -22,6 +23,7 @@ export interface Context {
   jobQueue: JobQueue
   mailer: Mailer
   rateLimiter: RateLimiter
+  importWorkers: ImportWorkers
   cardProcessor: CardProcessor | null
   /** Set if the caller is an API key, which acts as the manager who created it. */
   apiKey?: { id: string; businessId: string; scope: ApiKeyScope }

@@ -3,6 +3,7 @@ import { createApp } from './app'
 import type { Config } from './config/settings'
 import type { Context } from './context'
 import { createPool, getDatabase } from './db/database'
+import { createImportWorkers } from './import/workers'
 import { createBoss, createJobQueue } from './jobs/job-queue'
 import { startQueues, startWorkers } from './jobs/workers'
 import { createMailer } from './mail/mailer'
@@ -42,11 +43,13 @@ export const startServer = async (
   const auxiliaryPool = createPool(config.databaseUrl, AUXILIARY_POOL_SIZE, logger)
   const boss = createBoss(auxiliaryPool, logger)
   const mailer = createMailer(config)
+  const importWorkers = createImportWorkers()
   const dependencies = {
     config,
     logger,
     mailer,
     cardProcessor,
+    importWorkers,
     db: getDatabase(mainPool),
     jobQueue: createJobQueue(boss),
     rateLimiter: createRateLimiter(auxiliaryPool),
@@ -56,6 +59,7 @@ export const startServer = async (
 
   const stop = async (): Promise<void> => {
     await httpServer?.stop()
+    await importWorkers.stop()
     await boss.stop()
     mailer.close()
     await Promise.all([mainPool.end(), auxiliaryPool.end()])

@@ -83,7 +83,11 @@ export const bindStagedEndpoint = <Name extends EndpointName>(
   const handleRequest: RouteBinding['handleRequest'] = async (context, request, response) => {
     const call = await acceptCall(name, context, request, response)
     const storedBody = call.idempotentRequest && (await findStoredResponse(context, call.idempotentRequest))
-    sendJson(response, endpoint, storedBody ?? (await commitCall(call, await handler(call.context, call.input))))
+    sendJson(
+      response,
+      endpoint,
+      storedBody ?? (await commitCall(call, await handler(call.context, call.input, call.idempotentRequest))),
+    )
   }
   return { method: endpoint.method, path: endpoint.path, handleRequest }
 }

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream'
 import type { EndpointInput, EndpointName, EndpointOutput, EndpointParams, Endpoints } from '@rentlark/contract'
 import type { Request, Response } from 'express'
 import type { Context, MemberContext, UserContext } from '../context'
+import type { IdempotentRequest } from '../middlewares/idempotency'
 import type { UploadedFile } from '../middlewares/request-input'
 
 /** The result of an endpoint that declares `download`. */
@@ -44,4 +45,5 @@ export type Handler<Name extends EndpointName> = (
 export type StagedHandler<Name extends EndpointName> = (
   context: HandlerContext<Name>,
   input: HandlerInput<Name>,
+  idempotentRequest?: IdempotentRequest,
 ) => Promise<(context: HandlerContext<Name>) => HandlerResult<Name>>

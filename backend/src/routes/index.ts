@@ -8,6 +8,8 @@ import { complianceRoutes } from './compliance.routes'
 import { dashboardRoutes } from './dashboard.routes'
 import { depositRoutes } from './deposits.routes'
 import { documentRoutes } from './documents.routes'
+import { exportRoutes } from './exports.routes'
+import { importRoutes } from './imports.routes'
 import { integrationRoutes } from './integrations.routes'
 import { inviteRoutes } from './invites.routes'
 import { invoiceRoutes } from './invoices.routes'
@@ -38,6 +40,8 @@ export const ROUTES: RouteBinding[] = [
   ...dashboardRoutes,
   ...depositRoutes,
   ...documentRoutes,
+  ...exportRoutes,
+  ...importRoutes,
   ...integrationRoutes,
   ...inviteRoutes,
   ...invoiceRoutes,

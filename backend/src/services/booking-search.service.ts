@@ -10,6 +10,7 @@ import { matchBookedItem } from './booking-conditions.service'
 
 interface SearchSources {
   number: SQLWrapper
+  reference?: SQLWrapper
   clientId: SQLWrapper
   /** A relation with the `item_id`, `name` and `position` of the booking's items. */
   lines: SQLWrapper
@@ -20,10 +21,17 @@ export const getIdentifierKey = ({ business }: BusinessContext): string | null =
   ADDONS[business.industryAddon].identifierKey
 
 /** The value of `bookings.searchText`. A renamed item is found by its name on the booking and by its current name. */
-export const buildBookingSearchText = ({ number, clientId, lines, identifierKey }: SearchSources): SQL<string> => sql`
+export const buildBookingSearchText = ({
+  number,
+  reference = sql`null`,
+  clientId,
+  lines,
+  identifierKey,
+}: SearchSources): SQL<string> => sql`
   normalize_search_text(concat_ws(
     chr(31),
     '#' || ${number},
+    ${reference},
     (select ${memberships.name} from ${memberships} where ${memberships.id} = ${clientId}),
     (
       select string_agg(
@@ -50,6 +58,7 @@ export const refreshBookingSearch = async (
   const { db, business } = context
   const searchText = buildBookingSearchText({
     number: bookings.number,
+    reference: bookings.reference,
     clientId: bookings.clientId,
     lines: db.select().from(bookedItems).where(eq(bookedItems.bookingId, bookings.id)),
     identifierKey: getIdentifierKey(context),

@@ -36,15 +36,14 @@ export const describeBooking = ({ id, number }: BookingRecord): AuditSubject => 
   recordLabel: `#${number}`,
 })
 
+export const buildLineRows = <Line>(
+  { id, businessId }: Pick<BookingRecord, 'id' | 'businessId'>,
+  lines: Line[],
+): (Line & { businessId: string; bookingId: string; position: number })[] =>
+  lines.map((line, position) => ({ businessId, bookingId: id, position, ...line }))
+
 const serializeLines = (booking: Omit<BookingRecord, 'number'>, kind: LineKind): string =>
-  JSON.stringify(
-    booking[kind].map((line, position) => ({
-      ...line,
-      businessId: booking.businessId,
-      bookingId: booking.id,
-      position,
-    })),
-  )
+  JSON.stringify(buildLineRows<object>(booking, booking[kind]))
 
 // Foreign keys are checked at the end of the statement, so the lines can be inserted before their booking.
 const insertBookingWithLines = defineStatement((db) => {

@@ -22,6 +22,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
 
   home: { manager: () => import('@/pages/manager/Dashboard'), client: () => import('@/pages/client/Home') },
   bookings: { member: () => import('@/pages/shared/Bookings') },
+  importBookings: { manager: () => import('@/pages/manager/ImportBookings') },
   newBooking: { member: () => import('@/pages/shared/BookingEditor') },
   booking: { member: () => import('@/pages/shared/Booking') },
   editBooking: { manager: () => import('@/pages/shared/BookingEditor') },
@@ -39,6 +40,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   availability: { manager: () => import('@/pages/manager/Availability') },
   browse: { client: () => import('@/pages/client/Browse') },
   items: { manager: () => import('@/pages/manager/Items') },
+  importItems: { manager: () => import('@/pages/manager/ImportItems') },
   newItem: { manager: () => import('@/pages/manager/ItemEditor') },
   item: { member: () => import('@/pages/shared/ItemDetail') },
   newItemBlock: { manager: () => import('@/pages/manager/ItemBlockEditor') },
@@ -50,6 +52,7 @@ export const PAGES: Partial<Record<RouteName, PageLoaders>> = {
   businessSettings: { manager: () => import('@/pages/manager/BusinessSettings') },
 
   clients: { manager: () => import('@/pages/manager/Clients') },
+  importClients: { manager: () => import('@/pages/manager/ImportClients') },
   newClient: { manager: () => import('@/pages/manager/ClientEditor') },
   client: { manager: () => import('@/pages/manager/Client') },
   editClient: { manager: () => import('@/pages/manager/ClientEditor') },

@@ -14,6 +14,8 @@ import { credentialEndpoints } from './resources/credentials'
 import { dashboardEndpoints } from './resources/dashboard'
 import { depositEndpoints } from './resources/deposits'
 import { documentEndpoints } from './resources/documents'
+import { exportEndpoints } from './resources/exports'
+import { importEndpoints } from './resources/imports'
 import { incidentEndpoints } from './resources/incidents'
 import { inspectionEndpoints } from './resources/inspections'
 import { inviteEndpoints } from './resources/invites'
@@ -50,6 +52,8 @@ export const ENDPOINTS = {
   ...dashboardEndpoints,
   ...depositEndpoints,
   ...documentEndpoints,
+  ...exportEndpoints,
+  ...importEndpoints,
   ...incidentEndpoints,
   ...inspectionEndpoints,
   ...inviteEndpoints,

@@ -1,6 +1,7 @@
 import type { ItemStatus } from '@rentlark/domain'
 import type { FieldIssue } from './field-issues'
 import type { BookingConflict } from './resources/availability'
+import type { ImportIssue } from './resources/imports'
 import type { Eligibility } from './resources/memberships'
 
 /** The HTTP status of each error code. */
@@ -56,6 +57,7 @@ export const ERROR_REASONS = [
   'invoice_number_taken',
   'invoice_paid',
   'last_manager',
+  'not_a_spreadsheet',
   'not_card_payment',
   'nothing_to_credit',
   'payment_refunded',
@@ -65,7 +67,9 @@ export const ERROR_REASONS = [
   'refund_pending',
   'start_fixed',
   'terms_outdated',
+  'too_many_rows',
   'unverified_email',
+  'workbook_too_large',
 ] as const
 
 export type ErrorReason = (typeof ERROR_REASONS)[number]
@@ -73,7 +77,9 @@ export type ErrorReason = (typeof ERROR_REASONS)[number]
 export interface ErrorDetails {
   reason?: ErrorReason
   /** `validation_failed` */
-  issues?: FieldIssue[]
+  issues?: (FieldIssue | ImportIssue)[]
+  /** A refused import: the count of all issues, of which `issues` lists the first. */
+  issueCount?: number
   /** `booking_conflict` */
   conflicts?: BookingConflict[]
   /** `client_not_eligible` */

@@ -42,6 +42,8 @@ const ITEM_FIELDS: ImportField[] = [
   { key: 'flatRate', type: 'amount' },
   { key: 'taxRate', type: 'text' },
   { key: 'bufferDays', type: 'integer' },
+  { key: 'dailyAllowance', type: 'decimal' },
+  { key: 'usagePrice', type: 'amount' },
   { key: 'description', type: 'text' },
 ]
 

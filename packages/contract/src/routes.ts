@@ -25,6 +25,7 @@ export const ROUTE_PATHS = {
   auditLog: '/b/:businessId/business-settings/audit-log',
 
   bookings: '/b/:businessId/bookings',
+  importBookings: '/b/:businessId/bookings/import',
   newBooking: '/b/:businessId/bookings/new',
   booking: '/b/:businessId/bookings/:bookingId',
   editBooking: '/b/:businessId/bookings/:bookingId/edit',
@@ -32,6 +33,7 @@ export const ROUTE_PATHS = {
   swapItem: '/b/:businessId/bookings/:bookingId/swap',
 
   items: '/b/:businessId/items',
+  importItems: '/b/:businessId/items/import',
   newItem: '/b/:businessId/items/new',
   item: '/b/:businessId/items/:itemId',
   editItem: '/b/:businessId/items/:itemId/edit',
@@ -43,6 +45,7 @@ export const ROUTE_PATHS = {
   editService: '/b/:businessId/services/:serviceId/edit',
 
   clients: '/b/:businessId/clients',
+  importClients: '/b/:businessId/clients/import',
   newClient: '/b/:businessId/clients/new',
   client: '/b/:businessId/clients/:clientId',
   editClient: '/b/:businessId/clients/:clientId/edit',

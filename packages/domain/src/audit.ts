@@ -43,6 +43,7 @@ export const AUDIT_ACTIONS = [
   'deposit_collected',
   'deposit_refunded',
   'deposit_restored',
+  'imported',
   'issued',
   'item_swapped',
   'redeemed',

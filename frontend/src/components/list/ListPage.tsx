@@ -1,5 +1,5 @@
 import { Skeleton } from '@mui/material'
-import { useTranslation, type ListModel } from '@rentlark/app-core'
+import { useTranslation, type Action, type ListModel } from '@rentlark/app-core'
 import { lazy, Suspense, type ReactNode } from 'react'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { EmptyState } from '../EmptyState'
@@ -17,6 +17,8 @@ const ListGrid = lazy(async () => ({ default: (await import('./ListGrid')).ListG
 
 interface ListProps<Row> {
   list: ListModel<Row>
+  /** Offered beside the first action while the business has no such record. */
+  emptyAction?: Action
 }
 
 const SortSelect = <Row,>({ list }: ListProps<Row>): ReactNode => {
@@ -30,7 +32,7 @@ const SortSelect = <Row,>({ list }: ListProps<Row>): ReactNode => {
   return <SelectInput label={t('common.sortBy')} options={options} value={list.sort ?? ''} onChange={list.setSort} />
 }
 
-const EmptyList = <Row,>({ list }: ListProps<Row>): ReactNode => {
+const EmptyList = <Row,>({ list, emptyAction }: ListProps<Row>): ReactNode => {
   const { t } = useTranslation()
   return list.isFiltered ? (
     <EmptyState
@@ -39,11 +41,11 @@ const EmptyList = <Row,>({ list }: ListProps<Row>): ReactNode => {
       action={{ label: t('common.clearFilters'), perform: list.clearFilters, isAvailableOffline: true }}
     />
   ) : (
-    <EmptyState icon={list.icon} hint={list.emptyHint} action={list.actions[0]} />
+    <EmptyState icon={list.icon} hint={list.emptyHint} action={list.actions[0]} secondaryAction={emptyAction} />
   )
 }
 
-const SummaryRows = <Row,>({ list }: ListProps<Row>): ReactNode => (
+const SummaryRows = <Row,>({ list, emptyAction }: ListProps<Row>): ReactNode => (
   <>
     <Section isFlush>
       <QueryView query={list.query}>
@@ -53,7 +55,7 @@ const SummaryRows = <Row,>({ list }: ListProps<Row>): ReactNode => (
               records={rows.map((row) => ({ ...list.getSummary(row), menuActions: list.getRowActions?.(row) }))}
             />
           ) : (
-            <EmptyList list={list} />
+            <EmptyList list={list} emptyAction={emptyAction} />
           )
         }
       </QueryView>
@@ -65,7 +67,7 @@ const SummaryRows = <Row,>({ list }: ListProps<Row>): ReactNode => (
 type ListPageProps<Row> = ListProps<Row> & Pick<PageProps, 'subtitle' | 'backRoute' | 'menuActions' | 'children'>
 
 /** A list with search, filters, sorting and paging. `children` are shown above it. */
-export const ListPage = <Row,>({ list, children, ...pageProps }: ListPageProps<Row>): ReactNode => {
+export const ListPage = <Row,>({ list, emptyAction, children, ...pageProps }: ListPageProps<Row>): ReactNode => {
   const isNarrow = useIsNarrow('md')
   const isEmpty = list.query.data?.length === 0
   const hasSortSelect = isNarrow && list.columns.some(({ isSortable }) => isSortable)
@@ -77,7 +79,7 @@ export const ListPage = <Row,>({ list, children, ...pageProps }: ListPageProps<R
       {children}
       <FilterLayout model={list} extraControls={hasSortSelect && <SortSelect list={list} />}>
         {isNarrow || isEmpty || list.query.errorMessage ? (
-          <SummaryRows list={list} />
+          <SummaryRows list={list} emptyAction={emptyAction} />
         ) : (
           <Suspense fallback={<Skeleton variant="rounded" height={240} />}>
             <ListGrid list={list} />

@@ -1,4 +1,5 @@
 import { compact } from '@rentlark/app-core'
+import { useListTransfer } from '@rentlark/app-core/exports'
 import { useItemList, useLabelSheetAction } from '@rentlark/app-core/items'
 import type { ReactNode } from 'react'
 import { ListPage } from '@/components'
@@ -6,7 +7,7 @@ import { ListPage } from '@/components'
 const Items = (): ReactNode => {
   const list = useItemList()
   const labelAction = useLabelSheetAction(list)
-  return <ListPage list={list} menuActions={compact([labelAction])} />
+  return <ListPage list={list} {...useListTransfer('items', list)} menuActions={compact([labelAction])} />
 }
 
 export default Items

@@ -58,11 +58,16 @@ export const errors = {
     not_card_payment: 'Nur eine Kartenzahlung kann auf die Karte erstattet werden.',
     nothing_to_credit: 'Es gibt nichts gutzuschreiben. Verkürzen Sie zuerst die Buchung oder senken Sie den Preis.',
     payment_refunded: 'Eine Zahlung mit Erstattung kann nicht storniert werden.',
+    not_a_spreadsheet:
+      'Diese Datei lässt sich nicht lesen. Speichern Sie sie als CSV oder als Excel-Arbeitsmappe (.xlsx) ohne Kennwort.',
     profile_incomplete: 'Geben Sie zuerst Ihren vollständigen Namen, Ihr Geburtsdatum und Ihre Adresse an.',
     profile_locked: 'Nach der Freigabe kann nur der Vermieter Ihren Namen oder Ihr Geburtsdatum ändern.',
     refund_pending: 'Zu dieser Rechnung läuft noch eine Erstattung auf die Karte.',
     start_fixed: 'Der Starttag kann nach der Übergabe nicht mehr geändert werden.',
     terms_outdated: 'Die Mietbedingungen wurden gerade geändert. Bitte lesen Sie sie erneut.',
+    too_many_rows: 'Die Datei hat mehr als {{limit}} Zeilen. Teilen Sie sie in kleinere Dateien auf.',
     unverified_email: 'Geben Sie den Code ein, den wir an {{email}} gesendet haben.',
+    workbook_too_large:
+      'Die Arbeitsmappe enthält mehr als {{megabytes}} MB Daten. Entfernen Sie andere Blätter oder teilen Sie sie auf.',
   },
 }

@@ -193,6 +193,12 @@ export const imports = {
     reversal: 'Storno',
     refund: 'Erstattung',
   },
-  paymentStatuses: { pending: 'Ausstehend', succeeded: 'Erfolgt', failed: 'Fehlgeschlagen', reversed: 'Storniert' },
+  paymentStatuses: {
+    pending: 'Ausstehend',
+    succeeded: 'Erfolgt',
+    failed: 'Fehlgeschlagen',
+    reversed: 'Storniert',
+    cancelled: 'Abgebrochen',
+  },
   taxColumns: { netAmount: 'Netto ({{rate}})', taxAmount: 'Steuer ({{rate}})', untaxed: 'ohne Steuer' },
 }

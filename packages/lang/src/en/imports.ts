@@ -186,6 +186,12 @@ export const imports = {
   },
   billingPeriods: { once: 'Once', week: 'Weekly', month: 'Monthly' },
   kinds: { invoice: 'Invoice', credit_note: 'Credit note', payment: 'Payment', reversal: 'Reversal', refund: 'Refund' },
-  paymentStatuses: { pending: 'Pending', succeeded: 'Succeeded', failed: 'Failed', reversed: 'Reversed' },
+  paymentStatuses: {
+    pending: 'Pending',
+    succeeded: 'Succeeded',
+    failed: 'Failed',
+    reversed: 'Reversed',
+    cancelled: 'Cancelled',
+  },
   taxColumns: { netAmount: 'Net ({{rate}})', taxAmount: 'Tax ({{rate}})', untaxed: 'no tax' },
 }

@@ -1,0 +1,37 @@
+import { ApiError, type ImportPreview, type ImportResult } from '@rentlark/contract'
+import type { MemberContext } from './context'
+import { createPool, getDatabase } from './db/database'
+import { isInfrastructureFailure, unwrapQueryError } from './db/errors'
+import { checkImport, runImport } from './import/run-import'
+import type { ImportTask } from './import/workers'
+import { createLogger } from './setup/logger'
+
+// The entry point of the processes that run imports.
+
+/** One for the transaction, and one for its progress. */
+const CONNECTION_COUNT = 2
+
+const logger = createLogger()
+
+/** The context has no mailer and no job queue: an import sends nothing. */
+const runWithContext = async <Result>(
+  { databaseUrl, scope }: ImportTask,
+  run: (context: MemberContext) => Promise<Result>,
+): Promise<Result> => {
+  const pool = createPool(databaseUrl, CONNECTION_COUNT, logger)
+  try {
+    return await run({ ...scope, logger, db: getDatabase(pool) } as MemberContext)
+  } catch (error) {
+    throw isInfrastructureFailure(error)
+      ? new ApiError('service_unavailable', 'the database is unavailable; retry later')
+      : unwrapQueryError(error)
+  } finally {
+    await pool.end()
+  }
+}
+
+export const checkFile = (task: ImportTask): Promise<ImportPreview> =>
+  runWithContext(task, (context) => checkImport(context, task.source))
+
+export const importFile = (task: ImportTask): Promise<ImportResult> =>
+  runWithContext(task, (context) => runImport(context, task.source, task.idempotentRequest))

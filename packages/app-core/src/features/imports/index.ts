@@ -1,0 +1,5 @@
+export * from './use-column-step'
+export * from './use-file-guide'
+export * from './use-import-progress'
+export * from './use-import-wizard'
+export * from './use-preview-step'
