@@ -30,7 +30,7 @@ export const createRefund: StagedHandler<'createRefund'> = async (context, { bod
   const { amount, method = getDefaultRefundMethod(payment), reference } = body
   if (method === 'card') {
     const idempotencyKey = http.request.get(IDEMPOTENCY_HEADER)
-    const requestKey = idempotencyKey ? `${context.membership.id}:${idempotencyKey}` : null
+    const requestKey = idempotencyKey ? `${(context.apiKey ?? context.membership).id}:${idempotencyKey}` : null
     const pendingRefund = await reserveCardRefund(context, payment, { amount, method, reference, requestKey })
     const refund = await sendCardRefund(context, pendingRefund)
     return async () => refund

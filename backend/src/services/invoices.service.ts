@@ -48,8 +48,8 @@ export const presentInvoice = ({ today }: BusinessContext, invoice: CurrentInvoi
 })
 
 /** A draft is labelled with its booking's number. */
-export const describeInvoice = ({ id, number, bookingId, bookingNumber }: InvoiceRow): AuditSubject => ({
-  recordType: 'invoice',
+export const describeInvoice = ({ id, kind, number, bookingId, bookingNumber }: InvoiceRow): AuditSubject => ({
+  recordType: kind,
   recordId: id,
   recordLabel: number ?? `#${bookingNumber}`,
   parentIds: [bookingId],

@@ -4,6 +4,7 @@ import { useInvoiceSettlement } from '@rentlark/app-core/payments'
 import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Columns, NoticeView, Page, QueryView, RelatedList } from '@/components'
+import { HistorySection } from '@/components/audit/HistorySection'
 import { InvoiceDocument } from '@/components/invoices/InvoiceDocument'
 import { PaymentPanel } from '@/components/invoices/PaymentPanel'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
@@ -43,6 +44,7 @@ const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
           {paymentList}
         </>
       )}
+      <HistorySection recordId={invoice.id} />
     </Page>
   )
 }

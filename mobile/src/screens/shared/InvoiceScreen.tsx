@@ -4,6 +4,7 @@ import { useInvoiceSettlement } from '@rentlark/app-core/payments'
 import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { NoticeView, QueryView, RelatedList, Screen } from '../../components'
+import { HistorySection } from '../../components/audit/HistorySection'
 import { InvoiceDocument } from '../../components/invoices/InvoiceDocument'
 import { PaymentPanel } from '../../components/invoices/PaymentPanel'
 
@@ -19,6 +20,7 @@ const InvoiceView = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
       {lists.map((list) => (
         <RelatedList key={list.title} list={list} />
       ))}
+      <HistorySection recordId={invoice.id} />
     </Screen>
   )
 }
