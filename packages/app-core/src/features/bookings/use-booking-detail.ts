@@ -4,6 +4,7 @@ import {
   compact,
   useApiQuery,
   useBusiness,
+  useDownloadAction,
   useRouteParam,
   useTranslation,
   type Action,
@@ -106,6 +107,7 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
   const { getSchedule, listBillingRows } = useBillingSchedule()
   const { getNextAction, getCancelAction, refusal } = useBookingActions()
   const { maxItemCount, actions: foldingActions } = useItemFolding(booking.items.length)
+  const createDownloadAction = useDownloadAction()
   const { id: bookingId, status, pendingChange } = booking
   const nextAction = getNextAction(booking)
 
@@ -126,6 +128,17 @@ export const useBookingDetail = (booking: BookingDetail): BookingDetailModel => 
         },
     ]),
     menuActions: compact<Action>([
+      isManager &&
+        status !== 'cancelled' &&
+        createDownloadAction(
+          'getPackingListPdf',
+          { bookingId },
+          {
+            label: t('pdf.packingList.title'),
+            title: `${t('pdf.packingList.title')} ${booking.number}`,
+            icon: 'print',
+          },
+        ),
       isManager && !isBookingClosed(booking) && getSwapAction(booking),
       isManager && {
         label: t('orders.duplicate.action'),
