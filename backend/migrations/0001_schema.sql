@@ -278,6 +278,29 @@ CREATE TABLE "documents" (
 	"search_text" text GENERATED ALWAYS AS (normalize_search_text(coalesce(type, '') || chr(31) || coalesce(replace(type, '_', ' '), ''))) STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "agreements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"signer_name" text NOT NULL,
+	"signed_at" timestamp(3) with time zone NOT NULL,
+	"terms_version" integer NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"file_name" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "charge_decisions" (
+	"business_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "charge_decisions_booking_id_key_pk" PRIMARY KEY("booking_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "import_progress" (
 	"membership_id" uuid PRIMARY KEY NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -652,6 +675,10 @@ ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_booking_
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_transactions" ADD CONSTRAINT "deposit_transactions_payment_id_fk" FOREIGN KEY ("payment_id","business_id") REFERENCES "public"."payments"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_terms_version_fk" FOREIGN KEY ("business_id","terms_version") REFERENCES "public"."terms_versions"("business_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charge_decisions" ADD CONSTRAINT "charge_decisions_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_progress" ADD CONSTRAINT "import_progress_membership_id_fk" FOREIGN KEY ("membership_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_booking_id_fk" FOREIGN KEY ("booking_id","business_id") REFERENCES "public"."bookings"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_client_id_fk" FOREIGN KEY ("client_id","business_id") REFERENCES "public"."memberships"("id","business_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -745,6 +772,7 @@ CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" U
 CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved' and not is_renewed;--> statement-breakpoint
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_search_text_index" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "agreements_booking_id_index" ON "agreements" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "incidents_booking_id_index" ON "incidents" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_client_id_occurred_at_id_index" ON "incidents" USING btree ("client_id","occurred_at","id");--> statement-breakpoint

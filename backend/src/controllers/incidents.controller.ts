@@ -1,4 +1,4 @@
-import type { Incident, NotificationParams } from '@rentlark/contract'
+import { ApiError, type Incident, type NotificationParams } from '@rentlark/contract'
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
@@ -17,6 +17,8 @@ import {
   REPORT_NAME_COLUMNS,
   resolveReportSubject,
 } from '../services/booking-reports.service'
+import { lockBooking } from '../services/bookings.service'
+import { insertCharge } from '../services/charges.service'
 import { enqueueNotification } from '../services/notifications.service'
 
 const INCIDENT_SOURCE = {
@@ -72,7 +74,10 @@ export const listIncidents: Handler<'listIncidents'> = (context, { query }) =>
     order: resolveOrder(query.sort, { occurredAt: [incidents.occurredAt, incidents.id] }),
   })
 
-export const createIncident: Handler<'createIncident'> = async (context, { body }) => {
+export const createIncident: Handler<'createIncident'> = async (context, { body: { charge, ...body } }) => {
+  if (charge && context.membership.role === 'client') {
+    throw new ApiError('forbidden', 'role client may not set charge')
+  }
   const subject = await resolveReportSubject(context, body)
   const row = getSingleRow(
     await context.db
@@ -82,6 +87,13 @@ export const createIncident: Handler<'createIncident'> = async (context, { body 
   )
   const incident = { ...subject, ...row }
   await registerReport(context, 'incident', incident)
+  if (charge) {
+    await insertCharge(context, await lockBooking(context, body.bookingId), {
+      ...charge,
+      kind: 'damage',
+      incidentId: incident.id,
+    })
+  }
   await enqueueNotification(context, {
     recipient: 'managers',
     type: 'incident_reported',

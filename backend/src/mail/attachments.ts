@@ -6,6 +6,7 @@ import { renderInvoice } from '../pdf/invoice'
 import { renderReceipt } from '../pdf/receipt'
 import { loadInvoice, presentInvoice } from '../services/invoices.service'
 import { loadPayment } from '../services/payments.service'
+import { loadAgreementPdf } from '../services/agreements.service'
 
 type RenderAttachment = (
   context: BusinessContext,
@@ -22,6 +23,8 @@ const renderReceiptAttachment: RenderAttachment = async (context, { params: { pa
 
 /** The file that the mail of a notification carries. The mail job renders it, so no file passes through the queue. */
 export const ATTACHMENT_RENDERERS: Partial<Record<NotificationType, RenderAttachment>> = {
+  booking_signed: async (context, { params }) =>
+    params.agreementId ? loadAgreementPdf(context, params.agreementId) : null,
   credit_issued: renderInvoiceAttachment,
   invoice_issued: renderInvoiceAttachment,
   invoice_overdue: renderInvoiceAttachment,

@@ -8,6 +8,7 @@ import { complianceRoutes } from './compliance.routes'
 import { dashboardRoutes } from './dashboard.routes'
 import { depositRoutes } from './deposits.routes'
 import { documentRoutes } from './documents.routes'
+import { handoverRoutes } from './handovers.routes'
 import { exportRoutes } from './exports.routes'
 import { importRoutes } from './imports.routes'
 import { integrationRoutes } from './integrations.routes'
@@ -40,6 +41,7 @@ export const ROUTES: RouteBinding[] = [
   ...dashboardRoutes,
   ...depositRoutes,
   ...documentRoutes,
+  ...handoverRoutes,
   ...exportRoutes,
   ...importRoutes,
   ...integrationRoutes,

@@ -17,6 +17,7 @@ import { ClientsScreen } from '../screens/manager/ClientsScreen'
 import { ComplianceScreen } from '../screens/manager/ComplianceScreen'
 import { DashboardScreen } from '../screens/manager/DashboardScreen'
 import { ItemFiguresScreen, RentalsScreen, RevenueLinesScreen } from '../screens/manager/FigureListScreens'
+import { PickupScreen, ReturnScreen } from '../screens/manager/HandoverScreens'
 import { InvitesScreen } from '../screens/manager/InvitesScreen'
 import { ItemBlockFormScreen } from '../screens/manager/ItemBlockFormScreen'
 import { ItemFormScreen } from '../screens/manager/ItemFormScreen'
@@ -73,6 +74,8 @@ export const SCREENS: Partial<Record<RouteName, Partial<Record<Audience, Compone
   bookings: { member: BookingsScreen },
   newBooking: { member: BookingFormScreen },
   booking: { member: BookingScreen },
+  pickupBooking: { manager: PickupScreen },
+  returnBooking: { manager: ReturnScreen },
   editBooking: { manager: BookingFormScreen },
   swapItem: { manager: ItemSwapScreen },
   changeBooking: { client: BookingChangeScreen },

@@ -1,6 +1,7 @@
 import type * as z from 'zod'
 import type { PathParamName } from './endpoint'
 import { accountEndpoints } from './resources/account'
+import { agreementEndpoints } from './resources/agreements'
 import { auditEndpoints } from './resources/audit-events'
 import { authEndpoints } from './resources/auth'
 import { availabilityEndpoints } from './resources/availability'
@@ -16,6 +17,7 @@ import { depositEndpoints } from './resources/deposits'
 import { documentEndpoints } from './resources/documents'
 import { exportEndpoints } from './resources/exports'
 import { importEndpoints } from './resources/imports'
+import { handoverEndpoints } from './resources/handovers'
 import { incidentEndpoints } from './resources/incidents'
 import { inspectionEndpoints } from './resources/inspections'
 import { inviteEndpoints } from './resources/invites'
@@ -39,6 +41,7 @@ import { taxRateEndpoints } from './resources/tax-rates'
 /** The endpoint table. Server validation, authorization, the API client and the OpenAPI document derive from it. */
 export const ENDPOINTS = {
   ...accountEndpoints,
+  ...agreementEndpoints,
   ...auditEndpoints,
   ...authEndpoints,
   ...availabilityEndpoints,
@@ -54,6 +57,7 @@ export const ENDPOINTS = {
   ...documentEndpoints,
   ...exportEndpoints,
   ...importEndpoints,
+  ...handoverEndpoints,
   ...incidentEndpoints,
   ...inspectionEndpoints,
   ...inviteEndpoints,

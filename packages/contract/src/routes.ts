@@ -30,6 +30,8 @@ export const ROUTE_PATHS = {
   booking: '/b/:businessId/bookings/:bookingId',
   editBooking: '/b/:businessId/bookings/:bookingId/edit',
   changeBooking: '/b/:businessId/bookings/:bookingId/change',
+  pickupBooking: '/b/:businessId/bookings/:bookingId/pickup',
+  returnBooking: '/b/:businessId/bookings/:bookingId/return',
   swapItem: '/b/:businessId/bookings/:bookingId/swap',
 
   items: '/b/:businessId/items',

@@ -5,6 +5,7 @@ import { BooleanField } from './BooleanField'
 import { ChoiceField } from './ChoiceField'
 import { DateInput, DateTimeInput } from './DateInput'
 import { PickerField, SelectField, SuggestField, TagsField } from './option-fields'
+import { SignatureField } from './SignatureField'
 import { TextFormField } from './TextFormField'
 import { useInputProps } from './use-input-props'
 
@@ -41,6 +42,8 @@ export const FormField = ({ field }: { field: Field }): ReactNode => {
           <ImageField field={field} />
         </Suspense>
       )
+    case 'signature':
+      return <SignatureField field={field} />
     case 'checkbox':
     case 'switch':
       return <BooleanField field={field} />

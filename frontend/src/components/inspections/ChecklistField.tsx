@@ -45,6 +45,11 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
     >
       <Box sx={{ flex: '999 1 90px', maxWidth: '100%' }}>
         <Typography>{label}</Typography>
+        {field.hint && (
+          <Typography component="p" variant="caption" color="textSecondary">
+            {field.hint}
+          </Typography>
+        )}
         {errorMessage && (
           <FormHelperText id={errorId} error sx={{ m: 0 }}>
             {errorMessage}

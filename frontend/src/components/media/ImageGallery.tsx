@@ -7,6 +7,7 @@ const ImageViewer = lazy(async () => ({ default: (await import('./ImageViewer'))
 
 const GRID_COLUMNS = {
   small: { xs: 'repeat(2, 1fr)', sm: 'repeat(auto-fill, minmax(160px, 1fr))' },
+  column: 'minmax(0, 1fr)',
   large: 'repeat(auto-fit, minmax(min(320px, 100%), 1fr))',
 }
 

@@ -2,6 +2,7 @@ import { Divider } from '@mui/material'
 import { useBookingRecords } from '@rentlark/app-core/booking-records'
 import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
 import { useBookingCharges } from '@rentlark/app-core/charges'
+import { useBookingHandover } from '@rentlark/app-core/handovers'
 import type { BookingDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import {
@@ -23,6 +24,7 @@ import { useIsNarrow } from '@/hooks/use-is-narrow'
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
   const { invoices, deposit, incidents, inspections } = useBookingRecords(booking)
+  const handoverLists = useBookingHandover(booking)
   const charges = useBookingCharges(booking)
   const isNarrow = useIsNarrow('md')
   const reports = (
@@ -66,6 +68,9 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
           </Section>
         )}
         {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
+        {handoverLists.map((list) => (
+          <RelatedList key={list.title} list={list} />
+        ))}
         <Section title={rental.title} actions={rental.actions}>
           <DetailList rows={rental.rows} />
         </Section>

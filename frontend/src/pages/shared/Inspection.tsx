@@ -4,10 +4,11 @@ import { useInspection, useInspectionDetail } from '@rentlark/app-core/inspectio
 import type { Inspection as InspectionRecord } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Columns, DetailList, ImageGallery, NoticeView, Page, QueryView, Section } from '@/components'
+import { ComparisonSection } from '@/components/inspections/ComparisonSection'
 
 const InspectionView = ({ inspection }: { inspection: InspectionRecord }): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, notice, rows, checklist } = useInspectionDetail(inspection)
+  const { title, badges, actions, notice, rows, comparison, checklist } = useInspectionDetail(inspection)
   const { notes, imageKeys } = inspection
   return (
     <Page title={title} badges={badges} actions={actions} backRoute={{ name: 'inspections' }}>
@@ -19,17 +20,18 @@ const InspectionView = ({ inspection }: { inspection: InspectionRecord }): React
           </Section>
         }
       >
+        {comparison && <ComparisonSection comparison={comparison} />}
         {checklist.length > 0 && (
           <Section title={t('inspections.checklist')}>
             <DetailList rows={checklist} />
           </Section>
         )}
-        {notes && (
+        {!comparison && notes && (
           <Section title={t('common.notes')}>
             <Typography sx={{ whiteSpace: 'pre-wrap' }}>{notes}</Typography>
           </Section>
         )}
-        {imageKeys.length > 0 && (
+        {!comparison && imageKeys.length > 0 && (
           <Section title={t('media.photos')}>
             <ImageGallery imageKeys={imageKeys} label={title} />
           </Section>

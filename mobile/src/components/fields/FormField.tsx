@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GUTTER } from '../../config/theme'
 import { ImageField } from '../media/ImageField'
 import { ChoiceField, DateField, DateTimeField, PickerField, SelectField } from './PickerFields'
+import { SignatureField } from './SignatureField'
 import { TagsField } from './TagsField'
 import { SuggestField, TextField } from './TextField'
 import { ToggleField } from './ToggleField'
@@ -23,6 +24,7 @@ const FIELD_COMPONENTS: { [Type in InputSpec['type']]: ComponentType<{ field: Fi
   phone: TextField,
   picker: PickerField,
   select: SelectField,
+  signature: SignatureField,
   suggest: SuggestField,
   switch: ToggleField,
   tags: TagsField,

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { createStylesHook, GUTTER, RADIUS, TOUCH_TARGET, usePalette } from '../../config/theme'
+import { Caption } from '../Caption'
 import { FieldFrame } from '../fields/FieldFrame'
 
 /** One row of a checklist, with a radio button for each result. */
@@ -17,9 +18,10 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
     <View style={styles.container}>
       <FieldFrame errorMessage={errorMessage} focusRef={ref}>
         <View style={styles.row}>
-          <Text variant="bodyLarge" style={styles.label}>
-            {label}
-          </Text>
+          <View style={styles.label}>
+            <Text variant="bodyLarge">{label}</Text>
+            <Caption>{field.hint}</Caption>
+          </View>
           <View role="radiogroup" aria-label={label} style={styles.segments}>
             {CHECKLIST_RESULTS.map((result) => {
               const isSelected = result === value

@@ -12,7 +12,7 @@ export const ImageGallery = (props: ImageGalleryProps): ReactNode => {
   const isLarge = props.size === 'large'
   return (
     <>
-      <ImageGrid columnCount={isLarge || images.length === 1 ? 1 : 2}>
+      <ImageGrid columnCount={isLarge || props.size === 'column' || images.length === 1 ? 1 : 2}>
         {images.map(({ key, label }, index) => (
           <Pressable
             key={key}

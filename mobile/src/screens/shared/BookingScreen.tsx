@@ -2,6 +2,7 @@ import { useTranslation } from '@rentlark/app-core'
 import { useBookingRecords } from '@rentlark/app-core/booking-records'
 import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
 import { useBookingCharges } from '@rentlark/app-core/charges'
+import { useBookingHandover } from '@rentlark/app-core/handovers'
 import type { BookingDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Divider } from 'react-native-paper'
@@ -22,12 +23,16 @@ import { PendingChangeSection } from '../../components/bookings/PendingChangeSec
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
   const records = useBookingRecords(booking)
+  const handoverLists = useBookingHandover(booking)
   const charges = useBookingCharges(booking)
   return (
     <Screen {...heading}>
       {stepper && <Stepper {...stepper} />}
       <NoticeList notices={notices} />
       {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}
+      {handoverLists.map((list) => (
+        <RelatedList key={list.title} list={list} />
+      ))}
       <Section title={rental.title} actions={rental.actions}>
         <DetailList rows={rental.rows} />
       </Section>

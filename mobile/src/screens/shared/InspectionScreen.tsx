@@ -4,27 +4,29 @@ import type { Inspection } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { Text } from 'react-native-paper'
 import { DetailList, ImageGallery, NoticeView, QueryView, Screen, Section } from '../../components'
+import { ComparisonSection } from '../../components/inspections/ComparisonSection'
 
 const InspectionView = ({ inspection }: { inspection: Inspection }): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, notice, rows, checklist } = useInspectionDetail(inspection)
+  const { title, badges, actions, notice, rows, comparison, checklist } = useInspectionDetail(inspection)
   const { notes, imageKeys } = inspection
   return (
     <Screen title={title} badges={badges} actions={actions}>
       <NoticeView notice={notice} />
+      {comparison && <ComparisonSection comparison={comparison} />}
       {checklist.length > 0 && (
         <Section title={t('inspections.checklist')}>
           <DetailList rows={checklist} />
         </Section>
       )}
-      {notes !== '' && (
+      {!comparison && notes !== '' && (
         <Section title={t('common.notes')}>
           <Text variant="bodyLarge" selectable>
             {notes}
           </Text>
         </Section>
       )}
-      {imageKeys.length > 0 && (
+      {!comparison && imageKeys.length > 0 && (
         <Section title={t('media.photos')}>
           <ImageGallery imageKeys={imageKeys} label={title} />
         </Section>

@@ -31,6 +31,8 @@ export type InputSpec =
   | { type: 'checkbox' | 'switch' }
   /** The value is an array of option values and typed texts. */
   | { type: 'tags'; options: Option[] }
+  /** The value is an array of `SignatureStroke`. */
+  | { type: 'signature' }
   /** The value is an array of `LocalImage` for the upload queue, or with `isUploadedDirectly`, of media keys. */
   | { type: 'images'; maxCount: number; isUploadedDirectly?: boolean }
 

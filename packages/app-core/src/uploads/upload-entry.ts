@@ -3,6 +3,7 @@ import type { UploadFile } from '../api'
 
 /** The endpoint that creates the record of each kind of entry. */
 export const UPLOAD_ENDPOINTS = {
+  agreement: 'createAgreement',
   document: 'createDocument',
   incident: 'createIncident',
   inspection: 'createInspection',

@@ -18,7 +18,7 @@ export interface UploadQueueState {
 
 export type AttemptListener = (entry: UploadEntry, result: SendResult) => void
 
-/** Sends documents, incidents and inspections exactly once, whenever the server is reachable. */
+/** Sends agreements, documents, incidents and inspections exactly once, whenever the server is reachable. */
 export interface UploadQueue {
   store: StoreApi<UploadQueueState>
   /** Resolves to the entry's id once it is stored on the device. Rejects with `StorageError`. */

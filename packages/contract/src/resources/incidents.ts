@@ -4,6 +4,7 @@ import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoin
 import { createTextSchema, instantSchema, notesSchema } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema } from '../lists'
 import { bookingReportInputSchema, bookingReportQuerySchema, bookingReportSchema } from './booking-report'
+import { chargeInputSchema } from './charges'
 
 export const incidentSchema = bookingReportSchema.extend({
   type: z.enum(INCIDENT_TYPES),
@@ -20,6 +21,8 @@ export const incidentInputSchema = bookingReportInputSchema.extend({
   type: z.enum(INCIDENT_TYPES),
   occurredAt: instantSchema,
   description: createTextSchema(10, 2000),
+  /** Managers only: adds a damage charge to the booking. */
+  charge: chargeInputSchema.pick({ label: true, amount: true }).optional(),
 })
 
 export const incidentUpdateSchema = z.object({ status: z.enum(INCIDENT_STATUSES), resolution: notesSchema }).partial()

@@ -12,6 +12,8 @@ export const handovers = {
     return: 'Für eine Rückgabe muss die Miete begonnen haben.',
   },
   openBooking: 'Buchung öffnen',
+  previous: 'Zurück',
+  summary: 'Übersicht',
   skip: 'Überspringen',
   steps: {
     inspection: 'Inspektion',
@@ -23,6 +25,8 @@ export const handovers = {
     settlement: 'Abrechnung',
   },
   states: {
+    uncollected: 'Nicht erhalten',
+    held: '{{amount}} hinterlegt',
     missing: 'Nicht erfasst',
     unsent: 'Auf diesem Gerät gespeichert',
     unsigned: 'Nicht unterschrieben',
@@ -56,8 +60,6 @@ export const handovers = {
       month: 'monatliche Abrechnung',
       renewal: 'verlängert sich automatisch',
     },
-    addedTax: '{{name}} {{percent}}',
-    includedTax: 'Enthält {{name}} {{percent}}',
     deposit: 'Rückzahlbare Kaution',
     condition: 'Zustand bei Abholung',
     photoCount: {
@@ -68,7 +70,7 @@ export const handovers = {
     declaration:
       'Mit meiner Unterschrift akzeptiere ich die Miete, den Preis, den Zustand und die oben stehenden Bedingungen.',
     signedBy: 'Unterschrieben von {{name}} am {{time}}',
-    typedBy: 'Durch Eingabe des Namens unterschrieben am {{time}}',
+    typedBy: '{{name}} hat am {{time}} durch Eingabe des Namens unterschrieben.',
     sign: 'Unterschreiben',
     signAgain: 'Erneut unterschreiben',
   },
@@ -79,16 +81,15 @@ export const handovers = {
     required: 'Unterschreiben Sie im Feld oder geben Sie stattdessen Ihren Namen ein.',
     isTyped: 'Namen eingeben statt zeichnen',
     typedName: 'Vollständiger Name als Unterschrift',
+    empty: 'Leeres Unterschriftsfeld',
     drawn: 'Unterschrift gezeichnet',
   },
   start: {
-    title: 'Bereit zur Übergabe',
     offline: 'Zum Starten ist eine Verbindung nötig. Ihre Eingaben sind auf diesem Gerät gespeichert.',
     done: 'Die Miete hat begonnen',
     doneHint: 'Die Rückgabe ist am {{date}} fällig.',
   },
   complete: {
-    title: 'Bereit zur Rücknahme',
     offline: 'Zum Abschließen ist eine Verbindung nötig. Ihre Eingaben sind auf diesem Gerät gespeichert.',
     undecidedCount: {
       one: '{{count}} Kostenvorschlag ist noch offen',
@@ -99,7 +100,7 @@ export const handovers = {
   proposals: {
     title: 'Vorgeschlagene Zusatzkosten',
     offline: 'Kosten für Verspätung und Mehrnutzung werden berechnet, sobald Sie online sind.',
-    none: 'Es fallen keine Kosten für Verspätung oder Mehrnutzung an.',
+    none: 'Bisher keine Zusatzkosten.',
     late: { one: 'Verspätete Rückgabe, {{count}} Tag', other: 'Verspätete Rückgabe, {{count}} Tage' },
     usage: 'Mehrnutzung von {{name}}',
     usageBasis: '{{meter}}: {{usage}} genutzt, {{allowance}} inklusive',
@@ -123,9 +124,18 @@ export const handovers = {
   },
   settlement: {
     title: 'Endabrechnung',
-    issueInvoice: 'Schlussrechnung ausstellen',
-    invoiceIssued: 'Rechnung ausgestellt',
-    done: 'Alles ist abgerechnet, und es wird keine Kaution gehalten',
+    invoice: {
+      issue: 'Schlussrechnung ausstellen',
+      title: 'Rechnung über {{amount}} ausstellen?',
+      issued: 'Rechnung ausgestellt',
+    },
+    creditNote: {
+      issue: 'Gutschrift ausstellen',
+      title: 'Gutschrift über {{amount}} ausstellen?',
+      issued: 'Gutschrift ausgestellt',
+    },
+    issueMessage: 'Sie erhält ihre Nummer und geht an {{name}}. Danach lässt sie sich nicht mehr ändern.',
+    done: 'Alles ist abgerechnet',
   },
   usage: {
     title: 'Inklusivnutzung',

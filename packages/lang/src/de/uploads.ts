@@ -6,8 +6,14 @@ export const uploads = {
   explanation:
     'Ihre Uploads sind auf diesem Gerät gespeichert. Sie werden gesendet, sobald Rentlark geöffnet und online ist.',
   queued: 'Auf diesem Gerät gespeichert. Das Senden erfolgt automatisch.',
-  sent: { document: 'Dokument gesendet', incident: 'Meldung gesendet', inspection: 'Inspektionsbericht gesendet' },
+  sent: {
+    agreement: 'Unterschriebener Mietvertrag gespeichert',
+    document: 'Dokument gesendet',
+    incident: 'Meldung gesendet',
+    inspection: 'Inspektionsbericht gesendet',
+  },
   refused: {
+    agreement: 'Der unterschriebene Mietvertrag konnte nicht gesendet werden. Er bleibt unter Uploads gespeichert.',
     document: 'Ihr Dokument konnte nicht gesendet werden. Sie finden es unter Uploads.',
     incident: 'Ihre Meldung konnte nicht gesendet werden. Sie finden sie unter Uploads.',
     inspection: 'Ihr Inspektionsbericht konnte nicht gesendet werden. Sie finden ihn unter Uploads.',

@@ -5,8 +5,14 @@ export const uploads = {
   emptyHint: 'Everything has been sent.',
   explanation: 'Your uploads are saved on this device. They are sent when Rentlark is open and online.',
   queued: 'Saved on this device. It will be sent automatically.',
-  sent: { document: 'Document sent', incident: 'Incident report sent', inspection: 'Inspection report sent' },
+  sent: {
+    agreement: 'Signed agreement saved',
+    document: 'Document sent',
+    incident: 'Incident report sent',
+    inspection: 'Inspection report sent',
+  },
   refused: {
+    agreement: 'The signed agreement could not be sent. It is kept in Uploads.',
     document: 'Your document could not be sent. It is kept in Uploads.',
     incident: 'Your incident report could not be sent. It is kept in Uploads.',
     inspection: 'Your inspection report could not be sent. It is kept in Uploads.',

@@ -37,7 +37,7 @@ export interface ReportSubject {
 }
 
 /** Returns the latest copy of each booking that any screen has loaded, which is all that is known while offline. */
-const readCachedBookings = (queryClient: QueryClient, businessId: string): Map<string, Booking> => {
+export const readCachedBookings = (queryClient: QueryClient, businessId: string): Map<string, Booking> => {
   const bookings = ['listBookings', 'getBooking']
     .flatMap((name) => queryClient.getQueryCache().findAll({ queryKey: [businessId, name] }))
     .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)

@@ -1,3 +1,4 @@
+export * from './use-billing-rows'
 export * from './use-affected-bookings'
 export * from './use-booking-actions'
 export * from './use-booking-detail'

@@ -3,7 +3,9 @@ import { sumBy } from '@rentlark/domain'
 import { useFormatter, useTranslation, type AmountRow } from '../..'
 
 /** What is billed, paid, open and held. Empty until the booking has an invoice or a deposit. */
-export const useBillingRows = (booking: BookingDetail): AmountRow[] => {
+export const useBillingRows = (
+  booking: Pick<BookingDetail, 'billedAmount' | 'paidAmount' | 'unbilledAmount' | 'openInvoices' | 'depositBalance'>,
+): AmountRow[] => {
   const { t } = useTranslation()
   const { formatAmount } = useFormatter()
   const { billedAmount, paidAmount, unbilledAmount, openInvoices, depositBalance } = booking

@@ -1,5 +1,5 @@
 import type { Booking, Route } from '@rentlark/contract'
-import { countRentalDays, type BookingStatus, type DateRange } from '@rentlark/domain'
+import { countRentalDays, type BookingStatus, type DateRange, type HandoverKind } from '@rentlark/domain'
 import { useMemo } from 'react'
 import { compact, useBusiness, useTranslation, type Action, type Badge, type RecordSummary, type Tone } from '../..'
 
@@ -12,6 +12,11 @@ export const BOOKING_STATUS_TONES: Record<BookingStatus, Tone> = {
 }
 
 export const getBookingRoute = ({ id }: Pick<Booking, 'id'>): Route => ({ name: 'booking', bookingId: id })
+
+export const getHandoverRoute = ({ id }: Pick<Booking, 'id'>, kind: HandoverKind): Route => ({
+  name: `${kind}Booking`,
+  bookingId: id,
+})
 
 export interface BookingPresenter {
   /** Returns "Transit van · AB12 CDE", or "120 × Chair". */
@@ -45,10 +50,12 @@ export const useBookingPresenter = (): BookingPresenter => {
       return otherItems.length > 0 ? t('bookings.moreItems', { name, count: otherItems.length }) : name
     }
 
-    const listAlertBadges = ({ status, start, isOverdue, pendingChange }: Booking): Badge[] =>
+    const listAlertBadges = ({ status, start, isOverdue, pendingChange, inspectionDueDate }: Booking): Badge[] =>
       compact<Badge>([
         isOverdue && { label: t('bookings.overdue'), tone: 'danger' },
         status === 'confirmed' && start < business.today && { label: t('bookings.latePickup'), tone: 'warning' },
+        inspectionDueDate &&
+          inspectionDueDate < business.today && { label: t('handovers.schedule.overdue'), tone: 'warning' },
         pendingChange && { label: t('bookings.changeRequested'), tone: 'warning' },
       ])
 

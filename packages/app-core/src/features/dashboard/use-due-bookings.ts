@@ -7,7 +7,13 @@ import {
   type RelatedListDefinition,
   type RelatedListModel,
 } from '../..'
-import { getRefusalObstacles, useBookingActions, useBookingPresenter, useObstacleNotices } from '../bookings'
+import {
+  getHandoverRoute,
+  getRefusalObstacles,
+  useBookingActions,
+  useBookingPresenter,
+  useObstacleNotices,
+} from '../bookings'
 
 const ROW_COUNT = 8
 
@@ -34,7 +40,10 @@ export const useDueBookings = (): DueBookingsModel => {
       ...getSummary(booking),
       trailingText: compact([booking[`${due}Time`]]).map(formatTime)[0],
       badges: listAlertBadges(booking),
-      actions: compact([getNextAction(booking)]),
+      actions: compact([
+        { label: t(`handovers.open.${due}`), route: getHandoverRoute(booking, due) },
+        getNextAction(booking),
+      ]),
     }),
   })
 

@@ -15,6 +15,7 @@ import { useContactActions } from '../clients'
 import { useRelatedInvoices } from '../invoices'
 import { useOnboardingPrompt } from '../onboarding'
 import { useUploadNotice } from '../uploads'
+import { useInspectionPrompts } from './use-inspection-prompts'
 
 export interface HomeModel {
   title: string
@@ -86,7 +87,7 @@ export const useHome = (): HomeModel => {
         route: { name: 'browse' },
       },
     ],
-    notices: compact([onboardingPrompt, useUploadNotice()]),
+    notices: compact([onboardingPrompt, ...useInspectionPrompts(), useUploadNotice()]),
     lists: [activeBookings, unpaidInvoices, upcomingBookings],
     contact:
       contactActions.length > 0

@@ -1,4 +1,7 @@
 export * from './inspection-options'
+export * from './recorded-inspection'
+export * from './use-inspection-comparison'
 export * from './use-inspection-detail'
 export * from './use-inspection-form'
 export * from './use-inspection-list'
+export * from './use-meter-label'

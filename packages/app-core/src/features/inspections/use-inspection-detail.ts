@@ -13,7 +13,8 @@ import {
   type QueryModel,
 } from '../..'
 import { listReportRows } from '../booking-reports'
-import { CHECKLIST_TONES, listInspectionBadges } from './inspection-options'
+import { getResultBadge, listInspectionBadges } from './inspection-options'
+import { useInspectionComparison, type InspectionComparison } from './use-inspection-comparison'
 import { useMeterLabel } from './use-meter-label'
 
 export interface InspectionDetail {
@@ -22,6 +23,8 @@ export interface InspectionDetail {
   /** Warns of a reading that is lower than the one before it. */
   notice: Notice | null
   rows: DetailRow[]
+  /** For a return inspection whose booking has a pickup inspection. It includes the notes and the photos. */
+  comparison: InspectionComparison | null
   checklist: DetailRow[]
   actions: Action[]
 }
@@ -66,9 +69,10 @@ export const useInspectionDetail = (inspection: Inspection): InspectionDetail =>
       ...listReportRows(t, isManager, inspection),
       reviewedAt !== null && { label: t('inspections.reviewed'), text: formatDateTime(reviewedAt) },
     ]),
+    comparison: useInspectionComparison(inspection),
     checklist: inspection.checklist.map(({ label, result }) => ({
       label: translateValue('addons.checklist', label),
-      badges: [{ label: t(`inspections.results.${result}`), tone: CHECKLIST_TONES[result] }],
+      badges: [getResultBadge(t, result)],
     })),
     actions: compact<Action>([
       isManager &&

@@ -1,5 +1,5 @@
 import type { Item } from '@rentlark/contract'
-import { CHECKLIST_RESULTS, getMeterValue, LIMITS, type ChecklistResult } from '@rentlark/domain'
+import { CHECKLIST_RESULTS, getMeterValue, LIMITS, type ChecklistResult, type HandoverKind } from '@rentlark/domain'
 import { useState } from 'react'
 import {
   useApiQuery,
@@ -16,16 +16,29 @@ import {
 import { useChosenBooking, useReportSubject } from '../booking-reports'
 import { UPLOAD_SCHEMAS, useSubmitUpload, type UploadDraft } from '../uploads'
 import { listInspectionKindOptions } from './inspection-options'
+import type { RecordedInspection } from './recorded-inspection'
 import { useMeterLabel } from './use-meter-label'
 
-/** `subjectFields`, `checklistFields` and `findingFields` are shown in this order. */
+/** `subjectFields`, `checklistFields`, `pickup` and `findingFields` are shown in this order. */
 export interface InspectionForm extends FormModel {
   notice: Notice | null
   subjectFields: Field[]
   checklistFields: Field[]
   /** Sets the unanswered rows to OK. Null once every row has a result. */
   fillChecklistAction: Action | null
+  /** The notes and photos of the pickup, during a return. */
+  pickup: { title: string; notes: string; imageKeys: string[] } | null
   findingFields: Field[]
+}
+
+/** Makes the form one step of a pickup or a return, which decides what is inspected. */
+export interface HandoverPreset {
+  kind: HandoverKind
+  bookingId: string
+  itemId: string | null
+  /** The inspection that a return is compared with. */
+  pickup: RecordedInspection | null
+  onSaved: () => void
 }
 
 interface ChecklistRow {
@@ -34,13 +47,18 @@ interface ChecklistRow {
 }
 
 /** Submits an inspection through the upload queue, or corrects `draft`. */
-export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): InspectionForm => {
+export const useInspectionForm = (
+  draft: UploadDraft<'inspection'> | null,
+  handover?: HandoverPreset,
+): InspectionForm => {
   const { t, translateValue } = useTranslation()
   const { business, isManager, formatter } = useBusiness()
   const { queryClient } = useRuntime()
   const { replace } = useNavigation()
   const meterLabel = useMeterLabel()
-  const subject = useReportSubject(draft?.body)
+  const subject = useReportSubject(handover ?? draft?.body)
+  const pickup = handover?.pickup
+  const pickupReading = pickup?.reading ?? null
   const submitUpload = useSubmitUpload('inspection', draft)
   // A change to the business's checklist must not move answers to other rows while the form is open.
   const [checklist] = useState<ChecklistRow[]>(
@@ -49,7 +67,7 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
 
   const findLastReading = (itemId: string | null | undefined): number | null => {
     const item = queryClient.getQueryData<Item>([business.id, 'getItem', { itemId }])
-    return item ? getMeterValue(business.industryAddon, item) : null
+    return pickupReading ?? (item ? getMeterValue(business.industryAddon, item) : null)
   }
 
   const form = useAppForm({
@@ -58,7 +76,7 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
     schema: UPLOAD_SCHEMAS.inspection,
     initialValues: {
       ...subject.initialValues,
-      kind: draft?.body.kind ?? 'periodic',
+      kind: handover?.kind ?? draft?.body.kind ?? 'periodic',
       checklist,
       reading: formatter.formatNumberInput(draft?.body.reading),
       notes: draft?.body.notes ?? '',
@@ -68,15 +86,18 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
       const lastReading = findLastReading(subject.resolveItemId(values))
       const hasIssue = values.checklist.some(({ result }) => result === 'issue')
       return {
-        ...subject.getFields(values),
-        kind: isManager && { type: 'choice', label: t('common.type'), options: listInspectionKindOptions(t) },
-        reading: {
+        ...(!handover && subject.getFields(values)),
+        kind: isManager &&
+          !handover && { type: 'choice', label: t('common.type'), options: listInspectionKindOptions(t) },
+        reading: handover?.itemId !== null && {
           type: 'decimal',
           label: meterLabel,
           hint:
             lastReading === null
               ? undefined
-              : t('inspections.lastReading', { value: formatter.formatNumber(lastReading) }),
+              : t(pickupReading === null ? 'inspections.lastReading' : 'handovers.inspection.atPickup', {
+                  value: formatter.formatNumber(lastReading),
+                }),
           isOptional: true,
         },
         notes: {
@@ -121,7 +142,11 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
         input,
         subject.buildLabel(t(`inspections.titles.${values.kind}`), input.bookingId),
       )
-      replace(inspectionId ? { name: 'inspection', inspectionId } : { name: 'uploads' })
+      if (handover) {
+        handover.onSaved()
+      } else {
+        replace(inspectionId ? { name: 'inspection', inspectionId } : { name: 'uploads' })
+      }
     },
     isAvailableOffline: true,
   })
@@ -132,16 +157,21 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
 
   const options = CHECKLIST_RESULTS.map((result) => ({ value: result, label: t(`inspections.results.${result}`) }))
   const unansweredIndexes = values.checklist.flatMap(({ result }, index) => (result ? [] : [index]))
-  const readingIndex = fields.findIndex(({ name }) => name === 'reading')
+  const findingIndex = fields.findIndex(({ name }) => name === 'reading' || name === 'notes')
+  const describePickupResult = (label: string): string | undefined => {
+    const result = pickup?.checklist.find((row) => row.label === label)?.result
+    return result && t('handovers.inspection.atPickup', { value: t(`inspections.results.${result}`) })
+  }
 
   return {
     ...form,
     notice: subject.notice,
-    subjectFields: fields.slice(0, readingIndex),
+    subjectFields: fields.slice(0, findingIndex),
     checklistFields: checklist.map(({ label }, index) =>
       form.bindField(`checklist.${index}.result`, {
         type: 'choice',
         label: translateValue('addons.checklist', label),
+        hint: describePickupResult(label),
         options,
       }),
     ),
@@ -158,6 +188,10 @@ export const useInspectionForm = (draft: UploadDraft<'inspection'> | null): Insp
               ),
             isAvailableOffline: true,
           },
-    findingFields: fields.slice(readingIndex),
+    pickup:
+      pickup && (pickup.notes || pickup.imageKeys.length > 0)
+        ? { ...pickup, title: t('handovers.comparison.pickup') }
+        : null,
+    findingFields: fields.slice(findingIndex),
   }
 }

@@ -1,9 +1,5 @@
-import { ADDONS } from '@rentlark/domain'
+import { getMeterLabel } from '@rentlark/contract'
 import { useBusiness, useTranslation } from '../..'
 
-/** Returns the name of the add-on's meter, or a general name if it has none. */
-export const useMeterLabel = (): string => {
-  const { t, translateValue } = useTranslation()
-  const { meterKey } = ADDONS[useBusiness().business.industryAddon]
-  return meterKey ? translateValue('addons.fields', meterKey) : t('inspections.reading')
-}
+export const useMeterLabel = (): string =>
+  getMeterLabel({ ...useTranslation(), addonName: useBusiness().business.industryAddon })

@@ -5,8 +5,8 @@ export interface ImageGalleryProps {
   imageKeys: string[]
   /** Tells screen readers what the images show. */
   label: string
-  /** `large` shows each image whole and at full resolution, for reading a document. */
-  size?: 'small' | 'large'
+  /** `large` shows each image whole and at full resolution, for reading a document. `column` stacks thumbnails. */
+  size?: 'small' | 'large' | 'column'
 }
 
 export interface GalleryImage {

@@ -18,6 +18,8 @@ import {
 import { useQueuedUploads } from './use-queued-uploads'
 
 const KINDS = {
+  // A signed agreement cannot be edited.
+  agreement: { icon: 'pickup', formRoute: null },
   document: { icon: 'documents', formRoute: 'newDocument' },
   incident: { icon: 'incidents', formRoute: 'newIncident' },
   inspection: { icon: 'inspections', formRoute: 'newInspection' },
@@ -62,11 +64,12 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
   const describeEntry = (entry: UploadEntry): UploadRow => {
     const { id, businessId, failure, images } = entry
     const membership = memberships.find((candidate) => candidate.businessId === businessId)
+    const { icon, formRoute } = KINDS[entry.kind]
     const isSending = progress?.entryId === id
     const state = failure ? 'refused' : isSending ? 'sending' : idleState
     return {
       key: id,
-      icon: KINDS[entry.kind].icon,
+      icon,
       title: entry.label,
       lines: compact([
         compact([
@@ -80,9 +83,10 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
       failureMessage: failure && describeFailure(failure),
       actions: compact<Action>([
         failure &&
+          formRoute &&
           membership && {
             label: t('common.edit'),
-            route: { name: KINDS[entry.kind].formRoute, businessId, query: { entryId: id } },
+            route: { name: formRoute, businessId, query: { entryId: id } },
           },
         (state === 'refused' || state === 'waiting') && {
           label: t('common.retry'),

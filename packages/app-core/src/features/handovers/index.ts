@@ -1,0 +1,6 @@
+export * from './step-summaries'
+export * from './use-agreement-form'
+export * from './use-booking-handover'
+export * from './use-handover'
+export * from './use-handover-flow'
+export * from './use-inspection-step'

@@ -1,0 +1,120 @@
+import type { BookingDetail } from '@rentlark/contract'
+import { compact, useApi, useFormatter, useIsOffline, useTranslation, type Action, type Notice } from '../..'
+import { useBookingCharges } from '../charges'
+import { useDepositActions, useDepositSection } from '../deposits'
+import { useComparisonPresenter } from '../inspections'
+import { useRelatedInvoices } from '../invoices'
+import { useBillingRows, usePricePresenter } from '../bookings'
+import { useDamageList } from './use-damage-list'
+import type { HandoverFlow, StepSummary } from './use-handover-flow'
+import { useHandoverPresenter } from './use-handover-presenter'
+import { useProposalRecords } from './use-proposal-records'
+
+export const useChargesSummary = (flow: HandoverFlow): StepSummary => {
+  const { t } = useTranslation()
+  const { describeSubject } = useHandoverPresenter(flow)
+  const compareInspection = useComparisonPresenter()
+  const { booking, subjects, inspections, proposedCharges } = flow
+  const charges = useBookingCharges(booking)
+  const isAwaitingServer = useIsOffline() || subjects.some((subject) => subject.return?.id === null)
+
+  return {
+    comparisons: compact(
+      subjects.map(
+        (subject) =>
+          subject.return &&
+          compareInspection(subject.return, inspections, subjects.length > 1 ? describeSubject(subject) : undefined),
+      ),
+    ),
+    lists: [
+      flow.createList(useProposalRecords(booking.id, proposedCharges), {
+        title: t('handovers.proposals.title'),
+        emptyHint: isAwaitingServer ? t('handovers.proposals.offline') : undefined,
+      }),
+      useDamageList(flow),
+      flow.createList(charges.list.query.data ?? [], {
+        title: charges.list.title,
+        emptyHint: t('handovers.proposals.none'),
+        actions: charges.actions,
+      }),
+    ],
+    actions: flow.listStepActions('continue'),
+  }
+}
+
+const useUndecidedNotices = ({ proposedCharges: { length: count }, openStep }: HandoverFlow): Notice[] => {
+  const { t } = useTranslation()
+  return compact<Notice>([
+    count > 0 && {
+      tone: 'warning',
+      title: t('handovers.complete.undecidedCount', { count }),
+      actions: [
+        { label: t('handovers.complete.review'), perform: () => openStep('charges'), isAvailableOffline: true },
+      ],
+    },
+  ])
+}
+
+export const useCompletionSummary = (flow: HandoverFlow): StepSummary => {
+  const { t } = useTranslation()
+  const { listInspectionRecords, depositRecord } = useHandoverPresenter(flow)
+  const charges = useBookingCharges(flow.booking).list
+  return {
+    notices: useUndecidedNotices(flow),
+    lists: [
+      flow.createList(compact([...listInspectionRecords('return'), depositRecord]), { title: t('handovers.summary') }),
+      flow.createList(charges.query.data ?? [], { title: charges.title }),
+    ],
+    actions: compact([...flow.listStepActions(null), flow.statusAction]),
+  }
+}
+
+/** Returns the action that issues the final invoice or credit note, or null if nothing is unbilled. */
+const useFinalBillAction = (booking: BookingDetail | null): Action | null => {
+  const { t } = useTranslation()
+  const { formatAmount } = useFormatter()
+  const api = useApi()
+  if (!booking || (!booking.isInvoiceable && booking.unbilledAmount >= 0)) {
+    return null
+  }
+  const body = { bookingId: booking.id }
+  const kind = booking.isInvoiceable ? 'invoice' : 'creditNote'
+  return {
+    label: t(`handovers.settlement.${kind}.issue`),
+    icon: 'invoices',
+    confirmation: {
+      title: t(`handovers.settlement.${kind}.title`, { amount: formatAmount(Math.abs(booking.unbilledAmount)) }),
+      message: t('handovers.settlement.issueMessage', { name: booking.clientName }),
+      confirmLabel: t('invoices.issue'),
+    },
+    perform: async () =>
+      kind === 'invoice'
+        ? api.issueInvoice({ invoiceId: (await api.createInvoice({ body })).id })
+        : api.createCreditNote({ body }),
+    successMessage: t(`handovers.settlement.${kind}.issued`),
+  }
+}
+
+/** The main action is the next of: the final bill, applying the deposit to it, refunding the rest, and Done. */
+export const useSettlementSummary = (flow: HandoverFlow): StepSummary => {
+  const { t } = useTranslation()
+  const { listPriceRows } = usePricePresenter()
+  const { booking, detail } = flow
+  const { apply, refund } = useDepositActions(booking)
+  const billingRows = useBillingRows(booking)
+  const openAction = useFinalBillAction(detail) ?? apply ?? refund
+  const notices = useUndecidedNotices(flow)
+  const isSettled = !openAction && notices.length === 0 && detail?.openInvoices.length === 0
+
+  return {
+    notices: isSettled ? [{ tone: 'success', title: t('handovers.settlement.done') }] : notices,
+    amounts: detail
+      ? { title: t('handovers.settlement.title'), rows: [...listPriceRows(detail), ...billingRows] }
+      : undefined,
+    lists: [
+      { ...useRelatedInvoices({ bookingId: booking.id }), emptyHint: undefined },
+      { ...useDepositSection(booking), actions: [] },
+    ],
+    actions: [...flow.listStepActions(null), { ...(openAction ?? flow.doneAction), variant: 'primary' }],
+  }
+}
