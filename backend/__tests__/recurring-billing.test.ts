@@ -8,7 +8,9 @@ import {
   createTestBusiness,
 } from '@rentlark/dev/testing'
 import { sql } from 'drizzle-orm'
+import { runTransaction } from '../src/db/transaction'
 import { billRecurringBookings } from '../src/jobs/recurring-billing.job'
+import { bookings, matchRecurringWork, selectRecurringWorkDate } from '../src/models/bookings.model'
 import { listNotificationTypes } from './support/notifications'
 import { setUpServer } from './support/server'
 
@@ -132,6 +134,16 @@ test('bills the other bookings when one fails, and that one on a later run', asy
   expect(await healthy.listInvoices()).toHaveLength(1)
   await runJob('2131-01-31T09:01:00Z')
   expect(await failing.listInvoices()).toEqual([['2131-01-25', 120_000]])
+})
+
+test('can find the due bookings by their partial index', async () => {
+  const { rows } = await runTransaction(server.createContext(), async ({ db }) => {
+    await db.execute(sql`set local enable_seqscan = off`)
+    return db.execute(sql`explain select 1 from ${bookings}
+      where ${matchRecurringWork(bookings)} and ${selectRecurringWorkDate(bookings)} <= '2131-01-31'`)
+  })
+
+  expect(JSON.stringify(rows)).toMatch(/bookings_recurring_index.*Index Cond/)
 })
 
 describe('automatic renewal', () => {

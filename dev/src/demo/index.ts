@@ -12,6 +12,7 @@ import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
 import { seedIntegrations } from './seed-integrations'
 import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
+import { seedLongRental, seedPricingRules } from './seed-pricing'
 import { seedReports } from './seed-reports'
 import { getCyclicElement, setDayOffset } from './seeder'
 
@@ -27,7 +28,9 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   await manager.updateBusiness({ body: definition.settings })
   await seedLetterhead(seeder)
   const [catalogue, clients] = await Promise.all([seedCatalogue(seeder), seedApprovedClients(seeder)])
+  await seedPricingRules(seeder, catalogue)
   await seedHistory(seeder, catalogue, clients)
+  await seedLongRental(seeder, catalogue, clients.requesting)
   await Promise.all([manager, ...Object.values(clients)].map((member) => member.markNotificationsRead()))
 
   const activeBooking = await seedCurrentBookings(seeder, catalogue, clients)

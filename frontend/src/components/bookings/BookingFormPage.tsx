@@ -49,6 +49,11 @@ export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; b
           <NoticeList notices={form.notices} />
           {form.services && <ServiceChoices services={form.services} />}
           {form.priceOptions && <PriceOptions options={form.priceOptions} />}
+          {form.price?.schedule && (
+            <Section title={form.price.schedule.title}>
+              <AmountList rows={form.price.schedule.rows} />
+            </Section>
+          )}
           {form.fields.length > 0 && (
             <Section>
               <FormFields fields={form.fields} />
@@ -57,11 +62,6 @@ export const BookingFormPage = ({ form, backRoute }: { form: BookingFormModel; b
         </Stack>
         <Stack sx={{ gap: 2, position: { md: 'sticky' }, top: HEADER_HEIGHT + 16 }}>
           {form.price && <PriceSection price={form.price} />}
-          {form.price?.schedule && (
-            <Section title={form.price.schedule.title}>
-              <AmountList rows={form.price.schedule.rows} />
-            </Section>
-          )}
           <FormFooter form={form} secondaryActions={form.secondaryActions} fullWidth />
         </Stack>
       </Box>
