@@ -18,7 +18,7 @@ export const HeadlineTiles = ({ figures }: { figures: HeadlineFigure[] }): React
           variant="outlined"
           sx={{
             flexGrow: 1,
-            flexBasis: { xs: '45%', md: figures.length > 4 ? '30%' : '20%' },
+            flexBasis: { xs: '40%', md: figures.length > 4 ? '30%' : '20%' },
             minWidth: 'min-content',
           }}
         >

@@ -43,7 +43,7 @@ export const ReportChart = ({ chart: { layout, unit, seriesLabels }, rows }: Rep
   } as const
   const valueAxis = {
     ...AXIS_STYLE,
-    tickNumber: 4,
+    tickNumber: isNarrow && isHorizontal ? 2 : 4,
     valueFormatter: (value: number) =>
       unit === 'amount' ? tickFormat.format(value / 10 ** getCurrencyDigits(currency)) : formatValue(value),
   }

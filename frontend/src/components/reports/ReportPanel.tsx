@@ -2,7 +2,8 @@ import { Box, Skeleton } from '@mui/material'
 import { useTranslation } from '@rentlark/app-core'
 import type { ReportPanelModel } from '@rentlark/app-core/reports'
 import { lazy, Suspense, type ReactNode } from 'react'
-import { EmptyState, Section } from '@/components'
+import { ActionBar, EmptyState, Section } from '@/components'
+import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { ReportTable } from './ReportTable'
 
 const ReportChart = lazy(async () => ({ default: (await import('./ReportChart')).ReportChart }))
@@ -14,6 +15,7 @@ const AXIS_HEIGHT = 36
 /** A chart beside its table, or above it on a narrow page. */
 export const ReportPanel = ({ panel }: { panel: ReportPanelModel }): ReactNode => {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrow()
   const { title, description, actions, emptyHint, chart, rows } = panel
   const isHorizontal = chart.layout === 'horizontal'
   const chartRows = isHorizontal ? rows.slice(0, MAX_HORIZONTAL_BAR_COUNT) : rows
@@ -22,7 +24,7 @@ export const ReportPanel = ({ panel }: { panel: ReportPanelModel }): ReactNode =
     : { xs: 260, md: rows.length > 6 ? 440 : 260 }
 
   return (
-    <Section title={title} description={description} actions={actions} isFlush={rows.length === 0}>
+    <Section title={title} description={description} actions={isNarrow ? [] : actions} isFlush={rows.length === 0}>
       {rows.length === 0 ? (
         <EmptyState icon="reports" hint={emptyHint} />
       ) : (
@@ -46,6 +48,7 @@ export const ReportPanel = ({ panel }: { panel: ReportPanelModel }): ReactNode =
           <ReportTable panel={panel} />
         </Box>
       )}
+      {isNarrow && <ActionBar actions={actions} variant="outlined" />}
     </Section>
   )
 }

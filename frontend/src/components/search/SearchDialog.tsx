@@ -67,7 +67,12 @@ export const SearchDialog = ({ onClose }: { onClose: () => void }): ReactNode =>
       fullScreen={isNarrow}
       transitionDuration={0}
       onClose={onClose}
-      slotProps={{ paper: { 'aria-label': t('search.label'), sx: { alignSelf: 'flex-start', maxWidth: 680 } } }}
+      slotProps={{
+        paper: {
+          'aria-label': t('search.label'),
+          sx: { alignSelf: 'flex-start', maxWidth: 680, border: 1, borderColor: 'divider' },
+        },
+      }}
     >
       <Box
         sx={{

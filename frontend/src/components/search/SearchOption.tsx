@@ -43,29 +43,24 @@ export const SearchOption = ({
     <Box sx={{ display: 'flex', flexShrink: 0, justifyContent: 'center', width: 24, color: 'text.secondary' }}>
       {!entry.isViewAll && <Icon name={entry.groupName} fontSize="small" />}
     </Box>
-    <Box
-      sx={{
-        display: 'flex',
-        flex: 1,
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: 1.5,
-        rowGap: 0.5,
-        minWidth: 0,
-      }}
-    >
-      <Box sx={{ flex: '1 1 200px', minWidth: 0 }}>
-        <Box sx={{ fontWeight: 600, color: entry.isViewAll ? 'secondary.main' : undefined }}>{entry.title}</Box>
-        <Typography component="div" variant="caption" color="textSecondary">
-          {entry.lines?.join(' · ')}
-        </Typography>
+    <Box sx={{ flex: 1, minWidth: 0 }}>
+      <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', columnGap: 1 }}>
+        <Box sx={{ minWidth: 0, fontWeight: 600, color: entry.isViewAll ? 'secondary.main' : undefined }}>
+          {entry.title}
+        </Box>
+        <StatusChips badges={entry.badges} />
+        <Box sx={{ ml: 'auto', fontVariantNumeric: 'tabular-nums' }}>{entry.trailingText}</Box>
       </Box>
-      <StatusChips badges={entry.badges} />
+      <Typography
+        component="div"
+        variant="caption"
+        color="textSecondary"
+        sx={{ display: 'flex', flexWrap: 'wrap', columnGap: 1.5 }}
+      >
+        {entry.lines?.map((line, index) => (
+          <span key={index}>{line}</span>
+        ))}
+      </Typography>
     </Box>
-    {entry.trailingText && (
-      <Box sx={{ minWidth: 72, flexShrink: 0, textAlign: 'right', fontVariantNumeric: 'tabular-nums' }}>
-        {entry.trailingText}
-      </Box>
-    )}
   </Box>
 )
