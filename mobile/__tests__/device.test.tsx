@@ -8,6 +8,7 @@ import { BackHandler, Linking, Platform, Share } from 'react-native'
 import * as z from 'zod'
 import { FormScreen, Screen } from '../src/components'
 import { SCREENS } from '../src/navigation/screens'
+import { pressButton } from './support/press-button'
 import { createToken, renderApp } from './support/render-app'
 import { createScriptedApi } from './support/scripted-api'
 
@@ -33,8 +34,6 @@ const renderAction = (action: Action) =>
       {null}
     </Screen>
   ))
-
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 const getPickerProps = () =>
   Platform.OS === 'android'

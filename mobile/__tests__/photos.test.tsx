@@ -1,11 +1,12 @@
 import { expect, jest, test } from '@jest/globals'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { Camera } from 'expo-camera'
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
 import type * as React from 'react'
 import { Linking } from 'react-native'
 import { encodeImage } from '../src/device/image-encoding'
 import { nativeImageStore } from '../src/device/image-store'
+import { pressButton } from './support/press-button'
 import { createToken, renderApp } from './support/render-app'
 import { createScriptedApi } from './support/scripted-api'
 
@@ -62,11 +63,6 @@ jest.mock('expo-camera', () => {
     },
   }
 })
-
-const pressButton = async (name: string) => {
-  const button = await screen.findByRole('button', { name, disabled: false })
-  await act(async () => fireEvent.press(button))
-}
 
 const openIncidentForm = (handlers?: Parameters<typeof createScriptedApi>[0]) =>
   renderApp({

@@ -1,0 +1,2 @@
+export * from './in-memory-rental-api'
+export * from './sample-business'
