@@ -61,6 +61,10 @@ export const theme = createTheme({
     button: { textTransform: 'none', fontWeight: 600, lineHeight: 1.3 },
   },
   components: {
+    // The hint of a disabled field says why it is disabled, so it keeps its contrast.
+    MuiFormHelperText: {
+      styleOverrides: { root: { '&.Mui-disabled': { color: 'var(--mui-palette-text-secondary)' } } },
+    },
     MuiCssBaseline: {
       styleOverrides: {
         html: { scrollPaddingTop: HEADER_HEIGHT * 2 },
