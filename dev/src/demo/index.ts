@@ -10,6 +10,7 @@ import type { DemoBusiness } from './definition'
 import { HISTORY_DAY_COUNT, seedCurrentBookings, seedHistory } from './seed-bookings'
 import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
+import { seedPickup, seedSettledReturn } from './seed-handovers'
 import { seedIntegrations } from './seed-integrations'
 import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
 import { seedLongRental, seedPricingRules } from './seed-pricing'
@@ -30,10 +31,13 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   const [catalogue, clients] = await Promise.all([seedCatalogue(seeder), seedApprovedClients(seeder)])
   await seedPricingRules(seeder, catalogue)
   await seedHistory(seeder, catalogue, clients)
+  await seedSettledReturn(seeder, catalogue, clients.regular)
   await seedLongRental(seeder, catalogue, clients.requesting)
   await Promise.all([manager, ...Object.values(clients)].map((member) => member.markNotificationsRead()))
 
   const activeBooking = await seedCurrentBookings(seeder, catalogue, clients)
+  setDayOffset(seeder, -2)
+  await seedPickup(seeder, catalogue, activeBooking)
   await seedReports(seeder, catalogue, clients.regular, activeBooking)
   await seedNewClients(seeder)
   await seedIntegrations(seeder)

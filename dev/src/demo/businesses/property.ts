@@ -42,6 +42,7 @@ export const property: DemoBusiness = {
     phone: '+353 20 912 0300',
     address: '3 Dock Street\nGalway',
     invoicePrefix: 'QL-',
+    inspectionIntervalDays: 60,
     transferInstructions: 'Quayside Lettings\nIBAN IE00 DEMO 0000 0012 3456 78',
     terms:
       'The home is let to the named tenant only, and may not be sublet.\n\nTest the smoke alarms monthly, and report leaks, damp and damage at once.',

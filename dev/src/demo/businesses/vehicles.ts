@@ -38,6 +38,8 @@ const createVehicle = ([
   category,
   dailyRate,
   deposit: 25_000,
+  dailyAllowance: 150,
+  usagePrice: 18,
   attrs: { registration, make, model, fuelType, year: `202${registration[3]}`, odometer: String(odometer) },
   picture,
 })

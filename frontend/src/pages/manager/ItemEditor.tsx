@@ -15,9 +15,11 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
         <Section key={title ?? ''} title={title}>
           {!fields.every(isWide) && <FormFields fields={fields.filter((field) => !isWide(field))} columnCount={2} />}
           {fields.some(isWide) && <FormFields fields={fields.filter(isWide)} />}
-          {!title && form.ratesAction && (
+          {!title && form.priceActions.length > 0 && (
             <Box sx={{ m: -1 }}>
-              <ActionButton action={form.ratesAction} variant="text" />
+              {form.priceActions.map((action) => (
+                <ActionButton key={action.label} action={action} variant="text" />
+              ))}
             </Box>
           )}
         </Section>

@@ -17,7 +17,8 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
             </Text>
           ) : null}
           <FormFields fields={fields} />
-          {!title && form.ratesAction && <ActionButton action={form.ratesAction} variant="text" />}
+          {!title &&
+            form.priceActions.map((action) => <ActionButton key={action.label} action={action} variant="text" />)}
         </Fragment>
       ))}
       {form.stockAction && <ActionButton action={form.stockAction} variant="text" />}

@@ -88,7 +88,7 @@ export const bookings = {
     shortenEnd: 'Der genutzte Zeitraum',
     lateReturnTitle: { one: 'Rückgabe {{count}} Tag zu spät', other: 'Rückgabe {{count}} Tage zu spät' },
     lateReturnMessage:
-      'Der Preis bleibt bei {{price}}. Verlängern Sie zuerst die Buchung, um die zusätzliche Zeit zu berechnen.',
+      'Der Preis bleibt bei {{price}}. Danach werden in der Buchung Verspätungskosten vorgeschlagen, die Sie übernehmen, ändern oder erlassen können.',
   },
   conflict: {
     title: '{{name}} ist bereits gebucht: {{dates}}',

@@ -139,6 +139,7 @@ export const handovers = {
   },
   usage: {
     title: 'Inklusivnutzung',
+    reveal: 'Inklusivnutzung und Preis für Mehrnutzung',
     dailyAllowance: 'Inklusivnutzung pro Tag',
     dailyAllowanceHint: 'In der Einheit des Zählers ({{meter}}), zum Beispiel 100.',
     usagePrice: 'Preis je weitere Einheit',

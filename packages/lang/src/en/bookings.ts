@@ -84,7 +84,8 @@ export const bookings = {
     keepEnd: 'The booked period',
     shortenEnd: 'The days used',
     lateReturnTitle: { one: 'Returned {{count}} day late', other: 'Returned {{count}} days late' },
-    lateReturnMessage: 'The price stays {{price}}. To charge for the extra time, extend the booking first.',
+    lateReturnMessage:
+      'The price stays {{price}}. A late charge is then proposed on the booking, for you to accept, edit or waive.',
   },
   conflict: {
     title: '{{name}} is already booked: {{dates}}',

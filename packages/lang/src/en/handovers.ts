@@ -127,6 +127,7 @@ export const handovers = {
   },
   usage: {
     title: 'Allowance',
+    reveal: 'Allowance and price of extra use',
     dailyAllowance: 'Included use per day',
     dailyAllowanceHint: 'In the units of the reading ({{meter}}), such as 100.',
     usagePrice: 'Price per extra unit',

@@ -93,6 +93,7 @@ const useRentalRows = (booking: BookingDetail, maxItemCount: number): DetailRow[
       route: { name: 'item', itemId: swap.itemId },
     })),
     pickupDate && { label: t('bookings.detail.pickedUp'), text: formatDate(pickupDate) },
+    booking.inspectionDueDate && { label: t('handovers.schedule.next'), text: formatDate(booking.inspectionDueDate) },
     returnDate && { label: t('bookings.detail.returned'), text: formatDate(returnDate) },
     notes && { label: t('common.notes'), text: notes },
     internalNotes && { label: t('bookings.form.internalNotes'), text: internalNotes },

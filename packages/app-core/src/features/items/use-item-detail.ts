@@ -1,4 +1,4 @@
-import { quoteRequestSchema, type Item } from '@rentlark/contract'
+import { describeUsageTerms, quoteRequestSchema, type Item } from '@rentlark/contract'
 import { useState } from 'react'
 import {
   compact,
@@ -78,6 +78,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
   const { start, end } = useNavigation().query
   const { getIdentifier, listBadges } = useItemLabels()
   const attributes = useAttributeFields(item.attrs)
+  const usageTerms = describeUsageTerms(item, { t, formatter })
   const deletion = useItemDeletion(item)
   const labelAction = useDownloadAction()(
     'getItemLabelsPdf',
@@ -106,6 +107,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
     rows: compact<DetailRow>([
       total && { label: t('common.total'), text: total, secondaryText: formatter.formatDateRange(range) },
       ...listPriceRows(item),
+      usageTerms && { label: t('handovers.usage.title'), text: usageTerms },
       item.deposit > 0 && { label: t('items.deposit'), text: formatter.formatAmount(item.deposit) },
       ...attributes.rows,
       item.stockQuantity > 1 && { label: t('items.stockQuantity'), text: formatter.formatNumber(item.stockQuantity) },

@@ -2,6 +2,7 @@ import { itemInputSchema, type Item } from '@rentlark/contract'
 import { LIMITS } from '@rentlark/domain'
 import { useState } from 'react'
 import {
+  compact,
   useApi,
   useAppForm,
   useEditedRecord,
@@ -17,14 +18,15 @@ import { listItemStatusOptions } from './item-options'
 import { CATEGORY_SOURCE } from './item-sources'
 import { useAttributeFields } from './use-attribute-fields'
 import { useRateFields } from './use-rate-fields'
+import { useUsageFields } from './use-usage-fields'
 
 export interface ItemFormModel extends FormModel {
   /** The first section has no title. */
   sections: { title?: string; fields: Field[] }[]
   /** Reveals the stock section, which a business of single items does not need. Null once it shows. */
   stockAction: Action | null
-  /** Likewise for the weekly, monthly and flat rates. */
-  ratesAction: Action | null
+  /** Reveal the other rates and the allowance, while they are hidden. */
+  priceActions: Action[]
 }
 
 export const useEditedItem = (): QueryModel<Item | null> => {
@@ -40,6 +42,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
   const api = useApi()
   const attributes = useAttributeFields(item?.attrs)
   const rates = useRateFields(item)
+  const usage = useUsageFields(item)
   const [hasStockSection, setHasStockSection] = useState(
     item !== null && (item.stockQuantity > 1 || item.bufferDays > 0 || item.code !== null),
   )
@@ -52,6 +55,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       category: item?.category ?? '',
       dailyRate: formatAmountInput(item?.dailyRate),
       ...rates.initialValues,
+      ...usage.initialValues,
       deposit: formatAmountInput(item?.deposit || null),
       status: item?.status ?? 'available',
       attrs: attributes.initialTexts,
@@ -67,6 +71,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       dailyRate: { type: 'amount', label: t('items.dailyRate') },
       deposit: { type: 'amount', label: t('items.deposit'), isOptional: true },
       ...rates.specs,
+      ...usage.specs,
       status: {
         type: 'choice',
         label: t('common.status'),
@@ -99,6 +104,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       ...values,
       dailyRate: parseAmount(values.dailyRate),
       ...rates.parseValues(values),
+      ...usage.parseValues(values),
       deposit: parseAmount(values.deposit) ?? 0,
       attrs: attributes.parseEdits(values.attrs),
       stockQuantity: parseNumber(values.stockQuantity) ?? 1,
@@ -125,10 +131,11 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
     sections: [
       { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'taxRateId', 'status') },
       { title: t('items.rates'), fields: pickFields('weeklyRate', 'monthlyRate', 'flatRate') },
+      { title: t('handovers.usage.title'), fields: pickFields('dailyAllowance', 'usagePrice') },
       { title: t('items.details'), fields: pickFields('attrs', 'description', 'imageKeys') },
       { title: t('items.stock'), fields: pickFields('stockQuantity', 'bufferDays', 'code') },
     ].filter(({ fields }) => fields.length > 0),
-    ratesAction: rates.revealAction,
+    priceActions: compact([rates.revealAction, usage.revealAction]),
     stockAction: hasStockSection
       ? null
       : {

@@ -1,4 +1,4 @@
-import { ENDPOINTS } from '@rentlark/contract'
+import { ENDPOINTS, getTermsText } from '@rentlark/contract'
 import { useEffect } from 'react'
 import { useApi, useAppForm, useBusiness, useNavigation, useTranslation, type FormModel } from '../..'
 import type { OnboardingModel } from './use-onboarding'
@@ -10,7 +10,7 @@ export interface TermsForm extends FormModel {
 /** As the last step, accepts the terms and submits onboarding. Afterwards, accepts a newer version of the terms. */
 export const useTermsForm = ({ client, stepper }: OnboardingModel): TermsForm => {
   const { t } = useTranslation()
-  const { name: businessName, terms, termsVersion } = useBusiness().business
+  const { name, terms, termsVersion } = useBusiness().business
   const { updateQuery } = useNavigation()
   const api = useApi()
   const isLastStep = stepper !== null
@@ -34,5 +34,5 @@ export const useTermsForm = ({ client, stepper }: OnboardingModel): TermsForm =>
   const { resetField } = form.methods
   useEffect(() => resetField('isAccepted'), [resetField, termsVersion])
 
-  return { ...form, termsText: terms || t('onboarding.defaultTerms', { businessName }) }
+  return { ...form, termsText: getTermsText(t, { name, terms }) }
 }
