@@ -10,6 +10,7 @@ test('an extension and a toll are billed as the difference, which the deposit se
   const page = await openPage(manager, { name: 'booking', bookingId })
   const dialog = page.getByRole('dialog')
   const deposit = page.getByRole('region', { name: 'Deposit' })
+  const bookingLink = page.getByRole('region', { name: /^Invoice INV/ }).getByRole('link', { name: /^#\d+$/ })
   const expectRows = async (...names: (string | RegExp)[]) => {
     for (const name of names) {
       await expect(page.getByRole('row', { name })).toBeVisible()
@@ -27,7 +28,7 @@ test('an extension and a toll are billed as the difference, which the deposit se
   await submitAmount('Record payment', '360.00')
   await expectRows(/1 week \+ 2 days.* \$300\.00$/, 'VAT 20% $60.00', 'Total $360.00', 'Balance $0.00')
 
-  await page.getByRole('link', { name: /^#\d+$/ }).click()
+  await bookingLink.click()
   await page.getByRole('link', { name: 'Edit', exact: true }).click()
   await fillDate(page, 'End', '2131-03-13')
   await page.getByRole('button', { name: 'Save', exact: true }).click()
@@ -43,7 +44,7 @@ test('an extension and a toll are billed as the difference, which the deposit se
   await expect(page.getByRole('heading', { name: 'Invoice INV-0002' })).toBeVisible()
   await expectRows(/less \$300\.00 already invoiced \$100\.00$/, /^Toll.* \$15\.00$/, 'VAT 20% $23.00', 'Total $138.00')
 
-  await page.getByRole('link', { name: /^#\d+$/ }).click()
+  await bookingLink.click()
   await submitAmount('Apply', '138.00')
   await expect(deposit).toContainText('$162.00 held')
   await submitAmount('Refund', '162.00')

@@ -27,8 +27,10 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const handoverLists = useBookingHandover(booking)
   const charges = useBookingCharges(booking)
   const isNarrow = useIsNarrow('md')
-  const reports = (
+  const records = (
     <>
+      <RelatedList list={invoices} />
+      <RelatedList list={deposit} />
       <RelatedList list={incidents} />
       <RelatedList list={inspections} />
       <HistorySection recordId={booking.id} />
@@ -51,9 +53,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
           <AmountList rows={price.schedule.rows} />
         </Section>
       )}
-      <RelatedList list={invoices} />
-      <RelatedList list={deposit} />
-      {isNarrow && reports}
+      {isNarrow && records}
       {cancelAction && <ActionButton action={cancelAction} fullWidth />}
     </>
   )
@@ -77,7 +77,7 @@ const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
         <Section title={contact.title} actions={contact.actions}>
           <DetailList rows={contact.rows} />
         </Section>
-        {!isNarrow && reports}
+        {!isNarrow && records}
       </Columns>
     </Page>
   )

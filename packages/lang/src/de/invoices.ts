@@ -20,6 +20,7 @@ export const invoices = {
   wasDueOn: 'Überfällig: war am {{date}} fällig',
   notIssued: 'Noch offen',
   balanceDueOn: '{{amount}} fällig am {{date}}',
+  refundDueAmount: '{{amount}} zu erstatten',
   seller: 'Von',
   buyer: 'Rechnung an',
   rentalPeriod: 'Mietzeitraum',

@@ -20,6 +20,7 @@ export const invoices = {
   wasDueOn: 'Overdue: was due {{date}}',
   notIssued: 'Not issued yet',
   balanceDueOn: '{{amount}} due {{date}}',
+  refundDueAmount: '{{amount}} to be refunded',
   seller: 'From',
   buyer: 'Billed to',
   rentalPeriod: 'Rental period',

@@ -46,6 +46,9 @@ export const useInvoicePresenter = (): InvoicePresenter => {
         date: formatDate(dueDate),
       })
     }
+    if (status === 'paid' && balance < 0) {
+      return t('invoices.refundDueAmount', { amount: formatAmount(-balance) })
+    }
     return issueDate
       ? t('invoices.issuedOn', { date: formatDate(issueDate) })
       : t('invoices.forBooking', { bookingNumber })
