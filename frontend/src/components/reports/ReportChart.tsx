@@ -43,6 +43,8 @@ export const ReportChart = ({ chart: { layout, unit, seriesLabels }, rows }: Rep
   } as const
   const valueAxis = {
     ...AXIS_STYLE,
+    // Without a value, the chart would centre its axis on 0.
+    max: rows.some(({ points }) => points.some(({ value }) => value !== 0)) ? undefined : 100,
     tickNumber: isNarrow && isHorizontal ? 2 : 4,
     valueFormatter: (value: number) =>
       unit === 'amount' ? tickFormat.format(value / 10 ** getCurrencyDigits(currency)) : formatValue(value),
@@ -61,7 +63,7 @@ export const ReportChart = ({ chart: { layout, unit, seriesLabels }, rows }: Rep
       xAxis={[isHorizontal ? valueAxis : bandAxis]}
       yAxis={[isHorizontal ? { ...bandAxis, width: isNarrow ? 116 : 164 } : { ...valueAxis, width: 'auto' }]}
       grid={{ horizontal: !isHorizontal, vertical: isHorizontal }}
-      margin={{ top: 8, right: 28, bottom: 0, left: 0 }}
+      margin={{ top: 8, right: isHorizontal ? 40 : 28, bottom: 0, left: 0 }}
       borderRadius={3}
       hideLegend={seriesLabels.length === 1}
       disableKeyboardNavigation

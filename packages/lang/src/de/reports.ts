@@ -126,7 +126,7 @@ export const reports = {
     emptyHint: 'Legen Sie ein Mietobjekt an, um seinen Umsatz zu sehen.',
     idleOnly: 'Nur ungenutzte Objekte',
     outOf: 'von {{days}}',
-    usage: '{{rented}} von {{available}} Tagen vermietet ({{percent}})',
+    usage: 'Miettage: {{rented}} von {{available}} ({{percent}})',
   },
   rentals: {
     title: 'Miettage',

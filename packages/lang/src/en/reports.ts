@@ -121,7 +121,7 @@ export const reports = {
     emptyHint: 'Add an item to see what it earns.',
     idleOnly: 'Idle items only',
     outOf: 'of {{days}}',
-    usage: '{{rented}} of {{available}} days out ({{percent}})',
+    usage: 'Days out: {{rented}} of {{available}} ({{percent}})',
   },
   rentals: {
     title: 'Days out',
