@@ -159,6 +159,8 @@ export const useHandoverFlow = (kind: HandoverKind, state: HandoverState): Hando
     notices: compact([...obstacleNotices, uploadNotice?.tone === 'danger' && uploadNotice]),
     statusAction: statusAction && {
       ...statusAction,
+      // Plain Complete announces the late charge, which the return flow has already shown.
+      confirmation: kind === 'pickup' ? statusAction.confirmation : undefined,
       variant: 'primary',
       disabledReason: isOffline ? t(`handovers.${kind === 'pickup' ? 'start' : 'complete'}.offline`) : null,
     },
