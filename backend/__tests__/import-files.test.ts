@@ -51,6 +51,7 @@ describe('CSV files', () => {
         .replace(/^(?=.)/gm, ';')
         .replaceAll('\n', ';;\n'),
     ],
+    ['rulings', SAMPLE.replaceAll('\n', '\n----;----;====\n')],
     ['a repeated header', SAMPLE.replace('Rüttel', 'Name;Category;Daily rate\nRüttel')],
     ['synonyms in another case', SAMPLE.replace(/.*/, 'PRODUCT_NAME;product group;Price per day (EUR)')],
     ['German headers', SAMPLE.replace(/.*/, 'Bezeichnung;Warengruppe;Tagespreis in €')],
@@ -78,6 +79,10 @@ describe('CSV files', () => {
     await expect(readContent('clients', 'Name,Phone\nAnna,"555\nBen,556')).rejects.toMatchObject({
       details: { issues: [{ row: 2, column: 'B', reason: 'unclosed_quote' }] },
     })
+  })
+
+  test('refuses the error of a formula as text', async () => {
+    expect(await readIssues('clients', 'Name\n#REF!')).toEqual([[2, 'A', 'invalid']])
   })
 
   test('removes the formula guard and keeps other apostrophes', async () => {
@@ -121,6 +126,7 @@ describe('amounts', () => {
     ['EUR', ['1,200', '1,000,000'], [120_000, 100_000_000]],
     ['EUR', ['1 234,5', '12,– €', 'EUR 7', '8 Euro', "1'000"], [123_450, 1200, 700, 800, 100_000]],
     ['USD', ['$ 12.50', 'US$3', '4 usd'], [1250, 300, 400]],
+    ['USD', ['4.950E+01', '1,18050e3'], [4950, 118_050]],
     ['JPY', ['¥5,000', '１２００'], [5000, 1200]],
     ['BHD', ['1.250', '0.125'], [1250, 125]],
   ])('reads %s %j', async (currency, cells, expectedAmounts) => {
@@ -129,7 +135,7 @@ describe('amounts', () => {
     )
   })
 
-  test.each(['-5', '(5)', '1.2345', '5k', '12 USD', '1e3', '10-20', '1.2.3'])('refuses %s', async (cell) => {
+  test.each(['-5', '(5)', '1.2345', '5k', '12 USD', '1.23E+11', '10-20', '1.2.3'])('refuses %s', async (cell) => {
     expect(await readIssues('items', buildFile([cell]))).toEqual([[2, 'C', 'invalid_number']])
   })
 

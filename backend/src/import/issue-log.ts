@@ -47,7 +47,8 @@ export class IssueLog {
   validateRow<Schema extends z.ZodType>(row: SheetRow, schema: Schema, input: unknown): z.output<Schema> | null {
     const { data = null, issues = [] } = validateInput(schema, input)
     for (const issue of issues) {
-      this.add(row, { ...issue, path: issue.path.startsWith('data.') ? 'data' : issue.path })
+      const message = issue.code === 'required' ? `${issue.path} is required` : issue.message
+      this.add(row, { ...issue, message, path: issue.path.startsWith('data.') ? 'data' : issue.path })
     }
     return data
   }

@@ -14,11 +14,7 @@ export interface ImportPlan extends ImportResult {
 }
 
 /** Validates the rows of `table`, adds their issues to it, and matches them to records. Writes and locks nothing. */
-export type Planner = (
-  context: BusinessContext,
-  table: ImportTable,
-  reportProgress: ReportProgress,
-) => Promise<ImportPlan>
+export type Planner = (context: BusinessContext, table: ImportTable) => Promise<ImportPlan>
 
 export const processBatches = async <Element>(
   elements: readonly Element[],

@@ -24,7 +24,7 @@ const IMPORTERS: Record<ImportResource, { planImport: Planner; tables: PgTable[]
 }
 
 /** The part of the whole import at which each stage starts and ends. */
-const STAGE_RANGES = { reading: [0, 0.1], checking: [0.1, 0.3], saving: [0.3, 0.9] } as const
+const STAGE_RANGES = { reading: [0, 0.1], checking: [0.1, 0.15], saving: [0.15, 0.85] } as const
 const MIN_ANALYZED_RECORD_COUNT = 2000
 
 /** `context` has no transaction, so that every replica sees the progress at once. */
@@ -45,7 +45,7 @@ export const checkImport = async (context: BusinessContext, source: ImportSource
   if (table.hasColumnIssue) {
     return buildPreview(table, { createdCount: 0, updatedCount: 0 })
   }
-  const plan = await IMPORTERS[source.resource].planImport(context, table, async () => undefined)
+  const plan = await IMPORTERS[source.resource].planImport(context, table)
   await plan.check?.()
   return buildPreview(table, plan)
 }
@@ -78,7 +78,8 @@ export const runImport = async (
   const importRows = async (transaction: MemberContext): Promise<string> => {
     // A second import waits, and then matches the records that the first one created.
     await transaction.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`import:${business.id}`}, 0))`)
-    const plan = await planImport(transaction, table, createProgressReporter(context, 'checking'))
+    await createProgressReporter(context, 'checking')(0)
+    const plan = await planImport(transaction, table)
     const result = await savePlan(table, plan, createProgressReporter(context, 'saving'))
     const facts = Object.entries({ resource: source.resource, ...result })
     await recordAuditEvent(transaction, {

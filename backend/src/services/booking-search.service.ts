@@ -20,7 +20,10 @@ interface SearchSources {
 export const getIdentifierKey = ({ business }: BusinessContext): string | null =>
   ADDONS[business.industryAddon].identifierKey
 
-/** The value of `bookings.searchText`. A renamed item is found by its name on the booking and by its current name. */
+/**
+ * The value of `bookings.searchText`. A renamed item is found by its name on the booking and by its current name.
+ * The limit forces one index lookup per line, where a join could scan all items for each booking.
+ */
 export const buildBookingSearchText = ({
   number,
   reference = sql`null`,
@@ -46,7 +49,7 @@ export const buildBookingSearchText = ({
         ),
         chr(31) order by line.position
       )
-      from ${lines} as line join ${items} on ${items.id} = line.item_id
+      from ${lines} as line, lateral (select * from ${items} where ${items.id} = line.item_id limit 1) as ${items}
     )
   ))`
 

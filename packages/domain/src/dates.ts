@@ -18,19 +18,22 @@ export const DAY_MS = 86_400_000
 /** Returns the start of `date` in the host's time zone, for date arithmetic and date pickers. */
 export const parseIsoDate = (date: IsoDate): Date => parseISO(date)
 
+/** `parseIsoDate` without validation, which takes a third of the time of pricing a booking. */
+const parseValidDate = (date: IsoDate): Date => new Date(`${date}T00:00:00`)
+
 /** Returns the calendar date of `date` in the host's time zone. */
 export const formatIsoDate = (date: Date): IsoDate => formatISO(date, { representation: 'date' })
 
 /** Returns `end - start` in calendar days. */
 export const countDays = (start: IsoDate, end: IsoDate): number =>
-  differenceInCalendarDays(parseIsoDate(end), parseIsoDate(start))
+  differenceInCalendarDays(parseValidDate(end), parseValidDate(start))
 
 export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
-  formatIsoDate(addDateDays(parseIsoDate(date), dayCount))
+  formatIsoDate(addDateDays(parseValidDate(date), dayCount))
 
 /** A day that the target month lacks becomes that month's last day. */
 export const addMonths = (date: IsoDate, monthCount: number): IsoDate =>
-  formatIsoDate(addDateMonths(parseIsoDate(date), monthCount))
+  formatIsoDate(addDateMonths(parseValidDate(date), monthCount))
 
 export const getEarlierDate = (first: IsoDate, second: IsoDate): IsoDate => (first < second ? first : second)
 

@@ -22,7 +22,7 @@ export interface Catalogue extends Pick<ServiceResolver, 'resolveServices'> {
   pricingRules: PricingRules
   findClient: (entry: BookingEntry) => NamedRecord | undefined
   findItem: (line: Entry<LineInput>) => SourceItem | undefined
-  /** Stores the archived records and the services that exported bookings need. */
+  /** Stores the archived records and the services that exported bookings have added since the last call. */
   saveAddedRecords: () => Promise<void>
 }
 
@@ -112,14 +112,14 @@ export const loadCatalogue = async (context: BusinessContext, issues: IssueLog):
       await insertRows(
         db,
         memberships,
-        [...clientFinder.restoredRecords.values()].map((client) => ({ ...client, ...clientFields })),
+        clientFinder.unsavedRecords.splice(0).map((client) => ({ ...client, ...clientFields })),
       )
       await insertRows(
         db,
         items,
-        [...itemFinder.restoredRecords.values()].map((item) => ({ ...item, businessId, code: item.key })),
+        itemFinder.unsavedRecords.splice(0).map((item) => ({ ...item, businessId, code: item.key })),
       )
-      await insertRows(db, serviceOptions, newServices)
+      await insertRows(db, serviceOptions, newServices.splice(0))
     },
   }
 }

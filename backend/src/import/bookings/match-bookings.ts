@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { eq, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../../context'
 import { matchScope } from '../../db/conditions'
 import { bookingItems, bookings } from '../../models/bookings.model'
@@ -30,6 +30,7 @@ const loadCandidates = async (context: BusinessContext, identities: BookingIdent
   const references = identities.flatMap((identity) => identity.reference ?? [])
   const unreferenced = identities.filter((identity) => !identity.reference)
   const termsKeys = new Set(unreferenced.map(getTermsKey))
+  const scope = matchScope(context, bookings)
   const candidates = new Map<string, StoredIdentity>()
 
   const addCandidates = async (
@@ -41,22 +42,26 @@ const loadCandidates = async (context: BusinessContext, identities: BookingIdent
       const rows = await context.db
         .select({ id, number, reference, clientId, start, end, itemIds })
         .from(bookings)
-        .where(and(matchScope(context, bookings), matchValues(sql`${sql.param(batch)}`)))
+        .where(matchValues(sql`${sql.param(batch)}`))
       rows.filter(isKept).forEach((row) => candidates.set(row.id, row))
     }
   }
 
+  // One lookup per reference uses the unique index, whatever the statistics say.
   await addCandidates(
     references,
-    (batch) => sql`${reference} is not null and lower(${reference}) = any(lower(${batch}::text[]::text)::text[])`,
+    (batch) => sql`${id} = any(array(
+      select (select ${id} from ${bookings} where ${scope} and lower(${reference}) = lower(file_reference))
+      from unnest(${batch}::text[]) as file_reference
+    ))`,
   )
   await addCandidates(
     references.flatMap((text) => parseOwnReference(text) ?? []),
-    (batch) => sql`${number} = any(${batch}::integer[])`,
+    (batch) => sql`${scope} and ${number} = any(${batch}::integer[])`,
   )
   await addCandidates(
     unreferenced.map((identity) => identity.start),
-    (batch) => sql`${start} = any(${batch}::date[])`,
+    (batch) => sql`${scope} and ${start} = any(${batch}::date[])`,
     (row) => termsKeys.has(getTermsKey(row)),
   )
   return [...candidates.values()]

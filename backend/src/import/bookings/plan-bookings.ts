@@ -1,17 +1,21 @@
+import { setImmediate } from 'node:timers/promises'
 import type { BatchConflict } from '@rentlark/domain'
 import { bookings } from '../../models/bookings.model'
 import { compareFields } from '../../services/audit.service'
 import type { BookingRecord } from '../../services/bookings.service'
 import { findBatchConflicts, reserveItemsInBatch } from '../../services/reservation-batches.service'
 import { lockRows } from '../bulk-writes'
+import { splitIntoBatches } from '../collections'
 import type { IssueLog } from '../issue-log'
 import { reportDuplicates, type Entry } from '../matching'
-import { processBatches, type Planner } from '../plan'
+import type { Planner } from '../plan'
 import { listBookingEntries, type BookingEntry } from './booking-rows'
 import { buildBooking, type ResolvedEntry } from './build-booking'
 import { loadCatalogue, type Catalogue } from './catalogue'
 import { matchBookings } from './match-bookings'
 import { insertBookings, loadStoredBookings, updateBookings, type BookingChange } from './write-bookings'
+
+const BOOKINGS_PER_YIELD = 50
 
 /** Returns no entry if its client or one of its items is not found. */
 const resolveEntry = (
@@ -76,7 +80,7 @@ const reportConflicts = (
   }
 }
 
-export const planBookings: Planner = async (context, table, reportProgress) => {
+export const planBookings: Planner = async (context, table) => {
   const { issues } = table
   const catalogue = await loadCatalogue(context, issues)
   const entries = listBookingEntries(table).flatMap((entry) => resolveEntry(entry, catalogue, issues))
@@ -85,12 +89,19 @@ export const planBookings: Planner = async (context, table, reportProgress) => {
   const newBookings: BookingRecord[] = []
   const bookingChanges: BookingChange[] = []
   const entriesByBookingId = new Map<string, ResolvedEntry>()
-  await processBatches(entries, reportProgress, async (batch) => {
+
+  /** Prices the bookings of `batch`, and returns the new ones. */
+  const buildBatch = async (batch: Entry<ResolvedEntry>[]): Promise<BookingRecord[]> => {
     const storedBookings = await loadStoredBookings(
       context,
       batch.flatMap((entry) => matches.get(entry)?.id ?? []),
     )
-    for (const entry of batch) {
+    const startIndex = newBookings.length
+    for (const [index, entry] of batch.entries()) {
+      // Lets the write of the previous batch send its next statement.
+      if (index % BOOKINGS_PER_YIELD === 0) {
+        await setImmediate()
+      }
       const current = storedBookings.get(matches.get(entry)?.id)
       const booking = buildBooking(context, catalogue, issues, entry.input, current)
       if (!booking) {
@@ -104,34 +115,45 @@ export const planBookings: Planner = async (context, table, reportProgress) => {
         bookingChanges.push({ current, booking, changes })
       }
     }
-  })
+    return newBookings.slice(startIndex)
+  }
 
   // Changed bookings come first, so that a new one can take the days that a change frees.
-  const savedBookings = [...bookingChanges.map(({ booking }) => booking), ...newBookings]
+  const listSavedBookings = (): BookingRecord[] => [...bookingChanges.map(({ booking }) => booking), ...newBookings]
+  const batches = splitIntoBatches(entries)
   return {
-    createdCount: newBookings.length,
+    createdCount: entries.length - matches.size,
     updatedCount: matches.size,
-    check: async () => reportConflicts(await findBatchConflicts(context, savedBookings), entriesByBookingId, issues),
-    save: async (reportSaving) => {
-      const newShare = newBookings.length / savedBookings.length
-      await catalogue.saveAddedRecords()
-      await processBatches(
-        newBookings,
-        (fraction) => reportSaving(fraction * newShare),
-        (batch) => insertBookings(context, batch),
-      )
+    check: async () => {
+      for (const batch of batches) {
+        await buildBatch(batch)
+      }
+      reportConflicts(await findBatchConflicts(context, listSavedBookings()), entriesByBookingId, issues)
+    },
+    save: async (reportProgress) => {
+      let unwrittenBookings: BookingRecord[] = []
+      // PostgreSQL writes one batch while this process prices the next. Both must end before a rollback.
+      for (const [index, batch] of [...batches, []].entries()) {
+        await catalogue.saveAddedRecords()
+        const writing = insertBookings(context, unwrittenBookings)
+        const building = batch.some((entry) => matches.has(entry))
+          ? writing.then(() => buildBatch(batch))
+          : buildBatch(batch)
+        await Promise.allSettled([writing, building])
+        await writing
+        unwrittenBookings = await building
+        await reportProgress((index + 1) / (batches.length + 1))
+      }
       // Steps that lock rows come last, so that other requests wait briefly.
       await lockRows(
         context.db,
         bookings,
         bookingChanges.map(({ booking }) => booking.id),
       )
-      await processBatches(
-        bookingChanges,
-        (fraction) => reportSaving(newShare + fraction * (1 - newShare)),
-        (batch) => updateBookings(context, batch),
-      )
-      reportConflicts(await reserveItemsInBatch(context, savedBookings), entriesByBookingId, issues)
+      for (const batch of splitIntoBatches(bookingChanges)) {
+        await updateBookings(context, batch)
+      }
+      reportConflicts(await reserveItemsInBatch(context, listSavedBookings()), entriesByBookingId, issues)
     },
   }
 }

@@ -23,7 +23,7 @@ export interface RecordFinder<Stored> {
   listCandidates: (reference: RecordReference) => Stored[]
   /** Returns the record that was exported as archived, and creates it if the business lacks it. */
   restoreRecord: (exportedId: string, createRecord: (id: string) => Stored) => Stored
-  restoredRecords: Map<string, Stored>
+  unsavedRecords: Stored[]
 }
 
 /** Returns those of several `candidates` that pass `isPreferred`, or all if none does. */
@@ -41,9 +41,10 @@ export const createRecordFinder = <Stored extends NamedRecord>(
   const recordsByAlias = groupByKey(listedRecords, ({ alias }) => getMatchKey(alias))
   const keylessRecordsByName = groupByKey(listedRecords, ({ key, name }) => (key ? undefined : getMatchKey(name)))
   const restoredRecords = new Map<string, Stored>()
+  const unsavedRecords: Stored[] = []
 
   return {
-    restoredRecords,
+    unsavedRecords,
     listCandidates: (reference) => {
       const text = getMatchKey(reference.text) ?? ''
       const key = getMatchKey(reference.key)
@@ -69,6 +70,7 @@ export const createRecordFinder = <Stored extends NamedRecord>(
       if (!record) {
         record = createRecord(allocateId(exportedId))
         restoredRecords.set(exportedId, record)
+        unsavedRecords.push(record)
       }
       return record
     },

@@ -9,7 +9,12 @@ import { createAmountReader, createDecimalReader, createIntegerReader } from './
 const FUTURE_YEAR_COUNT = 50
 const PLACEHOLDER = /^(?:\p{Sc}? *[-–—]+ *\p{Sc}?|n\/?a|null)$/iu
 
-const TEXT_READER: CellReader = { parseCell: String, failure: { code: 'invalid', message: 'value must be text' } }
+const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|BEZUG|WERT|ZAHL)!)$/
+
+const TEXT_READER: CellReader = {
+  parseCell: (cell) => (FORMULA_ERROR.test(String(cell)) ? null : String(cell)),
+  failure: { code: 'invalid', message: 'value is the error of a spreadsheet formula' },
+}
 
 const JSON_READER: CellReader = {
   parseCell: (cell) => parseJsonText(String(cell)),

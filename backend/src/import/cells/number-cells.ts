@@ -1,6 +1,7 @@
 import type { ColumnFormat } from '@rentlark/contract'
 import { getCurrencyDigits, parseDecimal, parseScaledInteger } from '@rentlark/domain'
 import { LANGUAGES } from '@rentlark/lang'
+import type { Cell } from '../files/sheet'
 import { normalizeName } from '../vocabulary'
 import type { CellReader } from './cell-reader'
 
@@ -9,6 +10,12 @@ const COUNT_UNITS = ['km', 'mi', 'miles', 'h', 'x', 'pcs', 'stk', 'stuck']
 const NUMBER_PARTS =
   /^((?:[\p{L}\p{Sc}\s+]|(?<=\p{L})\.)*)([\d.,](?:[\d.,'’\s]*[\d.,])?)((?:[\p{L}\p{Sc}\s]|(?<=\p{L})\.)*)$/u
 const MAX_NUMBER_LENGTH = 60
+
+/** Returns the number of text such as "4.950E+01". In "1.23E+11", a spreadsheet has dropped digits, so it stays text. */
+const expandExponent = (cell: Cell): Cell => {
+  const [text, fraction = '', exponent] = /^\d[.,](\d+)e([+-]?\d+)$/i.exec(String(cell)) ?? []
+  return text && Number(exponent) <= fraction.length ? Number(text.replace(',', '.')) : cell
+}
 
 /** Returns a locale that has the decimal separator of `format`. */
 const getLocale = (format: ColumnFormat | undefined): string => (format === 'decimal_comma' ? 'de' : 'en')
@@ -49,7 +56,8 @@ const createReader = (
   }
 
   return {
-    parseCell: (cell, format) => {
+    parseCell: (rawCell, format) => {
+      const cell = expandExponent(rawCell)
       const [text, locale] =
         typeof cell === 'number' ? [String(cell), getLocale('decimal_point')] : [removeUnits(cell), getLocale(format)]
       return digitCount === null ? parseDecimal(text, locale) : parseScaledInteger(text, digitCount, locale)

@@ -5,6 +5,7 @@ import { removeFormulaGuard } from '../../export/formula-guard'
 /** The count of filled rows in which the header is searched. */
 export const HEADER_SEARCH_ROW_COUNT = 30
 const MAX_COLUMN_COUNT = 256
+const RULING = /^[-=_*`~]*$/
 const LETTER_COUNT = 26
 const LETTER_OFFSET = 'A'.charCodeAt(0)
 
@@ -73,9 +74,9 @@ export const assertRowLimit = (dataRowCount: number): void => {
   }
 }
 
-/** Adds a row unless it is empty. */
+/** Adds a row unless it is empty or only a ruling. */
 export const appendRow = (rows: SheetRow[], number: number, cells: SheetRow['cells']): void => {
-  if (cells.some((cell) => cell !== undefined)) {
+  if (cells.some((cell = '') => !RULING.test(String(cell)))) {
     rows.push({ number, cells: cells.length > MAX_COLUMN_COUNT ? cells.slice(0, MAX_COLUMN_COUNT) : cells })
     assertRowLimit(rows.length - HEADER_SEARCH_ROW_COUNT)
   }

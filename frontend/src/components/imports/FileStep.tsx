@@ -50,9 +50,9 @@ export const FileStep = ({ wizard: { resource, pendingFileName, checkFile } }: {
           minHeight: { xs: 260, md: 400 },
           p: 3,
           textAlign: 'center',
-          border: '2px dashed',
+          border: '1px dashed',
           borderRadius: 1,
-          borderColor: isDragging ? 'secondary.main' : 'divider',
+          borderColor: isDragging ? 'secondary.main' : 'outline',
           bgcolor: isDragging ? 'background.variant' : 'background.paper',
         }}
       >

@@ -7,7 +7,8 @@ import { ListPage } from '@/components'
 const Items = (): ReactNode => {
   const list = useItemList()
   const labelAction = useLabelSheetAction(list)
-  return <ListPage list={list} {...useListTransfer('items', list)} menuActions={compact([labelAction])} />
+  const { menuActions, emptyAction } = useListTransfer('items', list)
+  return <ListPage list={list} emptyAction={emptyAction} menuActions={compact([...menuActions, labelAction])} />
 }
 
 export default Items

@@ -53,15 +53,19 @@ export const createMixPrice = (parts: RatePart[]): UnitPrice => {
 }
 
 export const createPriceLine = (
-  identity: LineIdentity,
+  { sourceKey, kind, label }: LineIdentity,
   { itemId = null, qty = 1, taxRate, taxName }: LineSource,
-  price: UnitPrice,
+  { unitAmount, dayCount, basis }: UnitPrice,
 ): BookingPriceLine => ({
-  ...identity,
-  ...price,
+  sourceKey,
+  kind,
+  label,
+  unitAmount,
+  dayCount,
+  basis,
   itemId,
   qty,
-  amount: price.unitAmount * qty * (price.dayCount ?? 1),
+  amount: unitAmount * qty * (dayCount ?? 1),
   taxRate,
   taxName,
   period: null,
