@@ -1,42 +1,16 @@
 import { beforeEach, describe, expect, test } from '@jest/globals'
 import type { ApiError } from '@rentlark/contract'
-import {
-  createBooking,
-  createItem,
-  createTestBusiness,
-  type TestBusiness,
-  type TestMember,
-} from '@rentlark/dev/testing'
+import { createBooking, createItem, type TestMember } from '@rentlark/dev/testing'
+import { CONFLICT, setUpMayCalendar, toDate, toRange } from './support/may-calendar'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
-const CONFLICT = { status: 409, code: 'booking_conflict' }
+const { business, setToday, confirmDays, listQuantities } = setUpMayCalendar(server)
 
-let business: TestBusiness
 let manager: TestMember
 let itemId: string
 
-const toDate = (dayOfMay: number) => `2031-05-${String(dayOfMay).padStart(2, '0')}`
-const toRange = (startDay: number, endDay: number) => ({ start: toDate(startDay), end: toDate(endDay) })
-const setToday = (dayOfMay: number) => server.clock.setTime(`${toDate(dayOfMay)}T12:00:00Z`)
-
-const confirmDays = async (startDay: number, endDay: number, qty = 1) => {
-  const { id } = await createBooking(business, {
-    ...toRange(startDay, endDay),
-    items: [{ itemId, qty }],
-    confirm: true,
-  })
-  return { bookingId: id }
-}
-
-const listQuantities = async (startDay: number, endDay: number) => {
-  const { data } = await manager.listAvailability({ query: { ...toRange(startDay, endDay), itemId } })
-  return data[0]?.days.map(({ availableQuantity }) => availableQuantity)
-}
-
-beforeEach(async () => {
-  setToday(1)
-  business = await createTestBusiness(server)
+beforeEach(() => {
   manager = business.manager
   itemId = business.item.id
 })

@@ -12,6 +12,7 @@ import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
 import { seedPickup, seedSettledReturn } from './seed-handovers'
 import { seedIntegrations } from './seed-integrations'
+import { seedOrders } from './seed-orders'
 import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
 import { seedLongRental, seedPricingRules } from './seed-pricing'
 import { seedReports } from './seed-reports'
@@ -39,6 +40,7 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   setDayOffset(seeder, -2)
   await seedPickup(seeder, catalogue, activeBooking)
   await seedReports(seeder, catalogue, clients.regular, activeBooking)
+  await seedOrders(seeder, catalogue, activeBooking)
   await seedNewClients(seeder)
   await seedIntegrations(seeder)
   await seedItemRequirements(seeder, catalogue)

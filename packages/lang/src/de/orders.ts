@@ -14,8 +14,7 @@ export const orders = {
   times: { add: 'Uhrzeiten angeben', pickup: 'Abholzeit', return: 'Rückgabezeit' },
   duplicate: {
     action: 'Buchung duplizieren',
-    title: 'Aus Buchung #{{number}} übernommen',
-    hint: 'Prüfen Sie den Zeitraum. Es gelten die aktuellen Preise.',
+    hint: 'Aus Buchung #{{number}} übernommen. Prüfen Sie den Zeitraum. Es gelten die aktuellen Preise.',
     omitted: 'Nicht übernommen, weil nicht mehr im Angebot: {{names}}.',
   },
   swap: {

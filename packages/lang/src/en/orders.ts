@@ -11,8 +11,7 @@ export const orders = {
   times: { add: 'Add times', pickup: 'Pickup time', return: 'Return time' },
   duplicate: {
     action: 'Duplicate booking',
-    title: 'Copied from booking #{{number}}',
-    hint: 'Check the dates. Current rates apply.',
+    hint: 'Copied from booking #{{number}}. Check the dates. Current rates apply.',
     omitted: 'Left out, because no longer offered: {{names}}.',
   },
   swap: {

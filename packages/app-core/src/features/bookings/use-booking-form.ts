@@ -106,6 +106,7 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   const { template, notice: templateNotice } = useBookingTemplate()
   const presetValues = usePresetValues(template)
   const source = booking ?? template
+  const templateHint = template ? t('orders.duplicate.hint', { number: template.number }) : undefined
   const [isCreated, setIsCreated] = useState(false)
   const canConfirm = isManager && !booking
   const isClosed = booking !== null && isBookingClosed(booking)
@@ -115,7 +116,7 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
 
   const form = useAppForm({
     title: booking ? t('bookings.form.editTitle', { number: booking.number }) : t(`bookings.add.${membership.role}`),
-    description: isManager ? undefined : t('bookings.form.requestHint', { businessName }),
+    description: isManager ? templateHint : t('bookings.form.requestHint', { businessName }),
     submitLabel: booking ? undefined : t(`bookings.form.${isManager ? 'saveAndConfirm' : 'sendRequest'}`),
     schema: bookingCreationSchema,
     initialValues,

@@ -1,10 +1,10 @@
 import type { Booking } from '@rentlark/contract'
 import { addDays, countDays, getLaterDate, isBookingClosed } from '@rentlark/domain'
-import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type Notice } from '../..'
+import { useApiQuery, useBusiness, useNavigation, useTranslation, type Notice } from '../..'
 
 /**
  * The booking that the route's `duplicateOf` names, as the start of a new one. It keeps its length, and begins today or
- * when the original ends. `notice` says where the values come from, or why they are missing.
+ * when the original ends. `notice` says which values are missing, and why.
  */
 export const useBookingTemplate = (): { template: Booking | null; notice: Notice | null } => {
   const { t } = useTranslation()
@@ -23,10 +23,6 @@ export const useBookingTemplate = (): { template: Booking | null; notice: Notice
   const names = data.omittedNames.join(', ')
   return {
     template: { ...data, start, end: addDays(start, countDays(data.start, data.end)), billedThrough: null },
-    notice: {
-      tone: names ? 'warning' : 'info',
-      title: t('orders.duplicate.title', { number: data.number }),
-      lines: compact([t('orders.duplicate.hint'), names && t('orders.duplicate.omitted', { names })]),
-    },
+    notice: names ? { tone: 'warning', title: t('orders.duplicate.omitted', { names }) } : null,
   }
 }
