@@ -4,6 +4,8 @@ import { DAY_MS } from '@rentlark/domain'
 import { createTestEmail, signInUser, waitUntil } from '@rentlark/dev/testing'
 import { eq, sql } from 'drizzle-orm'
 import request from 'supertest'
+import { enqueueMail } from '../src/mail/enqueue-mail'
+import type { MailMessage } from '../src/mail/message'
 import { emailCodes, sessions } from '../src/models/auth.model'
 import { takeEmailCode } from './support/email-codes'
 import { collectOutcomes } from './support/members'
@@ -81,14 +83,19 @@ test('returns 429 for the 101st code from one IP address', async () => {
   ])
 })
 
-test('sends a burst of 20 codes within 5 seconds', async () => {
-  const emails = Array.from({ length: 20 }, createTestEmail)
-  await Promise.all(emails.map((email) => requestCode(email)))
-  const startTime = performance.now()
+test('sends a burst of 20 codes ahead of a backlog of other mail, and then the whole backlog', async () => {
+  const backlogAddress = createTestEmail()
+  const unblockBacklog = server.smtpSink.blockRecipient(backlogAddress)
+  const countBacklogMail = () =>
+    server.smtpSink.messages.filter(({ recipients }) => recipients.includes(backlogAddress)).length
+  const message: MailMessage = { to: backlogAddress, language: 'en', subject: 'Invoice', paragraphs: [] }
+  await Promise.all(Array.from({ length: 60 }, () => enqueueMail(server.createContext(), message)))
 
-  await Promise.all(emails.map((email) => server.takeMail(email)))
+  const results = await Promise.all(Array.from({ length: 20 }, () => receiveCode()))
 
-  expect(performance.now() - startTime).toBeLessThan(5000)
+  expect([results.length, countBacklogMail()]).toEqual([20, 0])
+  unblockBacklog()
+  await waitUntil('the 60 messages of the backlog', () => countBacklogMail() === 60)
 })
 
 test('answers 204 while the mail server fails, and retries the mail within 15 seconds', async () => {

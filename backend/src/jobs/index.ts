@@ -20,6 +20,7 @@ export const QUEUED_JOBS: {
   deleteMediaFiles,
   sendMail,
   sendNotificationMail,
+  sendUrgentMail: sendMail,
 }
 
 /** Each run does all the work that is due at `context.now`, so a repeated run adds nothing and a missed run loses nothing. */

@@ -9,6 +9,7 @@ export interface JobPayloads {
   deleteMediaFiles: { keys: string[] }
   sendMail: MailMessage
   sendNotificationMail: { notificationId: string }
+  sendUrgentMail: MailMessage
 }
 
 export interface JobQueue {

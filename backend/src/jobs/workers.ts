@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import type PgBoss from 'pg-boss'
 import { QUEUED_JOBS, SCHEDULED_JOBS, type ScheduledJob } from '.'
 import type { Context } from '../context'
@@ -6,6 +7,8 @@ import { describeError } from '../setup/logger'
 // The first retry is after 5 to 10 seconds, and the last after about two days.
 const RETRY_OPTIONS = { retryDelay: 5, retryBackoff: true, retryLimit: 15 }
 const QUEUED_WORK_OPTIONS = { batchSize: 25, pollingIntervalSeconds: 0.5 }
+// A mail job holds its rendered attachment until one of the mailer's 5 connections is free.
+const MAX_CONCURRENT_JOB_COUNT = 5
 const QUEUED_JOB_TIMEOUT_SECONDS = 90
 const SCHEDULED_WORK_OPTIONS = { pollingIntervalSeconds: 5 }
 
@@ -37,8 +40,15 @@ export const startWorkers = async (boss: PgBoss, createContext: () => Context): 
     await boss.deleteJob(name, id)
   }
 
-  const startWorker = (name: string, options: PgBoss.WorkOptions, run: RunJob): Promise<string> =>
-    boss.work<never>(name, options, (jobs) => Promise.all(jobs.map((job) => settleJob(job, run))))
+  const startWorker = async (name: string, options: PgBoss.WorkOptions, run: RunJob): Promise<void> => {
+    const workerId = await boss.work<never>(name, options, async (jobs) => {
+      await pLimit(MAX_CONCURRENT_JOB_COUNT).map(jobs, (job) => settleJob(job, run))
+      // A full batch indicates a backlog, so the worker skips its polling interval.
+      if (jobs.length === options.batchSize) {
+        boss.notifyWorker(workerId)
+      }
+    })
+  }
 
   for (const [name, run] of Object.entries(QUEUED_JOBS)) {
     await startWorker(name, QUEUED_WORK_OPTIONS, run)

@@ -3,4 +3,4 @@ import type { MailMessage } from './message'
 
 /** Sends `message` once the caller's transaction commits, and retries while the mail server is down. */
 export const enqueueMail = ({ db, jobQueue }: Context, message: MailMessage): Promise<void> =>
-  jobQueue.enqueueJob(db, 'sendMail', message)
+  jobQueue.enqueueJob(db, message.isUrgent ? 'sendUrgentMail' : 'sendMail', message)

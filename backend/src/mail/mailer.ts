@@ -29,11 +29,12 @@ export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
     url.searchParams.set(name, url.searchParams.get(name) ?? String(value)),
   )
   const transport = nodemailer.createTransport(url.href)
+  const urgentTransport = nodemailer.createTransport(url.href)
 
   return {
     sendMail: async (message, attachment) => {
-      const { to, subject, sender } = message
-      await transport.sendMail({
+      const { to, subject, sender, isUrgent } = message
+      await (isUrgent ? urgentTransport : transport).sendMail({
         from: mailFrom,
         to: { name: '', address: to },
         replyTo: sender?.email ? { name: sender.name, address: sender.email } : undefined,
@@ -43,6 +44,9 @@ export const createMailer = ({ smtpUrl, mailFrom }: Config): Mailer => {
         attachments: attachment ? [{ filename: attachment.fileName, content: attachment.content }] : [],
       })
     },
-    close: () => transport.close(),
+    close: () => {
+      transport.close()
+      urgentTransport.close()
+    },
   }
 }

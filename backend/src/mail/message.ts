@@ -12,6 +12,8 @@ export interface MailMessage {
   footer?: string
   /** The business on whose behalf the mail is sent. Replies go to its `email`. */
   sender?: { name: string; email: string | null }
+  /** The mail uses a queue and SMTP connections of its own, so that it never waits behind other mail. */
+  isUrgent?: boolean
   /** The mail is dropped if it could not be sent by this instant. */
   expiresAt?: number
 }

@@ -45,6 +45,7 @@ export const sendEmailCode = async (
     paragraphs: [translator.t('mail.emailCode.body', { minutes: CODE_LIFETIME_MINUTES })],
     code,
     footer: translator.t('mail.emailCode.footer'),
+    isUrgent: true,
     expiresAt,
   })
 }

@@ -15,6 +15,8 @@ export interface SmtpSink {
   messages: ReceivedMail[]
   /** While true, the sink answers each message with a temporary failure. */
   setFailing: (isFailing: boolean) => void
+  /** Leaves each message to `address` unanswered, and its connection busy, until the returned function is called. */
+  blockRecipient: (address: string) => () => void
   stop: () => Promise<void>
   /** After `stop`, listens again at the same address. */
   restart: () => Promise<void>
@@ -22,6 +24,7 @@ export interface SmtpSink {
 
 export const startSmtpSink = async (): Promise<SmtpSink> => {
   const messages: ReceivedMail[] = []
+  const recipientBlocks = new Map<string, Promise<unknown>>()
   let shouldFail = false
 
   const startListening = async (port: number): Promise<SMTPServer> => {
@@ -31,6 +34,8 @@ export const startSmtpSink = async (): Promise<SmtpSink> => {
       closeTimeout: 100,
       onMailFrom: (_address, _session, respond) =>
         respond(shouldFail ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : undefined),
+      onRcptTo: ({ address }, _session, respond) =>
+        void Promise.resolve(recipientBlocks.get(address)).then(() => respond()),
       onData: (stream, { envelope }, respond) => {
         simpleParser(stream).then((mail) => {
           messages.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) })
@@ -50,6 +55,11 @@ export const startSmtpSink = async (): Promise<SmtpSink> => {
     url: `smtp://127.0.0.1:${port}`,
     messages,
     setFailing: (isFailing) => (shouldFail = isFailing),
+    blockRecipient: (address) => {
+      const block = new AbortController()
+      recipientBlocks.set(address, once(block.signal, 'abort'))
+      return () => block.abort()
+    },
     stop: () => new Promise((resolve) => currentServer.close(resolve)),
     restart: async () => {
       currentServer = await startListening(port)
