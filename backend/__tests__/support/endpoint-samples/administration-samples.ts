@@ -82,7 +82,7 @@ export const ADMINISTRATION_SAMPLES: Samples = {
     body: { itemId: await getItemId(), kind: 'maintenance', ...RENTAL_DATES },
   }),
   getItemBlock: selectRecord('blockId', 'getBlockId'),
-  updateItemBlock: selectRecord('blockId', 'getBlockId', { body: { qty: 2 } }),
+  updateItemBlock: selectRecord('blockId', 'getBlockId', { body: { kind: 'own_use', qty: 2 } }),
   deleteItemBlock: selectRecord('blockId', 'getBlockId'),
 
   listInvites: requireRecord('getInviteId'),

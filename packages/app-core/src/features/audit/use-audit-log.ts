@@ -31,7 +31,8 @@ const ACTOR_SOURCE: OptionSource = {
 export const useAuditLog = (): FilterModel & { query: PagedQueryModel<AuditEntry> } => {
   const { t, locale } = useTranslation()
   const { apiKeyId } = useNavigation().query
-  const apiKeys = useApiQuery('listApiKeys', { query: { limit: LIMITS.apiKeyCount } }).data?.data ?? []
+  const keyPage = useApiQuery('listApiKeys', { query: { limit: LIMITS.pageSize } }).data
+  const apiKeys = keyPage?.data.filter(({ scope }) => scope === 'write') ?? []
   const sortOptions = (options: Option[]): Option[] =>
     options.sort((first, second) => first.label.localeCompare(second.label, locale))
 
