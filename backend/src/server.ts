@@ -4,7 +4,7 @@ import type { Config } from './config/settings'
 import type { Context } from './context'
 import { createPool, getDatabase } from './db/database'
 import { createImportWorkers } from './import/workers'
-import { createBoss, createJobQueue } from './jobs/job-queue'
+import { createBoss, createJobQueue, type JobQueue } from './jobs/job-queue'
 import { startQueues, startWorkers } from './jobs/workers'
 import { createMailer } from './mail/mailer'
 import { createRateLimiter } from './middlewares/rate-limits'
@@ -25,6 +25,8 @@ export interface Adapters {
   cardProcessor: CardProcessor | null
   /** Serves every path outside the API. */
   webApp: RequestHandler | null
+  /** Receives the jobs in place of pg-boss. The server then runs no job, queued or scheduled. */
+  jobQueue?: JobQueue
 }
 
 export interface RunningServer {
@@ -36,7 +38,7 @@ export interface RunningServer {
 /** Applies the migrations, starts the jobs, and listens for requests. */
 export const startServer = async (
   config: Config,
-  { logger, getTime, cardProcessor, webApp }: Adapters,
+  { logger, getTime, cardProcessor, webApp, jobQueue }: Adapters,
 ): Promise<RunningServer> => {
   await prepareMediaDirectory(config.mediaDirectory)
   const mainPool = createPool(config.databaseUrl, MAIN_POOL_SIZE, logger)
@@ -51,7 +53,7 @@ export const startServer = async (
     cardProcessor,
     importWorkers,
     db: getDatabase(mainPool),
-    jobQueue: createJobQueue(boss),
+    jobQueue: jobQueue ?? createJobQueue(boss),
     rateLimiter: createRateLimiter(auxiliaryPool),
   }
   const createContext = (): Context => ({ ...dependencies, now: getTime() })
@@ -67,7 +69,9 @@ export const startServer = async (
 
   try {
     await migrateDatabase(config.databaseUrl, () => startQueues(boss))
-    await startWorkers(boss, createContext)
+    if (!jobQueue) {
+      await startWorkers(boss, createContext)
+    }
     httpServer = await startHttpServer(createApp(createContext, webApp), config)
   } catch (error) {
     await stop()

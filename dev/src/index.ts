@@ -18,6 +18,8 @@ Rentlark is running${options.lan ? ', open to everyone on this network' : ''}.
 Sign in with "Test accounts", or with any address and the code from the inbox.
 
 ${logins.join('\n')}
+
+Press Ctrl-C to stop.
 `)
   return server
 })

@@ -5,6 +5,7 @@ import { API_PREFIX, PROVIDER_CALLBACK_PATH } from '@rentlark/contract'
 import express, { Router, type ErrorRequestHandler } from 'express'
 import Provider, { type AccountClaims } from 'oidc-provider'
 import { PROVIDER_NAME, renderErrorPage, renderLoginPage, type TestLogin } from './login-page'
+import { createMemoryAdapter } from './memory-adapter'
 
 const LIFETIME_SECONDS = 3600
 const EXPIRING_MODELS = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session']
@@ -35,6 +36,7 @@ const createProvider = (
 ): Provider => {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 })
   const provider = new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: clientId,

@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os'
-import { parseSettings } from '@rentlark/backend/config/settings'
+import { parseSettings, type Config } from '@rentlark/backend/config/settings'
 import { loadCardProcessor } from '@rentlark/backend/payment/card-processor'
-import { startServer } from '@rentlark/backend/server'
+import { startServer, type Adapters } from '@rentlark/backend/server'
 import { startHttpServer } from '@rentlark/backend/setup/http-server'
 import { createLogger } from '@rentlark/backend/setup/logger'
 import { StartupError } from '@rentlark/backend/setup/startup-error'
@@ -10,10 +10,10 @@ import { Router } from 'express'
 import { startAccountProvider } from '../account-provider'
 import { startFakeCardProcessor } from '../card-processor'
 import { prepareDevDatabase } from '../database'
-import { isDatabaseEmpty, loadDemoData, TEST_LOGINS } from '../demo'
+import { TEST_LOGINS } from '../demo'
 import { createInboxRouter } from '../inbox'
 import { startSmtpSink } from '../mail-sink'
-import { createTestClock } from '../testing'
+import { prepareDemoData } from './demo-data'
 import { startDevWebApp } from './web-app'
 
 const EXPO_PORT = 8081
@@ -51,7 +51,6 @@ export const startDevServer = async (isLanAccessible: boolean): Promise<{ url: s
   const expoRedirectUris = [...expoOrigins, `exp://${address}:${EXPO_PORT}/--`].map(
     (prefix) => prefix + ROUTE_PATHS.signInCallback,
   )
-  const clock = createTestClock()
   const smtpSink = await startSmtpSink()
   const provider = await startAccountProvider({
     serverUrl: publicUrl,
@@ -61,28 +60,24 @@ export const startDevServer = async (isLanAccessible: boolean): Promise<{ url: s
   const fakeCardProcessor = await startFakeCardProcessor({ host: address })
   const webApp = await startDevWebApp(publicUrl, address)
 
-  const server = await startServer(
-    {
-      ...settings,
-      publicUrl,
-      smtpUrl: smtpSink.url,
-      provider: provider.config,
-      allowedOrigins: expoOrigins,
-      redirectUris: [...settings.redirectUris, publicUrl + ROUTE_PATHS.signInCallback, ...expoRedirectUris],
-    },
-    {
-      logger: createLogger('warn'),
-      getTime: clock.getTime,
-      cardProcessor: settings.cardProcessorModule
-        ? await loadCardProcessor(settings.cardProcessorModule)
-        : fakeCardProcessor,
-      webApp: Router().use(createInboxRouter(smtpSink), webApp.router),
-    },
-  )
-  if (await isDatabaseEmpty(server)) {
-    console.log('Loading the demo data…')
-    await loadDemoData(server, clock)
+  const config: Config = {
+    ...settings,
+    publicUrl,
+    smtpUrl: smtpSink.url,
+    provider: provider.config,
+    allowedOrigins: expoOrigins,
+    redirectUris: [...settings.redirectUris, publicUrl + ROUTE_PATHS.signInCallback, ...expoRedirectUris],
   }
+  const adapters: Adapters = {
+    logger: createLogger('warn'),
+    getTime: Date.now,
+    cardProcessor: settings.cardProcessorModule
+      ? await loadCardProcessor(settings.cardProcessorModule)
+      : fakeCardProcessor,
+    webApp: Router().use(createInboxRouter(smtpSink), webApp.router),
+  }
+  await prepareDemoData(config, adapters)
+  const server = await startServer(config, adapters)
 
   const stop = async (): Promise<void> => {
     await server.stop()
