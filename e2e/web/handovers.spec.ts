@@ -1,0 +1,84 @@
+import { createItem } from '@rentlark/dev/testing'
+import {
+  createVanBusiness,
+  expectVanSettled,
+  followAction,
+  inspectAtPickup,
+  inspectFlatOffline,
+  pickUpOffline,
+  readAgreementTexts,
+  remindTenant,
+  returnVan,
+  signOutVan,
+} from '../support/handovers'
+import { createVehicleBooking } from '../support/reports'
+import { addWalkInClient } from '../support/walk-in'
+import { expectAccessible, waitForServiceWorker } from '../support/web-actions'
+import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
+
+test('Vehicles: a walk-in is signed out, and returns two days late, over the mileage allowance, with a dent', async ({
+  server,
+  openPage,
+}) => {
+  test.slow()
+  const { manager, rental } = await createVanBusiness(server)
+  const page = await openPage(manager, { name: 'newBooking', query: rental })
+  await addWalkInClient(page, { name: 'Wanda Walker' })
+  await page.getByRole('button', { name: 'Save and confirm' }).click()
+
+  await signOutVan(page, async (name) => name === 'signature' && expectAccessible(page))
+  await returnVan(page, async (name) => name === 'charges' && expectAccessible(page))
+
+  await expectVanSettled(manager)
+})
+
+test('a pickup is inspected and signed offline, and Start waits for the connection', async ({ server, openPage }) => {
+  const { manager, bookingId } = await createVehicleBooking(server)
+  const { today } = manager.business
+  await manager.updateBooking({ bookingId, body: { start: today, end: today } })
+  const page = await openPage(manager, { name: 'home' }, { viewport: NARROW_VIEWPORT, serviceWorkers: 'allow' })
+  await expect(page.getByRole('link', { name: 'Guided pickup' })).toBeVisible()
+  await waitForServiceWorker(page)
+
+  await pickUpOffline(page, manager, bookingId, () => page.reload())
+})
+
+test('a pickup of two vans takes a reading of each, resumes from the booking, and is signed by typing', async ({
+  server,
+  openPage,
+}) => {
+  const { manager, item, bookingId } = await createVehicleBooking(server)
+  const secondItem = await createItem(manager, { name: 'Luton van' })
+  await manager.updateBooking({ bookingId, body: { items: [{ itemId: item.id }, { itemId: secondItem.id }] } })
+  const page = await openPage(manager, { name: 'pickupBooking', bookingId })
+  const inspectButtons = page.getByRole('button', { name: 'Inspect', exact: true })
+
+  await inspectButtons.first().click()
+  await inspectAtPickup(page, '48300')
+  await expect(inspectButtons).toHaveCount(1)
+  await page.getByRole('button', { name: 'Back' }).click()
+  await followAction(page, 'Continue pickup')
+  await inspectButtons.click()
+  await inspectAtPickup(page, '7100')
+  await page.getByRole('checkbox', { name: 'Type my name instead of drawing' }).press('Space')
+  await page.getByRole('textbox', { name: 'Type your full name to sign' }).fill('Carl T. Client')
+  await page.keyboard.press('Enter')
+
+  await expect
+    .poll(() => readAgreementTexts(manager, bookingId))
+    .toEqual([
+      expect.stringMatching(/pickup: Transit van.*48,300.*pickup: Luton van.*7,100.*Carl T\. Client signed by typing/),
+    ])
+})
+
+test('Property: a tenant is reminded, and submits an inspection while offline', async ({ server, openPage }) => {
+  const { manager, client } = await remindTenant(server)
+  const dashboard = await openPage(manager)
+  await dashboard.getByRole('link', { name: 'Overdue inspections' }).click()
+  await expect(dashboard.getByRole('row', { name: 'Carl Client' })).toContainText('Inspection overdue')
+  const page = await openPage(client, { name: 'home' }, { viewport: NARROW_VIEWPORT, serviceWorkers: 'allow' })
+  await expect(page.getByText('Please check Garden flat')).toBeVisible()
+  await waitForServiceWorker(page)
+
+  await inspectFlatOffline(page, manager)
+})
