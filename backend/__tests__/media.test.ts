@@ -8,6 +8,7 @@ import {
   createTestBusiness,
   createConfirmedBooking,
   createTestImage,
+  declareDimensions,
   uploadTestImage,
   waitUntil,
   type TestMember,
@@ -27,14 +28,6 @@ const readMetadata = async (member: TestMember, key: string, size?: 'thumbnail')
 
 const countFiles = async (key: string) =>
   (await readdir(server.config.mediaDirectory, { recursive: true })).filter((path) => path.includes(key)).length
-
-/** Overwrites the dimensions in the JPEG's frame header, which starts with `marker`. */
-const declareDimensions = (jpeg: Buffer, marker: number, sidePixels: number): Buffer => {
-  const offset = jpeg.indexOf(Buffer.from([0xff, marker]))
-  jpeg.writeUInt16BE(sidePixels, offset + 5)
-  jpeg.writeUInt16BE(sidePixels, offset + 7)
-  return jpeg
-}
 
 describe('upload', () => {
   test('applies the EXIF orientation, strips metadata, enforces 2000 px and keeps a thumbnail', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, like, or, sql } from 'drizzle-orm'
 import { auditEvents } from '../models/audit.model'
 import { bookings } from '../models/bookings.model'
 import { documents } from '../models/documents.model'
@@ -7,6 +7,7 @@ import { inspections } from '../models/inspections.model'
 import { invites } from '../models/invites.model'
 import { invoices } from '../models/invoices.model'
 import { notifications } from '../models/notifications.model'
+import { idempotencyKeys } from '../models/requests.model'
 import { saveBooking } from './booking-writes.service'
 import { lockBooking } from './bookings.service'
 import { lockBusiness } from './businesses.service'
@@ -99,4 +100,8 @@ export const erasePersonalData = async (context: OwnMembershipContext, name: str
   const recordIds = [membership, ...deletedDocuments, ...deletedInvites].map(({ id }) => id)
   await db.update(auditEvents).set({ recordLabel: name, changes: null }).where(inArray(auditEvents.recordId, recordIds))
   await eraseNotifications(context, recordIds, name)
+  // A manager's stored responses hold copies of the same records.
+  await db
+    .delete(idempotencyKeys)
+    .where(or(...recordIds.map((id) => like(idempotencyKeys.responseBody, `%"id":"${id}"%`))))
 }

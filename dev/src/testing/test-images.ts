@@ -28,3 +28,11 @@ export const uploadTestImage = async (member: TestMember, content?: Buffer): Pro
   const file = new Blob([new Uint8Array(content ?? (await createTestImage()))], { type: 'image/jpeg' })
   return (await member.uploadMedia({ query: { businessId: member.business.id }, file })).key
 }
+
+/** Overwrites the dimensions in the JPEG's frame header, which starts with `marker`. */
+export const declareDimensions = (jpeg: Buffer, marker: number, sidePixels: number): Buffer => {
+  const offset = jpeg.indexOf(Buffer.from([0xff, marker]))
+  jpeg.writeUInt16BE(sidePixels, offset + 5)
+  jpeg.writeUInt16BE(sidePixels, offset + 7)
+  return jpeg
+}
