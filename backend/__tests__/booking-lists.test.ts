@@ -6,8 +6,13 @@ import {
   createConfirmedBooking,
   createItem,
   createTestBusiness,
+  waitUntil,
   type TestMember,
 } from '@rentlark/dev/testing'
+import { eq, sql } from 'drizzle-orm'
+import { matchSearch } from '../src/db/conditions'
+import { runTransaction } from '../src/db/transaction'
+import { bookings } from '../src/models/bookings.model'
 import { setUpServer } from './support/server'
 
 type BookingQuery = EndpointInput<'listBookings', 'query'>
@@ -81,4 +86,41 @@ test('searches number, client, item name, code and identifier, and follows renam
   await manager.updateItem({ itemId: item.id, body: { name: 'Crafter', code: null, attrs: { registration: 'XY99' } } })
   expect(await filterMatches(searches)).toEqual(['#1001', 'PRINT', 'Nakamura', 'Crafter', 'XY99'])
   expect((await manager.listBookings({})).data).toMatchObject([{ items: [{ name: 'Sprinter', identifier: 'XY99' }] }])
+})
+
+test('finds two letters through the search indexes, whatever follows them', async () => {
+  const business = await createTestBusiness(server)
+  const names = ['Aqxa', 'Qx5', 'Qx van', 'Qx-1', 'Van QX', 'Qxq', 'Qx北', 'Q x', 'Xq']
+  for (const name of names) {
+    await createBooking({ ...business, item: await createItem(business.manager, { name }) })
+  }
+
+  const rows = await runTransaction(server.createContext(), async ({ db }) => {
+    await db.execute(sql`set local enable_seqscan = off`)
+    return db.select({ number: bookings.number }).from(bookings).where(matchSearch(bookings.searchText, 'qX'))
+  })
+
+  expect(rows.map(({ number }) => number).sort()).toEqual([1001, 1002, 1003, 1004, 1005, 1006, 1007])
+})
+
+test('omits a booking that leaves the filter between the reads of the ids and of the records', async () => {
+  const business = await createTestBusiness(server)
+  const { id } = await createBooking(business)
+  await createBooking(business)
+
+  const { numbers } = await runTransaction(server.createContext(), async ({ db }) => {
+    // Only the second read needs this table.
+    await db.execute(sql`lock table booking_charges`)
+    const pendingList = { numbers: listNumbers(business.manager, { status: 'requested' }) }
+    await waitUntil(
+      'the blocked read',
+      async () =>
+        (await db.execute(sql`select from pg_locks where relation = 'booking_charges'::regclass and not granted`))
+          .rowCount,
+    )
+    await db.update(bookings).set({ status: 'cancelled' }).where(eq(bookings.id, id))
+    return pendingList
+  })
+
+  expect(await numbers).toEqual([1002])
 })

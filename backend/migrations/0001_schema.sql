@@ -728,6 +728,7 @@ CREATE INDEX "audit_events_business_id_action_at_id_index" ON "audit_events" USI
 CREATE INDEX "audit_events_actor_id_at_id_index" ON "audit_events" USING btree ("actor_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_api_key_id_at_id_index" ON "audit_events" USING btree ("api_key_id","at","id") WHERE "audit_events"."api_key_id" is not null;--> statement-breakpoint
 CREATE INDEX "audit_events_search_text_index" ON "audit_events" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "audit_events_non_ascii_search_index" ON "audit_events" USING btree ("business_id") WHERE "audit_events"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "audit_events_record_id_index" ON "audit_events" USING btree ("record_id");--> statement-breakpoint
 CREATE INDEX "audit_events_parent_ids_index" ON "audit_events" USING gin ("parent_ids") WHERE "audit_events"."parent_ids" is not null;--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
@@ -758,6 +759,7 @@ CREATE INDEX "bookings_rental_index" ON "bookings" USING btree ("business_id",gr
     else coalesce("return_date", "end_date") end),least("start_date", "pickup_date"),"start_date","end_date","pickup_date","return_date","number","id","status") WHERE "bookings"."status" in ('active', 'completed');--> statement-breakpoint
 CREATE INDEX "bookings_period_index" ON "bookings" USING gist (daterange("start_date", "end_date", '[]'));--> statement-breakpoint
 CREATE INDEX "bookings_search_text_index" ON "bookings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "bookings_non_ascii_search_index" ON "bookings" USING btree ("business_id") WHERE "bookings"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "businesses_created_by_index" ON "businesses" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "tax_rates_business_id_name_id_index" ON "tax_rates" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "booking_charges_booking_id_index" ON "booking_charges" USING btree ("booking_id");--> statement-breakpoint
@@ -772,6 +774,7 @@ CREATE INDEX "documents_business_id_status_created_at_id_index" ON "documents" U
 CREATE INDEX "documents_business_id_expiry_id_index" ON "documents" USING btree ("business_id","expiry","id") WHERE status = 'approved' and not is_renewed;--> statement-breakpoint
 CREATE INDEX "documents_business_id_type_key_client_id_index" ON "documents" USING btree ("business_id","type_key","client_id") WHERE status = 'approved';--> statement-breakpoint
 CREATE INDEX "documents_search_text_index" ON "documents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "documents_non_ascii_search_index" ON "documents" USING btree ("business_id") WHERE "documents"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "agreements_booking_id_index" ON "agreements" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "incidents_booking_id_index" ON "incidents" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "incidents_business_id_occurred_at_id_index" ON "incidents" USING btree ("business_id","occurred_at","id");--> statement-breakpoint
@@ -780,6 +783,7 @@ CREATE INDEX "incidents_item_id_occurred_at_id_index" ON "incidents" USING btree
 CREATE INDEX "incidents_business_id_status_occurred_at_id_index" ON "incidents" USING btree ("business_id","status","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_business_id_type_occurred_at_id_index" ON "incidents" USING btree ("business_id","type","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_search_text_index" ON "incidents" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "incidents_non_ascii_search_index" ON "incidents" USING btree ("business_id") WHERE "incidents"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "inspections_booking_id_index" ON "inspections" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "inspections_business_id_at_id_index" ON "inspections" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "inspections_client_id_at_id_index" ON "inspections" USING btree ("client_id","at","id");--> statement-breakpoint
@@ -792,6 +796,7 @@ CREATE INDEX "invites_business_id_status_created_at_id_index" ON "invites" USING
 CREATE INDEX "invites_business_id_name_id_index" ON "invites" USING btree ("business_id","name","id");--> statement-breakpoint
 CREATE INDEX "invites_membership_id_index" ON "invites" USING btree ("membership_id");--> statement-breakpoint
 CREATE INDEX "invites_search_text_index" ON "invites" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "invites_non_ascii_search_index" ON "invites" USING btree ("business_id") WHERE "invites"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_draft_index" ON "invoices" USING btree ("booking_id") WHERE "invoices"."status" = 'draft';--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_business_id_created_at_id_index" ON "invoices" USING btree ("business_id","created_at","id");--> statement-breakpoint
@@ -805,6 +810,7 @@ CREATE INDEX "invoices_refund_due_index" ON "invoices" USING btree ("business_id
 CREATE INDEX "invoices_client_balance_index" ON "invoices" USING btree ("client_id","balance") WHERE "invoices"."balance" <> 0;--> statement-breakpoint
 CREATE INDEX "invoices_business_id_issue_date_index" ON "invoices" USING btree ("business_id","issue_date");--> statement-breakpoint
 CREATE INDEX "invoices_search_text_index" ON "invoices" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "invoices_non_ascii_search_index" ON "invoices" USING btree ("business_id") WHERE "invoices"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "item_blocks_business_id_start_date_id_index" ON "item_blocks" USING btree ("business_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "item_blocks_item_id_start_date_id_index" ON "item_blocks" USING btree ("item_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "item_requirements_business_id_item_id_index" ON "item_requirements" USING btree ("business_id","item_id");--> statement-breakpoint
@@ -813,6 +819,7 @@ CREATE INDEX "items_business_id_name_id_index" ON "items" USING btree ("business
 CREATE INDEX "items_business_id_category_name_id_index" ON "items" USING btree ("business_id","category","name","id");--> statement-breakpoint
 CREATE INDEX "items_business_id_daily_rate_id_index" ON "items" USING btree ("business_id","daily_rate","id");--> statement-breakpoint
 CREATE INDEX "items_search_text_index" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "items_non_ascii_search_index" ON "items" USING btree ("business_id") WHERE "items"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "media_uploader_id_index" ON "media" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "media_attachments_record_id_index" ON "media_attachments" USING btree ("record_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_user_id_business_id_index" ON "memberships" USING btree ("user_id","business_id") WHERE "memberships"."archived_at" is null;--> statement-breakpoint
@@ -823,12 +830,14 @@ CREATE INDEX "memberships_business_id_onboarding_name_id_index" ON "memberships"
 CREATE INDEX "memberships_business_id_joined_at_id_index" ON "memberships" USING btree ("business_id","joined_at","id");--> statement-breakpoint
 CREATE INDEX "memberships_business_id_email_index" ON "memberships" USING btree ("business_id","email");--> statement-breakpoint
 CREATE INDEX "memberships_search_text_index" ON "memberships" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "memberships_non_ascii_search_index" ON "memberships" USING btree ("business_id") WHERE "memberships"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE INDEX "notifications_recipient_id_created_at_id_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id","created_at","id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "payments_invoice_id_index" ON "payments" USING btree ("invoice_id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_at_id_index" ON "payments" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "payments_client_id_at_id_index" ON "payments" USING btree ("client_id","at","id");--> statement-breakpoint
 CREATE INDEX "payments_search_text_index" ON "payments" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "payments_non_ascii_search_index" ON "payments" USING btree ("business_id") WHERE "payments"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_pending_checkout_index" ON "payments" USING btree ("invoice_id") WHERE "payments"."checkout_status" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_business_id_status_at_id_index" ON "payments" USING btree ("business_id","status","at","id");--> statement-breakpoint
 CREATE INDEX "payments_business_id_method_at_id_index" ON "payments" USING btree ("business_id","method","at","id");--> statement-breakpoint
@@ -838,6 +847,7 @@ CREATE INDEX "refunds_invoice_id_index" ON "refunds" USING btree ("invoice_id");
 CREATE INDEX "refunds_business_id_at_id_index" ON "refunds" USING btree ("business_id","at","id");--> statement-breakpoint
 CREATE INDEX "refunds_client_id_at_id_index" ON "refunds" USING btree ("client_id","at","id");--> statement-breakpoint
 CREATE INDEX "refunds_search_text_index" ON "refunds" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "refunds_non_ascii_search_index" ON "refunds" USING btree ("business_id") WHERE "refunds"."search_text" ~ '[^[:ascii:]]';--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_pending_index" ON "refunds" USING btree ("invoice_id") WHERE "refunds"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_payment_id_request_key_index" ON "refunds" USING btree ("payment_id","request_key") WHERE "refunds"."request_key" is not null;--> statement-breakpoint
 CREATE INDEX "refunds_business_id_refund_date_index" ON "refunds" USING btree ("business_id","refund_date");--> statement-breakpoint

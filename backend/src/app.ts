@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib'
 import { API_PREFIX, ApiError } from '@rentlark/contract'
 import compression from 'compression'
 import cookieParser from 'cookie-parser'
@@ -7,6 +8,13 @@ import type { Context } from './context'
 import { createErrorHandler } from './middlewares/error-handler'
 import { createSecurityHeaders } from './middlewares/security-headers'
 import { ROUTES } from './routes'
+
+// A response below the threshold fits in TCP's initial congestion window, so it would not arrive sooner compressed.
+const API_COMPRESSION: compression.CompressionOptions = {
+  threshold: '12kb',
+  level: zlibConstants.Z_BEST_SPEED,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+}
 
 const preventCaching: RequestHandler = (_request, response, next) => {
   response.set('Cache-Control', 'no-store')
@@ -32,10 +40,9 @@ const createApiRouter = (createContext: () => Context): Router => {
 export const createApp = (createContext: () => Context, webApp: RequestHandler | null): Express => {
   const { config, logger } = createContext()
   const app = express().set('trust proxy', config.trustedProxyCount).disable('etag').disable('x-powered-by')
-  app.use(compression())
-  app.use(API_PREFIX, createApiRouter(createContext))
+  app.use(API_PREFIX, compression(API_COMPRESSION), createApiRouter(createContext))
   if (webApp) {
-    app.use(webApp)
+    app.use(compression(), webApp)
   }
   return app.use(createErrorHandler(logger))
 }

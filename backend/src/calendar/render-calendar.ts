@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream'
 import { setImmediate } from 'node:timers/promises'
 import { buildRoutePath } from '@rentlark/contract'
-import { createFormatter, getOccupiedRange, isBookingOverdue, type Formatter } from '@rentlark/domain'
+import { getOccupiedRange, isBookingOverdue, type Formatter } from '@rentlark/domain'
 import { loadTranslator, type Language, type Translate } from '@rentlark/lang'
 import {
   escape,
@@ -13,6 +13,7 @@ import {
   type ICalEventData,
 } from 'ical-generator'
 import type { BusinessContext } from '../context'
+import { getFormatter } from '../formatters'
 import type { BookingItemLine, BookingRecord } from '../services/bookings.service'
 
 const REFRESH_INTERVAL_SECONDS = 3600
@@ -107,6 +108,6 @@ export const renderCalendar = async (
   bookings: BookingRecord[],
 ): Promise<Readable> => {
   const { t } = await loadTranslator(feed.language)
-  const formatter = createFormatter(context.business.currency, feed.language)
+  const formatter = getFormatter(context.business.currency, feed.language)
   return Readable.from(generateChunks({ ...context, feed, t, formatter }, bookings))
 }

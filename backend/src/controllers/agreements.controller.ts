@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, buildAgreementContent } from '@rentlark/contract'
-import { createFormatter } from '@rentlark/domain'
 import { loadTranslator } from '@rentlark/lang'
 import { createFieldError } from '../errors'
+import { getFormatter } from '../formatters'
 import { agreements } from '../models/handovers.model'
 import { renderAgreementPdf } from '../pdf/agreement'
 import type { Handler, StagedHandler } from '../routes/handler'
@@ -29,7 +29,7 @@ export const createAgreement: StagedHandler<'createAgreement'> = async (context,
   const translator = await loadTranslator(body.language ?? user.language)
   const wording = {
     ...translator,
-    formatter: createFormatter(business.currency, translator.language),
+    formatter: getFormatter(business.currency, translator.language),
     addonName: business.industryAddon,
   }
   const content =

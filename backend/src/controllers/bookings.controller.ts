@@ -10,7 +10,7 @@ import {
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchFlag, matchScope } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
+import { resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { createFieldError } from '../errors'
 import { bookings, buildTimeKey } from '../models/bookings.model'
@@ -28,7 +28,7 @@ import {
 import { assertNoIssues, priceTerms, reviseTerms } from '../services/booking-edits.service'
 import { resolveClientId, resolveSelection } from '../services/booking-sources.service'
 import { insertBooking, notifyCounterparty, saveBooking, type BookingUpdate } from '../services/booking-writes.service'
-import { BOOKING_RECORD_COLUMNS, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
+import { fetchBookingPage, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
 import { assertClientEligible } from '../services/eligibility.service'
 import { matchInspectionState } from '../services/inspections.service'
 import { assertItemsBookable } from '../services/reservations.service'
@@ -44,9 +44,7 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
     subtotal: [bookings.subtotal, bookings.number],
   })
   const period = planPeriodFilter(query, order)
-  const page = await fetchPage(context.db, query, {
-    table: bookings,
-    columns: BOOKING_RECORD_COLUMNS,
+  const page = await fetchBookingPage(context, query, {
     where: [
       matchScope(context, bookings),
       matchFilter(bookings.status, query.status),

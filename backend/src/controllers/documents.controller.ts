@@ -9,7 +9,7 @@ import { documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
-import { matchDocumentSearch, matchDocumentType } from '../services/documents.service'
+import { matchDocumentType, resolveDocumentSearch } from '../services/documents.service'
 import { loadClientWithDocuments } from '../services/eligibility.service'
 import { attachMedia } from '../services/media.service'
 import { enqueueNotification } from '../services/notifications.service'
@@ -56,7 +56,7 @@ const reviewDocument = async (
   return { ...document, ...update }
 }
 
-export const listDocuments: Handler<'listDocuments'> = (context, { query }) =>
+export const listDocuments: Handler<'listDocuments'> = async (context, { query }) =>
   fetchPage(context.db, query, {
     table: documents,
     columns: DOCUMENT_COLUMNS,
@@ -66,7 +66,7 @@ export const listDocuments: Handler<'listDocuments'> = (context, { query }) =>
       matchFilter(documents.clientId, query.clientId),
       matchFilter(documents.status, query.status),
       matchDocumentType(query.type),
-      matchDocumentSearch(context, query.search),
+      await resolveDocumentSearch(context, query.search),
     ],
     order: resolveOrder(query.sort, { createdAt: [documents.createdAt, documents.id] }),
   })

@@ -9,7 +9,7 @@ import { invoices, type InvoiceRow } from '../models/invoices.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
-import { BOOKING_RECORD_COLUMNS, presentBooking, type BookingRecord } from '../services/bookings.service'
+import { fetchBookingPage, presentBooking, type BookingRecord } from '../services/bookings.service'
 import { recomputeDrafts } from '../services/invoice-drafts.service'
 import { presentInvoice } from '../services/invoices.service'
 
@@ -78,13 +78,11 @@ const searchItems: GroupSearch<'items'> = async (context, search) => {
 // short for the trigram index.
 
 const searchBookings: GroupSearch<'bookings'> = async (context, search) => {
-  const fetchBookings = (condition: SQL | undefined): Promise<BookingRecord[]> =>
-    context.db
-      .select(BOOKING_RECORD_COLUMNS)
-      .from(bookings)
-      .where(and(matchScope(context, bookings), condition))
-      .orderBy(desc(bookings.number))
-      .limit(GROUP_SIZE + 1)
+  const fetchBookings = async (condition: SQL | undefined): Promise<BookingRecord[]> => {
+    const where = [matchScope(context, bookings), condition]
+    const order = { keys: [bookings.number], isDescending: true }
+    return (await fetchBookingPage(context, { limit: GROUP_SIZE + 1 }, { where, order })).data
+  }
   const number = /^#?\s*(\d{1,9})$/.exec(search)?.[1]
   const group = createGroup(
     ...(await Promise.all([

@@ -2,6 +2,7 @@ import type { IsoDate } from '@rentlark/domain'
 import { and, eq, gte, inArray, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
+import { matchNonAsciiText } from '../models/columns'
 
 interface ScopedTable {
   businessId: PgColumn
@@ -33,8 +34,20 @@ export const matchDateRange = (column: PgColumn, { from, to }: { from?: IsoDate;
   and(from ? gte(column, from) : undefined, to ? lte(column, to) : undefined)
 
 /**
+ * Matches two ASCII letters or digits, which contain no trigram. The second condition lists everything that can follow
+ * them, so it excludes no match, and lets the search indexes find a rare pair without a table scan. Unlike LIKE,
+ * `strpos` leaves the planner's row estimate to that condition.
+ */
+const matchCharacterPair = (searchText: SQLWrapper, pair: string): SQL => sql`(
+  strpos(${searchText}, ${pair}) <> 0
+  and (${searchText} ~ ${`${pair}[[:ascii:]]`} or ${searchText} like ${`%${pair}`} or ${matchNonAsciiText(searchText)})
+)`
+
+/**
  * Matches `search` as literal text anywhere in a column of normalized search text. An empty search gives no condition.
  * Keep it out of named prepared statements, whose generic plan skips the trigram index.
  */
-export const matchSearch = (searchText: SQLWrapper, search: string | undefined): SQL | undefined =>
-  search ? sql`${searchText} like build_search_pattern(${search})` : undefined
+export const matchSearch = (searchText: SQLWrapper, search = ''): SQL | undefined =>
+  /^[a-z\d]{2}$/i.test(search)
+    ? matchCharacterPair(searchText, search.toLowerCase())
+    : sql`${searchText} like build_search_pattern(${search})`.if(search)

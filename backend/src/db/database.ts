@@ -3,6 +3,20 @@ import pg from 'pg'
 import { describeError, type Logger } from '../setup/logger'
 
 const CONNECTION_TIMEOUT_MS = 15_000
+// A new connection has no prepared statements and no catalog cache, so its first requests are many times slower.
+const IDLE_TIMEOUT_MS = 600_000
+// Shorter than the idle timeouts of NAT gateways and load balancers.
+const KEEP_ALIVE_DELAY_MS = 60_000
+
+const SESSION_SETTINGS = [
+  // Dates and instants are read as text.
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // JIT compilation takes longer than any of the queries.
+  'jit=off',
+  // Each search reads the whole pending list of its index, and the write that fills the list has to merge it.
+  'gin_pending_list_limit=128kB',
+]
 
 export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient }
 
@@ -11,10 +25,11 @@ export const createPool = (databaseUrl: string, maxConnectionCount: number, logg
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'rentlark',
-    // Dates and instants are read as text. JIT compilation takes longer than any of the queries.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   })
   // An error event with no listener ends the process. The pool replaces a lost connection by itself.
   pool.on('connect', (client) =>

@@ -61,13 +61,22 @@ const savePlan = async (
   return { createdCount: plan.createdCount, updatedCount: plan.updatedCount }
 }
 
+/** Does at once what autovacuum would do later. Until then, the planner would treat the business as small. */
+const optimizeTables = async ({ db }: BusinessContext, tables: PgTable[]): Promise<void> => {
+  await db.execute(sql`analyze (skip_locked) ${sql.join(tables, sql`, `)}`)
+  await db.execute(sql`
+    select gin_clean_pending_list(pg_class.oid)
+    from pg_class join pg_am on pg_am.oid = relam
+    where amname = 'gin' and pg_table_is_visible(pg_class.oid) and pg_has_role(relowner, 'usage')`)
+}
+
 /** Imports `source` and stores the idempotency key in one transaction, or throws 422 with the issues. */
 export const runImport = async (
   context: MemberContext,
   source: ImportSource,
   idempotentRequest: IdempotentRequest | undefined,
 ): Promise<ImportResult> => {
-  const { db, business } = context
+  const { business } = context
   const { planImport, tables } = IMPORTERS[source.resource]
   await createProgressReporter(context, 'reading')(0)
   const table = await readTable(context, source)
@@ -78,6 +87,8 @@ export const runImport = async (
   const importRows = async (transaction: MemberContext): Promise<string> => {
     // A second import waits, and then matches the records that the first one created.
     await transaction.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`import:${business.id}`}, 0))`)
+    // A long pending list makes a bulk insert into a search index faster.
+    await transaction.db.execute(sql`set local gin_pending_list_limit = '4MB'`)
     await createProgressReporter(context, 'checking')(0)
     const plan = await planImport(transaction, table)
     const result = await savePlan(table, plan, createProgressReporter(context, 'saving'))
@@ -99,14 +110,8 @@ export const runImport = async (
     ),
   )
 
-  // Until autovacuum runs, the planner would treat the business as small, and the next import often follows at once.
   if (result.createdCount >= MIN_ANALYZED_RECORD_COUNT) {
-    await db.execute(
-      sql`analyze (skip_locked) ${sql.join(
-        tables.map((analyzedTable) => sql`${analyzedTable} (business_id)`),
-        sql`, `,
-      )}`,
-    )
+    await optimizeTables(context, tables)
   }
   return result
 }

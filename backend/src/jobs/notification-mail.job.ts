@@ -1,10 +1,10 @@
 import { buildRoutePath, describeNotification } from '@rentlark/contract'
-import { createFormatter } from '@rentlark/domain'
 import { DEFAULT_LANGUAGE, loadTranslator } from '@rentlark/lang'
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Context } from '../context'
 import { defineStatement } from '../db/database'
+import { getFormatter } from '../formatters'
 import { ATTACHMENT_RENDERERS } from '../mail/attachments'
 import type { MailMessage } from '../mail/message'
 import { businesses } from '../models/businesses.model'
@@ -47,7 +47,7 @@ export const sendNotificationMail = async (
   }
   const { notification, business, recipient, user, creatorLanguage } = delivery
   const { language, t } = await loadTranslator(user?.language ?? creatorLanguage ?? DEFAULT_LANGUAGE)
-  const formatter = createFormatter(business.currency, language)
+  const formatter = getFormatter(business.currency, language)
   const content = describeNotification(notification, { role: recipient.role, t, formatter })
   const message: MailMessage = {
     to: address,

@@ -2,7 +2,7 @@ import type { AuditAction, AuditChanges, AuditRecordType } from '@rentlark/domai
 import { isNotNull } from 'drizzle-orm'
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
-import { buildSearchText, createSearchIndex, instant } from './columns'
+import { buildSearchText, createSearchIndexes, instant } from './columns'
 import { apiKeys } from './credentials.model'
 import { memberships } from './memberships.model'
 
@@ -34,7 +34,7 @@ export const auditEvents = pgTable(
     index().on(table.businessId, table.action, table.at, table.id),
     index().on(table.actorId, table.at, table.id),
     index().on(table.apiKeyId, table.at, table.id).where(isNotNull(table.apiKeyId)),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
     index().on(table.recordId),
     index().using('gin', table.parentIds).where(isNotNull(table.parentIds)),
   ],

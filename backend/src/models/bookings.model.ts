@@ -16,7 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
-import { amount, createSearchIndex, idColumn, instant, percentage } from './columns'
+import { amount, createSearchIndexes, idColumn, instant, percentage } from './columns'
 import { itemRateColumns, items } from './items.model'
 import { memberships } from './memberships.model'
 import { serviceOptions } from './services.model'
@@ -142,7 +142,7 @@ export const bookings = pgTable(
       )
       .where(matchStartedStatus(table)),
     index('bookings_period_index').using('gist', sql`daterange(${table.start}, ${table.end}, '[]')`),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
     check('bookings_dates_check', sql`${table.end} >= ${table.start}`),
     check('bookings_ledger_check', sql`${table.billedAmount} >= 0 and ${table.depositBalance} >= 0`),
     check('bookings_subtotal_check', sql`${table.subtotal} >= 0`),

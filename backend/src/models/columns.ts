@@ -1,4 +1,12 @@
-import { sql, type HasDefault, type IsPrimaryKey, type NotNull, type SQL } from 'drizzle-orm'
+import {
+  getTableName,
+  sql,
+  type HasDefault,
+  type IsPrimaryKey,
+  type NotNull,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm'
 import {
   customType,
   index,
@@ -37,5 +45,15 @@ export const buildSearchText = (...expressions: string[]): SQL =>
     `normalize_search_text(${expressions.map((expression) => `coalesce(${expression}, '')`).join(' || chr(31) || ')})`,
   )
 
-export const createSearchIndex = (searchText: ExtraConfigColumn): IndexBuilder =>
-  index().using('gin', searchText.op('gin_trgm_ops'))
+export const matchNonAsciiText = (text: SQLWrapper): SQL => sql`${text} ~ '[^[:ascii:]]'`
+
+/** The indexes that serve `matchSearch`. */
+export const createSearchIndexes = ({
+  businessId,
+  searchText,
+}: Record<'businessId' | 'searchText', ExtraConfigColumn>): IndexBuilder[] => [
+  index().using('gin', searchText.op('gin_trgm_ops')),
+  index(`${getTableName(searchText.table)}_non_ascii_search_index`)
+    .on(businessId)
+    .where(matchNonAsciiText(searchText)),
+]

@@ -2,7 +2,7 @@ import type { DocumentStatus } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
-import { buildSearchText, createSearchIndex, idColumn, instant } from './columns'
+import { buildSearchText, createSearchIndexes, idColumn, instant } from './columns'
 import { memberships } from './memberships.model'
 
 /** The search text of a column named `type`, in which `driving_licence` is also "driving licence". */
@@ -44,7 +44,7 @@ export const documents = pgTable(
     index()
       .on(table.businessId, table.typeKey, table.clientId)
       .where(sql`status = 'approved'`),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
   ],
 )
 

@@ -1,7 +1,7 @@
 import type { IncidentStatus, IncidentType } from '@rentlark/domain'
 import { index, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { bookingReportColumns, defineBookingReportKeys } from './booking-report'
-import { buildSearchText, createSearchIndex, instant } from './columns'
+import { buildSearchText, createSearchIndexes, instant } from './columns'
 
 export const incidents = pgTable(
   'incidents',
@@ -19,7 +19,7 @@ export const incidents = pgTable(
     ...defineBookingReportKeys(table, table.occurredAt),
     index().on(table.businessId, table.status, table.occurredAt, table.id),
     index().on(table.businessId, table.type, table.occurredAt, table.id),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
   ],
 )
 

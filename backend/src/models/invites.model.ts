@@ -1,7 +1,7 @@
 import type { InviteStatus, Role } from '@rentlark/domain'
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
-import { buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { buildSearchText, createSearchIndexes, idColumn, instant, sortedText } from './columns'
 import { memberships } from './memberships.model'
 
 export const invites = pgTable(
@@ -30,7 +30,7 @@ export const invites = pgTable(
     index().on(table.businessId, table.status, table.createdAt, table.id),
     index().on(table.businessId, table.name, table.id),
     index().on(table.membershipId),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
   ],
 )
 

@@ -18,7 +18,7 @@ import {
 import { bookings } from './bookings.model'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
 import { referenceClientName } from './client-name'
-import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { amount, buildSearchText, createSearchIndexes, idColumn, instant, sortedText } from './columns'
 import { memberships } from './memberships.model'
 
 export const INVOICE_NUMBER_CONSTRAINT = 'invoices_number_unique'
@@ -102,7 +102,7 @@ export const invoices = pgTable(
       .on(table.clientId, table.balance)
       .where(sql`${table.balance} <> 0`),
     index().on(table.businessId, table.issueDate),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
     check('invoices_number_check', sql`(${table.status} = 'draft') = (${table.number} is null)`),
     check('invoices_total_check', sql`${table.total} = ${table.netTotal} + ${table.taxTotal}`),
     check(

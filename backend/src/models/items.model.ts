@@ -14,7 +14,7 @@ import {
 } from 'drizzle-orm/pg-core'
 import { businessIdColumn, referenceInBusiness } from './business-scope'
 import { taxRates } from './businesses.model'
-import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { amount, buildSearchText, createSearchIndexes, idColumn, instant, sortedText } from './columns'
 
 export const itemRateColumns = {
   dailyRate: amount().notNull(),
@@ -67,7 +67,7 @@ export const items = pgTable(
     index().on(table.businessId, table.name, table.id),
     index().on(table.businessId, table.category, table.name, table.id),
     index().on(table.businessId, table.dailyRate, table.id),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
     check(
       'items_amounts_check',
       sql`least(${table.dailyRate}, ${table.weeklyRate}, ${table.monthlyRate}, ${table.flatRate}, ${table.deposit}) >= 0`,

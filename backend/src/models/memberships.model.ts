@@ -2,7 +2,7 @@ import type { OnboardingState, Role } from '@rentlark/domain'
 import { isNull } from 'drizzle-orm'
 import { date, index, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 import { businessIdColumn } from './business-scope'
-import { buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { buildSearchText, createSearchIndexes, idColumn, instant, sortedText } from './columns'
 import { users } from './users.model'
 
 export const memberships = pgTable(
@@ -43,7 +43,7 @@ export const memberships = pgTable(
     index().on(table.businessId, table.onboarding, table.name, table.id),
     index().on(table.businessId, table.joinedAt, table.id),
     index().on(table.businessId, table.email),
-    createSearchIndex(table.searchText),
+    ...createSearchIndexes(table),
   ],
 )
 

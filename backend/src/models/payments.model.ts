@@ -15,7 +15,7 @@ import {
 import { bookings } from './bookings.model'
 import { referenceInBusiness } from './business-scope'
 import { referenceClientName } from './client-name'
-import { amount, buildSearchText, createSearchIndex, idColumn, instant, sortedText } from './columns'
+import { amount, buildSearchText, createSearchIndexes, idColumn, instant, sortedText } from './columns'
 import { invoices } from './invoices.model'
 import { memberships } from './memberships.model'
 
@@ -47,7 +47,7 @@ export const defineSettlementKeys = (
   index().on(table.invoiceId),
   index().on(table.businessId, table.at, table.id),
   index().on(table.clientId, table.at, table.id),
-  createSearchIndex(table.searchText),
+  ...createSearchIndexes(table),
 ]
 
 export const payments = pgTable(

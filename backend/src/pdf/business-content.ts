@@ -1,15 +1,15 @@
 import { buffer } from 'node:stream/consumers'
 import type { InvoiceParty, Wording } from '@rentlark/contract'
-import { createFormatter } from '@rentlark/domain'
 import { loadTranslator, type Language, type Translate } from '@rentlark/lang'
 import type { BusinessContext, Context } from '../context'
+import { getFormatter } from '../formatters'
 import { openImageFile } from '../media/media-files'
 import { describeError } from '../setup/logger'
 import type { LabelledValue, Party } from './definition'
 
 export const loadWording = async ({ business }: BusinessContext, language: Language): Promise<Wording> => ({
   t: (await loadTranslator(language)).t,
-  formatter: createFormatter(business.currency, language),
+  formatter: getFormatter(business.currency, language),
 })
 
 /** An unreadable logo must not hold back an invoice, which then shows the business's name in its place. */

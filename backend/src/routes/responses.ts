@@ -2,12 +2,21 @@ import { pipeline } from 'node:stream/promises'
 import type { Endpoint } from '@rentlark/contract'
 import type { Role } from '@rentlark/domain'
 import type { Response } from 'express'
+import * as z from 'zod'
 import type { Download } from './handler'
+
+const compiledSchemas = new Map<z.ZodType, z.ZodType>()
+
+const getCompiledSchema = (schema: z.ZodType): z.ZodType => {
+  const compiledSchema = compiledSchemas.get(schema) ?? z.compile(schema)
+  compiledSchemas.set(schema, compiledSchema)
+  return compiledSchema
+}
 
 /** Returns the JSON text of `result`, with only the fields of the schema for `role`. Empty if there is no body. */
 export const serializeResult = (endpoint: Endpoint, role: Role | undefined, result: unknown): string => {
   const schema = (role === 'client' && endpoint.clientResponse) || endpoint.response
-  return schema ? JSON.stringify(schema.parse(result)) : ''
+  return schema ? JSON.stringify(getCompiledSchema(schema).parse(result)) : ''
 }
 
 export const sendJson = (response: Response, endpoint: Endpoint, body: string): void => {

@@ -1,9 +1,10 @@
-import type { Booking, BookingItem } from '@rentlark/contract'
+import type { Booking, BookingItem, ListQuery, Page } from '@rentlark/contract'
 import { getInspectionDueDate, isBookingOverdue, type ItemSwap } from '@rentlark/domain'
 import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { defineStatement } from '../db/database'
 import { buildJsonObject } from '../db/json-rows'
+import { fetchPage, type PageSource } from '../db/pagination'
 import { getSingleRow, requireRow } from '../errors'
 import { bookingSwaps } from '../models/booking-swaps.model'
 import {
@@ -18,6 +19,7 @@ import { bookingCharges, type BookingChargeRow } from '../models/charges.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
+import { matchIds } from './item-usage.service'
 
 type ParentColumn = 'businessId' | 'bookingId' | 'position'
 
@@ -84,6 +86,40 @@ const selectBooking = defineStatement((db) =>
 const lockBookingRow = defineStatement((db) =>
   db.select({ id: bookings.id }).from(bookings).where(IDENTIFIED_BOOKING).for('no key update').prepare('lock_booking'),
 )
+
+/** Changes with every update of the row. */
+const ROW_VERSION = sql<string>`${bookings}.xmin`
+
+const selectBookings = defineStatement((db) =>
+  db
+    .select({ ...BOOKING_RECORD_COLUMNS, version: ROW_VERSION })
+    .from(bookings)
+    .where(matchIds(bookings.id, sql.placeholder('bookingIds')))
+    .prepare('select_bookings'),
+)
+
+/**
+ * Reads the ids of a page, and then its records with a prepared statement, because `BOOKING_RECORD_COLUMNS` take longer
+ * to build and plan than to execute. If a booking changes between the two, one statement reads the page again.
+ */
+export const fetchBookingPage = async (
+  { db }: BusinessContext,
+  query: ListQuery,
+  selection: Pick<PageSource<never>, 'where' | 'order'>,
+): Promise<Page<BookingRecord>> => {
+  const source = { ...selection, table: bookings }
+  const page = await fetchPage(db, query, { ...source, columns: { id: bookings.id, version: ROW_VERSION } })
+  const bookingIds = page.data.map(({ id }) => id)
+  const records = bookingIds.length > 0 ? await selectBookings(db).execute({ bookingIds }) : []
+  const recordsById = new Map(records.map((record) => [record.id, record]))
+  const data = page.data.flatMap(({ id, version }) => {
+    const record = recordsById.get(id)
+    return record?.version === version ? record : []
+  })
+  return data.length === bookingIds.length
+    ? { ...page, data }
+    : fetchPage(db, query, { ...source, columns: BOOKING_RECORD_COLUMNS })
+}
 
 /** Returns a booking that the caller may read, or throws 404. */
 export const loadBooking = async (context: BusinessContext, bookingId: string): Promise<BookingRecord> =>

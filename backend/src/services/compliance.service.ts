@@ -15,7 +15,7 @@ import { fetchPage } from '../db/pagination'
 import { matchPhoneSearch } from '../db/search-spellings'
 import { DOCUMENT_TYPE_SEARCH_TEXT, documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
-import { matchDocumentSearch, matchDocumentType, matchLatestApprovedDocuments } from './documents.service'
+import { matchDocumentType, matchLatestApprovedDocuments, resolveDocumentSearch } from './documents.service'
 
 // These queries restate `listComplianceIssues`, so that PostgreSQL can page them. A property test keeps the two equal.
 
@@ -68,7 +68,7 @@ export const fetchExpiryIssues = async (
         ? lte(documents.expiry, addDays(today, EXPIRY_WARNING_DAY_COUNT))
         : lt(documents.expiry, today),
       matchDocumentType(query.documentType),
-      matchDocumentSearch(context, query.search),
+      await resolveDocumentSearch(context, query.search),
     ],
     order: { keys: [documents.expiry, documents.id], isDescending: false },
   })

@@ -30,8 +30,14 @@ export const markRenewedDocuments = async ({ db }: Context): Promise<void> => {
 export const matchDocumentType = (type: string | undefined): SQL | undefined =>
   type === undefined ? undefined : eq(documents.typeKey, getDocumentTypeKey(type))
 
-/** Matches the documents whose type or client matches `search`. */
-export const matchDocumentSearch = (context: BusinessContext, search: string | undefined): SQL | undefined => {
+/**
+ * Returns the condition for documents whose type or client matches `search`. No index serves an OR across the two
+ * tables, so the condition names the type only if some document's type matches.
+ */
+export const resolveDocumentSearch = async (
+  context: BusinessContext,
+  search: string | undefined,
+): Promise<SQL | undefined> => {
   if (!search) {
     return undefined
   }
@@ -39,5 +45,11 @@ export const matchDocumentSearch = (context: BusinessContext, search: string | u
     .select({ id: memberships.id })
     .from(memberships)
     .where(and(matchScope(context, memberships), matchPhoneSearch(memberships.searchText, search)))
-  return or(matchSearch(documents.searchText, search), inArray(documents.clientId, clientIds))
+  const typeCondition = matchSearch(documents.searchText, search)
+  const [typeMatch] = await context.db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(matchScope(context, documents), typeCondition))
+    .limit(1)
+  return or(typeMatch && typeCondition, inArray(documents.clientId, clientIds))
 }

@@ -21,8 +21,13 @@ const { dueDate, dueReading, intervalUsage } = itemRequirements
 const ITEM_JOIN = eq(items.id, itemRequirements.itemId)
 
 /** A value that was stored under another add-on can be any text, and then counts as no reading. */
-const selectMeterValue = ({ business }: BusinessContext): SQL<number | null> =>
-  sql`substring(${items.attrs} ->> ${ADDONS[business.industryAddon].meterKey}::text from '^[0-9]{1,13}(?:[.][0-9]{1,20})?$')::float8`
+const selectMeterValue = ({ business }: BusinessContext): SQL<number | null> => {
+  const text = sql`(${items.attrs} ->> ${ADDONS[business.industryAddon].meterKey}::text)`
+  // The dashboard reads every item's value, and the regular expression is slow, so a whole number skips it.
+  return sql`(case
+    when octet_length(${text}) between 1 and 13 and ltrim(${text}, '0123456789') = '' then ${text}
+    else substring(${text} from '^[0-9]{1,13}(?:[.][0-9]{1,20})?$') end)::float8`
+}
 
 const matchOverdue = (context: BusinessContext): SQL =>
   sql`(${lt(dueDate, context.today)} or (${dueReading} is not null and ${selectMeterValue(context)} >= ${dueReading}))`
