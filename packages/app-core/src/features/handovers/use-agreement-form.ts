@@ -56,8 +56,8 @@ export const useAgreementForm = (flow: HandoverFlow): AgreementForm => {
       await submitUpload(
         { ...input, images: [] },
         `${t('handovers.agreement.title')} · #${booking.number} · ${booking.clientName}`,
+        () => flow.openStep('next'),
       )
-      flow.openStep('next')
     },
     isAvailableOffline: true,
   })

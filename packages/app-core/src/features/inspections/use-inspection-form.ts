@@ -141,10 +141,9 @@ export const useInspectionForm = (
       const inspectionId = await submitUpload(
         input,
         subject.buildLabel(t(`inspections.titles.${values.kind}`), input.bookingId),
+        handover?.onSaved,
       )
-      if (handover) {
-        handover.onSaved()
-      } else {
+      if (!handover) {
         replace(inspectionId ? { name: 'inspection', inspectionId } : { name: 'uploads' })
       }
     },

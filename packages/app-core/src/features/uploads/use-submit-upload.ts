@@ -16,6 +16,8 @@ const FIRST_ATTEMPT_TIMEOUT_MS = 3000
 export type SubmitUpload<Kind extends UploadKind> = (
   input: UploadBody<Kind> & { images: LocalImage[] },
   label: string,
+  /** Called once the entry is stored, before its first attempt. */
+  onQueued?: () => void,
 ) => Promise<string | null>
 
 const waitForAttempt = (queue: UploadQueue, entryId: string): Promise<SendResult | null> =>
@@ -38,9 +40,10 @@ export const useSubmitUpload = <Kind extends UploadKind>(
   const { platform, uploadQueue, connectivityStore } = useRuntime()
   const businessId = useBusiness().business.id
 
-  return async ({ images, ...fields }, label) => {
+  return async ({ images, ...fields }, label, onQueued) => {
     const body = fields as unknown as UploadBody<Kind>
     const entryId = await uploadQueue.addEntry({ kind, businessId, label, body, images, replacedEntryId: draft?.id })
+    onQueued?.()
     const result = connectivityStore.getState().isOffline ? null : await waitForAttempt(uploadQueue, entryId)
     if (!result || result.status === 'postponed') {
       platform.showToast({ tone: 'success', message: t('uploads.queued') })
