@@ -1,0 +1,58 @@
+import { createItem, createManager } from '@rentlark/dev/testing'
+import { addDays } from '@rentlark/domain'
+import { createMachineRental } from '../support/machine-rental'
+import { fillDate, getText, selectOption } from '../support/phone-actions'
+import { expect, test } from '../support/phone-test'
+import { addWalkInClient } from '../support/walk-in'
+
+test('a walk-in is added, approved and booked for two items in one form', async ({ server, openPage }) => {
+  const manager = await createManager(server, { industryAddon: 'vehicles' })
+  const { id: itemId } = await createItem(manager)
+  await createItem(manager, { name: 'Blanket', category: 'Extras', dailyRate: 100, stockQuantity: 10 })
+  const page = await openPage(manager, { name: 'newBooking', query: { itemId } })
+  await page.getByRole('button', { name: 'Add another item' }).click()
+  await selectOption(page, 'Item 2', 'Blanket')
+  await page.getByRole('textbox', { name: 'Quantity' }).last().fill('12')
+  await expect(getText(page, '2 short: 10 of 10 free')).toBeVisible()
+  await page.getByRole('textbox', { name: 'Quantity' }).last().fill('8')
+
+  await addWalkInClient(page, { name: 'Walter Walk-in' })
+  await page.getByRole('button', { name: 'Save and confirm' }).click()
+
+  await expect(page.getByRole('heading', { name: 'Booking #1001' })).toBeVisible()
+  expect((await manager.listBookings({})).data).toMatchObject([
+    { clientName: 'Walter Walk-in', status: 'confirmed', subtotal: 5800 },
+  ])
+})
+
+test('a machine is swapped during its rental and blocked for repair', async ({ server, openPage }) => {
+  const { manager, item, bookingId } = await createMachineRental(server)
+  const end = addDays(manager.business.today, 4)
+  const page = await openPage(manager, { name: 'booking', bookingId })
+
+  await page.getByRole('button', { name: 'More actions', exact: true }).click()
+  await page.getByRole('menuitem', { name: 'Swap item' }).click()
+  await selectOption(page, 'Replacement', 'Yanmar excavator')
+  await page.getByRole('checkbox', { name: 'Block the returned item' }).click()
+  await page.getByRole('button', { name: 'Swap item' }).click()
+  await fillDate(page, 'Free again on', end)
+  await page.getByRole('button', { name: 'Save' }).click()
+
+  await expect(page.getByRole('region', { name: 'Rental' })).toContainText(
+    /Yanmar excavator.*Swapped out.*Kubota excavator/,
+  )
+  expect((await manager.listItemBlocks({})).data).toMatchObject([{ itemId: item.id, kind: 'maintenance', end }])
+})
+
+test('a free day of the timeline is blocked for own use', async ({ server, openPage }) => {
+  const manager = await createManager(server)
+  await createItem(manager)
+  const page = await openPage(manager, { name: 'availability', query: { start: '2131-03-01' } })
+
+  await page.getByRole('button', { name: / (2 Mar|Mar 2,) 2131, Free/ }).click()
+  await page.getByRole('button', { name: 'Block', exact: true }).click()
+  await page.getByRole('radio', { name: 'Own use' }).click()
+  await page.getByRole('button', { name: 'Save' }).click()
+
+  await expect(page.getByRole('link', { name: 'Own use · Blocked · Mar 2 – Mar 3, 2131' })).toBeVisible()
+})
