@@ -12,6 +12,7 @@ import { seedCatalogue } from './seed-catalogue'
 import { seedApprovedClients, seedNewClients } from './seed-clients'
 import { seedPickup, seedSettledReturn } from './seed-handovers'
 import { seedIntegrations } from './seed-integrations'
+import { seedEarlyReturn } from './seed-ledger'
 import { seedOrders } from './seed-orders'
 import { seedItemRequirements, seedLetterhead } from './seed-paperwork'
 import { seedLongRental, seedPricingRules } from './seed-pricing'
@@ -32,6 +33,7 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
   const [catalogue, clients] = await Promise.all([seedCatalogue(seeder), seedApprovedClients(seeder)])
   await seedPricingRules(seeder, catalogue)
   await seedHistory(seeder, catalogue, clients)
+  await seedEarlyReturn(seeder, catalogue, clients.expiring)
   await seedSettledReturn(seeder, catalogue, clients.regular)
   await seedLongRental(seeder, catalogue, clients.requesting)
   await Promise.all([manager, ...Object.values(clients)].map((member) => member.markNotificationsRead()))

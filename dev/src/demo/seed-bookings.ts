@@ -7,7 +7,7 @@ import { getCyclicElement, getRelativeDate, setDayOffset, type Seeder } from './
 export const HISTORY_DAY_COUNT = 360
 const HISTORY_BOOKING_COUNT = 27
 
-interface Rental {
+export interface Rental {
   client: TestMember
   itemIndex: number
   /** The start and the end, in days from today. */
@@ -34,7 +34,7 @@ const requestRental = (
 }
 
 /** Confirms `rental`, and starts it if its start is in the past. */
-const bookRental = async (seeder: Seeder, catalogue: Catalogue, rental: Rental): Promise<Booking> => {
+export const bookRental = async (seeder: Seeder, catalogue: Catalogue, rental: Rental): Promise<Booking> => {
   const { id: bookingId } = await requestRental(seeder, catalogue, rental)
   const booking = await seeder.manager.confirmBooking({ bookingId })
   if (rental.dayOffsets[0] >= 0) {
