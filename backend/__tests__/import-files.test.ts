@@ -11,8 +11,9 @@ const readContent = (
   content: string | Uint8Array,
   options: ImportOptions = {},
   currency = 'EUR',
+  timeZone = 'Europe/Berlin',
 ) =>
-  readTable({ business: { currency, industryAddon: 'vehicles' }, today: '2031-01-15' } as BusinessContext, {
+  readTable({ business: { currency, timeZone, industryAddon: 'vehicles' }, today: '2031-01-15' } as BusinessContext, {
     resource,
     content: Buffer.from(content),
     options,
@@ -59,6 +60,41 @@ describe('CSV files', () => {
     expect(await readValues('items', content)).toEqual(SAMPLE_VALUES)
   })
 
+  test.each([
+    'Zoë',
+    'Søren',
+    'Van £45',
+    'Drill 12 €',
+    'Scie à eau',
+    'Anna Kowalska\nPiotr Nowak\nHélène',
+    'the van and the café',
+  ])('reads the few non-ASCII characters of %j in UTF-8, UTF-16 and Windows-1252', async (names) => {
+    for (const encoding of ['utf-8', 'utf-16le', 'windows-1252']) {
+      expect(await readValues('clients', iconv.encode(`Name\n${names}`, encoding))).toEqual(
+        names.split('\n').map((name) => ({ name })),
+      )
+    }
+  })
+
+  test.each([
+    ['windows-1250', 'Europe/Prague', 'Jiří Dvořák'],
+    ['windows-1254', 'Europe/Istanbul', 'Ayşe Yılmaz'],
+    ['windows-1251', 'Europe/Sofia', 'Иван'],
+    ['windows-1251', 'UTC', 'Строительная компания Петрова'],
+    ['shift_jis', 'Asia/Tokyo', '山田太郎'],
+    ['utf-8', 'Europe/Warsaw', 'Łukasz'],
+  ])('reads %s for a business in %s', async (encoding, timeZone, name) => {
+    expect(await readValues('clients', iconv.encode(`Name\n${name}`, encoding), {}, 'EUR', timeZone)).toEqual([
+      { name },
+    ])
+  })
+
+  test('refuses a cell that the encoding cannot decode', async () => {
+    expect(await readIssues('clients', iconv.encode('Name\nMüller', 'windows-1252'), { encoding: 'UTF-8' })).toEqual([
+      [2, 'A', 'undecodable_text'],
+    ])
+  })
+
   test('decodes with the selected encoding', async () => {
     expect(
       await readValues('clients', iconv.encode('Name\nИван', 'windows-1251'), { encoding: 'windows-1251' }),
@@ -82,7 +118,7 @@ describe('CSV files', () => {
   })
 
   test('refuses the error of a formula as text', async () => {
-    expect(await readIssues('clients', 'Name\n#REF!')).toEqual([[2, 'A', 'invalid']])
+    expect(await readIssues('clients', 'Name\n#REF!')).toEqual([[2, 'A', 'formula_error']])
   })
 
   test('removes the formula guard and keeps other apostrophes', async () => {
@@ -252,6 +288,22 @@ describe('workbooks', () => {
         },
       },
     ])
+  })
+
+  test('refuses error cells and uncalculated formulas, except in a column that is not imported', async () => {
+    const headerCells = ['Name', 'Phone', 'DOB', 'Email', 'Address', 'Lookup'].map(
+      (header, index) => `<c r="${'ABCDEF'[index]}1" t="str"><v>${header}</v></c>`,
+    )
+    const content = await replaceSheet(`<row r="1">${headerCells.join('')}</row><row r="2">
+      <c r="A2" t="inlineStr"><is><t>Zoë t="e"</t></is></c>
+      <c r="B2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c>
+      <c r="C2" s="1" t="e"><v>#REF!</v></c>
+      <c r="D2"><f>X2</f><v /></c>
+      <c r="E2" t="str"><f>""</f><v></v></c>
+      <c r="F2" t="e"><v>#DIV/0!</v></c></row>`)
+
+    expect(await readIssues('clients', content)).toEqual(['D', 'B', 'C'].map((letter) => [2, letter, 'formula_error']))
+    expect((await readContent('clients', content)).rows[0]?.values).toEqual({ name: 'Zoë t="e"' })
   })
 
   test.each<[string, () => string, string]>([

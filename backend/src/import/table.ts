@@ -7,7 +7,7 @@ import {
   type ImportResource,
 } from '@rentlark/contract'
 import type { BusinessContext } from '../context'
-import { createCellReader, isPlaceholder } from './cells'
+import { createCellReader, findCellDefect, isPlaceholder } from './cells'
 import type { CellReader } from './cells/cell-reader'
 import { groupByKey } from './collections'
 import { readFile, type DataSheet } from './files/read-file'
@@ -93,10 +93,11 @@ const convertColumn = (table: ImportTable, field: ImportField, reader: CellReade
   })
   const format = resolveFormat(table, { field, reader, rowsByCell }, options)
   for (const [cell, rows] of rowsByCell) {
-    const value = reader.parseCell(cell, format)
+    const defect = findCellDefect(cell)
+    const value = defect ? null : reader.parseCell(cell, format)
     for (const row of rows) {
       if (value === null) {
-        table.issues.add(row, { ...reader.failure, path: field.key })
+        table.issues.add(row, { ...(defect ?? reader.failure), path: field.key })
       } else {
         row.values[field.key] = value
       }
@@ -128,7 +129,12 @@ export const readTable = async (
   const fields = listImportFields(resource, context.business.industryAddon)
   const vocabulary = await loadVocabulary(resource)
   const mapColumns = createColumnMapper(fields, vocabulary)
-  const sheet = await readFile(content, options, (cells) => mapColumns(cells).columnIndexes.size)
+  const sheet = await readFile(
+    content,
+    options,
+    context.business.timeZone,
+    (cells) => mapColumns(cells).columnIndexes.size,
+  )
   const mapping = mapColumns(sheet.header.cells, options.mapping)
   const table: ImportTable = {
     ...sheet,

@@ -9,11 +9,13 @@ import { createAmountReader, createDecimalReader, createIntegerReader } from './
 const FUTURE_YEAR_COUNT = 50
 const PLACEHOLDER = /^(?:\p{Sc}? *[-–—]+ *\p{Sc}?|n\/?a|null)$/iu
 
-const FORMULA_ERROR = /^#(N\/A|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|BEZUG|WERT|ZAHL)!)$/
+const FORMULA_ERROR =
+  /^#(N\/[ABD]|NV|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|FIELD|ERROR|BEZUG|WERT|ZAHL|ÜBERLAUF)!)$/
+const REPLACEMENT_CHARACTER = '\ufffd'
 
 const TEXT_READER: CellReader = {
-  parseCell: (cell) => (FORMULA_ERROR.test(String(cell)) ? null : String(cell)),
-  failure: { code: 'invalid', message: 'value is the error of a spreadsheet formula' },
+  parseCell: (cell) => String(cell),
+  failure: { code: 'invalid', message: 'value must be text' },
 }
 
 const JSON_READER: CellReader = {
@@ -39,6 +41,16 @@ const createChoiceReader = (field: ImportField, vocabulary: Vocabulary): CellRea
 /** Whether `cell` stands for no value, as "n/a" does in any column but one of free text. */
 export const isPlaceholder = ({ type }: ImportField, cell: Cell): boolean =>
   type !== 'text' && typeof cell === 'string' && cell.length < 20 && PLACEHOLDER.test(cell)
+
+/** Returns the issue of a cell that has lost its value, whatever the type of its column. */
+export const findCellDefect = (cell: Cell): CellReader['failure'] | undefined => {
+  if (FORMULA_ERROR.test(String(cell))) {
+    return { code: 'invalid', reason: 'formula_error', message: 'formula has an error or no stored result' }
+  }
+  return String(cell).includes(REPLACEMENT_CHARACTER)
+    ? { code: 'invalid', reason: 'undecodable_text', message: 'value has U+FFFD: correct it, or set options.encoding' }
+    : undefined
+}
 
 export const createCellReader = (
   { business, today }: BusinessContext,

@@ -1,7 +1,7 @@
-import chardet from 'chardet'
 import iconv from 'iconv-lite'
 import Papa from 'papaparse'
 import { createFieldError } from '../../errors'
+import { selectEncoding } from './encoding'
 import {
   appendRow,
   createFileTypeError,
@@ -16,14 +16,7 @@ import {
 } from './sheet'
 
 const SAMPLE_LENGTH = 65_536
-const MAX_ASCII_BYTE = 0x7f
 const MAX_CONTROL_CHARACTER_COUNT = 8
-
-/** chardet takes about a second per megabyte, so it gets the part around the first byte that is not ASCII. */
-const sampleContent = (content: Uint8Array): Uint8Array => {
-  const start = Math.max(0, content.findIndex((byte) => byte > MAX_ASCII_BYTE) - SAMPLE_LENGTH / 64)
-  return content.subarray(start, start + SAMPLE_LENGTH)
-}
 
 /** Returns the header's separator. Papa Parse's guess for the whole file is misled by titles and decimal commas. */
 const findDelimiter = (sample: string, countHeaders: CountHeaders): string => {
@@ -42,9 +35,10 @@ const findDelimiter = (sample: string, countHeaders: CountHeaders): string => {
 export const readCsv = (
   content: Uint8Array,
   selectedEncoding: string | undefined,
+  timeZone: string,
   countHeaders: CountHeaders,
 ): Sheet => {
-  const encoding = selectedEncoding ?? String(chardet.detect(sampleContent(content)))
+  const encoding = selectedEncoding ?? selectEncoding(content, timeZone)
   if (!iconv.encodingExists(encoding)) {
     const message = `encoding ${encoding} is not supported`
     throw selectedEncoding ? createFieldError('options.encoding', 'invalid', message) : createFileTypeError(message)

@@ -34,9 +34,12 @@ const splitAtHeader = (sheet: Sheet, countHeaders: CountHeaders): Omit<DataSheet
 export const readFile = async (
   content: Buffer,
   { sheetName, encoding }: ImportOptions,
+  timeZone: string,
   countHeaders: CountHeaders,
 ): Promise<DataSheet> => {
-  const allSheets = isWorkbook(content) ? await readWorkbook(content) : [readCsv(content, encoding, countHeaders)]
+  const allSheets = isWorkbook(content)
+    ? await readWorkbook(content)
+    : [readCsv(content, encoding, timeZone, countHeaders)]
   const sheets = allSheets.flatMap((sheet) => splitAtHeader(sheet, countHeaders))
   if (sheets.length === 0) {
     throw createImportError([

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream'
 import { ApiError } from '@rentlark/contract'
 import { LIMITS } from '@rentlark/domain'
+import { zipSync } from 'fflate'
 import readXlsxFile, { type SheetData } from 'read-excel-file/node'
 import { Parse, type Entry } from 'unzipper-esm'
 import {
@@ -25,6 +26,9 @@ const EXCEL_DIGIT_COUNT = 15
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0']
 // The start tag of a cell that is not self-closing.
 const FILLED_CELL = / r="([A-Z]{1,9})(\d{1,15})"[^<>/]{0,80}>/g
+const ERROR_CELL_TYPE = /(<(?:\w{1,9}:)?c [^<>]{0,80}?\bt=["'])e(?=["'])/g
+// A program that writes a formula without calculating it stores no result.
+const UNCALCULATED_CELL = /<c (r="\w+")(?: s="\d+")?(?: t="n")?><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g
 
 export const isWorkbook = (content: Buffer): boolean => WORKBOOK_SIGNATURES.includes(content.toString('hex', 0, 4))
 
@@ -46,26 +50,44 @@ const createGridCheck = (): ((chunk: Buffer) => void) => {
   }
 }
 
-/** Unpacks the archive as a stream and keeps nothing, because the sizes that it declares can be false. */
-const assertUnpackedLimits = (content: Buffer): Promise<void> =>
+/** read-excel-file reads an error cell as empty, so it becomes a text cell with the error's name, as in a CSV file. */
+const convertErrorCells = (sheetXml: Buffer): Buffer =>
+  Buffer.from(
+    sheetXml
+      .toString('latin1')
+      .replace(ERROR_CELL_TYPE, '$1str')
+      .replace(UNCALCULATED_CELL, '<c $1 t="str"><v>#N/A</v></c>'),
+    'latin1',
+  )
+
+/** Returns the archive's parts by path. Checks the limits while it unpacks, because the declared sizes can be false. */
+const unpackParts = (content: Buffer): Promise<Record<string, Buffer>> =>
   new Promise((resolve, reject) => {
-    const inspections: Promise<void>[] = []
+    const parts: Promise<[string, Buffer]>[] = []
     let byteCount = 0
-    const inspectEntry = async (entry: Entry): Promise<void> => {
+    const readPart = async (entry: Entry): Promise<[string, Buffer]> => {
       const checkGrid = createGridCheck()
+      const chunks: Buffer[] = []
       for await (const chunk of entry) {
         byteCount += chunk.length
         if (byteCount > MAX_UNPACKED_BYTES) {
           throw createFileSizeError()
         }
         checkGrid(chunk)
+        chunks.push(chunk)
       }
+      const part = Buffer.concat(chunks)
+      return [entry.path, entry.path.endsWith('.xml') ? convertErrorCells(part) : part]
     }
     Readable.from(content)
       .pipe(Parse())
-      .on('entry', (entry: Entry) => inspections.push(inspectEntry(entry).catch(reject)))
+      .on('entry', (entry: Entry) => {
+        const part = readPart(entry)
+        part.catch(reject)
+        parts.push(part)
+      })
       .on('error', reject)
-      .on('finish', () => void Promise.all(inspections).then(() => resolve()))
+      .on('finish', () => void Promise.all(parts).then(Object.fromEntries).then(resolve, reject))
   })
 
 /** A date cell becomes ISO text. A cell with only a time has a date before 1900. */
@@ -95,8 +117,8 @@ const readRows = (data: SheetData): SheetRow[] => {
 }
 
 export const readWorkbook = async (content: Buffer): Promise<Sheet[]> => {
-  const sheets = await assertUnpackedLimits(content)
-    .then(() => readXlsxFile(content))
+  const sheets = await unpackParts(content)
+    .then((parts) => readXlsxFile(Buffer.from(zipSync(parts, { level: 0 }).buffer)))
     .catch((error: Error) => {
       throw error instanceof ApiError ? error : createFileTypeError(error.message)
     })

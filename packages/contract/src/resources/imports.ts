@@ -49,11 +49,13 @@ const importIssueSchema = z.object({
       'duplicate_row',
       'empty_file',
       'extra_cells',
+      'formula_error',
       'inconsistent_rows',
       'item_unavailable',
       'missing_column',
       'total_mismatch',
       'unclosed_quote',
+      'undecodable_text',
       'unknown_choice',
       'unknown_record',
     ])

@@ -104,12 +104,15 @@ export const imports = {
     empty_file: 'Die Datei ist leer.',
     extra_cells:
       'Diese Zeile hat mehr Zellen, als es Überschriften gibt. Setzen Sie Werte mit Komma oder Semikolon in Anführungszeichen.',
+    formula_error: 'Die Formel dieser Zelle hat kein Ergebnis. Korrigieren oder leeren Sie die Zelle.',
     inconsistent_rows: 'Das weicht von Zeile {{otherRow}} ab, die dieselbe Referenz hat.',
     item_unavailable: 'Dieses Mietobjekt ist in Wartung oder ausgemustert und daher nicht buchbar.',
     missing_column:
       'Die Datei hat keine solche Spalte. Gehen Sie zurück und wählen Sie eine, oder geben Sie einen Wert für alle Zeilen ein.',
     total_mismatch: 'Die Zeilensumme muss der Preis je Stück mal die Menge sein.',
     unclosed_quote: 'Ein Anführungszeichen ist nicht geschlossen.',
+    undecodable_text:
+      'Ein Zeichen ist nicht lesbar. Geben Sie es neu ein, oder gehen Sie zurück und wählen Sie einen anderen Zeichensatz.',
     unknown_choice: 'Möglich ist: {{choices}}.',
     unknown_record: 'Das gibt es in Rentlark noch nicht. Prüfen Sie die Schreibweise oder legen Sie es zuerst an.',
   },

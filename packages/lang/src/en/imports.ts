@@ -103,11 +103,13 @@ export const imports = {
     empty_file: 'The file is empty.',
     extra_cells:
       'This row has more cells than there are headings. Put values that contain a comma or semicolon in quotes.',
+    formula_error: 'This cell’s formula has no result. Correct it, or clear the cell.',
     inconsistent_rows: 'This differs from row {{otherRow}}, which has the same reference.',
     item_unavailable: 'An item that is in maintenance or retired cannot be booked.',
     missing_column: 'The file has no such column. Go back and choose one, or enter a value for all rows.',
     total_mismatch: 'The row total must be the price of one unit times the quantity.',
     unclosed_quote: 'A quotation mark is not closed.',
+    undecodable_text: 'A character here cannot be read. Retype it, or go back and choose another character set.',
     unknown_choice: 'Use one of: {{choices}}.',
     unknown_record: 'This is not in Rentlark yet. Check the spelling, or add it first.',
   },
