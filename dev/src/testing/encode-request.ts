@@ -36,7 +36,7 @@ export const encodeRequest = async (
       value === undefined ? [] : [value].flat().map((element): [string, string] => [key, String(element)]),
     ),
   )
-  const content = method === 'get' ? undefined : encodeBody(input)
+  const content = method === 'get' || method === 'delete' ? undefined : encodeBody(input)
   return {
     method: method.toUpperCase() as EncodedRequest['method'],
     path: `${API_PREFIX}${buildPath(path, input)}?${query}`,
