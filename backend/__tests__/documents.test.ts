@@ -86,13 +86,44 @@ describe('review', () => {
     expect(await client.getDocument({ documentId })).toMatchObject({ status: 'rejected', reason: 'Blurred' })
   })
 
-  test('accepts one of two concurrent decisions', async () => {
+  test('rejection of an approved renewal makes the previous document count again', async () => {
+    const { manager, client } = await createMembers()
+    const fields = { clientId: client.membershipId, approve: true }
+    await createDocument(manager, { ...fields, expiry: '2020-05-01' })
+    const { id: documentId } = await createDocument(manager, { ...fields, expiry: '2131-05-01' })
+    await server.runJob('markRenewedDocuments')
+    expect((await manager.listCompliance({})).data).toEqual([])
+
+    await manager.rejectDocument({ documentId, body: { reason: 'Not your licence' } })
+
+    expect((await manager.listCompliance({})).data).toMatchObject([{ state: 'expired', expiry: '2020-05-01' }])
+    await expect(manager.approveDocument({ documentId, body: {} })).rejects.toMatchObject({
+      code: 'invalid_transition',
+    })
+  })
+
+  test("an archived client's pending document leaves the review queue, and stays on their record", async () => {
+    const { manager, client } = await createMembers()
+    await createDocument(client)
+    await createDocument(await createClient(server, manager, { name: 'Zoë Müller' }))
+
+    await manager.deleteMembership({ membershipId: client.membershipId })
+
+    expect(await manager.getDashboard()).toMatchObject({ pendingDocumentCount: 1 })
+    expect(await manager.listDocuments({ query: { status: 'pending', includeTotal: true } })).toMatchObject({
+      data: [{ clientName: 'Zoë Müller' }],
+      totalCount: 1,
+    })
+    expect((await manager.listDocuments({ query: { clientId: client.membershipId } })).data).toHaveLength(1)
+  })
+
+  test('accepts one of two concurrent approvals', async () => {
     const { manager, client } = await createMembers()
     const { id: documentId } = await createDocument(client)
 
     const results = await Promise.allSettled([
       manager.approveDocument({ documentId, body: {} }),
-      manager.rejectDocument({ documentId, body: { reason: 'Blurred' } }),
+      manager.approveDocument({ documentId, body: { expiry: '2131-05-01' } }),
     ])
 
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([

@@ -20,6 +20,7 @@ import {
   matchUnbilledBookings,
 } from '../services/billing.service'
 import { matchDueBookings, matchPendingChange } from '../services/booking-conditions.service'
+import { IS_AWAITING_REVIEW } from '../services/document-review.service'
 import { countDueRequirements } from '../services/item-requirements.service'
 import { matchInspectionState } from '../services/inspections.service'
 
@@ -40,7 +41,7 @@ export const getDashboard: Handler<'getDashboard'> = async (context) => {
         pickupCount: countRows(bookings, matchDueBookings('pickup', today)),
         returnCount: countRows(bookings, matchDueBookings('return', today)),
         overdueInvoiceCount: countRows(invoices, matchOverdueInvoices(context)),
-        pendingDocumentCount: countRows(documents, eq(documents.status, 'pending')),
+        pendingDocumentCount: countRows(documents, IS_AWAITING_REVIEW),
         openIncidentCount: countRows(incidents, inArray(incidents.status, ['open', 'reviewing'])),
         requestCount: countRows(bookings, eq(bookings.status, 'requested')),
         pendingChangeCount: countRows(bookings, matchPendingChange(true)),

@@ -1,6 +1,6 @@
 import { ApiError, type ClientDocument } from '@rentlark/contract'
 import { DOCUMENT_TRANSITIONS, getNextStatus } from '@rentlark/domain'
-import { eq, getTableColumns } from 'drizzle-orm'
+import { eq, getTableColumns, ne, or } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { fetchPage, resolveOrder } from '../db/pagination'
@@ -9,6 +9,7 @@ import { documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
+import { IS_AWAITING_REVIEW, unmarkRenewedDocuments } from '../services/document-review.service'
 import { matchDocumentType, resolveDocumentSearch } from '../services/documents.service'
 import { loadClientWithDocuments } from '../services/eligibility.service'
 import { attachMedia } from '../services/media.service'
@@ -31,7 +32,7 @@ const selectDocument = (context: BusinessContext, documentId: string) =>
     .innerJoin(memberships, CLIENT_JOIN_CONDITION)
     .where(matchRecord(context, documents, documentId))
 
-/** Records a manager's decision on a pending document, and notifies its client. */
+/** Records a manager's decision on a document, and notifies its client. */
 const reviewDocument = async (
   context: BusinessContext,
   documentId: string,
@@ -46,6 +47,9 @@ const reviewDocument = async (
   const action = decision === 'approve' ? 'approved' : 'rejected'
   const update = { ...fields, status, reviewedAt: context.now }
   await context.db.update(documents).set(update).where(eq(documents.id, documentId))
+  if (document.status === 'approved') {
+    await unmarkRenewedDocuments(context, document)
+  }
   await recordAuditEvent(context, { ...describeDocument(document), action, changes: diffFields(document, fields) })
   await enqueueNotification(context, {
     recipient: { clientId: document.clientId },
@@ -65,6 +69,8 @@ export const listDocuments: Handler<'listDocuments'> = async (context, { query }
       matchScope(context, documents),
       matchFilter(documents.clientId, query.clientId),
       matchFilter(documents.status, query.status),
+      // An archived client's pending documents stay only on their own record.
+      or(ne(documents.status, 'pending'), IS_AWAITING_REVIEW)?.if(query.clientId === undefined),
       matchDocumentType(query.type),
       await resolveDocumentSearch(context, query.search),
     ],

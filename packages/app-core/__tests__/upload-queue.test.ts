@@ -242,6 +242,19 @@ test('reads version 1 of the stored format', async () => {
   ])
 })
 
+test.each(['{"version":1,"entr', 'null', '{"version":1}'])(
+  'sends a new entry after the corrupt queue %s',
+  async (text) => {
+    const { server, texts, startQueue } = createUploadEnvironment()
+    texts.set(STORAGE_KEY, text)
+
+    await startQueue().addEntry(TWO_PHOTOS)
+    await advanceTime()
+
+    expect(server.records).toMatchObject(ONE_RECORD_WITH_BOTH_PHOTOS)
+  },
+)
+
 test('leaves a queue that a later release stored unchanged', async () => {
   const { texts, startQueue } = createUploadEnvironment()
   texts.set(STORAGE_KEY, '{"version":2,"reports":[1]}')

@@ -5,10 +5,10 @@ import type { TransitionTable } from './transitions'
 export const EXPIRY_WARNING_DAY_COUNT = 30
 export const EXPIRY_REMINDER_DAY_COUNT = 7
 
-/** A decision is final. A rejected document is replaced by a new upload. */
+/** A mistaken approval can be withdrawn. A rejection is final: a new upload replaces the document. */
 export const DOCUMENT_TRANSITIONS: TransitionTable<DocumentStatus, 'approve' | 'reject'> = {
   approve: { from: ['pending'], to: 'approved' },
-  reject: { from: ['pending'], to: 'rejected' },
+  reject: { from: ['pending', 'approved'], to: 'rejected' },
 }
 
 /** The fields of a document that the rules read. A null `expiry` never expires. */

@@ -16,6 +16,7 @@ export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode 
       <Card key={label} variant="outlined" sx={{ gridColumn: { xs: index < 2 ? 'span 3' : 'span 2', sm: 'auto' } }}>
         <CardActionArea
           component={RouteAnchor}
+          nativeButton={false}
           route={route}
           aria-label={`${label}: ${value}`}
           sx={{ height: '100%', p: { xs: 1.25, md: 2 } }}

@@ -22,7 +22,12 @@ export const HeadlineTiles = ({ figures }: { figures: HeadlineFigure[] }): React
             minWidth: 'min-content',
           }}
         >
-          <CardActionArea component={RouteAnchor} route={route} sx={{ height: '100%', p: { xs: 1.5, md: 2 } }}>
+          <CardActionArea
+            component={RouteAnchor}
+            nativeButton={false}
+            route={route}
+            sx={{ height: '100%', p: { xs: 1.5, md: 2 } }}
+          >
             <Typography variant="body2" sx={{ fontWeight: 600 }}>
               {label}
             </Typography>

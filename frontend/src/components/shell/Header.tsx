@@ -19,6 +19,7 @@ const NotificationButton = (): ReactNode => {
   return (
     <IconButton
       component={RouteAnchor}
+      nativeButton={false}
       route={{ name: 'notifications' }}
       color="inherit"
       aria-label={count > 0 ? t('navigation.unreadCount', { count }) : t('navigation.notifications')}

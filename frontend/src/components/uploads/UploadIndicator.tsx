@@ -14,6 +14,7 @@ export const UploadIndicator = (): ReactNode => {
     notice && (
       <ButtonBase
         component={RouteAnchor}
+        nativeButton={false}
         route={{ name: 'uploads' }}
         aria-label={notice.title}
         sx={{ minHeight: TOUCH_TARGET_SIZE, px: 0.5, borderRadius: 1 }}

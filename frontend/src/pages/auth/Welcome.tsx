@@ -11,7 +11,12 @@ const Welcome = (): ReactNode => {
         <Box sx={{ display: 'grid', gap: 2, gridTemplateColumns: { sm: '1fr 1fr' } }}>
           {choices.map((choice) => (
             <Paper key={choice.label} variant="outlined" sx={{ '&:hover': { borderColor: 'secondary.main' } }}>
-              <CardActionArea component={RouteAnchor} route={choice.route} sx={{ height: '100%', p: { xs: 2, sm: 3 } }}>
+              <CardActionArea
+                component={RouteAnchor}
+                nativeButton={false}
+                route={choice.route}
+                sx={{ height: '100%', p: { xs: 2, sm: 3 } }}
+              >
                 <Avatar
                   variant="rounded"
                   sx={{ width: 48, height: 48, bgcolor: 'tones.accent.background', color: 'tones.accent.text' }}

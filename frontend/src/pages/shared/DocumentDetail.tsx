@@ -29,7 +29,7 @@ const ReviewSection = ({ document }: DocumentProps): ReactNode => {
 
 const DocumentView = ({ document }: DocumentProps): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, notice, rows, profileRows, canReview } = useDocumentDetail(document)
+  const { title, badges, actions, menuActions, notice, rows, profileRows, canReview } = useDocumentDetail(document)
   const aside = (
     <>
       {profileRows && (
@@ -53,6 +53,7 @@ const DocumentView = ({ document }: DocumentProps): ReactNode => {
       subtitle={profileRows && document.clientName}
       badges={badges}
       actions={actions}
+      menuActions={menuActions}
       backRoute={{ name: 'documents' }}
     >
       <NoticeView notice={notice} />

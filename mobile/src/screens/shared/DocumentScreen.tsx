@@ -70,7 +70,7 @@ const DocumentView = ({ document }: { document: ClientDocument }): ReactNode => 
   return detail.canReview ? (
     <ReviewView document={document} detail={detail} />
   ) : (
-    <Screen title={detail.title} badges={detail.badges} actions={detail.actions}>
+    <Screen title={detail.title} badges={detail.badges} actions={detail.actions} menuActions={detail.menuActions}>
       <DocumentContent document={document} detail={detail}>
         <Section title={t('documents.document')}>
           <DetailList rows={detail.rows} />

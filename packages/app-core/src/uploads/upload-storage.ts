@@ -21,13 +21,22 @@ export interface UploadStorage {
   deleteImages: (entries: UploadEntry[]) => Promise<unknown>
 }
 
+const parseStoredQueue = (text: string): Partial<StoredQueue> => {
+  try {
+    return (JSON.parse(text) as Partial<StoredQueue> | null) ?? {}
+  } catch {
+    return {}
+  }
+}
+
+/** Corrupt `text` reads as an empty queue, so that it does not block new entries. */
 const parseEntries = (text: string): UploadEntry[] => {
-  const { version, entries } = JSON.parse(text) as StoredQueue
+  const { version = STORAGE_VERSION, entries } = parseStoredQueue(text)
   // A tab that still runs an older release must not rewrite what a newer one stored.
   if (version > STORAGE_VERSION) {
     throw new StorageError(`stored upload queue has version ${version}; this release reads ${STORAGE_VERSION}`)
   }
-  return entries
+  return Array.isArray(entries) ? entries : []
 }
 
 /** Calls `onEntries` with the result of each read and update, in the order in which they took effect. */

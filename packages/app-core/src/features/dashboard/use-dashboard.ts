@@ -80,7 +80,7 @@ const REVIEW_COUNTS: CountSpec[] = [
 const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [
   ['hasItem', { name: 'newItem' }],
   ['hasClient', { name: 'newInvite' }],
-  ['hasTransferInstructions', { name: 'businessSettings' }],
+  ['hasTransferInstructions', { name: 'businessSettings', query: { section: 'invoicing' } }],
   ['hasBooking', { name: 'newBooking' }],
 ]
 

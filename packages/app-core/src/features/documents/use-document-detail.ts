@@ -13,11 +13,13 @@ import {
 } from '../..'
 import { useProfileRows } from '../clients/use-profile-rows'
 import { useDocumentPresenter } from './use-document-presenter'
+import { useRejectionForm } from './use-rejection-form'
 
 export interface DocumentDetailModel {
   title: string
   badges: Badge[]
   actions: Action[]
+  menuActions: Action[]
   notice: Notice | null
   rows: DetailRow[]
   /** What a manager compares the images with. Null for a client. */
@@ -34,6 +36,7 @@ export const useDocumentDetail = (document: ClientDocument): DocumentDetailModel
   const { getBadge, getState, getTypeName, getUploadAction } = useDocumentPresenter()
   const { clientId, clientName, expiry, reason, reviewedAt, status } = document
   const profileRows = useProfileRows(useApiQuery('getMembership', isManager ? { membershipId: clientId } : null).data)
+  const rejectionForm = useRejectionForm(document)
   const state = getState(document)
 
   const getNotice = (): Notice | null => {
@@ -53,6 +56,10 @@ export const useDocumentDetail = (document: ClientDocument): DocumentDetailModel
       state === 'pending'
         ? []
         : [{ ...getUploadAction(state, document), variant: state === 'approved' ? undefined : 'primary' }],
+    menuActions:
+      isManager && status === 'approved'
+        ? [{ label: t('clients.review.withdraw'), variant: 'destructive', form: rejectionForm }]
+        : [],
     notice: getNotice(),
     rows: compact([
       { label: t('documents.expiry'), text: expiry ? formatter.formatDate(expiry) : t('documents.noExpiry') },

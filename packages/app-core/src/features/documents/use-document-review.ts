@@ -1,15 +1,7 @@
-import { ENDPOINTS, reasonBodySchema, type ClientDocument } from '@rentlark/contract'
-import {
-  defineForm,
-  useApi,
-  useApiQuery,
-  useAppForm,
-  useNavigation,
-  useTranslation,
-  type Action,
-  type FormModel,
-} from '../..'
+import { ENDPOINTS, type ClientDocument } from '@rentlark/contract'
+import { useApi, useApiQuery, useAppForm, useNavigation, useTranslation, type Action, type FormModel } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
+import { useRejectionForm } from './use-rejection-form'
 
 export interface DocumentReviewModel {
   /** Approves the document, with the expiry as corrected. */
@@ -54,19 +46,7 @@ export const useDocumentReview = (document: ClientDocument): DocumentReviewModel
     successMessage: t('documents.review.approved'),
   })
 
-  const rejectForm = defineForm({
-    title: t('documents.review.rejectTitle'),
-    description: t('documents.review.rejectDescription', { name: document.clientName }),
-    submitLabel: t('common.reject'),
-    schema: reasonBodySchema,
-    initialValues: { reason: '' },
-    fields: { reason: { type: 'multiline', rowCount: 3, label: t('common.reason') } },
-    submit: async (body) => {
-      await api.rejectDocument({ documentId, body })
-      openNextDocument()
-    },
-    successMessage: t('documents.review.rejected'),
-  })
+  const rejectForm = useRejectionForm(document, openNextDocument)
 
   return {
     form,

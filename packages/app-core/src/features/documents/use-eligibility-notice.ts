@@ -1,5 +1,5 @@
 import type { DocumentWarning, Eligibility } from '@rentlark/contract'
-import { compact, useBusiness, useNavigation, useTranslation, type Action, type Notice } from '../..'
+import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type Action, type Notice } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
 
 /** Says why a client cannot book, and offers a way to fix each cause. Returns null if they can. */
@@ -11,13 +11,19 @@ export const useEligibilityNotice = (
   const { isManager, membership } = useBusiness()
   const { params } = useNavigation()
   const { getTypeName, getUploadRoute } = useDocumentPresenter()
+  const hasPendingDocument = eligibility?.missingDocuments.some(({ state }) => state === 'pending')
+  const pendingDocument = useApiQuery(
+    'listDocuments',
+    isManager && hasPendingDocument && clientId
+      ? { query: { clientId, status: 'pending', sort: 'createdAt', limit: 1 } }
+      : null,
+  ).data?.data[0]
   if (!eligibility || eligibility.isEligible || !clientId) {
     return null
   }
 
   const { isOnboardingApproved, missingDocuments } = eligibility
   const documentsToUpload = missingDocuments.filter(({ state }) => state !== 'pending')
-  const hasPendingDocument = documentsToUpload.length < missingDocuments.length
   const isClientScreen = params.clientId === clientId
   const uploadActions = documentsToUpload.map(({ type }): Action => ({
     label: t('documents.uploadType', { type: getTypeName(type) }),
@@ -26,9 +32,9 @@ export const useEligibilityNotice = (
   const managerActions = compact<Action>([
     !isOnboardingApproved &&
       !isClientScreen && { label: t('documents.eligibility.openClient'), route: { name: 'client', clientId } },
-    hasPendingDocument && {
+    pendingDocument && {
       label: t('documents.review.openPending'),
-      route: { name: 'documents', query: { clientId, status: 'pending' } },
+      route: { name: 'document', documentId: pendingDocument.id, query: { clientId } },
     },
     ...uploadActions,
   ])
