@@ -1,6 +1,8 @@
+import { useTranslation } from '@rentlark/app-core'
 import { useEffect, useState } from 'react'
 import { useLocation } from 'react-router'
 import { useRegisterSW } from 'virtual:pwa-register/react'
+import type { WorkerMessage } from '@/service-worker/messages'
 
 const UPDATE_CHECK_INTERVAL_MS = 3_600_000
 const ACTIVATION_TIMEOUT_MS = 5000
@@ -10,6 +12,7 @@ const ACTIVATION_TIMEOUT_MS = 5000
  * meanwhile. The page must then not render: Chromium postpones the activation while the old worker gets requests.
  */
 export const useServiceWorker = (): boolean => {
+  const { language } = useTranslation()
   const { pathname } = useLocation()
   const [registration, setRegistration] = useState<ServiceWorkerRegistration>()
   const [checkedPathname, setCheckedPathname] = useState(pathname)
@@ -27,6 +30,12 @@ export const useServiceWorker = (): boolean => {
       setUpdateState('running')
     }
   }
+
+  useEffect(() => {
+    for (const worker of [registration?.installing, registration?.waiting, registration?.active]) {
+      worker?.postMessage({ type: 'CACHE_LANGUAGE', language } satisfies WorkerMessage)
+    }
+  }, [language, registration])
 
   useEffect(() => {
     if (!registration) {

@@ -1,6 +1,25 @@
+import * as pluralRules from 'make-plural'
 import type * as en from './en'
 
-export type Messages = typeof en
+/** The forms of a message by CLDR plural category. `other` also stands for each category that is left out. */
+export interface PluralMessage {
+  zero?: string
+  one?: string
+  other: string
+}
+
+type MessageTree<Node> = {
+  [Key in keyof Node]: Node[Key] extends string
+    ? string
+    : Node[Key] extends { one: string; other: string }
+      ? PluralMessage
+      : MessageTree<Node[Key]>
+}
+
+/** English defines the keys that every language has. */
+export type SourceMessages = typeof en
+
+type Messages = MessageTree<SourceMessages>
 
 /** `signIn` has only the namespaces of the web app's signed-out pages. */
 export type MessageSet = 'all' | 'signIn'
@@ -8,13 +27,23 @@ export type MessageSet = 'all' | 'signIn'
 interface LanguageDefinition {
   /** The language's own name. */
   name: string
+  /** From make-plural, because Hermes has no `Intl.PluralRules`. */
+  selectPluralCategory: (count: number) => string
   /** Dynamic imports, so that the web app downloads only the active language. */
   messageLoaders: { all: () => Promise<Messages>; signIn: () => Promise<Partial<Messages>> }
 }
 
 export const LANGUAGE_DEFINITIONS = {
-  en: { name: 'English', messageLoaders: { all: () => import('./en'), signIn: () => import('./en/sign-in-messages') } },
-  de: { name: 'Deutsch', messageLoaders: { all: () => import('./de'), signIn: () => import('./de/sign-in-messages') } },
+  en: {
+    name: 'English',
+    selectPluralCategory: pluralRules.en,
+    messageLoaders: { all: () => import('./en'), signIn: () => import('./en/sign-in-messages') },
+  },
+  de: {
+    name: 'Deutsch',
+    selectPluralCategory: pluralRules.de,
+    messageLoaders: { all: () => import('./de'), signIn: () => import('./de/sign-in-messages') },
+  },
 } satisfies Record<string, LanguageDefinition>
 
 export type Language = keyof typeof LANGUAGE_DEFINITIONS

@@ -1,16 +1,13 @@
 import { I18n } from 'i18n-js'
-import { LANGUAGE_DEFINITIONS, type Language, type Messages, type MessageSet } from './languages'
-
-interface PluralMessage {
-  one: string
-  other: string
-}
+import { LANGUAGE_DEFINITIONS, type Language, type MessageSet, type SourceMessages } from './languages'
 
 type KeyPath<Node> = {
-  [Key in keyof Node & string]: Node[Key] extends string | PluralMessage ? Key : `${Key}.${KeyPath<Node[Key]>}`
+  [Key in keyof Node & string]: Node[Key] extends string | { one: string; other: string }
+    ? Key
+    : `${Key}.${KeyPath<Node[Key]>}`
 }[keyof Node & string]
 
-export type TranslationKey = KeyPath<Messages>
+export type TranslationKey = KeyPath<SourceMessages>
 
 /** Values for a message's `{{placeholders}}`. `count` also selects the plural form. */
 export type TranslationParams = Record<string, string | number | undefined>
@@ -25,8 +22,14 @@ export interface Translator {
 }
 
 const createTranslator = async (language: Language, messageSet: MessageSet): Promise<Translator> => {
-  const messages = await LANGUAGE_DEFINITIONS[language].messageLoaders[messageSet]()
+  const { messageLoaders, selectPluralCategory } = LANGUAGE_DEFINITIONS[language]
+  const messages = await messageLoaders[messageSet]()
   const i18n = new I18n({ [language]: { ...messages } }, { locale: language })
+  i18n.pluralization.register(language, (_, count) => [
+    ...(count === 0 ? ['zero'] : []),
+    selectPluralCategory(count),
+    'other',
+  ])
   // The default interpolation makes one pass per placeholder, and so would expand placeholders inside a user's text.
   i18n.interpolate = (_, message, params) =>
     message.replace(/{{(\w+)}}/g, (_match, name: string) => String(params[name] ?? ''))
