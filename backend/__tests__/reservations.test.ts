@@ -17,7 +17,7 @@ beforeEach(() => {
 
 describe('Confirm', () => {
   test('is refused for an overlap, with the holding booking, the next free range and alternatives', async () => {
-    const spare = await createItem(manager, { name: 'Spare van' })
+    const spare = await createItem(manager, { name: 'Spare van', code: 'VAN-2' })
     const bookedVan = await createItem(manager, { name: 'Booked van' })
     await createItem(manager, { name: 'Broken van', status: 'maintenance' })
     await createItem(manager, { name: 'Drill', category: 'Tools' })
@@ -37,7 +37,7 @@ describe('Confirm', () => {
             requestedQuantity: 1,
             availableQuantity: 0,
             nextFreeRange: toRange(8, 10),
-            alternatives: [{ itemId: spare.id, name: 'Spare van' }],
+            alternatives: [{ itemId: spare.id, name: 'Spare van', identifier: 'VAN-2' }],
             bookings: [{ bookingId, clientName: 'Carl Client', status: 'confirmed', ...toRange(1, 5) }],
           },
         ],

@@ -4,9 +4,10 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo'
 import { useAppForm, useRuntime, type Action } from '@rentlark/app-core'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { ComponentType } from 'react'
-import { BackHandler, Linking, Platform, Share } from 'react-native'
+import { BackHandler, Linking, Platform, ScrollView, Share, TextInput, type ViewStyle } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import * as z from 'zod'
-import { FormScreen, Screen } from '../src/components'
+import { FormScreen, Screen, Sheet } from '../src/components'
 import { SCREENS } from '../src/navigation/screens'
 import { pressButton } from './support/press-button'
 import { createToken, renderApp } from './support/render-app'
@@ -107,6 +108,39 @@ test('submits a switch, and a tag that was typed but not added', async () => {
   expect(submit.mock.lastCall![0]).toMatchObject({ tags: ['photo_id', 'Permit'], isActive: true })
 })
 
+const renderSheet = async (layout: 'form' | 'full') => {
+  await renderScreen(() => (
+    <Sheet title="Test" layout={layout} onClose={jest.fn()}>
+      <TextInput aria-label="Note" />
+    </Sheet>
+  ))
+}
+
+// On iOS this view is nested in another. Without a size of its own, it collapses or leaves the screen.
+test.each<['form' | 'full', ViewStyle]>([
+  ['full', Platform.OS === 'ios' ? { flex: 1 } : { height: '100%' }],
+  ['form', { maxHeight: '100%' }],
+])('sizes the view that holds a sheet with layout %s', async (layout, expectedStyle) => {
+  await renderSheet(layout)
+
+  expect(screen.getByTestId('modal-surface')).toHaveStyle(expectedStyle)
+})
+
+test('scrolls to the focused input when the keyboard shortens a sheet', async () => {
+  const getKeyboardState = jest.mocked(useKeyboardState).getMockImplementation()!
+  jest.mocked(useKeyboardState).mockImplementation((selector) => selector!({ isVisible: true, height: 336 } as never))
+  const getFocusedInput = jest.spyOn(TextInput.State, 'currentlyFocusedInput')
+  await renderSheet('form')
+  getFocusedInput.mockReturnValueOnce({
+    measureLayout: (_ancestor: unknown, onSuccess: (left: number, top: number) => void) => onSuccess(16, 400),
+  } as never)
+
+  fireEvent(screen.getByLabelText('Note'), 'layout')
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 360 })
+  jest.mocked(useKeyboardState).mockImplementation(getKeyboardState)
+})
+
 test('opens a tel: address through Linking, and says so if no app takes it', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('no activity found'))
   await renderAction({ label: 'Call', url: 'tel:+12025550143' })
@@ -169,6 +203,16 @@ test('contains a rendering error to its screen, and recovers on Retry', async ()
 })
 
 if (Platform.OS === 'android') {
+  test('opens the date dialog again after it failed to open', async () => {
+    await renderScreen(TestForm)
+    fireEvent.press(screen.getByRole('combobox', { name: 'Start' }))
+    await act(async () => jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0].onError!(new Error('no activity')))
+
+    fireEvent.press(screen.getByRole('combobox', { name: 'Start' }))
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2)
+  })
+
   test('Back asks before it discards typed text, then opens the start screen, then leaves the app', async () => {
     const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>()
     jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {

@@ -4,9 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { ApiOptions } from '@rentlark/app-core/api'
 import { PHONE_REDIRECT_URI } from '@rentlark/contract'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { Image } from 'expo-image'
 import * as SecureStore from 'expo-secure-store'
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser'
 import { getTokenKey } from '../src/config/storage-keys'
+import { NATIVE_DEPENDENCIES } from '../src/device/native-dependencies'
+import { createTokenStore } from '../src/device/token-store'
 import { createToken, openLink, renderApp, SERVER_URL } from './support/render-app'
 import { ACCOUNT, createScriptedApi } from './support/scripted-api'
 
@@ -66,6 +69,19 @@ test('starts signed out if the keystore cannot decrypt the token', async () => {
   await renderApp({ createApi, token: TOKEN })
 
   expect(await screen.findByRole('button', { name: 'Continue with Acme ID' })).toBeOnTheScreen()
+})
+
+test('deletes the cached images together with the token', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true)
+  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true)
+  const tokenStore = createTokenStore(NATIVE_DEPENDENCIES.secureStorage, SERVER_URL)
+  await tokenStore.writeToken(TOKEN)
+
+  await tokenStore.deleteToken()
+
+  expect(await tokenStore.readToken()).toBeNull()
+  expect(clearDiskCache).toHaveBeenCalledTimes(1)
+  expect(clearMemoryCache).toHaveBeenCalledTimes(1)
 })
 
 test('asks for the server if the build names none', async () => {

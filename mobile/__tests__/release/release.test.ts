@@ -53,6 +53,14 @@ describe('the generated native configuration', () => {
     expect(JSON.stringify(android.manifest)).toContain('"android:scheme":"rentlark"')
   })
 
+  test("omits the camera's barcode scanner, which brings Google's ML Kit", () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'expo.camera.barcode-scanner-enabled',
+      value: 'false',
+    })
+  })
+
   test('raises the AsyncStorage size limit on Android', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',

@@ -70,7 +70,7 @@ export const Overlay = ({ label, style, isFullHeight, onClose, children }: Overl
         visible={openIds.includes(id)}
         overlayAccessibilityLabel={t('phone.dismiss')}
         style={[{ marginBottom: keyboardHeight }, style]}
-        contentContainerStyle={[styles.surface, contentStyle]}
+        contentContainerStyle={[styles.surface, isFullHeight ? styles.fullSurface : styles.fittedSurface]}
         onDismiss={onClose}
       >
         <View role="dialog" aria-modal aria-label={label} aria-hidden={openIds.at(-1) !== id} style={contentStyle}>
@@ -85,4 +85,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexShrink: 1 },
   surface: { shadowColor: 'transparent' },
+  // On iOS the modal's surface is two nested views, and `flex` and `flexShrink` reach only the outer one.
+  fullSurface: { height: '100%' },
+  fittedSurface: { flexShrink: 1, maxHeight: '100%' },
 })

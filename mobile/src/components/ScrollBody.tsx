@@ -1,4 +1,4 @@
-import { createContext, useCallback, useRef, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View, type ScrollViewProps } from 'react-native'
 import {
   KeyboardAwareScrollView,
@@ -7,12 +7,10 @@ import {
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook, GUTTER } from '../config/theme'
+import { ScrollToViewContext, useScrollToView } from './use-scroll-to-view'
 
 /** The space below the focused input's caret, which also holds its hint or error. */
 const FOCUS_MARGIN = 64
-
-/** Scrolls the enclosing `ScrollBody` to a view. */
-export const ScrollToViewContext = createContext<((view: View) => void) | null>(null)
 
 interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'contentContainerStyle'> {
   footer?: ReactNode
@@ -23,15 +21,8 @@ interface ScrollBodyProps extends Pick<ScrollViewProps, 'refreshControl' | 'cont
 export const ScrollBody = ({ footer, refreshControl, contentContainerStyle, children }: ScrollBodyProps): ReactNode => {
   const { bottom } = useSafeAreaInsets()
   const styles = useStyles()
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
-  const contentRef = useRef<View>(null)
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<KeyboardAwareScrollViewRef>()
   const [footerHeight, setFooterHeight] = useState(0)
-
-  const scrollToView = useCallback((view: View): void => {
-    if (contentRef.current) {
-      view.measureLayout(contentRef.current, (_left, top) => scrollRef.current?.scrollTo({ y: top - GUTTER }))
-    }
-  }, [])
 
   return (
     <>

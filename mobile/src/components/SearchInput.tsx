@@ -46,5 +46,14 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS,
     backgroundColor: palette.surfaceVariant,
   },
-  input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT, paddingHorizontal: 8, fontSize: 16, color: palette.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: 8,
+    fontSize: 16,
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }))

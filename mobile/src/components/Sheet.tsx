@@ -1,12 +1,35 @@
 import { useTranslation } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, TextInput, View, type ViewStyle } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook, GUTTER } from '../config/theme'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
+import { ScrollToViewContext, useScrollToView } from './use-scroll-to-view'
+
+/** The space above the focused input, which holds its label. */
+const FOCUS_MARGIN = 40
+
+/** The keyboard makes the sheet shorter, and iOS does not then scroll to the focused input by itself. */
+const SheetBody = ({ style, children }: { style: ViewStyle; children: ReactNode }): ReactNode => {
+  const { scrollRef, contentRef, scrollToView } = useScrollToView<ScrollView>()
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible)
+  const scrollToFocusedInput = (): void => {
+    const input = isKeyboardVisible && TextInput.State.currentlyFocusedInput()
+    if (input) {
+      scrollToView(input, FOCUS_MARGIN)
+    }
+  }
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" onLayout={scrollToFocusedInput}>
+      <View ref={contentRef} collapsable={false} style={style}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </ScrollView>
+  )
+}
 
 interface SheetProps {
   title: string
@@ -41,13 +64,7 @@ export const Sheet = ({ title, layout = 'form', footer, onClose, children }: She
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        {isFull ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
-            {children}
-          </ScrollView>
-        )}
+        {isFull ? children : <SheetBody style={styles[layout]}>{children}</SheetBody>}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>

@@ -15,8 +15,15 @@ const AndroidDatePicker = ({
   onConfirm,
   onDismiss,
 }: DatePickerProps): null => {
+  // Without `onError`, a dialog that fails to open would leave the picker mounted, and its field unresponsive.
+  const closeHandlers = { onDismiss, onError: onDismiss }
   const openTimeDialog = (value: Date): void =>
-    DateTimePickerAndroid.open({ mode: 'time', value, onDismiss, onValueChange: (_event, date) => onConfirm(date) })
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value,
+      ...closeHandlers,
+      onValueChange: (_event, date) => onConfirm(date),
+    })
 
   const openDateDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -24,7 +31,7 @@ const AndroidDatePicker = ({
       value: initialValue,
       minimumDate,
       maximumDate,
-      onDismiss,
+      ...closeHandlers,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
     }),
   )

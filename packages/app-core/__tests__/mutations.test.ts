@@ -1,5 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { ApiError } from '@rentlark/contract'
+import { InfiniteQueryObserver } from '@tanstack/react-query'
 import { NetworkError } from '../src/api'
 import { createTestDevice } from './support/test-device'
 
@@ -53,4 +54,24 @@ test('invalidates the queries of the business, except that of a deleted record',
   await api.deleteService({ businessId: 'business-1', serviceId: 'service-1' })
 
   expect(queryKeys.map((queryKey) => queryClient.getQueryState(queryKey)?.isInvalidated)).toEqual([true, false, false])
+})
+
+test('resolves a mutation while a list of three pages is still refetching', async () => {
+  const { handlers, startApp } = createTestDevice()
+  const { api, queryClient } = await startApp()
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: ['business-1', 'listServices', 'pages'],
+    queryFn: () => new Promise<string>(() => undefined),
+    initialData: { pages: ['first', 'second', 'third'], pageParams: [0, 1, 2] },
+    initialPageParam: 0,
+    getNextPageParam: () => null,
+    refetchOnMount: false,
+  })
+  const unsubscribe = observer.subscribe(jest.fn())
+  handlers.createService = () => ({})
+
+  await api.createService(INPUT)
+
+  expect(observer.getCurrentResult().isRefetching).toBe(true)
+  unsubscribe()
 })

@@ -1,6 +1,8 @@
 import { ApiError, type BookingConflict, type Occupancy } from '@rentlark/contract'
 import {
+  ADDONS,
   createAlternativeFinder,
+  getItemIdentifier,
   getOccupiedRange,
   isBookingOverdue,
   isHoldingUnits,
@@ -53,7 +55,9 @@ export const describeHolders = (context: MemberContext, reservations: Reservatio
 
 export const findConflicts = (context: MemberContext, booking: ReservableBooking): BookingConflict[] => {
   const items = listReservedItems(context)
-  const listAlternatives = createAlternativeFinder(booking, items, context.today)
+  const addon = ADDONS[context.business.industryAddon]
+  const candidates = items.map((item) => ({ ...item, identifier: getItemIdentifier(addon, item) }))
+  const listAlternatives = createAlternativeFinder(booking, candidates, context.today)
   return listItemConflicts(booking, items, context.today).map((conflict) => {
     const { holders, ...fields } = conflict
     return { ...fields, alternatives: listAlternatives(conflict), bookings: describeHolders(context, holders) }

@@ -6,7 +6,7 @@ import { CONTROL_HEIGHT, createStylesHook, GUTTER, RADIUS } from '../../config/t
 import { Caption } from '../Caption'
 import { Icon, type AppIconName } from '../Icon'
 import { IconButton } from '../IconButton'
-import { ScrollToViewContext } from '../ScrollBody'
+import { ScrollToViewContext } from '../use-scroll-to-view'
 
 interface FieldFrameProps {
   label?: string

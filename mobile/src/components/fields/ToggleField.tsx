@@ -48,8 +48,15 @@ export const ToggleRow = ({ role, label, description, value, isDisabled, onChang
 export const ToggleField = ({ field }: { field: Field<'checkbox' | 'switch'> }): ReactNode => {
   const { label, value, errorMessage, setValue, ref } = useField<boolean>(field)
   return (
-    <FieldFrame hint={field.hint} errorMessage={errorMessage} focusRef={ref}>
-      <ToggleRow role={field.type} label={label} value={value} isDisabled={field.isDisabled} onChange={setValue} />
+    <FieldFrame errorMessage={errorMessage} focusRef={ref}>
+      <ToggleRow
+        role={field.type}
+        label={label}
+        description={field.hint}
+        value={value}
+        isDisabled={field.isDisabled}
+        onChange={setValue}
+      />
     </FieldFrame>
   )
 }

@@ -52,10 +52,10 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
 const useStyles = createStylesHook((palette) => ({
   container: { paddingHorizontal: GUTTER, paddingVertical: 8, borderTopWidth: 1, borderColor: palette.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  label: { flexGrow: 999, flexBasis: 110 },
-  segments: { flexGrow: 1, flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.surfaceVariant },
+  label: { flexGrow: 1, flexBasis: 110 },
+  // A segment must not grow: on a device, that makes this group as wide as the row, and wraps it below the label.
+  segments: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.surfaceVariant },
   segment: {
-    flexGrow: 1,
     minWidth: 54,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useTranslation, type PagedQueryModel } from '@rentlark/app-core'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GUTTER } from '../../config/theme'
@@ -25,7 +25,9 @@ export const PagedList = <Row,>({
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const refreshControl = useRefreshControl(query.refetch)
-  const { hasNextPage, hasNextPageFailed, isFetchingNextPage, fetchNextPage } = query
+  const { hasNextPage, hasNextPageFailed, isFetchingNextPage, fetchNextPage, trimPages } = query
+  // The next visit starts at the top, and would otherwise refetch every page that this one has loaded.
+  useEffect(() => trimPages, [trimPages])
   const nextPageButton = (
     <Button
       label={t(hasNextPageFailed ? 'common.retry' : 'common.showMore')}

@@ -24,9 +24,9 @@ const Tile = ({ tile: { image, label, remove } }: { tile: ImageTile }): ReactNod
   return (
     <View>
       {typeof image === 'string' ? (
-        <MediaImage imageKey={image} alt={label} />
+        <MediaImage imageKey={image} alt={label} fit="contain" />
       ) : (
-        <Image source={image.uri} alt={label} accessible style={styles.image} />
+        <Image source={image.uri} alt={label} accessible contentFit="contain" style={styles.image} />
       )}
       <Pressable
         role="button"

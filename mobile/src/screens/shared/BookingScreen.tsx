@@ -1,4 +1,4 @@
-import { useTranslation } from '@rentlark/app-core'
+import { useBusiness, useTranslation } from '@rentlark/app-core'
 import { useBookingRecords } from '@rentlark/app-core/booking-records'
 import { useBooking, useBookingDetail } from '@rentlark/app-core/bookings'
 import { useBookingCharges } from '@rentlark/app-core/charges'
@@ -22,11 +22,12 @@ import { PendingChangeSection } from '../../components/bookings/PendingChangeSec
 
 const BookingView = ({ booking }: { booking: BookingDetail }): ReactNode => {
   const { cancelAction, notices, stepper, rental, contact, price, ...heading } = useBookingDetail(booking)
+  const { isManager } = useBusiness()
   const records = useBookingRecords(booking)
   const handoverLists = useBookingHandover(booking)
   const charges = useBookingCharges(booking)
   return (
-    <Screen {...heading}>
+    <Screen {...heading} subtitle={isManager ? booking.clientName : undefined}>
       {stepper && <Stepper {...stepper} />}
       <NoticeList notices={notices} />
       {booking.pendingChange && <PendingChangeSection booking={booking} change={booking.pendingChange} />}

@@ -8,10 +8,10 @@ import { ComparisonSection } from '../../components/inspections/ComparisonSectio
 
 const InspectionView = ({ inspection }: { inspection: Inspection }): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, notice, rows, comparison, checklist } = useInspectionDetail(inspection)
+  const { title, subtitle, badges, actions, notice, rows, comparison, checklist } = useInspectionDetail(inspection)
   const { notes, imageKeys } = inspection
   return (
-    <Screen title={title} badges={badges} actions={actions}>
+    <Screen title={title} subtitle={subtitle} badges={badges} actions={actions}>
       <NoticeView notice={notice} />
       {comparison && <ComparisonSection comparison={comparison} />}
       {checklist.length > 0 && (

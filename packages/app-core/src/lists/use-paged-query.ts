@@ -1,7 +1,9 @@
 import type { EndpointInput, EndpointName, Page } from '@rentlark/contract'
-import { useInfiniteQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query'
+import { hashKey, useInfiniteQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query'
+import { useCallback } from 'react'
 import { forwardCall, type ApiResult } from '../api'
 import { TRANSIENT_QUERY_OPTIONS, useQueryModel, type QueryModel, type QueryOptions } from '../data/use-api-query'
+import { trimLongList } from '../runtime/long-lists'
 import { useRuntime } from '../runtime/runtime-context'
 import { useBusiness } from '../session/business-context'
 
@@ -17,6 +19,8 @@ export interface PagedQueryModel<Row> extends QueryModel<Row[]> {
   isFetchingNextPage: boolean
   hasNextPageFailed: boolean
   fetchNextPage: () => Promise<unknown>
+  /** Removes all but the first pages from the cache. Its identity changes only with the query. */
+  trimPages: () => void
 }
 
 const flattenPages = ({ pages }: InfiniteData<Page<unknown>>): unknown[] => pages.flatMap((page) => page.data)
@@ -27,11 +31,18 @@ export const usePagedQuery = <Name extends ListEndpointName>(
   query: EndpointInput<Name, 'query'>,
   { isTransient }: Pick<QueryOptions, 'isTransient'> = {},
 ): PagedQueryModel<ListRow<Name>> => {
-  const { api } = useRuntime()
+  const { api, queryClient } = useRuntime()
   const businessId = useBusiness().business.id
   const listQuery = query as { search?: string }
+  const queryKey = [businessId, name, 'pages', query]
+  const queryHash = hashKey(queryKey)
+  const trimPages = useCallback(() => {
+    queryClient.setQueriesData({ predicate: (cached) => cached.queryHash === queryHash }, trimLongList, {
+      updatedAt: 0,
+    })
+  }, [queryClient, queryHash])
   const result = useInfiniteQuery({
-    queryKey: [businessId, name, 'pages', query],
+    queryKey,
     queryFn: ({ pageParam: cursor }) =>
       forwardCall(api, { name, input: { businessId, query: { ...listQuery, cursor } }, options: {} }) as Promise<
         Page<unknown>
@@ -46,6 +57,7 @@ export const usePagedQuery = <Name extends ListEndpointName>(
     hasNextPage: result.hasNextPage,
     isFetchingNextPage: result.isFetchingNextPage,
     hasNextPageFailed: result.isFetchNextPageError,
-    fetchNextPage: () => result.fetchNextPage({ cancelRefetch: !result.isFetchingNextPage }),
+    fetchNextPage: () => result.fetchNextPage({ cancelRefetch: result.isRefetching }),
+    trimPages,
   }
 }

@@ -2,6 +2,7 @@ import { acceptsIdempotencyKey, ApiError, ENDPOINTS, isMutation, type EndpointNa
 import type { QueryClient } from '@tanstack/react-query'
 import { nanoid } from 'nanoid'
 import { forwardCall, implementApi, isTransientError, type ApiCall, type RentalApi } from '../api'
+import { isLongList } from './long-lists'
 
 /** Adds an idempotency key to each mutation. A repeat of a mutation whose outcome is unknown reuses its key. */
 export const addIdempotencyKeys = (api: RentalApi): RentalApi => {
@@ -27,13 +28,19 @@ export const addIdempotencyKeys = (api: RentalApi): RentalApi => {
   })
 }
 
-const invalidateBusinessQueries = (queryClient: QueryClient, { endpoint, input }: ApiCall): Promise<void> =>
-  queryClient.invalidateQueries({
-    queryKey: [input.businessId],
-    // Refetching a deleted record would show an error on the screen that is about to close.
-    predicate: ({ queryKey }) =>
-      endpoint.method !== 'delete' || ENDPOINTS[queryKey[1] as EndpointName]?.path !== endpoint.path,
-  })
+const invalidateBusinessQueries = (queryClient: QueryClient, { endpoint, input }: ApiCall): Promise<void> => {
+  const invalidateQueries = (isLong: boolean): Promise<void> =>
+    queryClient.invalidateQueries({
+      queryKey: [input.businessId],
+      // Refetching a deleted record would show an error on the screen that is about to close.
+      predicate: ({ queryKey, state }) =>
+        isLongList(state.data) === isLong &&
+        (endpoint.method !== 'delete' || ENDPOINTS[queryKey[1] as EndpointName]?.path !== endpoint.path),
+    })
+  // A long list refetches in the background, so that a save does not wait for each of its pages.
+  void invalidateQueries(true)
+  return invalidateQueries(false)
+}
 
 /** Makes each mutation under a business refetch that business's visible queries before it resolves. */
 export const addInvalidation = (api: RentalApi, queryClient: QueryClient): RentalApi =>

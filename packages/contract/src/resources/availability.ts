@@ -33,7 +33,7 @@ export const bookingConflictSchema = z.object({
   /** The first later range of the same length in which the requested quantity is free. */
   nextFreeRange: z.object({ start: z.string(), end: z.string() }).nullable(),
   /** Up to 3 items of the same category that are free in the requested range. */
-  alternatives: z.array(z.object({ itemId: z.string(), name: z.string() })),
+  alternatives: z.array(z.object({ itemId: z.string(), name: z.string(), identifier: z.string().nullable() })),
   /** Up to 5 of the bookings and blocks that hold the units. Managers only. */
   bookings: z.array(occupancySchema).optional(),
   blocks: z.array(itemBlockSchema).optional(),

@@ -212,9 +212,9 @@ export const listFreeQuantities = (
 /** Returns a function that lists the first of `candidates` that could replace a conflicting item of `booking`. */
 export const createAlternativeFinder = (
   booking: ReservableBooking,
-  candidates: readonly ReservedItem[],
+  candidates: readonly (ReservedItem & { identifier: string | null })[],
   today: IsoDate,
-): ((conflict: ItemConflict) => { itemId: string; name: string }[]) => {
+): ((conflict: ItemConflict) => { itemId: string; name: string; identifier: string | null }[]) => {
   const swapDates = new Map(booking.items.map(({ itemId, swapDate = null }) => [itemId, swapDate]))
   const spareItems = candidates.filter((item) => isItemBookable(item) && !swapDates.has(item.id))
   const offersBySwapDate = new Map(
@@ -227,5 +227,5 @@ export const createAlternativeFinder = (
     (offersBySwapDate.get(swapDates.get(itemId) ?? null) ?? [])
       .filter(({ item, freeQuantity }) => item.category === category && freeQuantity >= requestedQuantity)
       .slice(0, MAX_ALTERNATIVE_COUNT)
-      .map(({ item }) => ({ itemId: item.id, name: item.name }))
+      .map(({ item }) => ({ itemId: item.id, name: item.name, identifier: item.identifier }))
 }

@@ -57,7 +57,9 @@ export const useConflictNotices = (
       ...alternatives.map(
         (alternative) =>
           replaceItem && {
-            label: t('bookings.conflict.replaceItem', { name: alternative.name }),
+            label: t('bookings.conflict.replaceItem', {
+              name: compact([alternative.name, alternative.identifier]).join(' · '),
+            }),
             ...replaceItem(itemId, alternative.itemId),
           },
       ),

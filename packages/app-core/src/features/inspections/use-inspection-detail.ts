@@ -12,13 +12,15 @@ import {
   type Notice,
   type QueryModel,
 } from '../..'
-import { listReportRows } from '../booking-reports'
+import { describeReportSubject, listReportRows } from '../booking-reports'
 import { getResultBadge, listInspectionBadges } from './inspection-options'
 import { useInspectionComparison, type InspectionComparison } from './use-inspection-comparison'
 import { useMeterLabel } from './use-meter-label'
 
 export interface InspectionDetail {
   title: string
+  /** The booking, the item and, for a manager, the client. */
+  subtitle: string
   badges: Badge[]
   /** Warns of a reading that is lower than the one before it. */
   notice: Notice | null
@@ -44,6 +46,7 @@ export const useInspectionDetail = (inspection: Inspection): InspectionDetail =>
 
   return {
     title: t(`inspections.titles.${inspection.kind}`),
+    subtitle: describeReportSubject(inspection, isManager, {}),
     badges: listInspectionBadges(t, inspection),
     notice:
       reading !== null && previousReading !== null && reading < previousReading
