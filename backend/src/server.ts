@@ -12,6 +12,7 @@ import type { CardProcessor } from './payment/card-processor'
 import { startHttpServer, type HttpServer } from './setup/http-server'
 import type { Logger } from './setup/logger'
 import { prepareMediaDirectory } from './setup/media-directory'
+import { installMessageClasses } from './setup/message-classes'
 import { migrateDatabase } from './setup/migrate'
 
 const MAIN_POOL_SIZE = 10
@@ -72,7 +73,8 @@ export const startServer = async (
     if (!jobQueue) {
       await startWorkers(boss, createContext)
     }
-    httpServer = await startHttpServer(createApp(createContext, webApp), config)
+    const app = createApp(createContext, webApp)
+    httpServer = await startHttpServer(app, config, installMessageClasses(app))
   } catch (error) {
     await stop()
     throw error

@@ -4,13 +4,15 @@ import { and, arrayContains, eq, getTableColumns, inArray, or, sql, type SQL } f
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage } from '../db/pagination'
+import { bypassSortIndex, fetchPage } from '../db/pagination'
 import { auditEvents } from '../models/audit.model'
 import { taxRates } from '../models/businesses.model'
 import { apiKeys } from '../models/credentials.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
+
+const EVENT_ORDER = { keys: [auditEvents.at, auditEvents.id], isDescending: true }
 
 const actors = alias(memberships, 'actors')
 
@@ -62,11 +64,7 @@ export const listAuditEvents: Handler<'listAuditEvents'> = async (context, { que
       to ? sql`${auditEvents.at} < ${selectStartOfDay(context, addDays(to, 1))}` : undefined,
       matchSearch(auditEvents.searchText, query.search),
     ],
-    // A record has few events. Adding 0 keeps the planner from scanning the whole log in time order to find them.
-    order: {
-      keys: [recordId ? sql`${auditEvents.at} + interval '0'` : auditEvents.at, auditEvents.id],
-      isDescending: true,
-    },
+    order: recordId ? bypassSortIndex(EVENT_ORDER) : EVENT_ORDER,
   })
   const names = await loadReferenceNames(
     context,

@@ -3,7 +3,7 @@ import { countBookableUnits, extendToOneDay, listDates, listDayAvailability, typ
 import { and, eq, isNull, ne, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { fetchPage } from '../db/pagination'
+import { fetchPage, planSearchOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
 import { items } from '../models/items.model'
@@ -67,7 +67,7 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
       filter,
       query.availableOnly ? matchIds(items.id, await findBookableItemIds(context, query, filter, range)) : undefined,
     ],
-    order: ITEM_ORDER,
+    order: planSearchOrder(query.search, ITEM_ORDER),
   })
   if (query.itemId && page.data.length === 0) {
     const rows = await db
@@ -82,12 +82,13 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
   const dates = listDates(range)
   return {
     ...page,
-    data: page.data.map((item, index) => ({
-      ...item,
-      itemId: item.id,
-      bookableQuantity: countBookableUnits(item, range, today),
-      days: listDayAvailability(item, dates, today),
-      ...holders[index],
-    })),
+    data: page.data.map((item, index) =>
+      Object.assign(item, {
+        itemId: item.id,
+        bookableQuantity: countBookableUnits(item, range, today),
+        days: listDayAvailability(item, dates, today),
+        ...holders[index],
+      }),
+    ),
   }
 }

@@ -2,7 +2,7 @@ import { ApiError, type Incident, type NotificationParams } from '@rentlark/cont
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { fetchPage, fetchRows, hasRow, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
@@ -14,8 +14,8 @@ import {
   listReportJoins,
   matchReportFilters,
   registerReport,
-  REPORT_NAME_COLUMNS,
   resolveReportSubject,
+  selectReportNames,
 } from '../services/booking-reports.service'
 import { lockBooking } from '../services/bookings.service'
 import { insertCharge } from '../services/charges.service'
@@ -23,7 +23,7 @@ import { enqueueNotification } from '../services/notifications.service'
 
 const INCIDENT_SOURCE = {
   table: incidents,
-  columns: { ...getTableColumns(incidents), ...REPORT_NAME_COLUMNS },
+  columns: { ...getTableColumns(incidents), ...selectReportNames(incidents) },
   joins: listReportJoins(incidents),
 }
 
@@ -34,21 +34,24 @@ const loadIncident = async (context: MemberContext, incidentId: string): Promise
   )
 
 /** Matches the description or the booking. Unlike OR across two tables, a union can use both trigram indexes. */
-const matchIncidentSearch = (context: MemberContext, search: string): SQL =>
-  inArray(
-    incidents.id,
-    context.db
-      .select({ id: incidents.id })
-      .from(incidents)
-      .where(and(matchScope(context, incidents), matchSearch(incidents.searchText, search)))
-      .unionAll(
-        context.db
-          .select({ id: incidents.id })
-          .from(incidents)
-          .innerJoin(bookings, eq(bookings.id, incidents.bookingId))
-          .where(and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, search))),
-      ),
-  )
+const resolveIncidentSearch = async (context: MemberContext, search: string): Promise<SQL | undefined> => {
+  const { db } = context
+  const descriptionCondition = and(matchScope(context, incidents), matchSearch(incidents.searchText, search))
+  const bookingCondition = and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, search))
+  const matchingIds = db
+    .select({ id: incidents.id })
+    .from(incidents)
+    .where(descriptionCondition)
+    .unionAll(
+      db
+        .select({ id: incidents.id })
+        .from(incidents)
+        .innerJoin(bookings, eq(bookings.id, incidents.bookingId))
+        .where(bookingCondition),
+    )
+  // The union reads every match, and the plain condition only those of the page.
+  return (await hasRow(db, incidents, descriptionCondition)) ? inArray(incidents.id, matchingIds) : bookingCondition
+}
 
 const buildNotificationParams = ({
   bookingNumber,
@@ -62,14 +65,14 @@ const buildNotificationParams = ({
   reason: resolution || undefined,
 })
 
-export const listIncidents: Handler<'listIncidents'> = (context, { query }) =>
+export const listIncidents: Handler<'listIncidents'> = async (context, { query }) =>
   fetchPage(context.db, query, {
     ...INCIDENT_SOURCE,
     where: [
       ...matchReportFilters(context, incidents, query),
       matchFilter(incidents.status, query.status),
       matchFilter(incidents.type, query.type),
-      query.search ? matchIncidentSearch(context, query.search) : undefined,
+      query.search ? await resolveIncidentSearch(context, query.search) : undefined,
     ],
     order: resolveOrder(query.sort, { occurredAt: [incidents.occurredAt, incidents.id] }),
   })

@@ -1,7 +1,7 @@
 import { and, count, eq, exists, getTableColumns, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
+import { fetchPage, planSearchOrder, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookedItems } from '../models/booking-swaps.model'
@@ -37,11 +37,14 @@ export const listItems: Handler<'listItems'> = (context, { query }) =>
       matchFilter(items.status, query.status),
       matchIdentifierSearch(items.searchText, query.search),
     ],
-    order: resolveOrder(query.sort, {
-      name: [items.name, items.id],
-      category: [items.category, items.name, items.id],
-      dailyRate: [items.dailyRate, items.id],
-    }),
+    order: planSearchOrder(
+      query.search,
+      resolveOrder(query.sort, {
+        name: [items.name, items.id],
+        category: [items.category, items.name, items.id],
+        dailyRate: [items.dailyRate, items.id],
+      }),
+    ),
   })
 
 export const listCategories: Handler<'listCategories'> = (context, { query }) => {

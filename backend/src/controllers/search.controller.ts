@@ -3,6 +3,7 @@ import { formatInvoiceNumber } from '@rentlark/domain'
 import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
+import { TRIGRAM_LENGTH } from '../db/pagination'
 import { compactIdentifier, matchIdentifierSearch, matchPhoneSearch } from '../db/search-spellings'
 import { bookings } from '../models/bookings.model'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
@@ -14,7 +15,6 @@ import { recomputeDrafts } from '../services/invoice-drafts.service'
 import { presentInvoice } from '../services/invoices.service'
 
 const GROUP_SIZE = 5
-const TRIGRAM_LENGTH = 3
 
 type GroupSearch<Name extends keyof SearchResults> = (
   context: BusinessContext,

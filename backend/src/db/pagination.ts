@@ -32,6 +32,22 @@ export const resolveOrder = <Field extends string>(
   isDescending: sort.startsWith('-'),
 })
 
+/**
+ * Returns an equivalent of `order` that no index provides, so that PostgreSQL finds the matching rows and then sorts
+ * them. Use it where they are adjacent in the sort index: the planner assumes that they are spread evenly, and would
+ * scan all the rows before them.
+ */
+export const bypassSortIndex = (order: PageOrder): PageOrder => ({
+  ...order,
+  keys: order.keys.map((key) => sql`coalesce(${key}, ${key})`),
+})
+
+export const TRIGRAM_LENGTH = 3
+
+/** The order of a list that is searched and sorted by name, where the names that start with `search` are adjacent. */
+export const planSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
+  search && search.length >= TRIGRAM_LENGTH ? bypassSortIndex(order) : order
+
 // PostgreSQL's text cannot hold NUL, so it separates the key values unambiguously.
 const CURSOR_SEPARATOR = '\0'
 
@@ -62,6 +78,15 @@ export const fetchRows = async <Columns extends SelectedFields>(
   source: Omit<PageSource<Columns>, 'order'>,
 ): Promise<SelectResultFields<Columns>[]> =>
   (await selectJoinedFields(db, source, source.columns).where(and(...source.where))) as SelectResultFields<Columns>[]
+
+export const hasRow = async (db: Database, table: PgTable, condition: SQL | undefined): Promise<boolean> =>
+  (
+    await db
+      .select({ isFound: sql`true` })
+      .from(table)
+      .where(condition)
+      .limit(1)
+  ).length > 0
 
 /** Reads one page by keyset pagination, so that the last page costs what the first does. */
 export const fetchPage = async <Columns extends SelectedFields>(

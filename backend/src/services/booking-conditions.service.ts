@@ -1,7 +1,7 @@
 import { countDays, type IsoDate } from '@rentlark/domain'
 import { and, eq, gte, inArray, isNotNull, isNull, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import type { PageOrder } from '../db/pagination'
+import { bypassSortIndex, type PageOrder } from '../db/pagination'
 import { bookedItems } from '../models/booking-swaps.model'
 import { bookingItems, bookings } from '../models/bookings.model'
 
@@ -43,8 +43,8 @@ export const matchNeededItem = (context: BusinessContext, itemId: string | undef
 
 /**
  * Returns the condition for bookings that end on or after `from` and start on or before `to`, and an equivalent of
- * `order` to read them in. The bookings of a short period are adjacent in the sort indexes, where a scan would first
- * pass years of other rows. Adding 0 to the keys rules those indexes out in favour of `bookings_period_index`.
+ * `order` to read them in. The bookings of a short period are adjacent in the sort indexes, so they are read from
+ * `bookings_period_index`.
  */
 export const planPeriodFilter = (
   { from, to }: { from?: IsoDate; to?: IsoDate },
@@ -53,6 +53,6 @@ export const planPeriodFilter = (
   from && to && from <= to && countDays(from, to) <= MAX_SHORT_PERIOD_DAY_COUNT
     ? {
         condition: sql`daterange(${bookings.start}, ${bookings.end}, '[]') && daterange(${from}, ${to}, '[]')`,
-        order: { ...order, keys: order.keys.map((key) => sql`${key} + 0`) },
+        order: bypassSortIndex(order),
       }
     : { condition: and(from ? gte(bookings.end, from) : undefined, to ? lte(bookings.start, to) : undefined), order }

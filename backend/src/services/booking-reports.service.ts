@@ -1,6 +1,6 @@
 import type { BookingReport, BookingReportQuery } from '@rentlark/contract'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
-import { alias, type PgTable } from 'drizzle-orm/pg-core'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
 import { createFieldError, requireRow } from '../errors'
@@ -18,22 +18,20 @@ import { attachMedia } from './media.service'
 type ReportTable = typeof incidents | typeof inspections
 type ReportType = 'incident' | 'inspection'
 
-const reporters = alias(memberships, 'reporters')
+const selectName = <Name>(table: typeof items | typeof memberships, id: PgColumn): SQL<Name> =>
+  sql`(select ${table.name} from ${table} where ${eq(table.id, id)})`
 
-/** The names that `listReportJoins` supplies. The foreign keys guarantee those that are not nullable. */
-export const REPORT_NAME_COLUMNS = {
-  bookingNumber: sql<number>`${bookings.number}`,
-  clientName: sql<string>`${memberships.name}`,
-  reporterName: sql<string>`${reporters.name}`,
-  itemName: sql<string | null>`${items.name}`,
-}
+/** Needs `listReportJoins`. Joins in place of the subqueries would take longer to plan than to execute. */
+export const selectReportNames = (
+  table: ReportTable,
+): { [Field in 'bookingNumber' | 'clientName' | 'reporterName' | 'itemName']: SQL<BookingReport[Field]> } => ({
+  bookingNumber: sql`${bookings.number}`,
+  clientName: selectName(memberships, table.clientId),
+  reporterName: selectName(memberships, table.reporterId),
+  itemName: selectName(items, table.itemId),
+})
 
-export const listReportJoins = (table: ReportTable): [PgTable, SQL][] => [
-  [bookings, eq(bookings.id, table.bookingId)],
-  [memberships, eq(memberships.id, table.clientId)],
-  [reporters, eq(reporters.id, table.reporterId)],
-  [items, eq(items.id, table.itemId)],
-]
+export const listReportJoins = (table: ReportTable): [PgTable, SQL][] => [[bookings, eq(bookings.id, table.bookingId)]]
 
 export const matchReportFilters = (
   context: MemberContext,

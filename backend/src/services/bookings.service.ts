@@ -135,11 +135,11 @@ export const lockBooking = async (context: BusinessContext, bookingId: string): 
 /** Adds the fields of the API's Booking that are computed when read. */
 export const presentBooking = ({ business, today }: BusinessContext, booking: BookingRecord): Booking => {
   const { itemId, name: itemName } = getSingleRow(booking.items)
-  return {
-    ...booking,
+  // On Node 20, a spread of this many fields takes several times as long.
+  return Object.assign({}, booking, {
     itemId,
     itemName,
     isOverdue: isBookingOverdue(booking, today),
     inspectionDueDate: getInspectionDueDate(booking, business.inspectionIntervalDays),
-  }
+  })
 }

@@ -3,6 +3,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext, Context } from '../context'
 import { matchScope, matchSearch } from '../db/conditions'
+import { hasRow } from '../db/pagination'
 import { matchPhoneSearch } from '../db/search-spellings'
 import { documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
@@ -46,10 +47,6 @@ export const resolveDocumentSearch = async (
     .from(memberships)
     .where(and(matchScope(context, memberships), matchPhoneSearch(memberships.searchText, search)))
   const typeCondition = matchSearch(documents.searchText, search)
-  const [typeMatch] = await context.db
-    .select({ id: documents.id })
-    .from(documents)
-    .where(and(matchScope(context, documents), typeCondition))
-    .limit(1)
-  return or(typeMatch && typeCondition, inArray(documents.clientId, clientIds))
+  const hasTypeMatch = await hasRow(context.db, documents, and(matchScope(context, documents), typeCondition))
+  return or(typeCondition?.if(hasTypeMatch), inArray(documents.clientId, clientIds))
 }

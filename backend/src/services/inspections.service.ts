@@ -3,12 +3,12 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { bookings } from '../models/bookings.model'
 import { inspections } from '../models/inspections.model'
-import { listReportJoins, REPORT_NAME_COLUMNS } from './booking-reports.service'
+import { listReportJoins, selectReportNames } from './booking-reports.service'
 import { getLocalDate } from './time-zones.service'
 
 export const INSPECTION_SOURCE = {
   table: inspections,
-  columns: { ...getTableColumns(inspections), ...REPORT_NAME_COLUMNS },
+  columns: { ...getTableColumns(inspections), ...selectReportNames(inspections) },
   joins: listReportJoins(inspections),
 }
 
