@@ -59,6 +59,33 @@ test('issues and emails each period once, across repeated runs, concurrent runs 
   expect(await listInvoices()).toHaveLength(12)
 })
 
+test('does not repeat a first period that a manager invoiced before the start', async () => {
+  const { manager, bookingId, listInvoices } = await createTenancy()
+  expect(await manager.getBooking({ bookingId })).toMatchObject({
+    unbilledAmount: 120_000,
+    nextInvoiceDate: '2131-01-31',
+  })
+
+  await createIssuedInvoice(manager, { bookingId })
+  expect(await manager.getBooking({ bookingId })).toMatchObject({ unbilledAmount: 0, nextInvoiceDate: '2131-02-28' })
+  await runJob('2131-02-28T09:00:00Z')
+
+  expect(await listInvoices()).toEqual([
+    ['2131-01-31', 120_000],
+    ['2131-02-28', 120_000],
+  ])
+})
+
+test('lists the invoices of one catch-up run in the order of their numbers', async () => {
+  const { manager } = await createTenancy()
+
+  await runJob('2131-07-01T09:00:00Z')
+
+  expect((await manager.listInvoices()).data.map(({ number }) => number)).toEqual(
+    [6, 5, 4, 3, 2, 1].map((counter) => `INV-000${counter}`),
+  )
+})
+
 test("starts a period at midnight in the business's time zone", async () => {
   const east = await createTenancy({}, 'Pacific/Auckland')
   const west = await createTenancy({}, 'America/Los_Angeles')

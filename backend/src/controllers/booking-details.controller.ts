@@ -1,7 +1,7 @@
 import {
   assessEligibility,
   calculateDeposit,
-  getNextRecurringStep,
+  findNextInvoiceDate,
   getBillableBooking,
   isItemBookable,
   isStartFixed,
@@ -57,7 +57,7 @@ export const getBooking: Handler<'getBooking'> = async (context, { params: { boo
     ...presentBooking(context, booking),
     ...summarizeBilling(getBillableBooking(booking, today), booking.billedDocuments),
     ...summarizePrice(booking),
-    nextInvoiceDate: booking.renewalFailure ? null : (getNextRecurringStep(booking)?.date ?? null),
+    nextInvoiceDate: booking.renewalFailure ? null : findNextInvoiceDate(booking, booking.billedDocuments),
     deposit: calculateDeposit(booking),
     eligibility: assessEligibility(booking, business.requiredDocTypes, today),
     documentWarnings: listDocumentWarnings(booking.documents, business.requiredDocTypes, booking.end),

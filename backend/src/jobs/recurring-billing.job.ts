@@ -16,11 +16,13 @@ export const billRecurringBookings = async (context: Context): Promise<void> => 
     .innerJoin(businesses, eq(businesses.id, bookings.businessId))
     .where(and(matchRecurringWork(bookings), lte(workDate, getLatestLocalDate(context.now))))
     .orderBy(workDate, bookings.number)
+  // Invoices are listed by `createdAt`. One millisecond per step keeps those of a run in the order of their numbers.
+  let stepTime = context.now
   for (const { bookingId, date, business } of candidates) {
     const businessContext = createBusinessContext(context, business)
     if (date <= businessContext.today) {
-      await advanceRecurringBooking(businessContext, bookingId).catch((error: unknown) =>
-        context.logger.error('recurring billing failed', { bookingId, ...describeError(error) }),
+      await advanceRecurringBooking(() => ({ ...businessContext, now: stepTime++ }), bookingId).catch(
+        (error: unknown) => context.logger.error('recurring billing failed', { bookingId, ...describeError(error) }),
       )
     }
   }

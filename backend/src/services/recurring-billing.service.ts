@@ -106,9 +106,12 @@ const performDueStep = async (context: BusinessContext, bookingId: string): Prom
 }
 
 /** Performs every renewal and issues every period's invoice that is due, each in a transaction of its own. */
-export const advanceRecurringBooking = async (context: BusinessContext, bookingId: string): Promise<void> => {
+export const advanceRecurringBooking = async (
+  createStepContext: () => BusinessContext,
+  bookingId: string,
+): Promise<void> => {
   let hasAdvanced = true
   while (hasAdvanced) {
-    hasAdvanced = await runTransaction(context, (transaction) => performDueStep(transaction, bookingId))
+    hasAdvanced = await runTransaction(createStepContext(), (transaction) => performDueStep(transaction, bookingId))
   }
 }

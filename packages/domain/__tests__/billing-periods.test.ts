@@ -71,6 +71,7 @@ test.each<[string, Partial<PricedBooking>, number[]]>([
     { items: [{ ...FLAT, seasons: [{ name: 'March', start: '2027-03-01', end: '2027-03-31', percent: 10 }] }] },
     [120_000, 120_000, 55_000],
   ],
+  ['in full if the daily rate is 0', { items: [{ ...FLAT, dailyRate: 0 }] }, [120_000, 120_000, 120_000]],
   ['one day for a same-day booking', { end: '2027-01-31' }, [5000]],
 ])('a period is charged %s', (_description, fields, expectedAmounts) => {
   expect(listPeriodAmounts(fields)).toEqual(expectedAmounts)
@@ -142,8 +143,8 @@ test('sums up ten years of weeks in one line and two groups of periods', () => {
 describe('due lines', () => {
   const booking = createPricedBooking({ ...TENANCY, charges: [TOLL] })
 
-  test('a period is due from its first day, and a charge at once', () => {
-    expect(listDueAmounts(booking, '2027-01-30')).toEqual([850])
+  test('the first period and a charge are due at once, and a later period from its first day', () => {
+    expect(listDueAmounts(booking, '2027-01-30')).toEqual([120_000, 850])
     expect(listDueAmounts(booking, '2027-02-27')).toEqual([120_000, 850])
     expect(listDueAmounts(booking, '2027-02-28')).toEqual([120_000, 120_000, 850])
   })

@@ -98,6 +98,14 @@ describe('rates', () => {
     },
   )
 
+  test.each([
+    [{ weeklyRate: 200 }, 400],
+    [{ monthlyRate: 700 }, 700],
+    [{}, 0],
+  ])('with a daily rate of 0 and %j, 9 days cost %i', (rates, expectedAmount) => {
+    expect(bookItem('2027-03-01', 9, { dailyRate: 0, ...rates }).subtotal).toBe(expectedAmount)
+  })
+
   test('a flat rate replaces the other rates, and an override replaces the flat rate', () => {
     const item = { qty: 3, weeklyRate: 100, flatRate: 8000 }
 
@@ -109,12 +117,14 @@ describe('rates', () => {
     fc.assert(
       fc.property(anyStart, fc.integer({ min: 1, max: 130 }), anyRates, (start, dayCount, rates) => {
         const [year, month, day] = start.split('-').map(Number) as [number, number, number]
+        const dailyRate = rates.dailyRate === 0 && (rates.weeklyRate || rates.monthlyRate) ? Infinity : rates.dailyRate
         let expectedPrice = Infinity
         for (let monthCount = 0; monthCount <= (rates.monthlyRate === null ? 0 : 5); monthCount++) {
           const monthEnd = Math.min(Date.UTC(year, month - 1 + monthCount, day), Date.UTC(year, month + monthCount, 0))
           const monthDayCount = countDays(start, new Date(monthEnd).toISOString().slice(0, 10))
           for (let weekCount = 0; weekCount <= (rates.weeklyRate === null ? 0 : 20); weekCount++) {
-            const dayPrice = Math.max(0, dayCount - monthDayCount - 7 * weekCount) * rates.dailyRate
+            const remainder = dayCount - monthDayCount - 7 * weekCount
+            const dayPrice = remainder > 0 ? remainder * dailyRate : 0
             const price = monthCount * (rates.monthlyRate ?? 0) + weekCount * (rates.weeklyRate ?? 0) + dayPrice
             expectedPrice = Math.min(expectedPrice, price)
           }

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../dates'
+import { getLaterDate, type IsoDate } from '../dates'
 import type { BookingStatus } from '../enums'
 import { sumAmounts } from '../percentages'
 import { isRecurring } from './billing-periods'
@@ -47,7 +47,9 @@ const listIncreaseLines = (periods: PricedPeriod[], billedElsewhere: number): Bo
 const listRentLines = (booking: PricedBooking, today: IsoDate): BookingPriceLine[] => {
   const periods = pricePeriods(booking)
   const duePeriods =
-    isRecurring(booking) && booking.status !== 'completed' ? listStartedPeriods(periods, today) : periods
+    isRecurring(booking) && booking.status !== 'completed'
+      ? listStartedPeriods(periods, getLaterDate(today, booking.start))
+      : periods
   const externalPeriods = listStartedPeriods(periods, booking.billedThrough)
   // Keys hold the period's index, not its dates, so that they stay the same when the booking is moved.
   const periodLines = duePeriods.flatMap(({ start, end, lines }, index) =>
@@ -61,8 +63,8 @@ const listRentLines = (booking: PricedBooking, today: IsoDate): BookingPriceLine
 }
 
 /**
- * Returns every part of the price that is due by `today`, whether or not an invoice carries it. A period is due from
- * its first day; a booking that is billed once or completed is due in full; a cancelled one owes only its charges.
+ * Returns every part of the price that is due by `today`, whether or not an invoice carries it. The first period is due at
+ * once, and each later one from its first day. A completed booking is due in full; a cancelled one owes only its charges.
  */
 export const listDueLines = (booking: PricedBooking, today: IsoDate): BookingPriceLine[] =>
   (booking.status === 'cancelled' ? [] : listRentLines(booking, today)).concat(booking.charges.map(createChargeLine))

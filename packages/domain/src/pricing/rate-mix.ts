@@ -34,6 +34,10 @@ export const calculateMixPrice = (parts: RatePart[]): number =>
 export const selectCheapestMix = (mixes: RatePart[][]): RatePart[] =>
   mixes.reduce((cheapest, mix) => (calculateMixPrice(mix) < calculateMixPrice(cheapest) ? mix : cheapest))
 
+/** A daily rate of 0 beside a weekly or monthly rate means that the item is rented in whole weeks or months only. */
+export const isRentedByDay = ({ dailyRate, weeklyRate, monthlyRate }: Omit<ItemRates, 'flatRate'>): boolean =>
+  dailyRate > 0 || !(weeklyRate || monthlyRate)
+
 /** The price is linear in the week count up to the last whole week, so the minimum is at one of three counts. */
 const listWeekCounts = (dayCount: number): number[] => [
   Math.floor(dayCount / WEEK_DAY_COUNT),
@@ -63,5 +67,8 @@ export const findCheapestMix = (
       { unit: 'day', count: Math.max(0, remainder - weekCount * WEEK_DAY_COUNT), rate: dailyRate },
     ]),
   )
-  return selectCheapestMix(mixes).filter(({ count }) => count > 0)
+  const offeredMixes = isRentedByDay({ dailyRate, weeklyRate, monthlyRate })
+    ? mixes
+    : mixes.filter((mix) => mix.every(({ unit, count }) => unit !== 'day' || count === 0))
+  return selectCheapestMix(offeredMixes).filter(({ count }) => count > 0)
 }

@@ -1,6 +1,7 @@
 import { getEarlierDate, type IsoDate } from '../dates'
 import type { BookingStatus } from '../enums'
 import { getNextPeriodStart } from './billing-periods'
+import type { BookingPriceLine } from './price-line'
 import type { BillingSchedule } from './terms'
 
 export interface RecurringBooking extends BillingSchedule {
@@ -28,4 +29,17 @@ export const getNextRecurringStep = (booking: RecurringBooking): RecurringStep |
   return hasPeriod || autoRenew
     ? { type: hasPeriod ? 'invoice' : 'renewal', date, periodEnd: getNextPeriodStart(booking, date) }
     : null
+}
+
+/** Returns the date of the job's next invoice, which skips the periods that `documents` already carry. */
+export const findNextInvoiceDate = (
+  booking: RecurringBooking,
+  documents: { lines: Pick<BookingPriceLine, 'period'>[] }[],
+): IsoDate | null => {
+  const step = getNextRecurringStep(booking)
+  const isBilled =
+    step?.type === 'invoice' && documents.some(({ lines }) => lines.some(({ period }) => period?.start === step.date))
+  return isBilled
+    ? findNextInvoiceDate({ ...booking, nextBillingDate: step.periodEnd }, documents)
+    : (step?.date ?? null)
 }

@@ -110,7 +110,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       stockQuantity: parseNumber(values.stockQuantity) ?? 1,
       bufferDays: parseNumber(values.bufferDays) ?? 0,
     }),
-    validate: (values) => ({ ...attributes.validateEdits(values.attrs), ...rates.validateValues(values) }),
+    validate: (values) => attributes.validateEdits(values.attrs),
     submit: async (body) => {
       await (item ? api.updateItem({ itemId: item.id, body }) : api.createItem({ body }))
       if (item?.status === 'available' && body.status !== 'available') {

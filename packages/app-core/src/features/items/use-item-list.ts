@@ -1,4 +1,5 @@
 import type { Item, Route } from '@rentlark/contract'
+import { isRentedByDay } from '@rentlark/domain'
 import { compact, useFormatter, useList, useTranslation, type ListModel } from '../..'
 import { listItemStatusOptions } from './item-options'
 import { CATEGORY_SOURCE } from './item-sources'
@@ -11,7 +12,7 @@ export const useItemList = (): ListModel<Item> => {
   const { formatAmount } = useFormatter()
   const { describeUnits, getStatusBadge, listBadges, formatRate } = useItemLabels()
   const describeRate: typeof formatRate = (item) =>
-    item.flatRate === null ? formatAmount(item.dailyRate) : formatRate(item)
+    item.flatRate === null && isRentedByDay(item) ? formatAmount(item.dailyRate) : formatRate(item)
 
   return useList('listItems', {
     title: t('navigation.items'),

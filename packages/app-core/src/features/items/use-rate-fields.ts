@@ -10,7 +10,6 @@ interface RateFields {
   initialValues: RateValues
   specs: Record<RateFieldName, FieldSpec | false>
   parseValues: (values: RateValues) => Pick<Item, RateFieldName>
-  validateValues: (values: RateValues & { dailyRate: string }) => { dailyRate: string | false }
   /** Null once the weekly, monthly and flat rates show. */
   revealAction: Action | null
 }
@@ -27,13 +26,6 @@ export const useRateFields = (item: Item | null): RateFields => {
   const createSpec = (name: Exclude<RateFieldName, 'taxRateId'>, hint?: string): FieldSpec | false =>
     isVisible && { type: 'amount', label: t(`items.${name}`), hint, isOptional: true }
 
-  const parseValues: RateFields['parseValues'] = (values) => ({
-    weeklyRate: parseAmount(values.weeklyRate) ?? null,
-    monthlyRate: parseAmount(values.monthlyRate) ?? null,
-    flatRate: parseAmount(values.flatRate) ?? null,
-    taxRateId: values.taxRateId || null,
-  })
-
   return {
     initialValues: {
       weeklyRate: formatAmountInput(item?.weeklyRate),
@@ -44,15 +36,15 @@ export const useRateFields = (item: Item | null): RateFields => {
     specs: {
       taxRateId: taxRateField,
       weeklyRate: createSpec('weeklyRate', t('items.rateMixHint')),
-      monthlyRate: createSpec('monthlyRate'),
+      monthlyRate: createSpec('monthlyRate', t('items.wholePeriodsHint')),
       flatRate: createSpec('flatRate', t('items.flatRateHint')),
     },
-    parseValues,
-    validateValues: (values) => {
-      const { weeklyRate, monthlyRate, flatRate } = parseValues(values)
-      const isUndercut = parseAmount(values.dailyRate) === 0 && flatRate === null && Boolean(weeklyRate || monthlyRate)
-      return { dailyRate: isUndercut && t('items.freeDailyRate') }
-    },
+    parseValues: (values) => ({
+      weeklyRate: parseAmount(values.weeklyRate) ?? null,
+      monthlyRate: parseAmount(values.monthlyRate) ?? null,
+      flatRate: parseAmount(values.flatRate) ?? null,
+      taxRateId: values.taxRateId || null,
+    }),
     revealAction: isVisible
       ? null
       : { label: t('items.ratesSection'), icon: 'add', perform: () => setIsRevealed(true), isAvailableOffline: true },

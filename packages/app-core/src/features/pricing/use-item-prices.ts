@@ -1,6 +1,7 @@
 import { describePercentChange, describeTax, type Item } from '@rentlark/contract'
 import {
   countRentalDays,
+  isRentedByDay,
   listCategorySeasons,
   quoteItem,
   resolveLineTax,
@@ -31,7 +32,7 @@ export const useItemPrices = (): ItemPrices => {
   const listRateRows = (item: PricedItem): DetailRow[] =>
     (item.flatRate === null ? (['dailyRate', 'weeklyRate', 'monthlyRate'] as const) : (['flatRate'] as const)).flatMap(
       (name) => {
-        const rate = item[name]
+        const rate = name === 'dailyRate' && !isRentedByDay(item) ? null : item[name]
         return rate === null ? [] : [{ label: t(`items.${name}`), text: formatter.formatAmount(rate) }]
       },
     )
