@@ -52,7 +52,7 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
 const useStyles = createStylesHook((palette) => ({
   container: { paddingHorizontal: GUTTER, paddingVertical: 8, borderTopWidth: 1, borderColor: palette.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  label: { flexGrow: 1, flexBasis: 110 },
+  label: { flexGrow: 1, flexBasis: 100 },
   // A segment must not grow: on a device, that makes this group as wide as the row, and wraps it below the label.
   segments: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.surfaceVariant },
   segment: {
