@@ -55,6 +55,17 @@ test('joins the rows of a reference into one booking with its prices and service
   expect(await listBookings('chair')).toHaveLength(2)
 })
 
+test('finds an item without its accents and spaces, but not without its decimal point', async () => {
+  await Promise.all(['Citroën C-3', 'Digger 1.5 t'].map((name) => createItem(business.manager, { name })))
+
+  await importBookings('', ',Carl Client,citroen c3,2131-03-01,2131-03-02')
+
+  expect(await listBookings()).toMatchObject([{ items: [{ name: 'Citroën C-3' }] }])
+  expect(await listIssues(importBookings('', ',Carl Client,Digger 15 t,2131-03-01,2131-03-02'))).toEqual([
+    [2, 'Item', 'unknown_record'],
+  ])
+})
+
 test('reports the rows that name nothing, or disagree, and imports nothing', async () => {
   await Promise.all(
     [{ name: 'Saw' }, { name: 'Saw' }, { name: 'Lift', status: 'maintenance' as const }].map((fields) =>

@@ -8,6 +8,7 @@ import {
   type TestMember,
 } from '@rentlark/dev/testing'
 import { eq } from 'drizzle-orm'
+import writeExcelFile from 'write-excel-file/node'
 import { runTransaction } from '../src/db/transaction'
 import { auditEvents } from '../src/models/audit.model'
 import { items } from '../src/models/items.model'
@@ -34,6 +35,28 @@ describe('items', () => {
     })
     expect(await listItems(manager)).toMatchObject([
       { name: 'Drill', category: 'Tools', dailyRate: 1250, stockQuantity: 1, status: 'available' },
+    ])
+  })
+
+  test('imports a workbook', async () => {
+    const manager = await createManager(server)
+
+    await importFile(manager, 'items', await writeExcelFile([HEADER.split(','), ['Drill', 'Tools', 12.5]]).toBuffer())
+
+    expect(await listItems(manager)).toMatchObject([{ name: 'Drill', category: 'Tools', dailyRate: 1250 }])
+  })
+
+  test('joins categories that differ only in letter case', async () => {
+    const manager = await createManager(server)
+    await createItem(manager, { category: 'Vans' })
+
+    await importFile(manager, 'items', [HEADER, 'Luton,VANS,1', 'Drill,Power tools,2', 'Saw,power  Tools,3'])
+
+    expect((await listItems(manager)).map(({ category }) => category)).toEqual([
+      'Vans',
+      'Power tools',
+      'Power tools',
+      'Vans',
     ])
   })
 
@@ -119,6 +142,25 @@ describe('items', () => {
 })
 
 describe('clients', () => {
+  test.each([
+    ['*ContactName,FirstName,LastName\nAcme Ltd,John,Smith', { name: 'Acme Ltd' }],
+    ['Company,First name,Surname\nAcme Ltd,John,Smith', { name: 'John Smith', legalName: 'Acme Ltd' }],
+    [
+      'Company,Surname,Address 1,Address 2\nAcme Ltd,,1 High St,Unit 4',
+      { name: 'Acme Ltd', address: '1 High St\nUnit 4' },
+    ],
+    [
+      'Firma;Vorname;Nachname;Straße;Hausnr.;PLZ;Ort\nBau GmbH;Jörg;Müller;Hauptstr.;5;01067;Dresden',
+      { name: 'Jörg Müller', legalName: 'Bau GmbH', address: 'Hauptstr. 5\n01067 Dresden' },
+    ],
+  ])('reads the name and the address of %j', async (content, expectedClient) => {
+    const manager = await createManager(server)
+
+    await importFile(manager, 'clients', content)
+
+    expect(await listClients(manager)).toMatchObject([expectedClient])
+  })
+
   test('joins split columns, and sets the onboarding state', async () => {
     const manager = await createManager(server)
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { isDatabaseEmpty, loadDemoData, TEST_LOGINS } from '@rentlark/dev/demo'
 import { loadMember, signInUser } from '@rentlark/dev/testing'
+import { addDays } from '@rentlark/domain'
 import { setUpServer } from '../../backend/__tests__/support/server'
 
 const server = setUpServer()
@@ -26,6 +27,9 @@ test('loads one business per add-on, each with work on its dashboard', async () 
       pendingChangeCount: 1,
       submittedOnboardingCount: 1,
     })
+    const { today } = manager.business
+    const { totals } = await manager.getBusinessReport({ query: { from: addDays(today, -360), to: today } })
+    expect(totals.rentedDays / totals.availableDays).toBeGreaterThan(0.2)
   }
   expect(addons).toEqual([
     ['vehicles', ['client', 'manager']],

@@ -22,11 +22,8 @@ import { listRefunds } from './refunds.controller'
 
 // Each export pages through the controller of its list, and so has exactly that list's conditions.
 
-/** Columns that an import merges into others. */
-const IMPORT_ONLY_FIELDS = ['firstName', 'postcode', 'city', 'country', 'rowTotal']
-
 const listExportedFields = ({ business }: MemberContext, resource: ImportResource): ImportField[] =>
-  listImportFields(resource, business.industryAddon).filter(({ key }) => !IMPORT_ONLY_FIELDS.includes(key))
+  listImportFields(resource, business.industryAddon).filter(({ isImportOnly }) => !isImportOnly)
 
 const createExport = (
   context: MemberContext,

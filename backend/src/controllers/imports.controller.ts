@@ -9,7 +9,7 @@ import { importProgress } from '../models/imports.model'
 import type { Handler, StagedHandler } from '../routes/handler'
 
 /** Alternatives to other columns, which a template omits. */
-const ALTERNATIVE_FIELDS = ['firstName', 'postcode', 'city', 'country', 'clientEmail', 'itemCode', 'rowTotal', 'data']
+const ALTERNATIVE_FIELDS = ['clientEmail', 'itemCode', 'data']
 
 const createTask = (
   { config, business, membership, apiKey, now, today }: MemberContext,
@@ -53,7 +53,7 @@ export const getImportTemplate: Handler<'getImportTemplate'> = (context, { query
   createCsvDownload(context, {
     getTitle: (t) => `${t(`navigation.${resource}`)} ${t('imports.template')}`,
     columns: listImportFields(resource, context.business.industryAddon).filter(
-      ({ key }) => !ALTERNATIVE_FIELDS.includes(key),
+      ({ key, isImportOnly }) => !isImportOnly && !ALTERNATIVE_FIELDS.includes(key),
     ),
     loadPage: async () => ({ data: [], nextCursor: null }),
   })

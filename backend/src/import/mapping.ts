@@ -1,7 +1,7 @@
 import type { ImportField, ImportOptions } from '@rentlark/contract'
 import { createFieldError } from '../errors'
 import { getColumnLetter, type SheetRow } from './files/sheet'
-import { normalizeHeader, type Vocabulary } from './vocabulary'
+import { normalizeHeader, SURNAME_HEADERS, type Vocabulary } from './vocabulary'
 
 const MAX_HEADER_LENGTH = 100
 
@@ -44,6 +44,13 @@ export const createColumnMapper = (fields: ImportField[], vocabulary: Vocabulary
           duplicates.push({ path: key, columnIndex: unusedHeaders.indexOf(name) })
         }
       }
+    }
+    // Beside an unused surname, the name column is complete: it can be the company of which that person is the contact.
+    if (
+      SURNAME_HEADERS.some((header) => unusedHeaders.includes(header)) &&
+      !Object.values(selection).includes('firstName')
+    ) {
+      columnIndexes.delete('firstName')
     }
     return { columnIndexes, duplicates }
   }

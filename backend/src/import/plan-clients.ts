@@ -31,19 +31,26 @@ type ClientInput = z.output<typeof clientRowSchema>
 const joinParts = (separator: string, parts: unknown[]): string | undefined =>
   parts.filter(Boolean).join(separator) || undefined
 
-/** Joins the parts of a name and an address that the file has in separate columns. */
+/** Joins the parts of a name and an address that the file has in separate columns. A company needs no contact. */
 const mergeColumns = ({
   firstName,
   name,
   address,
+  houseNumber,
+  addressLine2,
   postcode,
   city,
   country,
   ...values
 }: ImportRow['values']): object => ({
   ...values,
-  name: name && ` ${name} `.includes(` ${firstName} `) ? name : joinParts(' ', [firstName, name]),
-  address: joinParts('\n', [address, joinParts(' ', [postcode, city]), country]),
+  name: name && ` ${name} `.includes(` ${firstName} `) ? name : (joinParts(' ', [firstName, name]) ?? values.legalName),
+  address: joinParts('\n', [
+    joinParts(' ', [address, houseNumber]),
+    addressLine2,
+    joinParts(' ', [postcode, city]),
+    country,
+  ]),
 })
 
 /** Members of one household can share an email address, and their names then tell them apart. */

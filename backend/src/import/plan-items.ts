@@ -17,6 +17,7 @@ import {
 } from '../services/items.service'
 import { loadPricingRules } from '../services/pricing-rules.service'
 import { applyChanges, insertRows, type RecordChange } from './bulk-writes'
+import { groupByKey } from './collections'
 import type { IssueLog } from './issue-log'
 import {
   getMatchKey,
@@ -114,11 +115,11 @@ export const planItems: Planner = async (context, table) => {
 
   const storedItems = await db.select().from(items).where(matchScope(context, items))
   const exportedItems = indexExportedRecords(business.id, storedItems)
-  const matches = matchRecords(
-    entries,
-    storedItems.filter(({ archivedAt }) => archivedAt === null),
-    listMatchRules(context, exportedItems),
-    issues,
+  const listedItems = storedItems.filter(({ archivedAt }) => archivedAt === null)
+  const matches = matchRecords(entries, listedItems, listMatchRules(context, exportedItems), issues)
+
+  const itemsByCategory = groupByKey([...listedItems, ...entries.map(({ input }) => input)], ({ category }) =>
+    getMatchKey(category),
   )
 
   const newItems: (typeof items.$inferInsert)[] = []
@@ -127,6 +128,10 @@ export const planItems: Planner = async (context, table) => {
   for (const entry of entries) {
     const item = matches.get(entry)
     const { data, ...fields } = entry.input
+    // "vans" joins the category "Vans", so that filters, seasons and reports do not treat it as another.
+    if (!data && fields.category !== item?.category) {
+      fields.category = itemsByCategory.get(getMatchKey(fields.category) ?? '')?.[0].category ?? fields.category
+    }
     const attributeUpdate = { ...data?.attrs, ...fields.attrs }
     const storedAttrs = item?.attrs ?? {}
     const attrs = mergeAttributes(addon, storedAttrs, attributeUpdate)

@@ -18,7 +18,8 @@ import { loadVocabulary } from './vocabulary'
 
 export interface ImportSource {
   resource: ImportResource
-  content: Buffer
+  /** A Buffer arrives in the worker process as a plain Uint8Array. */
+  content: Uint8Array
   options: ImportOptions
 }
 
@@ -130,7 +131,7 @@ export const readTable = async (
   const vocabulary = await loadVocabulary(resource)
   const mapColumns = createColumnMapper(fields, vocabulary)
   const sheet = await readFile(
-    content,
+    Buffer.from(content),
     options,
     context.business.timeZone,
     (cells) => mapColumns(cells).columnIndexes.size,

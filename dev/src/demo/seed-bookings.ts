@@ -5,11 +5,16 @@ import type { ApprovedClients } from './seed-clients'
 import { getCyclicElement, getRelativeDate, setDayOffset, type Seeder } from './seeder'
 
 export const HISTORY_DAY_COUNT = 360
+const TURNAROUND_DAY_COUNT = 4
 const HISTORY_BOOKING_COUNT = 27
 
 export interface Rental {
   client: TestMember
   itemIndex: number
+  /** The count of consecutive items from `itemIndex`. */
+  itemCount?: number
+  /** The fraction of each item's stock. */
+  stockShare?: number
   /** The start and the end, in days from today. */
   dayOffsets: [start: number, end: number]
   serviceCount?: number
@@ -19,13 +24,13 @@ export interface Rental {
 const requestRental = (
   seeder: Seeder,
   { items, services }: Catalogue,
-  { client, itemIndex, dayOffsets: [start, end], serviceCount = 0 }: Rental,
+  { client, itemIndex, itemCount = 1, stockShare = 0.3, dayOffsets: [start, end], serviceCount = 0 }: Rental,
 ): Promise<Booking> => {
-  const item = getCyclicElement(items, itemIndex)
+  const rentedItems = Array.from({ length: itemCount }, (_, index) => getCyclicElement(items, itemIndex + index))
   setDayOffset(seeder, Math.min(0, start - 3))
   return client.createBooking({
     body: {
-      items: [{ itemId: item.id, qty: Math.ceil(item.stockQuantity * 0.3) }],
+      items: rentedItems.map(({ id, stockQuantity }) => ({ itemId: id, qty: Math.ceil(stockQuantity * stockShare) })),
       start: getRelativeDate(seeder, start),
       end: getRelativeDate(seeder, end),
       services: services.slice(0, serviceCount).map(({ id }) => ({ serviceId: id })),
@@ -51,14 +56,23 @@ const completeRental = async (seeder: Seeder, catalogue: Catalogue, rental: Rent
   return createIssuedInvoice(seeder.manager, { bookingId })
 }
 
-/** Adds a year of completed and paid rentals. */
+/** Adds a year of completed and paid rentals. They are few, so they are long, or for an event, take most of the stock. */
 export const seedHistory = async (seeder: Seeder, catalogue: Catalogue, clients: ApprovedClients): Promise<void> => {
+  const isEventBusiness = seeder.definition.details.industryAddon === 'events'
+  const itemCount = catalogue.items.length
+  const freeDayOffsets = new Map<number, number>()
   for (let index = 0; index < HISTORY_BOOKING_COUNT; index++) {
-    const start = 5 - HISTORY_DAY_COUNT + 12 * index + (index % 4)
+    const itemIndex = (index + Math.floor(index / 5)) % itemCount
+    const end = 15 - HISTORY_DAY_COUNT + 12 * index + (index % 3)
+    const dayCount = isEventBusiness ? 4 + (index % 4) : 35 + ((index * 17) % 49)
+    const start = Math.max(end - dayCount, freeDayOffsets.get(itemIndex) ?? 5 - HISTORY_DAY_COUNT)
+    freeDayOffsets.set(itemIndex, end + TURNAROUND_DAY_COUNT)
     const { id: invoiceId, total } = await completeRental(seeder, catalogue, {
       client: getCyclicElement(Object.values(clients), index),
-      itemIndex: index + Math.floor(index / 5),
-      dayOffsets: [start, start + 2 + ((index * 5) % 7)],
+      itemIndex,
+      itemCount: isEventBusiness ? itemCount - (index % 3) : 1,
+      stockShare: 0.8,
+      dayOffsets: [start, end],
       serviceCount: index % 3,
     })
     await seeder.manager.createPayment({

@@ -21,6 +21,8 @@ export interface ImportField {
   key: string
   type: ImportFieldType
   isRequired?: boolean
+  /** Whether the import merges the column into another field, so that exports and templates omit it. */
+  isImportOnly?: boolean
   /** The values of a choice or a boolean, and the translation scope of their names. */
   choices?: { values: readonly string[]; scope: string }
   /** The key of an add-on field in the item's `attrs`. */
@@ -56,10 +58,12 @@ const CLIENT_FIELDS: ImportField[] = [
   { key: 'dateOfBirth', type: 'pastDate' },
   { key: 'address', type: 'text' },
   { key: 'taxId', type: 'text' },
-  { key: 'firstName', type: 'text' },
-  { key: 'postcode', type: 'text' },
-  { key: 'city', type: 'text' },
-  { key: 'country', type: 'text' },
+  { key: 'firstName', type: 'text', isImportOnly: true },
+  { key: 'houseNumber', type: 'text', isImportOnly: true },
+  { key: 'addressLine2', type: 'text', isImportOnly: true },
+  { key: 'postcode', type: 'text', isImportOnly: true },
+  { key: 'city', type: 'text', isImportOnly: true },
+  { key: 'country', type: 'text', isImportOnly: true },
 ]
 
 const BOOKING_FIELDS: ImportField[] = [
@@ -74,7 +78,7 @@ const BOOKING_FIELDS: ImportField[] = [
   { key: 'quantity', type: 'integer' },
   { key: 'dailyRate', type: 'amount' },
   { key: 'price', type: 'amount' },
-  { key: 'rowTotal', type: 'amount' },
+  { key: 'rowTotal', type: 'amount', isImportOnly: true },
   { key: 'deposit', type: 'amount' },
   { key: 'services', type: 'text' },
   { key: 'billingPeriod', type: 'choice', choices: { values: BILLING_PERIODS, scope: 'imports.billingPeriods' } },

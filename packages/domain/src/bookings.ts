@@ -1,5 +1,4 @@
-import { addYears } from 'date-fns/addYears'
-import { countDays, formatIsoDate, getLaterDate, parseIsoDate, type DateRange, type IsoDate } from './dates'
+import { addMonths, countDays, getLaterDate, type DateRange, type IsoDate } from './dates'
 import type { BookingStatus, Role } from './enums'
 import { RuleError } from './errors'
 import { LIMITS } from './limits'
@@ -69,7 +68,7 @@ export const findTermsIssues = (terms: LimitedTerms): BookingIssue[] => {
   if (end < start) {
     return [{ path: 'end', code: 'end_before_start', message: `end ${end} is before start ${start}` }]
   }
-  const lastEnd = formatIsoDate(addYears(parseIsoDate(start), LIMITS.bookingYearCount))
+  const lastEnd = addMonths(start, 12 * LIMITS.bookingYearCount)
   if (end > lastEnd) {
     const message = `end ${end} is more than ${LIMITS.bookingYearCount} years after start ${start}`
     return [{ path: 'end', code: 'range_too_long', message, limit: countDays(start, lastEnd) }]

@@ -1,6 +1,5 @@
 import { addDays as addDateDays } from 'date-fns/addDays'
 import { addMonths as addDateMonths } from 'date-fns/addMonths'
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
 
@@ -24,9 +23,8 @@ const parseValidDate = (date: IsoDate): Date => new Date(`${date}T00:00:00`)
 /** Returns the calendar date of `date` in the host's time zone. */
 export const formatIsoDate = (date: Date): IsoDate => formatISO(date, { representation: 'date' })
 
-/** Returns `end - start` in calendar days. */
-export const countDays = (start: IsoDate, end: IsoDate): number =>
-  differenceInCalendarDays(parseValidDate(end), parseValidDate(start))
+/** Returns `end - start` in calendar days. A date without a time parses as UTC, whose days all have one length. */
+export const countDays = (start: IsoDate, end: IsoDate): number => (Date.parse(end) - Date.parse(start)) / DAY_MS
 
 export const addDays = (date: IsoDate, dayCount: number): IsoDate =>
   formatIsoDate(addDateDays(parseValidDate(date), dayCount))

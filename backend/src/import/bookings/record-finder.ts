@@ -26,6 +26,13 @@ export interface RecordFinder<Stored> {
   unsavedRecords: Stored[]
 }
 
+/** Removes accents, spaces, hyphens and apostrophes. Other punctuation counts, since "1.5 t" is not "15 t". */
+const getLooseKey = (text: string | null): string | undefined =>
+  getMatchKey(text)
+    ?.normalize('NFD')
+    .replace(/(?<=\d)[ -]+(?=\d)/g, '/')
+    .replace(/[\u0300-\u036f]|[ '’-]/g, '') || undefined
+
 /** Returns those of several `candidates` that pass `isPreferred`, or all if none does. */
 const narrowCandidates = <Stored>(candidates: Stored[], isPreferred: (candidate: Stored) => boolean): Stored[] =>
   candidates.length > 1 && candidates.some(isPreferred) ? candidates.filter(isPreferred) : candidates
@@ -40,6 +47,11 @@ export const createRecordFinder = <Stored extends NamedRecord>(
   const recordsByName = groupByKey(listedRecords, ({ name }) => getMatchKey(name))
   const recordsByAlias = groupByKey(listedRecords, ({ alias }) => getMatchKey(alias))
   const keylessRecordsByName = groupByKey(listedRecords, ({ key, name }) => (key ? undefined : getMatchKey(name)))
+  // Another sheet types "AB12 CDE" as "ab12cde", and "Zoë O’Neil" as "Zoe O'Neil".
+  const recordsByLooseName = groupByKey(listedRecords, ({ name }) => getLooseKey(name))
+  const recordsByLooseAlias = groupByKey(listedRecords, ({ alias }) => getLooseKey(alias))
+  const findByAlias = (alias: string): Stored[] | undefined =>
+    recordsByAlias.get(alias) ?? recordsByLooseAlias.get(getLooseKey(alias) ?? '')
   const restoredRecords = new Map<string, Stored>()
   const unsavedRecords: Stored[] = []
 
@@ -59,11 +71,12 @@ export const createRecordFinder = <Stored extends NamedRecord>(
         return [exportedRecord]
       }
       return key
-        ? narrowCandidates(
-            recordsByKey.get(key) ?? recordsByAlias.get(key) ?? keylessRecordsByName.get(text) ?? [],
-            hasName,
-          )
-        : (recordsByKey.get(text) ?? recordsByName.get(text) ?? recordsByAlias.get(text) ?? [])
+        ? narrowCandidates(recordsByKey.get(key) ?? findByAlias(key) ?? keylessRecordsByName.get(text) ?? [], hasName)
+        : (recordsByKey.get(text) ??
+            recordsByName.get(text) ??
+            findByAlias(text) ??
+            recordsByLooseName.get(getLooseKey(text) ?? '') ??
+            [])
     },
     restoreRecord: (exportedId, createRecord) => {
       let record = findRecord(exportedId) ?? restoredRecords.get(exportedId)

@@ -4,6 +4,8 @@ const DAILY_RATE = 'Tagespreis, Tagessatz, Tagesmiete, Preis pro Tag, Miete pro 
 const DEPOSIT = 'Pfand, Sicherheitsleistung'
 const EMAIL = 'E-Mail, E-Mail-Adresse, Mailadresse'
 const CLIENT_NAME = 'Kundenname, Kunde, Kundin, Mieter, Mieterin'
+const SURNAME = 'Nachname, Familienname'
+const COMPANY = 'Firmenname, Firma'
 const ITEM_NAME = 'Bezeichnung, Artikelname, Artikelbezeichnung, Artikel, Mietobjekt, Objekt, Produkt, Gerät, Fahrzeug'
 const ITEM_CODE = 'Inventarnummer, Inventar-Nr., Artikelnummer, Artikel-Nr., Art.-Nr.'
 const QUANTITY = 'Menge, Anzahl, Stückzahl, Stück'
@@ -27,11 +29,14 @@ export const de: Synonyms = {
       'attrs.odometer': 'km-Stand, Laufleistung',
     },
     clients: {
-      name: `${CLIENT_NAME}, Nachname, Familienname, Firma`,
+      name: `${CLIENT_NAME}, ${SURNAME}, ${COMPANY}`,
+      legalName: COMPANY,
       email: EMAIL,
       phone: 'Telefonnummer, Tel.-Nr., Rufnummer, Mobil, Mobilnummer, Handy',
       dateOfBirth: 'Geburtstag, geboren',
       address: 'Anschrift, Straße',
+      addressLine2: 'Adresszeile 2',
+      houseNumber: 'Hausnr.',
       taxId: 'USt-IdNr., USt-ID, Steuernummer',
       postcode: 'PLZ',
       city: 'Stadt, Wohnort',
@@ -55,6 +60,7 @@ export const de: Synonyms = {
       notes: 'Notiz, Bemerkung, Bemerkungen, Anmerkung, Anmerkungen, Kommentar',
     },
   },
+  surnameHeaders: SURNAME,
   values: {
     available: 'aktiv, frei, einsatzbereit, vermietet',
     maintenance: 'Wartung, Reparatur, in Reparatur, Werkstatt, defekt',

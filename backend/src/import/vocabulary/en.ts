@@ -4,15 +4,19 @@ const DAILY_RATE = 'day rate, rate per day, price per day, daily price, price da
 const DEPOSIT = 'security deposit, deposit amount, bond'
 const EMAIL = 'email, email address, client email, customer email, mail'
 const CLIENT_NAME = 'client name, customer name, client, customer, full name, tenant, renter, hirer, guest'
+const SURNAME = 'last name, surname, family name'
+const COMPANY = 'company name, company'
+const REGISTRATION = 'registration, registration number, reg, reg no, licence plate, license plate, number plate, plate'
 const ITEM_NAME = 'item name, item, product name, product, asset name, asset, equipment, vehicle, property, article'
 const ITEM_CODE =
-  'item code, sku, product code, item number, item no, item id, asset number, asset no, asset tag, asset id, fleet number, stock code'
+  'item code, sku, product code, item number, item no, item id, asset number, asset no, asset tag, asset id, fleet number, fleet no, stock code'
 
 export const en: Synonyms = {
   headers: {
     items: {
       name: `${ITEM_NAME}, title, description, model`,
-      category: 'item category, product category, product group, group, item type, type, class',
+      category:
+        'item category, product category, product group, group, item type, vehicle type, equipment type, property type, type, class',
       dailyRate: `${DAILY_RATE}, rental rate, rental price, rate, price`,
       code: `${ITEM_CODE}, inventory number, barcode, reference, ref, id`,
       deposit: DEPOSIT,
@@ -25,7 +29,7 @@ export const en: Synonyms = {
       taxRate: 'vat rate, tax %, vat %',
       bufferDays: 'buffer, turnaround days',
       description: 'details',
-      'attrs.registration': 'registration number, reg, reg no, licence plate, license plate, number plate, plate',
+      'attrs.registration': REGISTRATION,
       'attrs.vin': 'chassis number',
       'attrs.make': 'manufacturer, brand',
       'attrs.year': 'model year, year built',
@@ -39,28 +43,31 @@ export const en: Synonyms = {
       'attrs.floorArea': 'area',
     },
     clients: {
-      name: `${CLIENT_NAME}, contact name, display name, last name, surname, family name, company name, company`,
+      name: `${CLIENT_NAME}, contact name, display name, ${SURNAME}, ${COMPANY}`,
+      legalName: COMPANY,
       email: EMAIL,
       phone:
         'phone number, phone no, telephone, telephone number, tel, mobile, mobile number, mobile phone, cell, cell phone',
       onboarding: 'onboarding status, onboarding state, status',
       dateOfBirth: 'dob, birth date, birthday, born',
-      address: 'postal address, billing address, street address, street',
+      address: 'postal address, billing address, street address, street, address 1, address line 1, po address line 1',
+      addressLine2: 'address 2, po address line 2',
+      houseNumber: 'house no',
       taxId: 'vat id, vat number, vat no, tax number',
       firstName: 'given name, forename',
-      postcode: 'postal code, zip, zip code',
-      city: 'town',
+      postcode: 'postal code, zip, zip code, po postal code',
+      city: 'town, po city',
     },
     bookings: {
       reference:
-        'booking reference, booking ref, ref, booking number, booking no, booking id, order number, order no, order id, order, reservation number, contract number, contract, booking',
+        'booking reference, booking ref, ref, booking number, booking no, booking id, order number, order no, order id, order, reservation number, contract number, contract no, contract, hire number, hire no, job number, job no, booking',
       client: `${CLIENT_NAME}, name, ${EMAIL}`,
       clientEmail: EMAIL,
-      item: `${ITEM_NAME}, ${ITEM_CODE}, code, registration`,
-      itemCode: `${ITEM_CODE}, code, registration`,
+      item: `${ITEM_NAME}, ${ITEM_CODE}, code, ${REGISTRATION}`,
+      itemCode: `${ITEM_CODE}, code, ${REGISTRATION}`,
       start:
-        'start date, from, date from, from date, rental start, begin, pickup date, pickup, date out, check in, arrival',
-      end: 'end date, to, date to, to date, until, rental end, return date, return, date in, due back, drop off, check out, departure',
+        'start date, from, date from, from date, rental start, hire start, lease start, begin, pickup date, pickup, date out, check in, arrival',
+      end: 'end date, to, date to, to date, until, rental end, hire end, lease end, return date, return, date in, date back, due back, drop off, check out, departure',
       status: 'booking status, state',
       quantity: 'qty, units, count',
       dailyRate: DAILY_RATE,
@@ -70,21 +77,22 @@ export const en: Synonyms = {
       services: 'service, extras, add-ons',
       billingPeriod: 'billing, billing cycle, billing frequency',
       billedThrough: 'billed until, billed to, billed thru, invoiced through, invoiced until, paid through, paid until',
-      pickupTime: 'start time',
-      returnTime: 'end time',
+      pickupTime: 'start time, time out',
+      returnTime: 'end time, time in, time back',
       notes: 'note, comments, comment, remarks',
     },
   },
+  surnameHeaders: SURNAME,
   values: {
     available: 'active, in stock, in service, ready, ok, rented, on hire',
-    maintenance: 'in maintenance, repair, in repair, workshop, out of service',
+    maintenance: 'in maintenance, repair, in repair, workshop, out of service, off road',
     retired: 'inactive, sold, disposed',
     approved: 'active, verified, complete, completed, yes',
     invited: 'new, not started, no',
-    requested: 'request, pending, quote, enquiry, inquiry, tentative',
+    requested: 'request, pending, quote, enquiry, inquiry, tentative, provisional',
     confirmed: 'booked, reserved',
     active: 'in progress, ongoing, on hire, on rent, out, picked up, started',
-    completed: 'complete, returned, finished, closed, done, ended',
+    completed: 'complete, returned, off hire, finished, closed, done, ended',
     cancelled: 'canceled, void, no show',
     once: 'one-off, one time, single',
     week: 'per week, every week',

@@ -25,6 +25,8 @@ const HEADER_NOTES = new Set([
   '',
 ])
 
+export const SURNAME_HEADERS = SYNONYMS.flatMap(({ surnameHeaders }) => splitNames(surnameHeaders))
+
 /** Also removes a unit or a note, as in "Daily rate (EUR)" and "Tagespreis in €". */
 export const normalizeHeader = (header: string): string =>
   normalizeName(

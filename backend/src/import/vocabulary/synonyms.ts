@@ -6,6 +6,8 @@ type NameLists = Record<string, string>
 /** What files in one language call the fields and their values, beside the labels in packages/lang. */
 export interface Synonyms {
   headers: Record<ImportResource, NameLists>
+  /** The headers of a column that needs the first name before it. */
+  surnameHeaders: string
   values: NameLists
   /** Words that can follow a header in brackets without changing its meaning. */
   headerNotes: string

@@ -118,6 +118,7 @@ export const imports = {
   },
   fields: {
     address: 'Adresse',
+    addressLine2: 'Adresszusatz',
     amount: 'Betrag',
     autoRenew: 'Automatisch verlängern',
     balance: 'Offen',
@@ -144,6 +145,7 @@ export const imports = {
     end: 'Ende',
     firstName: 'Vorname',
     flatRate: 'Pauschalpreis',
+    houseNumber: 'Hausnummer',
     internalNotes: 'Interne Notizen',
     invoiceNumber: 'Rechnung',
     issueDate: 'Belegdatum',

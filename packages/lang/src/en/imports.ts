@@ -116,6 +116,7 @@ export const imports = {
   /** The headers of templates and exports. */
   fields: {
     address: 'Address',
+    addressLine2: 'Address line 2',
     amount: 'Amount',
     autoRenew: 'Auto renew',
     balance: 'Balance',
@@ -142,6 +143,7 @@ export const imports = {
     end: 'End',
     firstName: 'First name',
     flatRate: 'Flat rate',
+    houseNumber: 'House number',
     internalNotes: 'Internal notes',
     invoiceNumber: 'Invoice',
     issueDate: 'Issue date',
