@@ -124,3 +124,23 @@ test('omits a booking that leaves the filter between the reads of the ids and of
 
   expect(await numbers).toEqual([1002])
 })
+
+test('pages through the matches of a number and of a name in order', async () => {
+  const business = await createTestBusiness(server)
+  const { manager } = business
+  for (const name of ['Lift 2000 b10', 'lift 2000 B9', 'Lift 2000 A']) {
+    await createBooking({ ...business, item: await createItem(manager, { name }) })
+  }
+  const query = { search: '2000', limit: 2 }
+
+  const [bookingPage, itemPage] = await Promise.all([manager.listBookings({ query }), manager.listItems({ query })])
+  const lastItemPage = await manager.listItems({ query: { ...query, cursor: String(itemPage.nextCursor) } })
+
+  expect(bookingPage.data.map(({ number }) => number)).toEqual([1003, 1002])
+  expect(await listNumbers(manager, { ...query, cursor: String(bookingPage.nextCursor) })).toEqual([1001])
+  expect([...itemPage.data, ...lastItemPage.data].map(({ name }) => name)).toEqual([
+    'Lift 2000 A',
+    'lift 2000 B9',
+    'Lift 2000 b10',
+  ])
+})

@@ -128,6 +128,15 @@ test('revokes only the session that signs out', async () => {
   expect((await secondDevice.getAccount()).user.id).toBe(firstDevice.user.id)
 })
 
+test('refuses a token after 90 days, although it was accepted before', async () => {
+  const user = await signInUser(server)
+  await user.getAccount()
+
+  server.clock.advanceTime(90 * DAY_MS)
+
+  expect(await collectOutcomes([user.getAccount()])).toEqual(['unauthenticated'])
+})
+
 test('deletes a session once it has expired', async () => {
   const { user } = await signInUser(server)
   const countSessionsAfter = async (dayCount: number) => {

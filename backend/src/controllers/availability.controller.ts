@@ -3,7 +3,7 @@ import { countBookableUnits, extendToOneDay, listDates, listDayAvailability, typ
 import { and, eq, isNull, ne, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { fetchPage, planSearchOrder } from '../db/pagination'
+import { fetchPage, planNameSearchOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
 import { items } from '../models/items.model'
@@ -67,7 +67,7 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
       filter,
       query.availableOnly ? matchIds(items.id, await findBookableItemIds(context, query, filter, range)) : undefined,
     ],
-    order: planSearchOrder(query.search, ITEM_ORDER),
+    order: planNameSearchOrder(query.search, ITEM_ORDER),
   })
   if (query.itemId && page.data.length === 0) {
     const rows = await db

@@ -10,7 +10,7 @@ import {
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchFlag, matchScope } from '../db/conditions'
-import { resolveOrder } from '../db/pagination'
+import { planNumberSearchOrder, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { createFieldError } from '../errors'
 import { bookings, buildTimeKey } from '../models/bookings.model'
@@ -59,7 +59,7 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       period.condition,
       matchIdentifierSearch(bookings.searchText, query.search),
     ],
-    order: period.order,
+    order: planNumberSearchOrder(query.search, period.order),
   })
   return { ...page, data: page.data.map((booking) => presentBooking(context, booking)) }
 }

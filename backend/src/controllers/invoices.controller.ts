@@ -3,7 +3,7 @@ import { assertVoidable, getNextStatus, INVOICE_TRANSITIONS } from '@rentlark/do
 import { eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchDateRange, matchFilter, matchFlag } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
+import { fetchPage, planNumberSearchOrder, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow } from '../errors'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
@@ -54,11 +54,14 @@ export const listInvoices: Handler<'listInvoices'> = async (context, { query }) 
       matchReceivableAges(context, query.age),
       matchFlag(HAS_REFUND_DUE, query.refundDue),
     ],
-    order: resolveOrder(query.sort, {
-      createdAt: [invoices.createdAt, invoices.id],
-      dueDate: [invoices.dueDate, invoices.id],
-      total: [invoices.total, invoices.id],
-    }),
+    order: planNumberSearchOrder(
+      query.search,
+      resolveOrder(query.sort, {
+        createdAt: [invoices.createdAt, invoices.id],
+        dueDate: [invoices.dueDate, invoices.id],
+        total: [invoices.total, invoices.id],
+      }),
+    ),
   })
   return { ...page, data: (await recomputeDrafts(context, page.data)).map((row) => presentInvoice(context, row)) }
 }

@@ -1,7 +1,7 @@
 import { and, count, eq, exists, getTableColumns, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, planSearchOrder, resolveOrder } from '../db/pagination'
+import { fetchPage, planNameSearchOrder, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookedItems } from '../models/booking-swaps.model'
@@ -37,7 +37,7 @@ export const listItems: Handler<'listItems'> = (context, { query }) =>
       matchFilter(items.status, query.status),
       matchIdentifierSearch(items.searchText, query.search),
     ],
-    order: planSearchOrder(
+    order: planNameSearchOrder(
       query.search,
       resolveOrder(query.sort, {
         name: [items.name, items.id],

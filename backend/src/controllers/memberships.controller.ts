@@ -3,7 +3,7 @@ import { assertIdentityUnlocked, getOnboardingAfterEdit } from '@rentlark/domain
 import { and, eq, isNull } from 'drizzle-orm'
 import type { BusinessContext, MemberContext } from '../context'
 import { matchFilter, matchScope } from '../db/conditions'
-import { fetchPage, planSearchOrder, resolveOrder } from '../db/pagination'
+import { fetchPage, planNameSearchOrder, resolveOrder } from '../db/pagination'
 import { matchPhoneSearch } from '../db/search-spellings'
 import { createValidationError } from '../errors'
 import { assertCallerMayManageRole } from '../middlewares/api-keys'
@@ -61,7 +61,7 @@ export const listMemberships: Handler<'listMemberships'> = (context, { query }) 
       matchFilter(memberships.onboarding, query.onboarding),
       matchPhoneSearch(memberships.searchText, query.search),
     ],
-    order: planSearchOrder(
+    order: planNameSearchOrder(
       query.search,
       resolveOrder(query.sort, {
         name: [memberships.name, memberships.id],

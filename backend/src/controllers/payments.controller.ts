@@ -2,7 +2,7 @@ import { ApiError } from '@rentlark/contract'
 import { adjustInvoice, assertPayable, assertReportedPayment, assertReversible } from '@rentlark/domain'
 import { getTableColumns } from 'drizzle-orm'
 import { matchDateRange, matchFilter, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
+import { fetchPage, planNumberSearchOrder, resolveOrder } from '../db/pagination'
 import { payments } from '../models/payments.model'
 import type { Handler } from '../routes/handler'
 import { loadBooking } from '../services/bookings.service'
@@ -33,7 +33,10 @@ export const listPayments: Handler<'listPayments'> = (context, { query }) =>
       matchDateRange(payments.paymentDate, query),
       matchSearch(payments.searchText, query.search),
     ],
-    order: resolveOrder(query.sort, { at: [payments.at, payments.id], amount: [payments.amount, payments.id] }),
+    order: planNumberSearchOrder(
+      query.search,
+      resolveOrder(query.sort, { at: [payments.at, payments.id], amount: [payments.amount, payments.id] }),
+    ),
   })
 
 export const getPayment: Handler<'getPayment'> = (context, { params }) => loadPayment(context, params.paymentId)

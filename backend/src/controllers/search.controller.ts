@@ -3,7 +3,7 @@ import { formatInvoiceNumber } from '@rentlark/domain'
 import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
-import { TRIGRAM_LENGTH } from '../db/pagination'
+import { planNumberSearchOrder, TRIGRAM_LENGTH } from '../db/pagination'
 import { compactIdentifier, matchIdentifierSearch, matchPhoneSearch } from '../db/search-spellings'
 import { bookings } from '../models/bookings.model'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
@@ -80,7 +80,7 @@ const searchItems: GroupSearch<'items'> = async (context, search) => {
 const searchBookings: GroupSearch<'bookings'> = async (context, search) => {
   const fetchBookings = async (condition: SQL | undefined): Promise<BookingRecord[]> => {
     const where = [matchScope(context, bookings), condition]
-    const order = { keys: [bookings.number], isDescending: true }
+    const order = planNumberSearchOrder(search, { keys: [bookings.number], isDescending: true })
     return (await fetchBookingPage(context, { limit: GROUP_SIZE + 1 }, { where, order })).data
   }
   const number = /^#?\s*(\d{1,9})$/.exec(search)?.[1]

@@ -45,8 +45,12 @@ export const bypassSortIndex = (order: PageOrder): PageOrder => ({
 export const TRIGRAM_LENGTH = 3
 
 /** The order of a list that is searched and sorted by name, where the names that start with `search` are adjacent. */
-export const planSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
+export const planNameSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
   search && search.length >= TRIGRAM_LENGTH ? bypassSortIndex(order) : order
+
+/** The order of a list of numbered records, where those that match a part such as "#204" or "INV-103" are adjacent. */
+export const planNumberSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
+  search && /[#\d-]\d{3}/.test(search) ? bypassSortIndex(order) : order
 
 // PostgreSQL's text cannot hold NUL, so it separates the key values unambiguously.
 const CURSOR_SEPARATOR = '\0'
