@@ -23,7 +23,7 @@ const getRegion = (page: Page, name: string): Locator => page.getByRole('region'
 export const followAction = (page: Page, name: string): Promise<void> =>
   page.getByRole('link', { name, exact: true }).or(getButton(page, name)).click()
 
-const submitDialog = async (page: Page, buttonName: string | RegExp): Promise<void> => {
+export const submitDialog = async (page: Page, buttonName: string | RegExp): Promise<void> => {
   await page.getByRole('dialog').getByRole('button', { name: buttonName }).click()
   await expect(page.getByRole('dialog')).toBeHidden()
 }

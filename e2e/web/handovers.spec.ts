@@ -1,4 +1,5 @@
-import { createItem } from '@rentlark/dev/testing'
+import { createClient, createConfirmedBooking, createIssuedInvoice, createItem } from '@rentlark/dev/testing'
+import { addDays } from '@rentlark/domain'
 import {
   createVanBusiness,
   expectVanSettled,
@@ -10,6 +11,7 @@ import {
   remindTenant,
   returnVan,
   signOutVan,
+  submitDialog,
 } from '../support/handovers'
 import { createVehicleBooking } from '../support/reports'
 import { addWalkInClient } from '../support/walk-in'
@@ -30,6 +32,53 @@ test('Vehicles: a walk-in is signed out, and returns two days late, over the mil
   await returnVan(page, async (name) => name === 'charges' && expectAccessible(page))
 
   await expectVanSettled(manager)
+})
+
+test('an early return settles its usage charge, credit note and refund, and then a later charge', async ({
+  server,
+  openPage,
+}) => {
+  test.slow()
+  const { manager, rental } = await createVanBusiness(server)
+  await manager.updateBusiness({ body: { requiredDocTypes: [] } })
+  const business = { manager, client: await createClient(server, manager), item: await manager.getItem(rental) }
+  const { id: bookingId } = await createConfirmedBooking(business, {
+    start: rental.start,
+    end: addDays(rental.start, 9),
+  })
+  const { id: invoiceId } = await createIssuedInvoice(manager, { bookingId })
+  await manager.createPayment({ body: { invoiceId, amount: 45_000, method: 'cash' } })
+  await manager.startBooking({ bookingId })
+  const page = await openPage(manager, { name: 'returnBooking', bookingId }, { viewport: NARROW_VIEWPORT })
+  const clickButton = (name: string) => page.getByRole('button', { name, exact: true }).click()
+  const amountField = page.getByRole('textbox', { name: 'Amount' })
+
+  await inspectAtPickup(page, '48900')
+  await clickButton('Continue')
+  await clickButton('Complete')
+  await page.getByText('The days used').click()
+  await submitDialog(page, 'Complete')
+  await expect(page.getByRole('region', { name: 'Final bill' })).toBeVisible()
+  await clickButton('Review charges')
+  await expect(page.getByText('700 used, 500 included')).toBeVisible()
+  await clickButton('Accept')
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeHidden()
+  await clickButton('Continue')
+  await clickButton('Issue credit note')
+  await submitDialog(page, 'Issue')
+  await clickButton('Refund payment')
+  await expect(amountField).toHaveValue('150.00')
+  await submitDialog(page, 'Refund')
+  await expect(page.getByText('Everything is settled')).toBeVisible()
+
+  await manager.createCharge({ bookingId, body: { kind: 'toll', label: 'Bridge', amount: 850 } })
+  await page.reload()
+  await clickButton('Issue final invoice')
+  await submitDialog(page, 'Issue')
+  await clickButton('Record payment')
+  await expect(amountField).toHaveValue('8.50')
+  await submitDialog(page, 'Record payment')
+  await expect(page.getByText('Everything is settled')).toBeVisible()
 })
 
 test('a pickup is inspected and signed offline, and Start waits for the connection', async ({ server, openPage }) => {

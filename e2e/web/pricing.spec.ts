@@ -12,7 +12,7 @@ test('a tax rate, a season and a weekly rate give a client the same price in Bro
 
   await page.getByRole('button', { name: 'Add tax rate' }).click()
   await dialog.getByLabel('Name').fill('VAT')
-  await dialog.getByLabel('Percentage').fill('20')
+  await dialog.getByLabel('Percentage').fill('20%')
   await dialog.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByRole('region', { name: 'Tax rates' })).toContainText('VAT20%Default')
   await expectAccessible(page)

@@ -14,7 +14,7 @@ const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
   return (
     <Box
       {...(!itemField && { role: 'group', 'aria-label': name })}
-      sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 1, rowGap: 1.5 }}
+      sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 1, rowGap: 2 }}
     >
       <Box
         sx={{ flex: `1 1 ${needsOwnLine ? 260 : 120}px`, minWidth: 0, minHeight: FIELD_HEIGHT, alignContent: 'center' }}

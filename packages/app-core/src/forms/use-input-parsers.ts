@@ -10,7 +10,7 @@ export const useInputParsers = (): InputParsers => {
   return useMemo(
     () => ({
       parseAmount: (text) => (text.trim() ? (parseAmount(text, currency, locale) ?? NaN) : undefined),
-      parseNumber: (text) => (text.trim() ? (parseDecimal(text, locale) ?? NaN) : undefined),
+      parseNumber: (text) => (text.trim() ? (parseDecimal(text.replace(/%\s*$/, ''), locale) ?? NaN) : undefined),
     }),
     [currency, locale],
   )

@@ -5,6 +5,7 @@ import { useDepositActions, useDepositSection } from '../deposits'
 import { useComparisonPresenter } from '../inspections'
 import { useRelatedInvoices } from '../invoices'
 import { useBillingRows, usePricePresenter } from '../bookings'
+import { useBalanceActions } from '../payments'
 import { useDamageList } from './use-damage-list'
 import type { HandoverFlow, StepSummary } from './use-handover-flow'
 import { useHandoverPresenter } from './use-handover-presenter'
@@ -95,19 +96,27 @@ const useFinalBillAction = (booking: BookingDetail | null): Action | null => {
   }
 }
 
-/** The main action is the next of: the final bill, applying the deposit to it, refunding the rest, and Done. */
+/**
+ * The main action is the next of: open proposals, the final bill, applying the deposit to it, a refund due, refunding the
+ * rest of the deposit, a payment of the balance, and Done. A balance can stay open, so Done is offered beside its payment.
+ */
 export const useSettlementSummary = (flow: HandoverFlow): StepSummary => {
   const { t } = useTranslation()
   const { listPriceRows } = usePricePresenter()
   const { booking, detail } = flow
   const { apply, refund } = useDepositActions(booking)
   const billingRows = useBillingRows(booking)
-  const openAction = useFinalBillAction(detail) ?? apply ?? refund
-  const notices = useUndecidedNotices(flow)
-  const isSettled = !openAction && notices.length === 0 && detail?.openInvoices.length === 0
+  const { recordPayment, refundPayment } = useBalanceActions(booking.openInvoices)
+  const finalBillAction = useFinalBillAction(detail)
+  const [undecidedNotice] = useUndecidedNotices(flow)
+  const requiredAction = undecidedNotice?.actions?.[0] ?? finalBillAction ?? apply ?? refundPayment ?? refund
+  const mainAction = requiredAction ?? recordPayment ?? flow.doneAction
 
   return {
-    notices: isSettled ? [{ tone: 'success', title: t('handovers.settlement.done') }] : notices,
+    notices: compact<Notice>([
+      undecidedNotice && { ...undecidedNotice, actions: undefined },
+      detail && mainAction === flow.doneAction && { tone: 'success', title: t('handovers.settlement.done') },
+    ]),
     amounts: detail
       ? { title: t('handovers.settlement.title'), rows: [...listPriceRows(detail), ...billingRows] }
       : undefined,
@@ -115,6 +124,10 @@ export const useSettlementSummary = (flow: HandoverFlow): StepSummary => {
       { ...useRelatedInvoices({ bookingId: booking.id }), emptyHint: undefined },
       { ...useDepositSection(booking), actions: [] },
     ],
-    actions: [...flow.listStepActions(null), { ...(openAction ?? flow.doneAction), variant: 'primary' }],
+    actions: compact<Action>([
+      ...flow.listStepActions(null),
+      mainAction === recordPayment && flow.doneAction,
+      { ...mainAction, variant: 'primary' },
+    ]),
   }
 }

@@ -1,3 +1,4 @@
+export * from './use-balance-actions'
 export * from './use-invoice-payment'
 export * from './use-invoice-settlement'
 export * from './use-payment-list'

@@ -42,7 +42,7 @@ export const useInvoicePayment = (invoice: Invoice): InvoicePaymentModel | null 
   const { business, isManager, formatter } = useBusiness()
   const card = useCardPayment(invoice.id)
   const transfer = useTransferPayment(invoice)
-  const form = usePaymentForm(invoice)
+  const definePaymentForm = usePaymentForm()
   const reportedNotice = useReportedPaymentNotice(invoice)
   if (!isInvoiceUnpaid(invoice)) {
     return null
@@ -59,7 +59,7 @@ export const useInvoicePayment = (invoice: Invoice): InvoicePaymentModel | null 
   const methodActions = compact<Action>(
     isManager
       ? [
-          { label: t('payments.record.title'), icon: 'payments', variant, form },
+          { label: t('payments.record.title'), icon: 'payments', variant, form: definePaymentForm(invoice) },
           business.hasCardPayments && { ...cardAction, label: t('payments.card.take') },
         ]
       : [

@@ -5,17 +5,17 @@ import type { InvoicePaymentModel } from './use-invoice-payment'
 import { usePaymentCorrections } from './use-payment-corrections'
 
 /** What an invoice is overpaid by, and the refund of its latest payment. Null unless a refund is due. */
-export const useRefundDue = (invoice: Invoice): InvoicePaymentModel | null => {
+export const useRefundDue = (invoice: Invoice | undefined): InvoicePaymentModel | null => {
   const { t } = useTranslation()
   const { business, isManager, formatter } = useBusiness()
   const { getRefundAction } = usePaymentCorrections()
   const api = useApi()
-  const refundDue = calculateRefundDue(invoice)
+  const refundDue = invoice ? calculateRefundDue(invoice) : 0
   const getInput = (status: string) =>
-    refundDue > 0 ? { query: { invoiceId: invoice.id, status, limit: LIMITS.pageSize } } : null
+    invoice && refundDue > 0 ? { query: { invoiceId: invoice.id, status, limit: LIMITS.pageSize } } : null
   const payments = useApiQuery('listPayments', getInput('succeeded')).data?.data ?? []
   const [pendingRefund] = useApiQuery('listRefunds', getInput('pending')).data?.data ?? []
-  if (refundDue === 0) {
+  if (!invoice || refundDue === 0) {
     return null
   }
 

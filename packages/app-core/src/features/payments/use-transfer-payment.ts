@@ -28,7 +28,8 @@ export const useTransferPayment = (invoice: Invoice): TransferPayment => {
   const { platform } = useRuntime()
   const { name: businessName, transferInstructions } = useBusiness().business
   const [isOpen, setIsOpen] = useState(false)
-  const form = usePaymentForm(invoice, () => setIsOpen(false))
+  const definePaymentForm = usePaymentForm()
+  const form = definePaymentForm(invoice, () => setIsOpen(false))
 
   const createDetail = (label: string, text: string): TransferDetail => ({
     label,
