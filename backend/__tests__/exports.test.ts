@@ -205,3 +205,14 @@ test.each([
   },
   60_000,
 )
+
+test('tells booked vehicles of one name apart by their registration', async () => {
+  const manager = await createManager(server, { industryAddon: 'vehicles' })
+  await createItem(manager, { attrs: { registration: 'AB12 CDE' } })
+  await manager.createMembership({ body: { name: 'Ada' } })
+  await importFile(manager, 'bookings', 'Client,Reg no,Start,End\nAda,ab12cde,2131-03-01,2131-03-04')
+
+  expect(pickColumns(await manager.exportBookings({ query: {} }), 'Item', 'Registration')).toEqual([
+    ['Transit van', 'AB12 CDE'],
+  ])
+})

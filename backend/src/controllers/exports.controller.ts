@@ -12,6 +12,7 @@ import {
   PAYMENT_COLUMNS,
 } from '../export/ledger-records'
 import type { Download, Handler } from '../routes/handler'
+import { getIdentifierKey } from '../services/booking-search.service'
 import { loadPricingRules } from '../services/pricing-rules.service'
 import { listBookings } from './bookings.controller'
 import { listInvoices } from './invoices.controller'
@@ -68,9 +69,11 @@ export const exportClients: Handler<'exportClients'> = (context, input) =>
   )
 
 export const exportBookings: Handler<'exportBookings'> = (context, input) => {
+  const attributeKey = getIdentifierKey(context)
   const columns = listExportedFields(context, 'bookings').toSpliced(
     -1,
     0,
+    ...(attributeKey ? [{ key: 'identifier', type: 'text', attributeKey } as const] : []),
     { key: 'number', type: 'integer' },
     { key: 'subtotal', type: 'amount' },
   )

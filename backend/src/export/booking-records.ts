@@ -106,6 +106,7 @@ export const listBookingRecords = async (context: BusinessContext, bookings: Boo
         clientEmail: client?.email,
         item: item?.name,
         itemCode: item?.code,
+        identifier: line.identifier,
         quantity: line.qty,
         dailyRate: line.dailyRate,
         price: line.priceOverride,
