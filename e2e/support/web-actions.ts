@@ -1,8 +1,22 @@
 import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Locator, type Page } from '@playwright/test'
+import type { TestServer } from '@rentlark/dev/testing'
 import type { IsoDate } from '@rentlark/domain'
 
 const getPage = (scope: Page | Locator): Page => ('page' in scope ? scope.page() : scope)
+
+export const clickButton = (scope: Page | Locator, name: string): Promise<void> =>
+  scope.getByRole('button', { name, exact: true }).click()
+
+/** Clicks the first link outside the header and the drawer whose name contains `name`. */
+export const clickLink = (page: Page, name: string): Promise<void> =>
+  page.getByRole('main').getByRole('link', { name }).first().click()
+
+/** Opens the link in the next mail to `address` whose subject matches `subject`. */
+export const openMailLink = async (page: Page, server: TestServer, address: string, subject: RegExp): Promise<void> => {
+  const { text = '' } = await server.takeMail(address, subject)
+  await page.goto(/http:\S+/.exec(text)![0])
+}
 
 /** Opens the dropdown or picker named `label`, and selects an option. */
 export const selectOption = async (

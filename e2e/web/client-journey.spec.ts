@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test'
 import { createItem, createManager, createTestEmail } from '@rentlark/dev/testing'
 import { addPhotos } from '../support/photos'
-import { expectAccessible, fillDate } from '../support/web-actions'
+import { clickButton, clickLink, expectAccessible, fillDate, openMailLink } from '../support/web-actions'
 import { signInWithEmailCode } from '../support/web-sign-in'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
-
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click()
-
-const clickLink = (page: Page, name: string) => page.getByRole('main').getByRole('link', { name }).first().click()
 
 const rejectWithReason = async (page: Page, reason: string) => {
   await clickButton(page, 'Reject')
@@ -42,15 +38,11 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
   const manager = await createManager(server, { industryAddon: 'vehicles' })
   const item = await createItem(manager)
   const managerPage = await openPage(manager)
-  const openMailLink = async (recipientPage: Page, address: string, subject: RegExp) => {
-    const { text = '' } = await server.takeMail(address, subject)
-    await recipientPage.goto(/http:\S+/.exec(text)![0])
-  }
   await page.setViewportSize(NARROW_VIEWPORT)
 
   await test.step('the client accepts the invite and submits onboarding', async () => {
     await manager.createInvite({ body: { name: 'Nora Novak', email } })
-    await openMailLink(page, email, /Your invite/)
+    await openMailLink(page, server, email, /Your invite/)
     await signInWithEmailCode(page, server, email)
     await clickButton(page, 'Accept invite')
     await page.getByLabel('Legal name').fill('Eleonora Novak')
@@ -62,7 +54,7 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
   })
 
   await test.step('the manager rejects the licence and the onboarding', async () => {
-    await openMailLink(managerPage, manager.user.email, /Driving licence to review/)
+    await openMailLink(managerPage, server, manager.user.email, /Driving licence to review/)
     await expect(managerPage.getByRole('region', { name: 'Client' })).toContainText('Eleonora Novak')
     await rejectWithReason(managerPage, 'The photo is blurred.')
     await expect(managerPage.getByRole('heading', { name: 'Nora Novak' })).toBeVisible()
@@ -70,7 +62,7 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
   })
 
   await test.step('the client reads both reasons and resubmits', async () => {
-    await openMailLink(page, email, /Onboarding needs changes/)
+    await openMailLink(page, server, email, /Onboarding needs changes/)
     await expect(page.getByRole('alert')).toContainText('We need a readable licence.')
     await clickButton(page, 'Continue')
     await expect(page.getByText('The photo is blurred.')).toBeVisible()
@@ -78,32 +70,32 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
   })
 
   await test.step('the manager approves both', async () => {
-    await openMailLink(managerPage, manager.user.email, /Driving licence to review/)
+    await openMailLink(managerPage, server, manager.user.email, /Driving licence to review/)
     await clickButton(managerPage, 'Approve')
     await expect(managerPage.getByRole('heading', { name: 'Nora Novak' })).toBeVisible()
     await clickButton(managerPage, 'Approve')
   })
 
   await test.step('the client requests a booking, and the manager confirms it', async () => {
-    await openMailLink(page, email, /Onboarding approved/)
+    await openMailLink(page, server, email, /Onboarding approved/)
     await clickLink(page, 'Browse items')
     await clickLink(page, 'Request booking')
     await expect(page.getByRole('heading', { name: 'Request booking' })).toBeVisible()
     await fillDate(page, 'Start date', '2131-03-01')
     await fillDate(page, 'End date', '2131-03-04')
     await clickButton(page, 'Send request')
-    await openMailLink(managerPage, manager.user.email, /Booking #1001 requested/)
+    await openMailLink(managerPage, server, manager.user.email, /Booking #1001 requested/)
     await clickButton(managerPage, 'Confirm')
   })
 
   await test.step('the client requests new dates, and the manager approves them', async () => {
-    await openMailLink(page, email, /Booking #1001 confirmed/)
+    await openMailLink(page, server, email, /Booking #1001 confirmed/)
     await clickLink(page, 'Request a change')
     await fillDate(page, 'End date', '2131-03-06')
     await clickButton(page, 'Send request')
-    await openMailLink(managerPage, manager.user.email, /Change requested/)
+    await openMailLink(managerPage, server, manager.user.email, /Change requested/)
     await clickButton(managerPage, 'Approve change')
-    await openMailLink(page, email, /Change to booking #1001 approved/)
+    await openMailLink(page, server, email, /Change to booking #1001 approved/)
     await expect(page.getByRole('region', { name: 'Price' })).toContainText('$250.00')
   })
 
@@ -121,7 +113,7 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
     await expect(page.getByText('No issues')).toBeVisible()
   })
 
-  await openMailLink(managerPage, manager.user.email, /Incident reported/)
+  await openMailLink(managerPage, server, manager.user.email, /Incident reported/)
   await expect(managerPage.getByText('A stone chipped the windscreen.')).toBeVisible()
   expect((await manager.getItem({ itemId: item.id })).attrs).toEqual({ odometer: '48200' })
 })

@@ -1,7 +1,7 @@
 import { createClient, createDocument, createManager } from '@rentlark/dev/testing'
 import { createExpiredLicence } from '../support/expired-licence'
 import { addPhotos } from '../support/photos'
-import { expectAccessible, fillDate, selectOption } from '../support/web-actions'
+import { clickButton, clickLink, expectAccessible, fillDate, selectOption } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('acceptance check 10: an expired licence is listed in Compliance and blocks bookings until it is renewed', async ({
@@ -29,6 +29,25 @@ test('acceptance check 10: an expired licence is listed in Compliance and blocks
   await expect(page.getByText('Document sent')).toBeVisible()
   expect((await manager.listCompliance({})).data).toEqual([])
   expect((await manager.getMembership({ membershipId: client.membershipId })).eligibility.isEligible).toBe(true)
+})
+
+test('Review documents returns to the client, and the approval can be withdrawn', async ({ server, openPage }) => {
+  const manager = await createManager(server, { industryAddon: 'vehicles' })
+  const { clientId } = await createDocument(await createClient(server, manager))
+  const page = await openPage(manager, { name: 'client', clientId })
+
+  await clickLink(page, 'Review documents')
+  await clickButton(page, 'Approve')
+  await expect(page.getByRole('heading', { name: 'Carl Client' })).toBeVisible()
+  await clickLink(page, 'Driving licence')
+  await expect(page.getByRole('heading', { name: 'Driving licence', level: 1 })).toBeVisible()
+  await clickButton(page, 'More actions')
+  await page.getByRole('menuitem', { name: 'Withdraw approval' }).click()
+  await page.getByRole('textbox', { name: 'Reason' }).fill('This licence is not yours.')
+  await clickButton(page.getByRole('dialog'), 'Reject')
+
+  await expect(page.getByText('This document was not accepted')).toBeVisible()
+  expect((await manager.listCompliance({})).data).toMatchObject([{ clientId, state: 'missing' }])
 })
 
 test('a decision opens the next pending document, and Approve corrects the expiry', async ({ server, openPage }) => {

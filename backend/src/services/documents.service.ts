@@ -23,7 +23,7 @@ const HAS_APPROVED_RENEWAL = sql`exists (
 /** Matches, per client and type, the approved document that is valid longest, as `findLatestApprovedDocument` does. */
 export const matchLatestApprovedDocuments = (): SQL => sql`${IS_APPROVED_AND_UNMARKED} and not ${HAS_APPROVED_RENEWAL}`
 
-/** Sets `isRenewed` in every business. An approval is final, so the mark never has to be removed. */
+/** Sets `isRenewed` in every business. */
 export const markRenewedDocuments = async ({ db }: Context): Promise<void> => {
   await db.update(documents).set({ isRenewed: true }).where(and(IS_APPROVED_AND_UNMARKED, HAS_APPROVED_RENEWAL))
 }

@@ -5,18 +5,32 @@ import { LocalizationProvider } from '@mui/x-date-pickers/LocalizationProvider'
 import { useTranslation } from '@rentlark/app-core'
 import { formatIsoDate, LIMITS, parseIsoDate, type IsoDate } from '@rentlark/domain'
 import { isValid } from 'date-fns/isValid'
-import { use, useState, type ReactNode, type SyntheticEvent } from 'react'
+import { use, useReducer, useState, type ReactNode, type SyntheticEvent } from 'react'
+import { flushSync } from 'react-dom'
 import { loadPickerLanguage } from '@/config/locales'
 import type { InputProps } from './input-props'
 
 const INCOMPLETE_DATE = 'incomplete'
+
+/**
+ * Runs React's pending effects before `children` handle a keystroke. If the effects of a background render are still
+ * pending, MUI clears every section at a keystroke that makes the date invalid, such as the 0 of 03.
+ */
+const EffectFlusher = ({ children }: { children: ReactNode }): ReactNode => {
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0)
+  return (
+    <div style={{ display: 'contents' }} onInputCapture={() => flushSync(requestRender)}>
+      {children}
+    </div>
+  )
+}
 
 const PickerLocalization = ({ children }: { children: ReactNode }): ReactNode => {
   const { language, locale } = useTranslation()
   const { localeText, selectDateLocale } = use(loadPickerLanguage(language))
   return (
     <LocalizationProvider dateAdapter={AdapterDateFns} adapterLocale={selectDateLocale(locale)} localeText={localeText}>
-      {children}
+      <EffectFlusher>{children}</EffectFlusher>
     </LocalizationProvider>
   )
 }

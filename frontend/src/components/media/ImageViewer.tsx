@@ -11,6 +11,9 @@ import { NoticeView } from '../NoticeView'
 
 const HIDDEN_ARROWS = { buttonPrev: () => null, buttonNext: () => null }
 
+// The controls are white, and a zoomed document under them usually is too.
+const CONTROL_BACKDROP = { backgroundColor: 'var(--mui-palette-header-background)', borderRadius: 8 }
+
 interface ImageViewerProps {
   images: GalleryImage[]
   initialIndex: number
@@ -31,6 +34,8 @@ export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps)
       carousel={{ finite: true, preload: 1 }}
       controller={{ closeOnPullDown: true }}
       zoom={{ maxZoomPixelRatio: 3, scrollToZoom: true }}
+      styles={{ button: CONTROL_BACKDROP, toolbar: { gap: 8 } }}
+      counter={{ container: { style: CONTROL_BACKDROP } }}
       render={{
         iconError: () => <NoticeView notice={{ tone: 'neutral', title: t('media.viewer.unavailable') }} />,
         ...(images.length === 1 && HIDDEN_ARROWS),

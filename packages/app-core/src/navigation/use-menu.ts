@@ -1,7 +1,8 @@
 import type { Account, Route } from '@rentlark/contract'
+import { useEffect, useRef } from 'react'
 import { useApiQuery } from '../data/use-api-query'
 import { useTranslation } from '../i18n/use-translation'
-import { useAccount, useSession } from '../runtime/runtime-context'
+import { useAccount, useRuntime, useSession } from '../runtime/runtime-context'
 import { useOptionalBusiness } from '../session/business-context'
 import type { IconName } from '../view/icons'
 
@@ -42,9 +43,12 @@ export interface Menu {
   screenEntries: MenuEntry[]
 }
 
-/** Returns the first screen of a signed-in user. */
+/** Returns the first screen of a signed-in user: the business that was open last, or else one that they manage. */
 export const getStartRoute = ({ memberships }: Account, activeBusinessId: string | null): Route => {
-  const membership = memberships.find(({ businessId }) => businessId === activeBusinessId) ?? memberships[0]
+  const membership =
+    memberships.find(({ businessId }) => businessId === activeBusinessId) ??
+    memberships.find(({ role }) => role === 'manager') ??
+    memberships[0]
   return membership ? { name: 'home', businessId: membership.businessId } : { name: 'welcome' }
 }
 
@@ -89,6 +93,19 @@ export const useMenu = (): Menu => {
   }
 }
 
-/** Returns the number on the header's notification button. */
-export const useUnreadNotificationCount = (): number =>
-  useApiQuery('countUnreadNotifications', {}, { refetchIntervalMs: UNREAD_REFETCH_INTERVAL_MS }).data?.unreadCount ?? 0
+/** Returns the number on the header's notification button. When it rises, a record has changed, so the screen refetches. */
+export const useUnreadNotificationCount = (): number => {
+  const { queryClient } = useRuntime()
+  const count = useApiQuery('countUnreadNotifications', {}, { refetchIntervalMs: UNREAD_REFETCH_INTERVAL_MS }).data
+    ?.unreadCount
+  const previousCount = useRef(count)
+
+  useEffect(() => {
+    if ((count ?? 0) > (previousCount.current ?? Infinity)) {
+      void queryClient.invalidateQueries({}, { cancelRefetch: false })
+    }
+    previousCount.current = count
+  }, [count, queryClient])
+
+  return count ?? 0
+}
