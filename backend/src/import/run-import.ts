@@ -61,10 +61,13 @@ const savePlan = async (
   return { createdCount: plan.createdCount, updatedCount: plan.updatedCount }
 }
 
+const analyzeTables = ({ db }: BusinessContext, tables: PgTable[]): Promise<unknown> =>
+  db.execute(sql`analyze (skip_locked) ${sql.join(tables, sql`, `)}`)
+
 /** Does at once what autovacuum would do later. Until then, the planner would treat the business as small. */
-const optimizeTables = async ({ db }: BusinessContext, tables: PgTable[]): Promise<void> => {
-  await db.execute(sql`analyze (skip_locked) ${sql.join(tables, sql`, `)}`)
-  await db.execute(sql`
+const optimizeTables = async (context: BusinessContext, tables: PgTable[]): Promise<void> => {
+  await analyzeTables(context, tables)
+  await context.db.execute(sql`
     select gin_clean_pending_list(pg_class.oid)
     from pg_class join pg_am on pg_am.oid = relam
     where amname = 'gin' and pg_table_is_visible(pg_class.oid) and pg_has_role(relowner, 'usage')`)
@@ -82,6 +85,11 @@ export const runImport = async (
   const table = await readTable(context, source)
   if (table.hasColumnIssue) {
     table.issues.assertEmpty()
+  }
+
+  // Without statistics of just-imported items or clients, each foreign key check can scan all of the business's.
+  if (source.resource === 'bookings' && table.rows.length >= MIN_ANALYZED_RECORD_COUNT) {
+    await analyzeTables(context, [items, memberships])
   }
 
   const importRows = async (transaction: MemberContext): Promise<string> => {
