@@ -155,7 +155,7 @@ test('a walk-in is added, approved and booked in one form, and later joins their
   await page.getByRole('region', { name: 'Client' }).getByRole('link', { name: 'Walter Walk-in' }).click()
   await page.getByRole('link', { name: 'Invite client' }).click()
   await page.getByRole('button', { name: 'Send invite' }).click()
-  const { text } = await server.takeMail(email, /invite/)
+  const { text = '' } = await server.takeMail(email, /invite/)
   const clientPage = await openPage(await signInUser(server, { email }), {
     name: 'invite',
     code: /\/invite\/(\w+)/.exec(text)![1]!,
