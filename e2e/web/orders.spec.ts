@@ -158,7 +158,7 @@ test('a walk-in is added, approved and booked in one form, and later joins their
   const { text = '' } = await server.takeMail(email, /invite/)
   const clientPage = await openPage(await signInUser(server, { email }), {
     name: 'invite',
-    code: /\/invite\/(\w+)/.exec(text)![1]!,
+    code: /\/invite\/(\w+)/.exec(text!)![1]!,
   })
   await clientPage.getByRole('button', { name: 'Accept invite' }).click()
   await expect(clientPage.getByRole('region', { name: 'Upcoming bookings' })).toContainText('Transit van')
