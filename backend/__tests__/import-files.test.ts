@@ -204,10 +204,16 @@ describe('dates', () => {
     'Tue, 4 Mar 2031 at 9:30 AM',
     '4. März 2031',
     '04. Mrz 31',
+    '4 mars 2031',
+    '4 de março de 2031',
     '2031年3月4日',
     '47911',
   ])('reads %s', async (cell) => {
     expect(await readStarts([cell])).toEqual(['2031-03-04'])
+  })
+
+  test('tells French months and weekdays with the same first letters apart', async () => {
+    expect(await readStarts(['mar. 3 juin 2031', '1er juil. 2031'])).toEqual(['2031-06-03', '2031-07-01'])
   })
 
   test('decides the day-month order from the whole column', async () => {

@@ -1,7 +1,7 @@
 import type { ImportField, ImportOptions } from '@rentlark/contract'
 import { createFieldError } from '../errors'
 import { getColumnLetter, type SheetRow } from './files/sheet'
-import { normalizeHeader, SURNAME_HEADERS, type Vocabulary } from './vocabulary'
+import { AMBIGUOUS_NAME_HEADERS, normalizeHeader, SURNAME_HEADERS, type Vocabulary } from './vocabulary'
 
 const MAX_HEADER_LENGTH = 100
 
@@ -23,7 +23,7 @@ export const createColumnMapper = (fields: ImportField[], vocabulary: Vocabulary
 
   return (headerCells, selection = {}) => {
     const columnIndexes = new Map<string, number>()
-    const unusedHeaders = headerCells.map((cell, index) => {
+    const headers = headerCells.map((cell, index) => {
       const key = selection[getColumnLetter(index)]
       if (key && (columnIndexes.has(key) || !fields.some((field) => field.key === key))) {
         throw createFieldError('options.mapping', 'invalid', `field ${key} is unknown or has two columns`)
@@ -33,6 +33,10 @@ export const createColumnMapper = (fields: ImportField[], vocabulary: Vocabulary
       }
       return key === undefined && typeof cell === 'string' ? normalizeHeader(cell.slice(0, MAX_HEADER_LENGTH)) : null
     })
+    const hasSurname = SURNAME_HEADERS.some((header) => headers.includes(header))
+    const unusedHeaders = headers.map((header) =>
+      hasSurname && header && AMBIGUOUS_NAME_HEADERS.includes(header) ? normalizeHeader('firstName') : header,
+    )
 
     const duplicates: ColumnMapping['duplicates'] = []
     for (const { key, names } of candidates) {

@@ -50,8 +50,8 @@ export const renderInvoice = async (
   const { t, formatter } = wording
   const { kind, status, seller, issueDate } = invoice
   const title = getInvoiceTitle(invoice, t)
-  const allocations = invoice.allocations.map(
-    ({ invoiceNumber: number, amount }) => `${t('invoices.title', { number })}: ${formatter.formatAmount(amount)}`,
+  const allocations = invoice.allocations.map(({ invoiceNumber: number, amount }) =>
+    t('common.labeledValue', { label: t('invoices.title', { number }), value: formatter.formatAmount(amount) }),
   )
 
   return renderPdf({

@@ -21,7 +21,7 @@ export const renderReceipt = async (
     [t('payments.reference'), payment.reference],
     [t('payments.providerRef'), payment.providerRef],
   )
-    .map(({ label, value }) => `${label}: ${value}`)
+    .map(({ label, value }) => t('common.labeledValue', { label, value }))
     .join('\n')
 
   return renderPdf({

@@ -121,7 +121,7 @@ const listRentalRows = (content: AgreementContent, wording: AgreementWording): T
       return {
         label: items.length > 1 ? t('bookings.form.numberedItem', { number: index + 1 }) : t('common.item'),
         text: [quantity, identifier].filter(Boolean).join(' · '),
-        secondaryText: usageTerms && `${getMeterLabel(wording)}: ${usageTerms}`,
+        secondaryText: usageTerms && t('common.labeledValue', { label: getMeterLabel(wording), value: usageTerms }),
       }
     }),
   ]

@@ -44,6 +44,36 @@ export const LANGUAGE_DEFINITIONS = {
     selectPluralCategory: pluralRules.de,
     messageLoaders: { all: () => import('./de'), signIn: () => import('./de/sign-in-messages') },
   },
+  fr: {
+    name: 'Français',
+    selectPluralCategory: pluralRules.fr,
+    messageLoaders: { all: () => import('./fr'), signIn: () => import('./fr/sign-in-messages') },
+  },
+  es: {
+    name: 'Español',
+    selectPluralCategory: pluralRules.es,
+    messageLoaders: { all: () => import('./es'), signIn: () => import('./es/sign-in-messages') },
+  },
+  pt: {
+    name: 'Português',
+    selectPluralCategory: pluralRules.pt,
+    messageLoaders: { all: () => import('./pt'), signIn: () => import('./pt/sign-in-messages') },
+  },
+  it: {
+    name: 'Italiano',
+    selectPluralCategory: pluralRules.it,
+    messageLoaders: { all: () => import('./it'), signIn: () => import('./it/sign-in-messages') },
+  },
+  zh: {
+    name: '中文',
+    selectPluralCategory: pluralRules.zh,
+    messageLoaders: { all: () => import('./zh'), signIn: () => import('./zh/sign-in-messages') },
+  },
+  ja: {
+    name: '日本語',
+    selectPluralCategory: pluralRules.ja,
+    messageLoaders: { all: () => import('./ja'), signIn: () => import('./ja/sign-in-messages') },
+  },
 } satisfies Record<string, LanguageDefinition>
 
 export type Language = keyof typeof LANGUAGE_DEFINITIONS

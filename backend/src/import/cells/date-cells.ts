@@ -16,10 +16,11 @@ type DateParts = (string | undefined)[]
 const splitDate = (text: string): { numbers: string[]; namedMonth: number | undefined; hasTwoOrders: boolean } => {
   const date = text.length <= MAX_DATE_LENGTH ? text.normalize('NFKC').replace(TIME_SUFFIX, '') : ''
   const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(date)?.slice(1) ?? date.match(/\d+/g) ?? []
+  // A weekday comes before the month, and "mar." is also Tuesday in French, Spanish and Italian.
   const namedMonth = date
     .match(/\p{L}+/gu)
     ?.map((word) => MONTH_NUMBERS.get(normalizeName(word)))
-    .find(Boolean)
+    .findLast(Boolean)
   // No region writes the month first with dots.
   const hasTwoOrders = !namedMonth && numbers.length === 3 && numbers[0]?.length !== 4 && !/\d\./.test(date)
   return { numbers, namedMonth, hasTwoOrders }

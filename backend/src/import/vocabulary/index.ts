@@ -3,10 +3,18 @@ import { CURRENCY_CODES } from '@rentlark/domain'
 import { LANGUAGES, loadTranslator, type Language } from '@rentlark/lang'
 import { de } from './de'
 import { en } from './en'
+import { es } from './es'
+import { fr } from './fr'
+import { it } from './it'
+import { ja } from './ja'
+import { pt } from './pt'
 import type { Synonyms } from './synonyms'
+import { zh } from './zh'
 
 /** A language without an entry is still recognized by its labels. */
-const SYNONYMS: Synonyms[] = Object.values({ en, de } satisfies Partial<Record<Language, Synonyms>>)
+const SYNONYMS: Synonyms[] = Object.values({ en, de, fr, es, pt, it, zh, ja } satisfies Partial<
+  Record<Language, Synonyms>
+>)
 
 /** Removes case, accents, spaces and punctuation. "ä" and its spelling "ae" give the same result. */
 export const normalizeName = (name: string): string =>
@@ -27,6 +35,8 @@ const HEADER_NOTES = new Set([
 
 export const SURNAME_HEADERS = SYNONYMS.flatMap(({ surnameHeaders }) => splitNames(surnameHeaders))
 
+export const AMBIGUOUS_NAME_HEADERS = SYNONYMS.flatMap(({ ambiguousNameHeaders }) => splitNames(ambiguousNameHeaders))
+
 /** Also removes a unit or a note, as in "Daily rate (EUR)" and "Tagespreis in €". */
 export const normalizeHeader = (header: string): string =>
   normalizeName(
@@ -44,10 +54,14 @@ const listMonthNames = (month: number): string[] => [
   ...SYNONYMS.flatMap(({ months }) => splitNames(months[month])),
 ]
 
-/** The month number of each normalized name and abbreviation. */
+const MONTH_ENTRIES = Array.from({ length: 12 }, (_, index) => index + 1).flatMap((month) =>
+  listMonthNames(month).map((name) => [name, month] as const),
+)
+
+/** The month number of each normalized name and abbreviation, except one that fits two months, as French "jui" does. */
 export const MONTH_NUMBERS = new Map(
-  Array.from({ length: 12 }, (_, index) => index + 1).flatMap((month) =>
-    listMonthNames(month).map((name) => [name, month] as const),
+  MONTH_ENTRIES.filter(
+    ([name, month]) => !MONTH_ENTRIES.some(([otherName, otherMonth]) => otherName === name && otherMonth !== month),
   ),
 )
 

@@ -7,7 +7,9 @@ type NameLists = Record<string, string>
 export interface Synonyms {
   headers: Record<ImportResource, NameLists>
   /** The headers of a column that needs the first name before it. */
-  surnameHeaders: string
+  surnameHeaders?: string
+  /** Headers that mean the first name in a file with a surname column, and otherwise the whole name. */
+  ambiguousNameHeaders?: string
   values: NameLists
   /** Words that can follow a header in brackets without changing its meaning. */
   headerNotes: string

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
+import type { Language } from '@rentlark/lang'
 import { create as parseFont, type Font } from 'fontkit'
 
 const FONT_MODULES = {
   regular: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
   semibold: '@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
-  // 10 MB. Its bold is drawn with an outline, which saves loading a second file.
-  cjk: '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  japanese: '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf',
+  chinese: '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
 }
 
 export type FontName = keyof typeof FONT_MODULES
@@ -27,12 +28,17 @@ const loadedFonts: Partial<Record<FontName, Font>> = {}
 export const loadFont = (name: FontName): Font =>
   (loadedFonts[name] ??= parseFont(readFileSync(createRequire(import.meta.url).resolve(FONT_MODULES[name]))) as Font)
 
-export const splitIntoRuns = (text: string, isBold = false): TextRun[] => {
+export const splitIntoRuns = (
+  text: string,
+  { isBold, language }: { isBold?: boolean; language?: Language } = {},
+): TextRun[] => {
   const primaryName = isBold ? 'semibold' : 'regular'
+  // Both fonts have most Han characters, in the glyph forms of their own language.
+  const fontNames: FontName[] = language === 'ja' ? [primaryName, 'japanese', 'chinese'] : [primaryName, 'chinese']
   const runs: TextRun[] = []
   for (const character of text) {
     const codePoint = character.codePointAt(0) ?? 0
-    const coveringName = ([primaryName, 'cjk'] as const).find((name) => loadFont(name).hasGlyphForCodePoint(codePoint))
+    const coveringName = fontNames.find((name) => loadFont(name).hasGlyphForCodePoint(codePoint))
     const fontName = coveringName ?? primaryName
     const printedText = coveringName ? character : (SUBSTITUTES[character] ?? REPLACEMENT_CHARACTER)
     const lastRun = runs.at(-1)

@@ -1,3 +1,4 @@
+import type { Language } from '@rentlark/lang'
 import { LineBreaker } from 'linebreak'
 import type { PdfDocument } from './document'
 import { loadFont, splitIntoRuns, type TextRun } from './fonts'
@@ -18,6 +19,9 @@ const WIDTH_TOLERANCE = 0.5
 const selectFont = (document: PdfDocument, { fontName }: TextRun, { size }: TextStyle): PdfDocument =>
   document.font(loadFont(fontName) as unknown as Buffer, size)
 
+const listRuns = (document: PdfDocument, { text, style }: StyledText): TextRun[] =>
+  splitIntoRuns(text, { isBold: style.isBold, language: document.options.lang as Language })
+
 /** Composes accents, and removes the control and format characters that have no glyph. */
 const normalizeText = (text: string): string =>
   text
@@ -28,7 +32,7 @@ const normalizeText = (text: string): string =>
 
 /** Returns the width of one line. */
 export const measureText = (document: PdfDocument, { text, style }: StyledText): number =>
-  splitIntoRuns(text, style.isBold).reduce(
+  listRuns(document, { text, style }).reduce(
     (width, run) => width + selectFont(document, run, style).widthOfString(run.text),
     0,
   )
@@ -77,8 +81,9 @@ export const wrapText = (document: PdfDocument, { text, style }: StyledText, wid
 export const drawText = (document: PdfDocument, { text, style }: StyledText, left: number, top: number): void => {
   const baseline = top + style.lineHeight / 2 + style.size * HALF_CAP_HEIGHT
   let runLeft = left
-  for (const run of splitIntoRuns(text, style.isBold)) {
-    const hasOutline = style.isBold && run.fontName === 'cjk'
+  for (const run of listRuns(document, { text, style })) {
+    // An outline makes Chinese and Japanese bold, which saves loading another font of up to 10 MB.
+    const hasOutline = style.isBold && run.fontName !== 'semibold'
     if (hasOutline) {
       document.lineWidth(style.size * BOLD_OUTLINE_WIDTH).strokeColor(style.color)
     }

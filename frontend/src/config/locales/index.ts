@@ -12,6 +12,12 @@ export interface PickerLanguage {
 const LOADERS: Record<Language, () => Promise<PickerLanguage>> = {
   en: () => import('./pickers-en'),
   de: () => import('./pickers-de'),
+  fr: () => import('./pickers-fr'),
+  es: () => import('./pickers-es'),
+  pt: () => import('./pickers-pt'),
+  it: () => import('./pickers-it'),
+  zh: () => import('./pickers-zh'),
+  ja: () => import('./pickers-ja'),
 }
 
 const promises: Partial<Record<Language, Promise<PickerLanguage>>> = {}

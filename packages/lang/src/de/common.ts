@@ -31,6 +31,7 @@ export const common = {
   email: 'E-Mail',
   filters: 'Filter',
   item: 'Mietobjekt',
+  labeledValue: '{{label}}: {{value}}',
   loading: 'Wird geladen',
   moreActions: 'Weitere Aktionen',
   name: 'Name',

@@ -31,6 +31,7 @@ export const common = {
   email: 'Email',
   filters: 'Filters',
   item: 'Item',
+  labeledValue: '{{label}}: {{value}}',
   loading: 'Loading',
   moreActions: 'More actions',
   name: 'Name',

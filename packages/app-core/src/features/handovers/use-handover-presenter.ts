@@ -44,7 +44,7 @@ export const useHandoverPresenter = ({
     }
     const { id, at, reading, photoCount } = inspection
     const facts = compact([
-      reading !== null && `${meterLabel}: ${formatNumber(reading)}`,
+      reading !== null && t('common.labeledValue', { label: meterLabel, value: formatNumber(reading) }),
       photoCount > 0 && t('media.photoCount', { count: photoCount }),
     ])
     return {

@@ -22,9 +22,11 @@ import { useMeterLabel } from './use-meter-label'
 const getInspectionRoute = ({ id }: Inspection): Route => ({ name: 'inspection', inspectionId: id })
 
 const useReadingText = (): ((inspection: Inspection) => string | null) => {
+  const { t } = useTranslation()
   const { formatter } = useBusiness()
   const meterLabel = useMeterLabel()
-  return ({ reading }) => (reading === null ? null : `${meterLabel}: ${formatter.formatNumber(reading)}`)
+  return ({ reading }) =>
+    reading === null ? null : t('common.labeledValue', { label: meterLabel, value: formatter.formatNumber(reading) })
 }
 
 const useInspectionSummary = (parent: ReportParent): ((inspection: Inspection) => RecordSummary) => {

@@ -24,9 +24,8 @@ export const useItemWarnings = (): ItemWarnings => {
     const lines = warnings
       .slice(0, MAX_LISTED_WARNING_COUNT)
       .map(presentRequirement)
-      .map(
-        ({ itemLabel, name, dueText, readingText }) =>
-          `${itemLabel}: ${compact([name, dueText, readingText]).join(' · ')}`,
+      .map(({ itemLabel, name, dueText, readingText }) =>
+        t('common.labeledValue', { label: itemLabel, value: compact([name, dueText, readingText]).join(' · ') }),
       )
     return {
       tone: 'warning',

@@ -97,7 +97,7 @@ export const useRevenueLineList = (): FigureListModel<RevenueLine> => {
       lines: compact([
         line.clientName,
         `${line.invoiceNumber} · ${formatDate(line.issueDate)}`,
-        line.taxName && `${describeTax(line)}: ${formatAmount(line.taxAmount)}`,
+        line.taxName && t('common.labeledValue', { label: describeTax(line), value: formatAmount(line.taxAmount) }),
       ]),
       trailingText: formatAmount(line.netAmount),
       route: getDocumentRoute(line),

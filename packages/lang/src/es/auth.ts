@@ -1,0 +1,57 @@
+export const auth = {
+  signIn: 'Iniciar sesión',
+  signedInAs: 'Sesión iniciada como {{email}}',
+  tagline: 'Reservas, facturas y papeleo para todo tipo de alquiler.',
+  language: 'Idioma',
+  or: 'o',
+  email: {
+    label: 'Correo electrónico',
+    description: 'No necesita contraseña. ¿Es su primera vez? Al iniciar sesión se crea su cuenta.',
+    submit: 'Enviarme un código',
+  },
+  code: {
+    title: 'Revise su correo',
+    description: 'Introduzca el código de {{length}} dígitos que hemos enviado a {{email}}.',
+    label: 'Código de acceso',
+    incomplete: 'Introduzca los {{length}} dígitos del correo.',
+    resend: 'Enviar otro código',
+    resent: 'Le hemos enviado un código nuevo',
+    changeEmail: 'Usar otra dirección',
+  },
+  provider: {
+    continue: 'Continuar con {{providerName}}',
+    inProgress: 'Iniciando sesión',
+    failed: 'No se ha iniciado la sesión',
+    back: 'Volver al inicio de sesión',
+    errors: {
+      cancelled: 'Se canceló el inicio de sesión.',
+      expired: 'Este inicio de sesión ha caducado o se empezó en otro dispositivo. Vuelva a empezar.',
+      missing_email: 'Esa cuenta no ha facilitado una dirección de correo. Inicie sesión con un código por correo.',
+      provider_failed:
+        'El proveedor de la cuenta no ha podido iniciar su sesión. Inténtelo de nuevo o use un código por correo.',
+    },
+  },
+  welcome: {
+    title: 'Le damos la bienvenida a Rentlark',
+    description: '¿Cómo quiere empezar?',
+    createBusiness: 'Se dedica al alquiler. Cree su catálogo, invite a sus clientes y reciba reservas.',
+    enterInvite: 'Una empresa le ha invitado como cliente o como miembro de su equipo.',
+  },
+  business: {
+    description: 'Usted la gestionará y podrá invitar después a su equipo.',
+    name: 'Nombre de la empresa',
+    currency: 'Moneda',
+    currencyHint: 'No se puede cambiar una vez introducidos los precios.',
+    timeZone: 'Zona horaria',
+    timeZoneHint: 'Determina qué entregas y devoluciones corresponden a hoy.',
+    addon: 'Módulo sectorial',
+  },
+  invite: {
+    description: 'Encontrará el código de 8 caracteres en la invitación de la empresa.',
+    linkDescription: 'El código de su enlace ya está introducido. Acepte la invitación para unirse a la empresa.',
+    signInFirst: 'Inicie sesión para aceptar su invitación. ¿Es su primera vez? Al iniciar sesión se crea su cuenta.',
+    openInApp: 'Abrir en la app de Rentlark',
+    label: 'Código de invitación',
+    submit: 'Aceptar invitación',
+  },
+}

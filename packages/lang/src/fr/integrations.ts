@@ -1,0 +1,48 @@
+export const integrations = {
+  created: 'Création le {{date}} par {{name}}',
+  lastUsed: 'Dernière utilisation le {{date}}',
+  neverUsed: 'Aucune utilisation',
+  revoke: 'Révoquer',
+  revokeTitle: 'Révoquer {{name}} ?',
+  secretLost:
+    'La connexion a été interrompue : impossible d’afficher {{name}}. Révoquez cet accès et créez-en un autre.',
+  keys: {
+    emptyHint: 'Aucun logiciel n’a encore accès.',
+    create: 'Créer une clé',
+    nameHint: 'Ce qui utilisera la clé, par exemple « Site web ». Ce nom apparaît dans le journal d’audit.',
+    scope: 'Accès',
+    scopes: { read: 'Lecture seule', write: 'Lecture et écriture' },
+    scopeDescriptions: {
+      read: 'Voit toutes les fiches, y compris les documents des clients. Ne modifie rien.',
+      write: 'Crée et modifie aussi des fiches. Ne peut ni ajouter ni retirer de gestionnaire.',
+    },
+    suffix: 'Se termine par {{suffix}}',
+    secretTitle: 'Copiez maintenant la clé pour {{name}}',
+    secretMessage: 'Elle ne s’affiche qu’une fois. Protégez-la comme un mot de passe.',
+    secretLabel: 'Clé API',
+    revokeMessage: 'Les logiciels qui utilisent cette clé perdent aussitôt leur accès.',
+    revoked: 'Clé révoquée',
+    viewActivity: 'Voir ses modifications',
+  },
+  feeds: {
+    emptyHint: 'Créez un flux pour toutes les réservations ou pour un seul bien.',
+    create: 'Créer un flux',
+    nameHint: 'Le nom du calendrier dans votre agenda.',
+    itemHint: 'Laissez vide pour les réservations de tous les biens.',
+    allItems: 'Toutes les réservations',
+    secretTitle: 'Ajoutez maintenant {{name}} à votre agenda',
+    secretMessage:
+      'Dans votre agenda, ajoutez un calendrier à partir d’une URL et collez cette adresse. Elle ne s’affiche qu’une fois. Toute personne qui la détient peut voir ces réservations, avec le nom des clients.',
+    secretLabel: 'Adresse du flux',
+    subscribe: 'Ouvrir dans l’agenda',
+    revokeMessage: 'Les calendriers qui utilisent cette adresse ne seront plus mis à jour.',
+    revoked: 'Flux révoqué',
+  },
+  reference: {
+    title: 'Pour les développeurs',
+    description: 'Envoyez la clé comme jeton Bearer. Le document OpenAPI décrit chaque requête.',
+    baseUrl: 'Adresse de cette entreprise',
+    openApi: 'Document OpenAPI',
+  },
+  event: { pickup: 'Retrait : {{date}}', return: 'Retour : {{date}}' },
+}

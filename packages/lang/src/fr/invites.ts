@@ -1,0 +1,48 @@
+export const invites = {
+  title: 'Invitations',
+  emptyHint: 'Une invitation permet à un client de s’inscrire, de réserver et de payer lui-même.',
+  create: { client: 'Inviter un client', manager: 'Inviter un gestionnaire' },
+  description: {
+    client: 'Nous lui envoyons par e-mail un code et un lien, que vous pouvez aussi transmettre vous-même.',
+    manager: 'Un gestionnaire peut tout voir et tout modifier dans cette entreprise, y compris l’équipe.',
+    record: 'Une fois l’invitation acceptée, le client voit ses réservations, ses factures et ses documents.',
+  },
+  send: 'Envoyer l’invitation',
+  sentTitle: 'Invitation envoyée',
+  sentMessage:
+    'Un e-mail est en cours d’envoi à {{email}}. Vous pouvez aussi transmettre le code ou le lien vous-même.',
+  anyAccount: 'Utilisable une fois, jusqu’au {{date}}.',
+  matchingAccount: 'Utilisable une fois, jusqu’au {{date}}, et uniquement avec cette adresse e-mail.',
+  code: 'Code d’invitation',
+  link: 'Lien à partager',
+  copyCode: 'Copier le code',
+  copyLink: 'Copier le lien',
+  share: 'Partager',
+  shareText: 'Rejoignez {{businessName}} sur Rentlark avec le code d’invitation {{code}} : {{url}}',
+  inviteAnother: 'Inviter une autre personne',
+  role: 'Rôle',
+  createdAt: 'Envoyée le',
+  validUntil: 'Valable jusqu’au {{date}}',
+  statuses: { open: 'En attente', used: 'Acceptée', revoked: 'Révoquée', expired: 'Expirée' },
+  openInvites: 'Invitations en attente',
+  resend: 'Renvoyer',
+  resent: 'Invitation renvoyée à {{email}}',
+  revoke: 'Révoquer',
+  revokeTitle: 'Révoquer l’invitation pour {{name}} ?',
+  revokeMessage: 'Le code et le lien cesseront de fonctionner.',
+  revoked: 'Invitation révoquée',
+  mail: {
+    subject: '{{businessName}} vous invite',
+    greeting: 'Bonjour {{name}},',
+    body: {
+      client:
+        '{{businessName}} vous invite sur Rentlark, où vous pouvez réserver, envoyer vos documents et payer vos factures.',
+      manager: '{{inviterName}} vous invite à rejoindre {{businessName}} sur Rentlark en tant que gestionnaire.',
+    },
+    signIn: 'Ouvrez le lien ci-dessous, ou connectez-vous et saisissez ce code d’invitation.',
+    signInWithAddress:
+      'Ouvrez le lien ci-dessous ou saisissez ce code d’invitation, puis connectez-vous avec {{email}}.',
+    accept: 'Accepter l’invitation',
+    footer: 'L’invitation est valable {{days}} jours. Si vous ne l’attendiez pas, vous pouvez ignorer cet e-mail.',
+  },
+}

@@ -1,0 +1,52 @@
+export const orders = {
+  rows: {
+    free: 'Libre à ces dates',
+    notFree: 'Indisponible à ces dates',
+    freeCount: 'Libre : {{available}} sur {{stock}}',
+    shortCount: 'Il en manque {{missing}}. Libre : {{available}} sur {{stock}}',
+    showAll: 'Afficher les {{count}} biens',
+    morePriceLines: '{{count}} autres biens',
+  },
+  moreConflicts: {
+    one: 'Stock insuffisant pour {{count}} autre bien',
+    other: 'Stock insuffisant pour {{count}} autres biens',
+  },
+  times: { add: 'Ajouter des horaires', pickup: 'Heure de retrait', return: 'Heure de retour' },
+  duplicate: {
+    action: 'Dupliquer la réservation',
+    hint: 'Copie de la réservation n° {{number}}. Vérifiez les dates. Les tarifs actuels s’appliquent.',
+    omitted: 'Non repris, car hors catalogue : {{names}}.',
+  },
+  swap: {
+    action: 'Remplacer le bien',
+    onBooking: 'Le remplacer sur la réservation n° {{number}}',
+    description: 'La réservation n° {{number}} pour {{clientName}} conserve son prix.',
+    item: 'Bien à remplacer',
+    replacement: 'Bien de remplacement',
+    replacementHint: 'Libre sur la période : {{dates}}.',
+    blockNext: 'Bloquer le bien rendu pour réparation',
+    blockNextHint: 'Vous choisirez ensuite les dates.',
+    done: 'Le bien a été remplacé',
+    since: 'Depuis le {{date}}',
+    swappedOut: 'Remplacé',
+  },
+  affected: {
+    title: 'Réservations concernées',
+    emptyHint: 'Aucune réservation en cours ou à venir n’a besoin de ce bien.',
+  },
+  walkIn: {
+    add: 'Nouveau client',
+    addAndApprove: 'Ajouter et valider',
+    documentsNext: 'Vous photographierez ensuite ses documents. Vous pourrez l’inviter dans l’application plus tard.',
+    verify: 'Ajouter les documents et valider',
+    approve: 'Valider le client',
+    documentsTitle: 'Documents de {{name}}',
+    documentsDescription:
+      'Vérifiez que chaque original correspond au client, puis photographiez-le. Le client et ses documents sont alors validés.',
+    expiry: '{{type}} : date d’expiration',
+    expired: 'Ce document a expiré.',
+    approved: 'Client validé',
+    uploading: 'Envoi des documents',
+    uploadingHint: 'La réservation pourra être enregistrée dès leur réception.',
+  },
+}

@@ -1,0 +1,48 @@
+export const integrations = {
+  created: 'Creazione: {{date}}, da {{name}}',
+  lastUsed: 'Ultimo utilizzo: {{date}}',
+  neverUsed: 'Nessun utilizzo',
+  revoke: 'Revoca',
+  revokeTitle: 'Revocare {{name}}?',
+  secretLost:
+    'La connessione si è interrotta e non è possibile mostrare {{name}}. Esegua la revoca e ripeta la creazione.',
+  keys: {
+    emptyHint: 'Nessun programma ha ancora accesso.',
+    create: 'Crea chiave',
+    nameHint: 'Chi userà la chiave, ad esempio «Sito web». Questo nome compare nel registro attività.',
+    scope: 'Accesso',
+    scopes: { read: 'Sola lettura', write: 'Lettura e scrittura' },
+    scopeDescriptions: {
+      read: 'Vede tutti i dati, compresi i documenti dei clienti. Non modifica nulla.',
+      write: 'Può anche creare e modificare dati. Non può aggiungere o rimuovere gestori.',
+    },
+    suffix: 'Termina con {{suffix}}',
+    secretTitle: 'Copi ora la chiave per {{name}}',
+    secretMessage: 'Viene mostrata solo questa volta. La custodisca come una password.',
+    secretLabel: 'Chiave API',
+    revokeMessage: 'I programmi che usano questa chiave perdono subito l’accesso.',
+    revoked: 'Chiave revocata',
+    viewActivity: 'Vedi le sue modifiche',
+  },
+  feeds: {
+    emptyHint: 'Crei un feed di tutte le prenotazioni o di un solo bene.',
+    create: 'Crea feed',
+    nameHint: 'Il nome del calendario nella sua app.',
+    itemHint: 'Lasci vuoto per le prenotazioni di tutti i beni.',
+    allItems: 'Tutte le prenotazioni',
+    secretTitle: 'Aggiunga ora {{name}} al suo calendario',
+    secretMessage:
+      'Nella sua app, aggiunga un calendario da URL e incolli questo indirizzo. Viene mostrato solo questa volta. Chiunque lo abbia può vedere queste prenotazioni, con i nomi dei clienti.',
+    secretLabel: 'Indirizzo del feed',
+    subscribe: 'Apri nel calendario',
+    revokeMessage: 'I calendari che usano questo indirizzo smettono di aggiornarsi.',
+    revoked: 'Feed revocato',
+  },
+  reference: {
+    title: 'Per gli sviluppatori',
+    description: 'Invii la chiave come bearer token. Il documento OpenAPI descrive ogni richiesta.',
+    baseUrl: 'Indirizzo di questa azienda',
+    openApi: 'Documento OpenAPI',
+  },
+  event: { pickup: 'Ritiro: {{date}}', return: 'Riconsegna: {{date}}' },
+}

@@ -1,0 +1,50 @@
+export const media = {
+  photo: 'Foto',
+  photos: 'Foto',
+  photoCount: { one: '{{count}} foto', other: '{{count}} foto' },
+  photoNumber: 'Foto {{number}}',
+  position: '{{number}} di {{total}}',
+  takePhoto: 'Scatta foto',
+  choosePhotos: 'Scegli foto',
+  chooseFromGallery: 'Scegli dalla galleria',
+  dropHint: 'o le trascini qui',
+  truncated: 'C’è spazio per {{limit}} foto, le altre sono state escluse.',
+  unreadable: 'Impossibile aprire il file come foto. Ne scelga un altro.',
+  crop: {
+    title: 'Ritaglia foto',
+    numberedTitle: 'Ritaglia foto {{number}} di {{total}}',
+    hint: 'Trascini gli angoli per ritagliare o usi la foto così com’è.',
+    rotate: 'Ruota',
+    accept: 'Usa foto',
+    area: 'Area di ritaglio. Si sposta con le frecce.',
+    handle: 'Maniglia di ritaglio. Si sposta con le frecce.',
+    uploading: 'Caricamento della foto',
+  },
+  viewer: {
+    imageLabel: '{{label}}: foto {{number}} di {{total}}',
+    previous: 'Foto precedente',
+    next: 'Foto successiva',
+    zoomHint: 'Allarghi due dita o tocchi due volte per ingrandire',
+    zoomIn: 'Ingrandisci',
+    zoomOut: 'Riduci',
+    unavailable: 'Al momento non è possibile caricare questa foto.',
+  },
+  camera: { title: 'Fotocamera', shutter: 'Scatta', flashOn: 'Attiva il flash', flashOff: 'Disattiva il flash' },
+  problems: {
+    cameraDenied: {
+      title: 'L’accesso alla fotocamera è disattivato',
+      message: 'Rentlark usa la fotocamera solo per scattare foto. In alternativa può sceglierle dalla galleria.',
+    },
+    cameraFailed: {
+      title: 'La fotocamera non è disponibile',
+      message: 'In alternativa può scegliere le foto dalla galleria.',
+    },
+    galleryDenied: {
+      title: 'L’accesso alle foto è disattivato',
+      message:
+        'Per aggiungere foto, consenta a Rentlark di usare le foto o la fotocamera nelle impostazioni del telefono.',
+    },
+    galleryFailed: { title: 'Impossibile aprire le foto', message: 'Scelga foto salvate su questo telefono.' },
+  },
+  openSettings: 'Apri impostazioni',
+}

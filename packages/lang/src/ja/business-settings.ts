@@ -1,0 +1,81 @@
+export const businessSettings = {
+  details: {
+    title: '詳細',
+    summary: '名前、連絡先、タイムゾーン、通貨',
+    description: '名前と連絡先は、請求書やメールで顧客に表示されます。',
+    emailHint: '招待や通知への返信は、このアドレスに届きます。',
+  },
+  addon: {
+    title: 'アドオンと確認事項',
+    summary: '業種、必要書類、チェックリスト',
+    description: 'アドオンによって物件の入力項目が決まり、書類とチェックリストが提案されます。',
+    requiredDocuments: '必要書類',
+    requiredDocumentsHint: 'すべての顧客が次回の予約までに提出する書類です。選択するか、直接入力してください。',
+    checklist: '点検チェックリスト',
+    checklistHint: '各項目を「良好」「異常」「対象外」で記録します。過去の点検は変わりません。',
+  },
+  terms: {
+    title: '規約',
+    summary: '利用登録時に顧客が同意する内容',
+    description: '顧客が利用登録時に同意します。変更するたびに新しいバージョンになります。',
+    label: 'レンタル規約',
+    versionHint: 'バージョン{{version}}',
+    defaultHint: 'バージョン{{version}}。標準の文面です。編集するまでは、各顧客の言語で表示されます。',
+    publishTitle: 'バージョン{{version}}を公開しますか？',
+    publishMessage: '顧客に新しい規約への同意を求めます。以前の同意内容は記録に残ります。',
+    publish: '公開',
+  },
+  invoicing: {
+    title: '請求',
+    summary: '振込先、支払期限、採番',
+    description: '顧客の支払方法と、新しい請求書の既定値です。',
+    transferInstructions: '振込先の案内',
+    transferInstructionsHint: '口座名義、口座番号、金融機関名。支払いの際に顧客に表示されます。',
+    paymentTerm: '支払期限',
+    paymentTermHint: '0の場合、発行日が支払期日になります。',
+    days: '日',
+    prefix: '請求書番号の接頭辞',
+    prefixHint: '番号は{{example}}のようになります。',
+  },
+  tax: {
+    title: '税',
+    summary: '税率と税込・税抜の設定',
+    description: '新しい予約に適用されます。既存の予約の税は変わりません。',
+  },
+  seasons: {
+    title: 'シーズン',
+    summary: '特定の期間の割増・割引',
+    description: 'シーズン中に始まる新しいレンタルや請求期間について、物件の料金を調整します。',
+  },
+  team: {
+    title: 'チーム',
+    summary: '管理者の招待と削除',
+    description: '管理者は全員、この事業者のすべての情報を閲覧・変更できます。',
+    managers: '管理者',
+    you: '自分',
+    removeTitle: '{{name}}さんをチームから外しますか？',
+    removeMessage: 'ただちにアクセスできなくなり、この管理者が送った未承諾の招待は無効になります。',
+    removed: '管理者を削除しました',
+    leave: '脱退',
+    leaveTitle: '{{name}}から脱退しますか？',
+    leaveMessage:
+      'ただちにアクセスできなくなり、送信した未承諾の招待は無効になります。再び参加するには新しい招待が必要です。',
+  },
+  calendar: {
+    title: 'カレンダーフィード',
+    summary: 'カレンダーアプリに予約を表示',
+    description:
+      'Googleカレンダー、Outlook、Appleのカレンダーで予約を確認できます。フィードには今後の予約と過去{{dayCount}}日間の予約が、今日に近い順に最大{{eventCount}}件含まれます。',
+  },
+  api: {
+    title: 'APIキー',
+    summary: 'ウェブサイトや他のプログラムからのアクセス',
+    description:
+      'ウェブサイトや他のプログラムをこの事業者と連携できます。作成した管理者が脱退すると、キーは使えなくなります。',
+  },
+  audit: {
+    title: '操作ログ',
+    summary: '誰がいつ何を変更したか',
+    description: '誰がいつ何を変更したかの記録です。名前や番号で検索できます。',
+  },
+}

@@ -1,0 +1,32 @@
+export const dashboard = {
+  today: '本日 {{date}}',
+  counts: {
+    pickupCount: '本日の貸出',
+    returnCount: '本日の返却',
+    overdueInvoiceCount: '期限超過の請求書',
+    pendingDocumentCount: '確認待ちの書類',
+    openIncidentCount: '未解決の事故・破損',
+    requestCount: '予約申請',
+    pendingChangeCount: '変更申請',
+    submittedOnboardingCount: '承認待ちの顧客',
+    dueRequirementCount: '期限を迎える証明書・整備',
+    pendingTransferCount: '確認待ちの振込',
+    overdueInspectionCount: '期限超過の点検',
+    unbilledBookingCount: '未請求の完了済み予約',
+    unsettledDepositCount: '未精算の保証金',
+    refundDueCount: '要返金',
+  },
+  review: { title: '確認待ち', emptyHint: '対応待ちはありません。顧客からの申請がここに表示されます。' },
+  pickup: { title: '貸出', emptyHint: '貸出の予定はありません。確定した予約は、開始日にここに表示されます。' },
+  return: { title: '返却', emptyHint: '返却の予定はありません。貸出中の予約は、終了日にここに表示されます。' },
+  setup: {
+    title: '初期設定',
+    progress: '{{stepCount}}ステップ中{{doneCount}}ステップ完了',
+    steps: {
+      hasItem: { label: '最初の物件を追加', hint: '貸し出すものと日額料金を登録します。' },
+      hasClient: { label: '最初の顧客を招待', hint: '情報と書類は顧客自身が登録します。' },
+      hasTransferInstructions: { label: '振込先を登録', hint: '振込で支払う顧客に表示されます。' },
+      hasBooking: { label: '最初の予約を作成', hint: '顧客、物件、日程を選びます。' },
+    },
+  },
+}

@@ -1,0 +1,48 @@
+export const integrations = {
+  created: '{{date}}に{{name}}が作成',
+  lastUsed: '最終使用：{{date}}',
+  neverUsed: '未使用',
+  revoke: '無効化',
+  revokeTitle: '「{{name}}」を無効化しますか？',
+  secretLost: '通信が中断されたため、「{{name}}」を表示できません。無効化して作成し直してください。',
+  keys: {
+    emptyHint: 'アクセスできるプログラムはまだありません。',
+    create: 'キーを作成',
+    nameHint: 'キーの用途（例：「ウェブサイト」）。操作ログにこの名前が表示されます。',
+    scope: 'アクセス権',
+    scopes: { read: '読み取り専用', write: '読み取りと書き込み' },
+    scopeDescriptions: {
+      read: '顧客の書類を含むすべてのデータを閲覧できます。変更はできません。',
+      write: 'データの作成と変更もできます。管理者の追加や削除はできません。',
+    },
+    suffix: '末尾：{{suffix}}',
+    secretTitle: '「{{name}}」のキーを今すぐコピーしてください',
+    secretMessage: '表示されるのは今回だけです。パスワードと同様に厳重に保管してください。',
+    secretLabel: 'APIキー',
+    revokeMessage: 'このキーを使うプログラムは、ただちにアクセスできなくなります。',
+    revoked: 'キーを無効化しました',
+    viewActivity: '変更履歴を見る',
+  },
+  feeds: {
+    emptyHint: 'すべての予約、または特定の物件のフィードを作成できます。',
+    create: 'フィードを作成',
+    nameHint: 'カレンダーアプリに表示される名前です。',
+    itemHint: 'すべての物件の予約を含める場合は空欄にしてください。',
+    allItems: 'すべての予約',
+    secretTitle: '「{{name}}」を今すぐカレンダーに追加してください',
+    secretMessage:
+      'カレンダーアプリでURLからカレンダーを追加し、このアドレスを貼り付けてください。表示されるのは今回だけです。アドレスを知っている人は誰でも、顧客名を含む予約を閲覧できます。',
+    secretLabel: 'フィードのアドレス',
+    subscribe: 'カレンダーアプリで開く',
+    revokeMessage: 'このアドレスを使うカレンダーは更新されなくなります。',
+    revoked: 'フィードを無効化しました',
+  },
+  reference: {
+    title: '開発者向け',
+    description:
+      'キーはBearerトークンとして送信してください。すべてのリクエストはOpenAPIドキュメントに記載されています。',
+    baseUrl: 'この事業者のURL',
+    openApi: 'OpenAPIドキュメント',
+  },
+  event: { pickup: '貸出：{{date}}', return: '返却：{{date}}' },
+}

@@ -1,0 +1,20 @@
+export const phone = {
+  addOwn: '自分で追加',
+  choose: '選択',
+  dismiss: '閉じる',
+  noAppForLink: 'これを開けるアプリがこの端末にありません。',
+  server: {
+    title: 'ご利用のサーバー',
+    description: 'レンタル事業者がRentlarkを運用しているアドレスを入力してください。',
+    address: 'サーバーのアドレス',
+    hint: '例：rentals.example.com',
+    invalid: 'rentals.example.comのようなアドレスを入力してください。',
+    connect: '接続',
+    change: 'サーバーを変更：{{server}}',
+    switchTitle: '{{server}}に接続しますか？',
+    switchMessage: 'このリンクは別のRentlarkサーバーのものです。信頼できるアドレスの場合のみ接続してください。',
+  },
+  signInForInvite: '招待を承諾するにはログインしてください。',
+  sort: { ascending: '{{label}}（昇順）', descending: '{{label}}（降順）' },
+  step: 'ステップ{{number}}/{{total}}：{{name}}',
+}

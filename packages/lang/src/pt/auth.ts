@@ -1,0 +1,57 @@
+export const auth = {
+  signIn: 'Entrar',
+  signedInAs: 'Você entrou como {{email}}',
+  tagline: 'Reservas, faturas e documentos para todo tipo de locação.',
+  language: 'Idioma',
+  or: 'ou',
+  email: {
+    label: 'Endereço de e-mail',
+    description: 'Não é preciso senha. Primeira vez aqui? Sua conta é criada ao entrar.',
+    submit: 'Receber um código',
+  },
+  code: {
+    title: 'Confira seu e-mail',
+    description: 'Digite o código de {{length}} dígitos que enviamos para {{email}}.',
+    label: 'Código de acesso',
+    incomplete: 'Digite os {{length}} dígitos do e-mail.',
+    resend: 'Enviar novo código',
+    resent: 'Um novo código está a caminho',
+    changeEmail: 'Usar outro endereço',
+  },
+  provider: {
+    continue: 'Continuar com {{providerName}}',
+    inProgress: 'Entrando',
+    failed: 'Não foi possível entrar',
+    back: 'Voltar para o login',
+    errors: {
+      cancelled: 'O login foi cancelado.',
+      expired: 'Este login expirou ou foi iniciado em outro dispositivo. Comece novamente.',
+      missing_email: 'Essa conta não informou um endereço de e-mail. Entre com um código por e-mail.',
+      provider_failed:
+        'O provedor da conta não conseguiu fazer seu login. Tente novamente ou use um código por e-mail.',
+    },
+  },
+  welcome: {
+    title: 'Boas-vindas ao Rentlark',
+    description: 'Como você quer começar?',
+    createBusiness: 'Você trabalha com locação. Monte seu catálogo, convide clientes e receba reservas.',
+    enterInvite: 'Uma empresa convidou você como cliente ou como integrante da equipe.',
+  },
+  business: {
+    description: 'Você vai administrá-la e poderá convidar sua equipe depois.',
+    name: 'Nome da empresa',
+    currency: 'Moeda',
+    currencyHint: 'Não pode ser alterada depois que você cadastrar preços.',
+    timeZone: 'Fuso horário',
+    timeZoneHint: 'Define quais retiradas e devoluções são de hoje.',
+    addon: 'Módulo do setor',
+  },
+  invite: {
+    description: 'O código de 8 caracteres está no convite da empresa.',
+    linkDescription: 'O código do seu link já está preenchido. Aceite o convite para entrar na empresa.',
+    signInFirst: 'Entre para aceitar seu convite. Primeira vez aqui? Sua conta é criada ao entrar.',
+    openInApp: 'Abrir no app Rentlark',
+    label: 'Código do convite',
+    submit: 'Aceitar convite',
+  },
+}

@@ -1,0 +1,81 @@
+export const businessSettings = {
+  details: {
+    title: 'Dados',
+    summary: 'Nome, contato, fuso horário e moeda',
+    description: 'Os clientes veem seu nome e seus contatos nas faturas e nos e-mails.',
+    emailHint: 'As respostas a convites e notificações chegam aqui.',
+  },
+  addon: {
+    title: 'Módulo e verificações',
+    summary: 'Setor, documentos obrigatórios e checklist',
+    description: 'O módulo define os campos dos seus itens e sugere documentos e um checklist.',
+    requiredDocuments: 'Documentos obrigatórios',
+    requiredDocumentsHint: 'Todo cliente precisa deles antes da próxima reserva. Escolha um ou digite outro.',
+    checklist: 'Checklist de vistoria',
+    checklistHint: 'Cada ponto é marcado como OK, Problema ou N/A. As vistorias anteriores não mudam.',
+  },
+  terms: {
+    title: 'Termos',
+    summary: 'O que os clientes aceitam no cadastro',
+    description: 'Os clientes aceitam os termos no cadastro. Cada alteração gera uma nova versão.',
+    label: 'Termos de locação',
+    versionHint: 'Versão {{version}}',
+    defaultHint: 'Versão {{version}}. Este é o texto padrão, exibido no idioma de cada cliente até você editá-lo.',
+    publishTitle: 'Publicar a versão {{version}}?',
+    publishMessage: 'Seus clientes serão convidados a aceitar os novos termos. O que aceitaram antes fica registrado.',
+    publish: 'Publicar',
+  },
+  invoicing: {
+    title: 'Faturamento',
+    summary: 'Dados bancários, prazo de pagamento e numeração',
+    description: 'Como os clientes pagam e os padrões das novas faturas.',
+    transferInstructions: 'Instruções de transferência',
+    transferInstructionsHint: 'Titular, número da conta e banco. Os clientes veem esses dados ao pagar.',
+    paymentTerm: 'Prazo de pagamento',
+    paymentTermHint: 'Com 0, a fatura vence no dia da emissão.',
+    days: 'dias',
+    prefix: 'Prefixo do número da fatura',
+    prefixHint: 'Os números ficam assim: {{example}}.',
+  },
+  tax: {
+    title: 'Impostos',
+    summary: 'Alíquotas e se os preços incluem impostos',
+    description: 'Valem para novas reservas. As existentes mantêm seu imposto.',
+  },
+  seasons: {
+    title: 'Temporadas',
+    summary: 'Tarifas maiores ou menores em certas datas',
+    description: 'Uma temporada ajusta o preço do item em cada nova locação ou período de faturamento que começa nela.',
+  },
+  team: {
+    title: 'Equipe',
+    summary: 'Convidar e remover gestores',
+    description: 'Todo gestor pode ver e alterar tudo nesta empresa.',
+    managers: 'Gestores',
+    you: 'Você',
+    removeTitle: 'Remover {{name}} da equipe?',
+    removeMessage: 'A pessoa perde o acesso na hora, e os convites pendentes que enviou são revogados.',
+    removed: 'Gestor removido',
+    leave: 'Sair',
+    leaveTitle: 'Sair de {{name}}?',
+    leaveMessage:
+      'Você perde o acesso na hora, e os convites pendentes que enviou são revogados. Para voltar, precisará de um novo convite.',
+  },
+  calendar: {
+    title: 'Links de agenda',
+    summary: 'As reservas no seu app de agenda',
+    description:
+      'Veja as reservas no Google Agenda, no Outlook ou no Calendário da Apple. Cada link traz as próximas reservas e as dos últimos {{dayCount}} dias, até as {{eventCount}} mais próximas de hoje.',
+  },
+  api: {
+    title: 'Chaves de API',
+    summary: 'Acesso para seu site e outros programas',
+    description:
+      'Permita que seu site ou outro programa trabalhe com esta empresa. Uma chave para de funcionar quando o gestor que a criou sai.',
+  },
+  audit: {
+    title: 'Registro de auditoria',
+    summary: 'Quem alterou o quê, e quando',
+    description: 'Quem alterou o quê, e quando. Busque pelo nome ou número de um registro.',
+  },
+}

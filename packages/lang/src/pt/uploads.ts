@@ -1,0 +1,33 @@
+export const uploads = {
+  title: 'Envios',
+  unsent: 'Ainda não enviado',
+  view: 'Ver envios',
+  emptyHint: 'Tudo foi enviado.',
+  explanation: 'Seus envios ficam salvos neste dispositivo. Eles seguem quando o Rentlark está aberto e conectado.',
+  queued: 'Salvo neste dispositivo. O envio será automático.',
+  sent: {
+    agreement: 'Contrato assinado salvo',
+    document: 'Documento enviado',
+    incident: 'Relato de ocorrência enviado',
+    inspection: 'Relatório de vistoria enviado',
+  },
+  refused: {
+    agreement: 'Não foi possível enviar o contrato assinado. Ele está guardado em Envios.',
+    document: 'Não foi possível enviar seu documento. Ele está guardado em Envios.',
+    incident: 'Não foi possível enviar seu relato de ocorrência. Ele está guardado em Envios.',
+    inspection: 'Não foi possível enviar seu relatório de vistoria. Ele está guardado em Envios.',
+  },
+  storageFailed: 'Não foi possível salvar no seu dispositivo. Libere espaço e tente novamente.',
+  waitingCount: { one: '{{count}} envio pendente', other: '{{count}} envios pendentes' },
+  refusedCount: { one: '{{count}} envio falhou', other: '{{count}} envios falharam' },
+  states: { refused: 'Não enviado', sending: 'Enviando', offline: 'Aguardando conexão', waiting: 'Na fila' },
+  failures: {
+    image_missing: 'Uma foto não está mais neste dispositivo. Escolha Editar e adicione-a de novo.',
+    not_found: 'O registro relacionado não existe mais, ou você não tem mais acesso a ele.',
+    payload_too_large: 'Uma foto é grande demais para o servidor. Escolha Editar e troque-a por um recorte menor.',
+    unsupported_media_type: 'O servidor não consegue ler uma das fotos. Escolha Editar e troque-a.',
+  },
+  discard: 'Descartar',
+  discardTitle: 'Descartar “{{label}}”?',
+  discardMessage: 'O envio não foi feito e será excluído deste dispositivo, com as fotos.',
+}

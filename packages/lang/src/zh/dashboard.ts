@@ -1,0 +1,32 @@
+export const dashboard = {
+  today: '今天，{{date}}',
+  counts: {
+    pickupCount: '今日交付',
+    returnCount: '今日归还',
+    overdueInvoiceCount: '逾期账单',
+    pendingDocumentCount: '待审证件',
+    openIncidentCount: '待处理异常事件',
+    requestCount: '预订申请',
+    pendingChangeCount: '变更申请',
+    submittedOnboardingCount: '待审客户',
+    dueRequirementCount: '到期证书和保养',
+    pendingTransferCount: '待核对转账',
+    overdueInspectionCount: '逾期检查',
+    unbilledBookingCount: '已结束待出账的预订',
+    unsettledDepositCount: '待结算押金',
+    refundDueCount: '应退款项',
+  },
+  review: { title: '待审核', emptyHint: '暂无待办。客户的申请会显示在这里。' },
+  pickup: { title: '交付', emptyHint: '暂无待交付的预订。已确认的预订会在开始当天显示在这里。' },
+  return: { title: '归还', emptyHint: '暂无待归还的预订。租用中的预订会在结束当天显示在这里。' },
+  setup: {
+    title: '完成商家设置',
+    progress: '已完成 {{doneCount}} 步，共 {{stepCount}} 步',
+    steps: {
+      hasItem: { label: '添加第一个租赁物', hint: '您出租的物品及其日租金。' },
+      hasClient: { label: '邀请第一位客户', hint: '客户自行填写资料并上传证件。' },
+      hasTransferInstructions: { label: '添加银行信息', hint: '客户转账付款时可见。' },
+      hasBooking: { label: '创建第一个预订', hint: '选择客户、租赁物和日期。' },
+    },
+  },
+}

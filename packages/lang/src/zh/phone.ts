@@ -1,0 +1,20 @@
+export const phone = {
+  addOwn: '自定义添加',
+  choose: '选择',
+  dismiss: '关闭',
+  noAppForLink: '本设备上没有可打开此内容的应用。',
+  server: {
+    title: '您的服务器',
+    description: '请输入您的租赁商家运行 Rentlark 的网址。',
+    address: '服务器地址',
+    hint: '例如 rentals.example.com',
+    invalid: '请输入网址，例如 rentals.example.com。',
+    connect: '连接',
+    change: '更换服务器：{{server}}',
+    switchTitle: '连接到 {{server}}？',
+    switchMessage: '此链接属于另一台 Rentlark 服务器。请仅在了解并信任该地址时连接。',
+  },
+  signInForInvite: '请登录以接受邀请。',
+  sort: { ascending: '{{label}}（升序）', descending: '{{label}}（降序）' },
+  step: '第 {{number}} 步，共 {{total}} 步：{{name}}',
+}

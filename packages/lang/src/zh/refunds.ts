@@ -1,0 +1,22 @@
+export const refunds = {
+  title: '退款',
+  refund: '退款',
+  emptyHint: '开具冲减单后退还的款项会显示在这里。',
+  statuses: { pending: '处理中', succeeded: '已退款', cancelled: '已取消' },
+  dueForManager: '客户对 {{number}} 多付了款。',
+  dueForClient: '{{businessName}}应就 {{number}} 向您退还此款项。',
+  formTitle: '退还付款',
+  formDescription: '{{clientName}}于 {{date}} 支付了 {{amount}}（{{method}}）。',
+  cardHint: '款项将立即退回银行卡。',
+  manualHint: '请自行退款，再在此记录。',
+  referenceHint: '客户可见。',
+  saved: '退款已记录',
+  pendingTitle: '{{amount}} 的银行卡退款处理中',
+  pendingMessage: '银行卡支付服务尚未确认。Rentlark 会持续重试，且不会重复退款。',
+  cancel: {
+    label: '停止重试',
+    title: '停止此笔银行卡退款？',
+    message: '请先向银行卡支付服务核实该款项尚未退出，之后可改用其他方式退款。',
+    keep: '继续重试',
+  },
+}

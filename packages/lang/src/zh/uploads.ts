@@ -1,0 +1,33 @@
+export const uploads = {
+  title: '上传',
+  unsent: '尚未发送',
+  view: '查看上传',
+  emptyHint: '已全部发送。',
+  explanation: '上传内容保存在本设备上，会在 Rentlark 打开且联网时发送。',
+  queued: '已保存在本设备上，将自动发送。',
+  sent: {
+    agreement: '已签署的合同已保存',
+    document: '证件已发送',
+    incident: '异常事件报告已发送',
+    inspection: '检查报告已发送',
+  },
+  refused: {
+    agreement: '已签署的合同未能发送，已保留在“上传”中。',
+    document: '您的证件未能发送，已保留在“上传”中。',
+    incident: '您的异常事件报告未能发送，已保留在“上传”中。',
+    inspection: '您的检查报告未能发送，已保留在“上传”中。',
+  },
+  storageFailed: '无法保存到您的设备。请释放一些空间后重试。',
+  waitingCount: { other: '{{count}} 项上传等待发送' },
+  refusedCount: { other: '{{count}} 项上传未能发送' },
+  states: { refused: '发送失败', sending: '发送中', offline: '等待联网', waiting: '排队中' },
+  failures: {
+    image_missing: '有张照片已不在本设备上。请选择“编辑”重新添加。',
+    not_found: '其所属记录已不存在，或您已无权访问。',
+    payload_too_large: '有张照片超出服务器的大小限制。请选择“编辑”，换成裁剪得更小的照片。',
+    unsupported_media_type: '服务器无法读取其中一张照片。请选择“编辑”进行更换。',
+  },
+  discard: '放弃',
+  discardTitle: '放弃“{{label}}”？',
+  discardMessage: '此项尚未发送，将连同照片从本设备删除。',
+}
