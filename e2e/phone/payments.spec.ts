@@ -48,7 +48,7 @@ test('acceptance check 7: a declined card shows an error, and the invoice stays 
 
   await page.context().setOffline(true)
   await expect(page.getByRole('button', { name: 'Pay', exact: true })).toBeDisabled()
-  await expect(getText(page, 'Not available while offline.')).toBeVisible()
+  await expect(page.getByRole('region', { name: 'Balance due' })).toContainText('Not available while offline.')
 })
 
 test('a manager issues a draft and records a part payment', async ({ server, openPage }) => {
