@@ -181,3 +181,13 @@ describe('seasons', () => {
     expect((await manager.listSeasons({})).data).toHaveLength(1)
   })
 })
+
+test('refuses weekly billing of an item that is priced by the month only, unless its price is overridden', async () => {
+  const business = await createTestBusiness(server)
+  const { id: itemId } = await createItem(business.manager, { dailyRate: 0, monthlyRate: 120_000 })
+  const bookTwoWeeks = (priceOverride: number | null) =>
+    createBooking(business, { items: [{ itemId, priceOverride }], end: '2131-03-15', billingPeriod: 'week' })
+
+  await expect(bookTwoWeeks(null)).rejects.toMatchObject(describeIssue('billingPeriod', 'monthly_only'))
+  expect((await bookTwoWeeks(30_000)).subtotal).toBe(60_000)
+})

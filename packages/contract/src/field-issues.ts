@@ -13,6 +13,7 @@ export const FIELD_ISSUE_CODES = [
   'invalid_email',
   'invalid_number',
   'invalid_phone',
+  'monthly_only',
   'not_integer',
   'not_positive',
   'range_too_long',

@@ -2,7 +2,7 @@ import { addMonths, countDays, getLaterDate, type DateRange, type IsoDate } from
 import type { BookingStatus, Role } from './enums'
 import { RuleError } from './errors'
 import { LIMITS } from './limits'
-import { calculateDeposit, calculatePriceLines, type BookingTerms, type ChargeLine } from './pricing'
+import { calculateDeposit, calculatePriceLines, isRentedByDay, type BookingTerms, type ChargeLine, type ItemLine } from './pricing'
 import { calculateTotals } from './tax'
 import { getNextStatus, type TransitionTable } from './transitions'
 
@@ -48,8 +48,8 @@ export const getShortenedEnd = ({ start, end }: DateRange, returnDate: IsoDate):
 
 /** An invalid field of a booking, in the shape of the API's field issues. */
 export interface BookingIssue {
-  path: 'start' | 'end' | 'items'
-  code: 'in_past' | 'end_before_start' | 'range_too_long' | 'amount_too_large'
+  path: 'start' | 'end' | 'items' | 'billingPeriod'
+  code: 'in_past' | 'end_before_start' | 'range_too_long' | 'amount_too_large' | 'monthly_only'
   message: string
   limit?: number
 }
@@ -62,7 +62,11 @@ export const isPriceWithinLimit = ({ charges = [], pricesIncludeTax = false, ...
   return calculateTotals(lines, pricesIncludeTax).total <= LIMITS.amount
 }
 
-/** Checks the date order, and the limits on length and amounts. */
+/** Each weekly period of such a line would cost a whole month. */
+const isPricedByMonthOnly = (line: ItemLine): boolean =>
+  !isRentedByDay(line) && (line.weeklyRate ?? line.flatRate ?? line.priceOverride) === null
+
+/** Checks the date order, the billing period, and the limits on length and amounts. */
 export const findTermsIssues = (terms: LimitedTerms): BookingIssue[] => {
   const { start, end } = terms
   if (end < start) {
@@ -72,6 +76,10 @@ export const findTermsIssues = (terms: LimitedTerms): BookingIssue[] => {
   if (end > lastEnd) {
     const message = `end ${end} is more than ${LIMITS.bookingYearCount} years after start ${start}`
     return [{ path: 'end', code: 'range_too_long', message, limit: countDays(start, lastEnd) }]
+  }
+  if (terms.billingPeriod === 'week' && terms.items.some(isPricedByMonthOnly)) {
+    const message = 'billingPeriod week requires a dailyRate, a weeklyRate or a priceOverride for each item'
+    return [{ path: 'billingPeriod', code: 'monthly_only', message }]
   }
   if (!isPriceWithinLimit(terms) || calculateDeposit(terms) > LIMITS.amount) {
     const message = `total and deposit must each be at most ${LIMITS.amount} minor units`

@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'Enter an email address like name@example.com.',
   invalid_number: 'Enter a number of 0 or more, and check the decimal places.',
   invalid_phone: 'Enter a phone number like +44 20 7946 0123.',
+  monthly_only: 'An item is priced by the month only. Bill monthly, or enter an agreed price per week.',
   not_integer: 'Enter a whole number.',
   not_positive: 'Enter more than 0.',
   range_too_long: 'The period can be at most {{limit}} days.',

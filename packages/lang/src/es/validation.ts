@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'Introduzca una dirección de correo, como nombre@example.com.',
   invalid_number: 'Introduzca un número igual o mayor que 0 y revise los decimales.',
   invalid_phone: 'Introduzca un número de teléfono, como +34 910 000 000.',
+  monthly_only: 'Un artículo solo tiene tarifa mensual. Facture por meses o indique un precio acordado por semana.',
   not_integer: 'Introduzca un número entero.',
   not_positive: 'Introduzca un valor mayor que 0.',
   range_too_long: 'El periodo puede ser de {{limit}} días como máximo.',

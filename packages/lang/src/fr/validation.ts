@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'Saisissez une adresse e-mail, par exemple nom@example.com.',
   invalid_number: 'Saisissez un nombre supérieur ou égal à 0 et vérifiez les décimales.',
   invalid_phone: 'Saisissez un numéro de téléphone, par exemple +33 1 99 00 12 34.',
+  monthly_only: 'Un bien n’a qu’un tarif mensuel. Facturez au mois ou indiquez un prix convenu par semaine.',
   not_integer: 'Saisissez un nombre entier.',
   not_positive: 'Saisissez une valeur supérieure à 0.',
   range_too_long: 'La période ne peut pas dépasser {{limit}} jours.',

@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'Inserisca un indirizzo email come nome@example.com.',
   invalid_number: 'Inserisca un numero pari o superiore a 0 e controlli i decimali.',
   invalid_phone: 'Inserisca un numero di telefono come +39 02 1234 5678.',
+  monthly_only: 'Un bene ha solo la tariffa mensile. Fatturi ogni mese o indichi un prezzo concordato a settimana.',
   not_integer: 'Inserisca un numero intero.',
   not_positive: 'Inserisca un valore maggiore di 0.',
   range_too_long: 'Il periodo può durare al massimo {{limit}} giorni.',

@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'name@example.comのようなメールアドレスを入力してください。',
   invalid_number: '0以上の数値を入力し、小数の桁数をご確認ください。',
   invalid_phone: '+81 3 1234 5678のような電話番号を入力してください。',
+  monthly_only: '月額料金のみの物件があります。月ごとに請求するか、週あたりの合意した料金を設定してください。',
   not_integer: '整数を入力してください。',
   not_positive: '0より大きい値を入力してください。',
   range_too_long: '期間は最長{{limit}}日です。',

@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: 'Digite um e-mail, como nome@example.com.',
   invalid_number: 'Digite um número igual ou maior que 0 e confira as casas decimais.',
   invalid_phone: 'Digite um telefone, como +55 11 5555 0123.',
+  monthly_only: 'Um item só tem preço mensal. Fature por mês ou informe um preço combinado por semana.',
   not_integer: 'Digite um número inteiro.',
   not_positive: 'Digite um valor maior que 0.',
   range_too_long: 'O período pode ter no máximo {{limit}} dias.',

@@ -10,6 +10,7 @@ export const validation = {
   invalid_email: '请输入邮箱地址，例如 name@example.com。',
   invalid_number: '请输入不小于 0 的数字，并检查小数位数。',
   invalid_phone: '请输入电话号码，例如 +86 10 1234 5678。',
+  monthly_only: '有租赁物只有月租金。请按月计费，或为其设置每周的约定价格。',
   not_integer: '请输入整数。',
   not_positive: '请输入大于 0 的值。',
   range_too_long: '期间最长为 {{limit}} 天。',
