@@ -30,7 +30,7 @@ test('adds, edits and deletes a service, and shows invalid input beside its fiel
   await expect(page.getByRole('row', { name: 'Insurance Per day $1,234.50' })).toBeVisible()
 
   await page.getByRole('gridcell', { name: 'Per day' }).click()
-  await expect(page.getByLabel('Price')).toHaveValue('1234.50')
+  await expect(page.getByRole('textbox', { name: 'Price' })).toHaveValue('1234.50')
   await page.getByLabel('Price').fill('12')
   await page.getByLabel('Price').press('Enter')
   await expect(page.getByRole('row', { name: 'Insurance Per day $12.00' })).toBeVisible()

@@ -2,7 +2,14 @@ import { addMonths, countDays, getLaterDate, type DateRange, type IsoDate } from
 import type { BookingStatus, Role } from './enums'
 import { RuleError } from './errors'
 import { LIMITS } from './limits'
-import { calculateDeposit, calculatePriceLines, isRentedByDay, type BookingTerms, type ChargeLine, type ItemLine } from './pricing'
+import {
+  calculateDeposit,
+  calculatePriceLines,
+  isRentedByDay,
+  type BookingTerms,
+  type ChargeLine,
+  type ItemLine,
+} from './pricing'
 import { calculateTotals } from './tax'
 import { getNextStatus, type TransitionTable } from './transitions'
 

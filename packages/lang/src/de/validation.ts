@@ -10,7 +10,8 @@ export const validation = {
   invalid_email: 'Geben Sie eine E-Mail-Adresse wie name@example.com ein.',
   invalid_number: 'Geben Sie eine Zahl ab 0 ein und prüfen Sie die Nachkommastellen.',
   invalid_phone: 'Geben Sie eine Telefonnummer wie +49 30 23125 123 ein.',
-  monthly_only: 'Ein Mietobjekt hat nur einen Monatspreis. Rechnen Sie monatlich ab oder geben Sie einen vereinbarten Preis pro Woche an.',
+  monthly_only:
+    'Ein Mietobjekt hat nur einen Monatspreis. Rechnen Sie monatlich ab oder geben Sie einen vereinbarten Preis pro Woche an.',
   not_integer: 'Geben Sie eine ganze Zahl ein.',
   not_positive: 'Geben Sie mehr als 0 ein.',
   range_too_long: 'Der Zeitraum darf höchstens {{limit}} Tage umfassen.',
