@@ -28,6 +28,7 @@ test('creates a service, and updates only the fields sent', async () => {
     name: 'Child seat',
     price: 1250,
     per: 'day',
+    taxRateId: null,
     archivedAt: null,
   })
 })
