@@ -46,7 +46,7 @@ const createScenario = async () => {
     for (const [route, expectedText] of expectedTexts) {
       await openLink(`rentlark:/${buildRoutePath(route, business.id)}`)
       await waitFor(() => expect(getVisibleText()).toMatch(expectedText))
-      expect(getVisibleText()).not.toContain('Retry')
+      expect(screen.queryByText('Retry')).toBeNull()
     }
   }
   return { ...sample, backend, bookingId, invoiceId, incidentId, inspectionId, openApp, expectScreens }

@@ -34,7 +34,13 @@ type Handlers = Partial<Record<EndpointName, (input: ApiCall['input']) => unknow
 const DEFAULT_HANDLERS: Handlers = {
   getServerInfo: () => ({ providerName: 'Acme ID', hasSessionCookie: false }),
   getAccount: () => MANAGER_ACCOUNT,
-  getBusiness: () => ({ id: 'business-1', name: 'Harbour Hire', currency: 'USD', today: '2031-03-10' }),
+  getBusiness: () => ({
+    id: 'business-1',
+    name: 'Harbour Hire',
+    currency: 'USD',
+    industryAddon: 'none',
+    today: '2031-03-10',
+  }),
   countUnreadNotifications: () => ({ unreadCount: 0 }),
 }
 
