@@ -10,7 +10,7 @@ const createIds = (count: number) => Array.from({ length: count }, () => randomU
 test('refuses input past each size limit, and names the limit, with a heap of 128 MB', async () => {
   const deployment = await createTestDeployment()
   const replica = await deployment.startReplica({ environment: { NODE_OPTIONS: '--max-old-space-size=128' } })
-  const owner = await deployment.signInNewUser(replica)
+  const owner = await deployment.signIn(replica)
   const manager = await loadMember(
     owner,
     (await owner.createBusiness({ body: { name: 'Harbour Hire', currency: 'USD', timeZone: 'UTC' } })).id,

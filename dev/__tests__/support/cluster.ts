@@ -46,7 +46,7 @@ const addFailover = ({ user, token }: TestUser, replicas: Replica[]): TestUser =
 export const startCluster = async (options?: Partial<ReplicaOptions>) => {
   const deployment = await createTestDeployment()
   const replicas = await Promise.all([deployment.startReplica(options), deployment.startReplica(options)])
-  const owner = await deployment.signInNewUser(replicas[0])
+  const owner = await deployment.signIn(replicas[0])
   const { id: businessId } = await owner.createBusiness({
     body: { name: 'Harbour Hire', currency: 'USD', timeZone: 'UTC' },
   })
@@ -60,7 +60,7 @@ export const startCluster = async (options?: Partial<ReplicaOptions>) => {
     client,
     /** Calls only the first replica, and reports its failures. */
     directManager: await loadMember(owner, businessId),
-    signInNewUser: async () => addFailover(await deployment.signInNewUser(replicas[0]), replicas),
+    signInNewUser: async () => addFailover(await deployment.signIn(replicas[0]), replicas),
   }
 }
 

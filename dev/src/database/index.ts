@@ -40,10 +40,10 @@ export const replaceDatabaseName = (postgresUrl: string, databaseName: string): 
 }
 
 /** Runs one statement on the maintenance database of the server at `postgresUrl`. */
-export const runMaintenanceStatement = async (postgresUrl: string, statement: string): Promise<void> => {
+export const runMaintenanceStatement = async (postgresUrl: string, statement: string): Promise<pg.QueryResult> => {
   const client = await connectDatabase(replaceDatabaseName(postgresUrl, 'postgres'))
   try {
-    await client.query(statement)
+    return await client.query(statement)
   } catch (error) {
     throw new StartupError(
       `PostgreSQL refused "${statement}" (${(error as Error).message}). Set DATABASE_URL to a role that may create databases.`,
@@ -54,21 +54,39 @@ export const runMaintenanceStatement = async (postgresUrl: string, statement: st
   }
 }
 
+export const hasDatabase = async (name: string): Promise<boolean> => {
+  const statement = `select from pg_database where datname = ${pg.escapeLiteral(name)}`
+  return (await runMaintenanceStatement(await findPostgresUrl(), statement)).rowCount === 1
+}
+
+export const dropDatabase = async (name: string): Promise<void> => {
+  await runMaintenanceStatement(await findPostgresUrl(), `drop database ${pg.escapeIdentifier(name)} with (force)`)
+}
+
+export const renameDatabase = async (name: string, newName: string): Promise<void> => {
+  const statement = `alter database ${pg.escapeIdentifier(name)} rename to ${pg.escapeIdentifier(newName)}`
+  await runMaintenanceStatement(await findPostgresUrl(), statement)
+}
+
 export interface TemporaryDatabase {
+  name: string
   url: string
   drop: () => Promise<void>
 }
 
-/** Creates an empty database with a random name. */
-export const createTemporaryDatabase = async (): Promise<TemporaryDatabase> => {
+const createRandomDatabase = async (creationOptions: string): Promise<TemporaryDatabase> => {
   const postgresUrl = await findPostgresUrl()
-  const databaseName = `rentlark_test_${randomBytes(6).toString('hex')}`
-  await runMaintenanceStatement(postgresUrl, `create database ${pg.escapeIdentifier(databaseName)}`)
-  return {
-    url: replaceDatabaseName(postgresUrl, databaseName),
-    drop: () => runMaintenanceStatement(postgresUrl, `drop database ${pg.escapeIdentifier(databaseName)} with (force)`),
-  }
+  const name = `rentlark_test_${randomBytes(6).toString('hex')}`
+  await runMaintenanceStatement(postgresUrl, `create database ${pg.escapeIdentifier(name)} ${creationOptions}`)
+  return { name, url: replaceDatabaseName(postgresUrl, name), drop: () => dropDatabase(name) }
 }
+
+/** Creates an empty database with a random name. */
+export const createTemporaryDatabase = (): Promise<TemporaryDatabase> => createRandomDatabase('')
+
+/** Creates a copy, with a random name, of the large database `sourceName`. */
+export const copyDatabase = (sourceName: string): Promise<TemporaryDatabase> =>
+  createRandomDatabase(`template ${pg.escapeIdentifier(sourceName)} strategy file_copy`)
 
 const DEV_DATABASE_NAME = 'rentlark_dev'
 const INVALID_CATALOG_NAME = '3D000'

@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { createHttpApi } from '@rentlark/app-core/api'
 import { createPool, getDatabase, type Database } from '@rentlark/backend/db/database'
 import { createLogger } from '@rentlark/backend/setup/logger'
-import { createTemporaryDatabase } from '../database'
+import { createTemporaryDatabase, type TemporaryDatabase } from '../database'
 import { startSmtpSink, type SmtpSink } from '../mail-sink'
 import { createTestEmail, waitUntil, type TestUser } from '../testing'
 import { startReplica, type Replica, type ReplicaOptions } from './replica'
@@ -19,14 +19,16 @@ export interface Deployment {
   startReplica: (options?: Partial<ReplicaOptions>) => Promise<Replica>
   /** Waits for the first sign-in code that was sent to `email`. */
   readEmailCode: (email: string) => Promise<string>
-  /** Signs a new user in with an email code. */
-  signInNewUser: (replica: Replica) => Promise<TestUser>
+  /** Signs in with an email code. The default is a new user. */
+  signIn: (replica: Replica, email?: string) => Promise<TestUser>
   /** Stops every replica, and removes the data. */
   stop: () => Promise<void>
 }
 
-export const createDeployment = async (): Promise<Deployment> => {
-  const database = await createTemporaryDatabase()
+export const createDeployment = async (
+  existingDatabase?: Pick<TemporaryDatabase, 'url' | 'drop'>,
+): Promise<Deployment> => {
+  const database = existingDatabase ?? (await createTemporaryDatabase())
   const smtpSink = await startSmtpSink()
   const workingDirectory = await mkdtemp(join(tmpdir(), 'rentlark-deployment-'))
   const pool = createPool(database.url, 4, createLogger('error'))
@@ -60,8 +62,7 @@ export const createDeployment = async (): Promise<Deployment> => {
       replicas.push(replica)
       return replica
     },
-    signInNewUser: async ({ url: serverUrl }) => {
-      const email = createTestEmail()
+    signIn: async ({ url: serverUrl }, email = createTestEmail()) => {
       const api = createHttpApi({ serverUrl })
       await api.requestEmailCode({ body: { email } })
       const code = await readEmailCode(email)
