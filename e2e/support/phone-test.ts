@@ -1,17 +1,11 @@
-import { once } from 'node:events'
-import type { AddressInfo } from 'node:net'
-import { fileURLToPath } from 'node:url'
-import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test'
+import type { BrowserContextOptions, Page } from '@playwright/test'
 import { buildRoutePath, ROUTE_PATHS, type Route } from '@rentlark/contract'
 import { startAccountProvider } from '@rentlark/dev/account-provider'
 import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
-import { getTokenKey, SERVER_URL_KEY } from '@rentlark/mobile/storage-keys'
-import express from 'express'
+import { createPhoneStorageState, servePhoneExport } from './app-hosts'
 import { baseTest } from './base-test'
 
 export { expect } from '@playwright/test'
-
-const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url))
 
 interface PhoneFixtures {
   /** Starts the app as `user` on a phone of its own, from a link to `route`. The default is the user's start screen. */
@@ -24,26 +18,13 @@ interface PhoneWorkerFixtures {
   server: TestServer
 }
 
-const createStorageState = (
-  origin: string,
-  entries: Record<string, string>,
-): Awaited<ReturnType<BrowserContext['storageState']>> => ({
-  cookies: [],
-  origins: [{ origin, localStorage: Object.entries(entries).map(([name, value]) => ({ name, value })) }],
-})
-
 /** Tests of the phone app in Chromium, against the real server. The `page` fixture is signed out. */
 export const test = baseTest.extend<PhoneFixtures, PhoneWorkerFixtures>({
   appUrl: [
     async ({ browserName: _browserName }, use) => {
-      const listener = express()
-        .use(express.static(EXPORT_DIRECTORY), (_request, response) =>
-          response.sendFile('index.html', { root: EXPORT_DIRECTORY }),
-        )
-        .listen(0, '127.0.0.1')
-      await once(listener, 'listening')
-      await use(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`)
-      listener.close().closeAllConnections()
+      const host = await servePhoneExport()
+      await use(host.url)
+      host.stop()
     },
     { scope: 'worker' },
   ],
@@ -66,13 +47,10 @@ export const test = baseTest.extend<PhoneFixtures, PhoneWorkerFixtures>({
     { scope: 'worker' },
   ],
   baseURL: ({ appUrl }, use) => use(appUrl),
-  storageState: ({ appUrl, server }, use) => use(createStorageState(appUrl, { [SERVER_URL_KEY]: server.url })),
+  storageState: ({ appUrl, server }, use) => use(createPhoneStorageState(appUrl, server.url)),
   openPage: ({ appUrl, server, createContext }, use) =>
     use(async (user, route, options) => {
-      const storageState = createStorageState(appUrl, {
-        [SERVER_URL_KEY]: server.url,
-        [getTokenKey(server.url)]: user.token,
-      })
+      const storageState = createPhoneStorageState(appUrl, server.url, user.token)
       const page = await (await createContext({ storageState, ...options })).newPage()
       await page.goto(route ? buildRoutePath(route, 'business' in user ? user.business.id : undefined) : '/')
       return page

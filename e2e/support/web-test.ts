@@ -1,8 +1,9 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import { createWebAppRouter } from '@rentlark/backend/middlewares/web-app'
-import { API_PREFIX, buildRoutePath, type Route } from '@rentlark/contract'
+import { buildRoutePath, type Route } from '@rentlark/contract'
 import { startAccountProvider } from '@rentlark/dev/account-provider'
 import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import { createWebStorageState } from './app-hosts'
 import { baseTest } from './base-test'
 
 export { expect } from '@playwright/test'
@@ -33,11 +34,7 @@ export const test = baseTest.extend<WebFixtures, { server: TestServer }>({
   baseURL: ({ server }, use) => use(server.url),
   openPage: ({ server, createContext }, use) =>
     use(async (user, route, options) => {
-      const context = await createContext(options)
-      const { hostname } = new URL(server.url)
-      await context.addCookies([
-        { name: 'rentlark_session', value: user.token, domain: hostname, path: API_PREFIX, httpOnly: true },
-      ])
+      const context = await createContext({ storageState: createWebStorageState(server.url, user.token), ...options })
       const page = await context.newPage()
       await page.goto(route ? buildRoutePath(route, 'business' in user ? user.business.id : undefined) : '/')
       return page

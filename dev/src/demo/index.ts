@@ -19,7 +19,10 @@ import { seedLongRental, seedPricingRules } from './seed-pricing'
 import { seedReports } from './seed-reports'
 import { getCyclicElement, setDayOffset } from './seeder'
 
+export type { DemoBusiness } from './definition'
 export { TEST_LOGINS } from './logins'
+
+export const DEMO_BUSINESSES = { events, property, equipment, vehicles }
 
 const seedBusiness = async (server: RunningServer, clock: TestClock, definition: DemoBusiness): Promise<void> => {
   setDayOffset({ clock }, -HISTORY_DAY_COUNT)
@@ -55,11 +58,15 @@ const seedBusiness = async (server: RunningServer, clock: TestClock, definition:
 export const isDatabaseEmpty = async (server: RunningServer): Promise<boolean> =>
   (await server.createContext().db.$count(users)) === 0
 
-/** Creates one business per add-on, with dates relative to today. `clock` is the clock of `server`. */
-export const loadDemoData = async (server: RunningServer, clock: TestClock): Promise<void> => {
+/** Creates `definitions`, by default one business per add-on, with dates relative to today. `clock` is that of `server`. */
+export const loadDemoData = async (
+  server: RunningServer,
+  clock: TestClock,
+  definitions: DemoBusiness[] = Object.values(DEMO_BUSINESSES),
+): Promise<void> => {
   // A session that started a year ago would expire while the history loads.
   const createContext: RunningServer['createContext'] = () => ({ ...server.createContext(), now: Date.now() })
-  for (const definition of [events, property, equipment, vehicles]) {
+  for (const definition of definitions) {
     await seedBusiness({ ...server, createContext }, clock, definition)
   }
   clock.resetTime()
