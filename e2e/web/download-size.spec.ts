@@ -5,6 +5,7 @@ import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 /** Checks the scripts that the English `page` has loaded: their gzipped size, and that none holds German text. */
 const expectDownloadWithin = async (page: Page, maxKilobytes: number): Promise<void> => {
+  await page.waitForLoadState('networkidle')
   const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name))
   const scripts = await Promise.all(
     [...new Set(urls)].filter((url) => url.endsWith('.js')).map(async (url) => (await page.request.get(url)).text()),
@@ -18,26 +19,18 @@ const expectDownloadWithin = async (page: Page, maxKilobytes: number): Promise<v
   ).toEqual(['Keep editing'])
 }
 
-// The target is 200 kB. Sign-in misses it, and this limit only prevents further growth.
-test('Sign-in loads at most 215 kB of gzipped JavaScript', async ({ page }) => {
+test('Sign-in loads at most 200 kB of gzipped JavaScript', async ({ page }) => {
   await page.goto('/')
   await expect(page.getByLabel('Email address')).toBeVisible()
-  await expectDownloadWithin(page, 215)
+  await expectDownloadWithin(page, 200)
 })
 
-// The target is 450 kB. The wide list misses it because of the data grid, and its limit only prevents further growth.
-for (const { viewport, maxKilobytes } of [
-  { viewport: NARROW_VIEWPORT, maxKilobytes: 450 },
-  { viewport: { width: 1440, height: 900 }, maxKilobytes: 570 },
-]) {
-  test(`Bookings at ${viewport.width} px loads at most ${maxKilobytes} kB of gzipped JavaScript`, async ({
-    server,
-    openPage,
-  }) => {
+for (const viewport of [NARROW_VIEWPORT, { width: 1440, height: 900 }]) {
+  test(`Bookings at ${viewport.width} px loads at most 450 kB of gzipped JavaScript`, async ({ server, openPage }) => {
     const business = await createTestBusiness(server)
     await createBooking(business)
     const page = await openPage(business.manager, { name: 'bookings' }, { viewport })
     await expect(page.getByText('Transit van')).toBeVisible()
-    await expectDownloadWithin(page, maxKilobytes)
+    await expectDownloadWithin(page, 450)
   })
 }

@@ -67,6 +67,13 @@ test('keeps the filter, order and search in the URL across Back and reload', asy
   await page.getByRole('button', { name: 'Clear filters' }).click()
   await expect(getNameLinks(page)).toHaveText(['Insurance', 'Delivery', 'Child seat'])
   await expect(page.getByRole('searchbox')).toHaveValue('')
+
+  await expect(page.getByRole('columnheader', { name: 'Name' })).toHaveAttribute('aria-sort', 'descending')
+  await page.getByRole('link', { name: 'Insurance' }).press('ArrowDown')
+  await page.keyboard.press('ArrowRight')
+  await expect(page.getByRole('gridcell', { name: 'Per booking' })).toBeFocused()
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Delivery')
 })
 
 test('pages past 100 rows, and returns to the same page with Back', async ({ server, openPage }) => {

@@ -1,5 +1,13 @@
 import { describe, expect, test } from '@jest/globals'
-import { LANGUAGE_DEFINITIONS, LANGUAGES, loadTranslator, selectLanguage, type Language } from '../src'
+import {
+  LANGUAGE_DEFINITIONS,
+  LANGUAGES,
+  loadTranslator,
+  selectLanguage,
+  type Language,
+  type TranslationKey,
+  type Translator,
+} from '../src'
 
 /** Returns each message with its key path. A plural message has one entry per form. */
 const listEntries = (node: object, prefix = ''): [string, string][] =>
@@ -41,6 +49,16 @@ describe.each(LANGUAGES)('%s', (language) => {
     )
   })
 
+  test('translates each sign-in message as the full catalog does', async () => {
+    const keys = listEntries(await LANGUAGE_DEFINITIONS[language].messageLoaders.signIn()).map(
+      ([key]) => key.replace(/\.(zero|one|other)$/, '') as TranslationKey,
+    )
+    const translateAll = ({ t }: Translator): string[] =>
+      keys.flatMap((key) => [0, 1, 2].map((count) => t(key, { count })))
+
+    expect(translateAll(await loadTranslator(language, 'signIn'))).toEqual(translateAll(await loadTranslator(language)))
+  })
+
   test('selects the same plural category as Intl', () => {
     const counts = [0, 1, 1.5, 2, 21, 1_000_000]
     const rules = new Intl.PluralRules(language)
@@ -52,10 +70,14 @@ describe.each(LANGUAGES)('%s', (language) => {
 })
 
 test.each<[Language, string[]]>([
-  ['en', ['0 days', '1 day', '2 days', '1000000 days']],
-  ['fr', ['0 jour', '1 jour', '2 jours', '1000000 jours']],
-  ['es', ['0 días', '1 día', '2 días', '1000000 días']],
-  ['ja', ['0日', '1日', '2日', '1000000日']],
+  ['en', ['0 days', '1 day', '2 days', '1,000,000 days']],
+  ['de', ['0 Tage', '1 Tag', '2 Tage', '1.000.000 Tage']],
+  ['fr', ['0 jour', '1 jour', '2 jours', '1\u202f000\u202f000 jours']],
+  ['es', ['0 días', '1 día', '2 días', '1.000.000 días']],
+  ['pt', ['0 dia', '1 dia', '2 dias', '1.000.000 dias']],
+  ['it', ['0 giorni', '1 giorno', '2 giorni', '1.000.000 giorni']],
+  ['zh', ['0 天', '1 天', '2 天', '1,000,000 天']],
+  ['ja', ['0日', '1日', '2日', '1,000,000日']],
 ])('pluralizes in %s', async (language, expected) => {
   const { t } = await loadTranslator(language)
 
@@ -66,6 +88,13 @@ test("prefers a message's zero form to the plural category", async () => {
   const { t } = await loadTranslator('fr')
 
   expect(t('reports.captions.idleItemCount', { count: 0 })).toBe('Aucun bien non loué')
+})
+
+test("formats a quantity for the device's region, and leaves an identifier ungrouped", async () => {
+  const { t } = await loadTranslator('es', 'all', 'es-MX')
+
+  expect(t('common.dayCount', { count: 12_345.5 })).toBe('12,345.5 días')
+  expect(t('bookings.title', { number: 12_345 })).toContain('12345')
 })
 
 test('selects the first supported language of the device', () => {

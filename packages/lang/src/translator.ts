@@ -1,4 +1,4 @@
-import { I18n } from 'i18n-js'
+import * as signInCatalog from './catalogs/sign-in-catalog'
 import { LANGUAGE_DEFINITIONS, type Language, type MessageSet, type SourceMessages } from './languages'
 
 type KeyPath<Node> = {
@@ -21,23 +21,32 @@ export interface Translator {
   translateValue: (scope: string, value: string) => string
 }
 
-const createTranslator = async (language: Language, messageSet: MessageSet): Promise<Translator> => {
+// Numbers in other placeholders are quantities, and get the locale's separators.
+const IDENTIFIER_PLACEHOLDER = /(?:number|row|version|year)$/i
+
+const createTranslator = async (language: Language, messageSet: MessageSet, locale: string): Promise<Translator> => {
   const { messageLoaders, selectPluralCategory } = LANGUAGE_DEFINITIONS[language]
-  const messages = await messageLoaders[messageSet]()
-  const i18n = new I18n({ [language]: { ...messages } }, { locale: language })
-  i18n.pluralization.register(language, (_, count) => [
-    ...(count === 0 ? ['zero'] : []),
-    selectPluralCategory(count),
-    'other',
+  const [messages, { createCatalog }] = await Promise.all([
+    messageLoaders[messageSet](),
+    messageSet === 'all' ? import('./catalogs/full-catalog') : signInCatalog,
   ])
-  // The default interpolation makes one pass per placeholder, and so would expand placeholders inside a user's text.
-  i18n.interpolate = (_, message, params) =>
-    message.replace(/{{(\w+)}}/g, (_match, name: string) => String(params[name] ?? ''))
+  const catalog = createCatalog({
+    language,
+    messages,
+    listPluralForms: (count) => [...(count === 0 ? ['zero'] : []), selectPluralCategory(count), 'other'],
+  })
+  const numberFormat = new Intl.NumberFormat(locale)
+  const formatParam = (name: string, value: TranslationParams[string]): string =>
+    typeof value === 'number' && !IDENTIFIER_PLACEHOLDER.test(name) ? numberFormat.format(value) : String(value ?? '')
+
   return {
     language,
-    t: (key, params) => i18n.t(key, params),
+    t: (key, params = {}) =>
+      catalog
+        .getMessage(key, Number(params.count ?? 0))
+        .replace(/{{(\w+)}}/g, (_match, name: string) => formatParam(name, params[name])),
     translateValue: (scope, value) => {
-      const message: unknown = i18n.get(scope)?.[value]
+      const message = catalog.getScope(scope)?.[value]
       return typeof message === 'string' ? message : value
     },
   }
@@ -45,9 +54,14 @@ const createTranslator = async (language: Language, messageSet: MessageSet): Pro
 
 const translators = new Map<string, Translator>()
 
-export const loadTranslator = async (language: Language, messageSet: MessageSet = 'all'): Promise<Translator> => {
-  const key = `${language}:${messageSet}`
-  const translator = translators.get(key) ?? (await createTranslator(language, messageSet))
+/** `locale` is the BCP 47 tag for the numbers in messages. */
+export const loadTranslator = async (
+  language: Language,
+  messageSet: MessageSet = 'all',
+  locale: string = language,
+): Promise<Translator> => {
+  const key = `${locale}:${messageSet}`
+  const translator = translators.get(key) ?? (await createTranslator(language, messageSet, locale))
   translators.set(key, translator)
   return translator
 }

@@ -1,6 +1,5 @@
-import { Skeleton } from '@mui/material'
 import { useTranslation, type Action, type ListModel } from '@rentlark/app-core'
-import { lazy, Suspense, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { EmptyState } from '../EmptyState'
 import { SelectInput } from '../form/SelectInput'
@@ -9,11 +8,8 @@ import { QueryView } from '../QueryView'
 import { RecordList } from '../RecordList'
 import { Section } from '../Section'
 import { FilterLayout } from './FilterLayout'
-import type { ListGrid as ListGridComponent } from './ListGrid'
+import { ListGrid } from './ListGrid'
 import { ShowMoreButton } from './ShowMoreButton'
-
-// A phone's browser never needs the data grid. The cast restores the type parameter, which `lazy` drops.
-const ListGrid = lazy(async () => ({ default: (await import('./ListGrid')).ListGrid })) as typeof ListGridComponent
 
 interface ListProps<Row> {
   list: ListModel<Row>
@@ -81,9 +77,7 @@ export const ListPage = <Row,>({ list, emptyAction, children, ...pageProps }: Li
         {isNarrow || isEmpty || list.query.errorMessage ? (
           <SummaryRows list={list} emptyAction={emptyAction} />
         ) : (
-          <Suspense fallback={<Skeleton variant="rounded" height={240} />}>
-            <ListGrid list={list} />
-          </Suspense>
+          <ListGrid list={list} />
         )}
       </FilterLayout>
     </Page>

@@ -27,9 +27,10 @@ export const AppProvider = ({ runtime, messageSet = 'all', fallback, children }:
   useEffect(() => {
     let isCurrent = true
     if (isRestored) {
-      void loadTranslator(language, messageSet).then((translator) => {
+      const locale = selectLocale(language, runtime.platform.deviceLocales)
+      void loadTranslator(language, messageSet, locale).then((translator) => {
         if (isCurrent) {
-          setTranslation({ ...translator, messageSet, locale: selectLocale(language, runtime.platform.deviceLocales) })
+          setTranslation({ ...translator, messageSet, locale })
         }
       })
     }
