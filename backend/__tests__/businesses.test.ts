@@ -97,6 +97,19 @@ describe('updating', () => {
     })
   })
 
+  test("reports stock and deposits from the business's own items", async () => {
+    await createItem(await createManager(server), { stockQuantity: 5, deposit: 100 })
+    const manager = await createManager(server)
+    const { id: itemId } = await createItem(manager, { deposit: 0 })
+    expect(await manager.getBusiness({})).toMatchObject({ hasStockedItems: false, hasDeposits: false })
+
+    await manager.updateItem({ itemId, body: { stockQuantity: 2 } })
+    expect(await manager.getBusiness({})).toMatchObject({ hasStockedItems: true, hasDeposits: false })
+
+    await manager.updateItem({ itemId, body: { deposit: 100 } })
+    expect(await manager.getBusiness({})).toMatchObject({ hasStockedItems: true, hasDeposits: true })
+  })
+
   test('gives each changed text of the terms its own version, and an unchanged text none', async () => {
     const manager = await createManager(server)
 

@@ -6,11 +6,11 @@ test('adds a stocked item, and opens it', async ({ server, openPage }) => {
   const page = await openPage(await createManager(server, { industryAddon: 'events' }), { name: 'items' })
 
   await page.getByRole('button', { name: 'Add item' }).click()
-  await page.getByRole('button', { name: 'Stock, buffer days and item code' }).click()
+  await page.getByRole('button', { name: 'Weekly, monthly or flat rate' }).click()
   const entries = {
     Name: 'Folding chair',
     Category: 'Seating',
-    'Daily rate': '1.50',
+    'Flat rate': '1.50',
     Colour: 'White',
     'Units in stock': '200',
   }
@@ -21,6 +21,9 @@ test('adds a stocked item, and opens it', async ({ server, openPage }) => {
   await page.getByRole('link', { name: /Folding chair.*200 in stock/ }).click()
 
   await expect(page.getByRole('region', { name: 'Folding chair' })).toContainText(/Seating.*1\.50.*White.*200/)
+  await expect(page.getByRole('region', { name: 'Certificates and service' })).toHaveCount(0)
+  await page.getByRole('button', { name: 'More actions' }).click()
+  await expect(page.getByRole('menuitem', { name: 'Add certificate' })).toBeVisible()
 })
 
 test('books the days between two taps on the timeline, up to the next booking', async ({ server, openPage }) => {

@@ -1,8 +1,9 @@
 import type { Business } from '@rentlark/contract'
-import { and, eq, exists, or, sql } from 'drizzle-orm'
+import { and, eq, exists, or, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext, Context } from '../context'
 import { defineStatement } from '../db/database'
 import { getSingleRow } from '../errors'
+import { bookings } from '../models/bookings.model'
 import { businesses, termsVersions, type BusinessRow } from '../models/businesses.model'
 import { items } from '../models/items.model'
 import { serviceOptions } from '../models/services.model'
@@ -13,11 +14,24 @@ const PRICED_TABLES = [items, serviceOptions]
 
 const selectBusinessDetails = defineStatement((db) => {
   const businessId = sql.placeholder('businessId')
-  const pricedRecordChecks = PRICED_TABLES.map((table) =>
-    exists(db.select({ id: table.id }).from(table).where(eq(table.businessId, businessId))),
-  )
+  const hasRow = (table: typeof items | typeof serviceOptions | typeof bookings, condition?: SQL): SQL =>
+    exists(
+      db
+        .select({ id: table.id })
+        .from(table)
+        .where(and(eq(table.businessId, businessId), condition)),
+    )
+  const depositChecks = [
+    hasRow(items, sql`${items.deposit} > 0`),
+    hasRow(bookings, sql`${bookings.depositBalance} > 0`),
+  ]
   return db
-    .select({ terms: termsVersions.text, isCurrencyFixed: sql<boolean>`${or(...pricedRecordChecks)}` })
+    .select({
+      terms: termsVersions.text,
+      isCurrencyFixed: sql<boolean>`${or(...PRICED_TABLES.map((table) => hasRow(table)))}`,
+      hasStockedItems: sql<boolean>`${hasRow(items, sql`${items.stockQuantity} > 1`)}`,
+      hasDeposits: sql<boolean>`${or(...depositChecks)}`,
+    })
     .from(termsVersions)
     .where(and(eq(termsVersions.businessId, businessId), eq(termsVersions.version, sql.placeholder('version'))))
     .prepare('select_business_details')

@@ -15,7 +15,7 @@ import type {
 } from '@rentlark/contract'
 import type { BillingState } from '@rentlark/domain'
 
-export type StoredBusiness = Omit<Business, 'today' | 'isCurrencyFixed'>
+export type StoredBusiness = Omit<Business, 'today' | 'isCurrencyFixed' | 'hasStockedItems' | 'hasDeposits'>
 export type StoredInvite = Omit<Invite, 'isExpired'>
 export type StoredItem = Item & { meterReadAt: number | null }
 export type StoredBooking = Omit<Booking, 'itemId' | 'itemName' | 'isOverdue'> &

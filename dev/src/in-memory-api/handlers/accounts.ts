@@ -37,6 +37,8 @@ const presentBusiness = (context: PublicContext, business: StoredBusiness): Busi
   isCurrencyFixed: [...context.store.items, ...context.store.services].some(
     ({ businessId }) => businessId === business.id,
   ),
+  hasStockedItems: context.store.items.some((item) => item.businessId === business.id && item.stockQuantity > 1),
+  hasDeposits: context.store.items.some((item) => item.businessId === business.id && item.deposit > 0),
 })
 
 const presentAccount = ({ store }: PublicContext, user: User): Account => ({

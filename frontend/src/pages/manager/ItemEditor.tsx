@@ -15,16 +15,15 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
         <Section key={title ?? ''} title={title}>
           {!fields.every(isWide) && <FormFields fields={fields.filter((field) => !isWide(field))} columnCount={2} />}
           {fields.some(isWide) && <FormFields fields={fields.filter(isWide)} />}
-          {!title && form.priceActions.length > 0 && (
+          {!title && form.revealActions.length > 0 && (
             <Box sx={{ m: -1 }}>
-              {form.priceActions.map((action) => (
+              {form.revealActions.map((action) => (
                 <ActionButton key={action.label} action={action} variant="text" />
               ))}
             </Box>
           )}
         </Section>
       ))}
-      {form.stockAction && <ActionButton action={form.stockAction} variant="text" />}
     </FormPage>
   )
 }

@@ -16,7 +16,7 @@ const renderLists = (lists: RelatedListModel[]): ReactNode =>
 const ItemView = ({ item, records }: { item: Item; records: ItemRecords }): ReactNode => {
   const { t } = useTranslation()
   const { isManager } = useBusiness()
-  const { rows, notice, ...heading } = useItemDetail(item)
+  const { rows, notice, ...heading } = useItemDetail(item, records.menuActions)
   const isNarrow = useIsNarrow('md')
   const schedule = (
     <>

@@ -2,6 +2,7 @@ import { compact, useTranslation } from '@rentlark/app-core'
 import type { InspectionForm } from '@rentlark/app-core/inspections'
 import type { ReactNode } from 'react'
 import { FormFields, ImageGallery, NoticeView, Section } from '..'
+import { InlineActions } from '../bookings/InlineActions'
 import { ChecklistField } from './ChecklistField'
 
 export const InspectionFields = ({ form }: { form: InspectionForm }): ReactNode => {
@@ -23,6 +24,7 @@ export const InspectionFields = ({ form }: { form: InspectionForm }): ReactNode 
           <ImageGallery imageKeys={pickup.imageKeys} label={pickup.title} />
         </Section>
       )}
+      <InlineActions actions={[form.readingAction]} />
       <FormFields fields={form.findingFields} />
     </>
   )

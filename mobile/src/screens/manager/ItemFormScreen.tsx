@@ -3,7 +3,8 @@ import type { Item } from '@rentlark/contract'
 import { Fragment, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
-import { ActionButton, FormFields, FormScreen, QueryView } from '../../components'
+import { FormFields, FormScreen, QueryView } from '../../components'
+import { InlineActions } from '../../components/bookings/InlineActions'
 
 const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
   const form = useItemForm(item)
@@ -17,11 +18,9 @@ const ItemForm = ({ item }: { item: Item | null }): ReactNode => {
             </Text>
           ) : null}
           <FormFields fields={fields} />
-          {!title &&
-            form.priceActions.map((action) => <ActionButton key={action.label} action={action} variant="text" />)}
+          {!title && <InlineActions actions={form.revealActions} />}
         </Fragment>
       ))}
-      {form.stockAction && <ActionButton action={form.stockAction} variant="text" />}
     </FormScreen>
   )
 }

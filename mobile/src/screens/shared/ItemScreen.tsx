@@ -17,7 +17,7 @@ const renderLists = (lists: RelatedListModel[]): ReactNode =>
 const ItemView = ({ item, records }: { item: Item; records: ItemRecords }): ReactNode => {
   const { t } = useTranslation()
   const { isManager } = useBusiness()
-  const { title, subtitle, rows, notice, actions, ...screenProps } = useItemDetail(item)
+  const { title, subtitle, rows, notice, actions, ...screenProps } = useItemDetail(item, records.menuActions)
   const selection = useDaySelection()
   const { prompt } = selection
   // The footer is visible at any scroll position.

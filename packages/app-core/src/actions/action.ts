@@ -29,6 +29,14 @@ export interface Action {
   isAvailableOffline?: boolean
 }
 
+/** Returns the button that shows a form's hidden fields. */
+export const createRevealAction = (label: string, perform: () => void): Action => ({
+  label,
+  icon: 'add',
+  perform,
+  isAvailableOffline: true,
+})
+
 /** An inline message, with the ways to proceed. */
 export interface Notice {
   tone: Tone

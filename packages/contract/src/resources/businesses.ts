@@ -20,6 +20,10 @@ export const businessSchema = z.object({
   currency: z.string(),
   /** True once the business has a priced record. */
   isCurrencyFixed: z.boolean(),
+  /** Whether an item has more than one unit. Until then, the apps hide quantities. */
+  hasStockedItems: z.boolean(),
+  /** Whether an item asks for a deposit, or a booking holds one. */
+  hasDeposits: z.boolean(),
   timeZone: z.string(),
   /** The current date in `timeZone`. */
   today: z.string(),

@@ -1,4 +1,5 @@
 import type { StandardDocumentType } from '../enums'
+import type { ChargeKind } from '../pricing/terms'
 
 /** One entry of an item's `attrs`. Values are strings: a number is `1234.5` and a boolean is `true` or `false`. */
 export type ItemField =
@@ -14,4 +15,10 @@ export interface Addon {
   meterKey: string | null
   requiredDocTypes: readonly StandardDocumentType[]
   checklist: readonly string[]
+  /** The kinds that the charge form offers. The API accepts every kind. */
+  chargeKinds: readonly ChargeKind[]
+  /** Whether an item usually has many identical units, and a booking many items. */
+  hasStock: boolean
+  /** Whether an item usually has certificates or service intervals. */
+  hasCertificates: boolean
 }

@@ -12,4 +12,7 @@ export const equipment: Addon = {
   meterKey: 'hours',
   requiredDocTypes: ['photo_id'],
   checklist: ['guards', 'controls', 'cables_and_hoses', 'leaks', 'accessories', 'safety_labels'],
+  chargeKinds: ['fuel', 'cleaning', 'damage', 'late', 'usage', 'other'],
+  hasStock: false,
+  hasCertificates: true,
 }

@@ -11,4 +11,7 @@ export const events: Addon = {
   meterKey: null,
   requiredDocTypes: ['photo_id'],
   checklist: ['count', 'cleanliness', 'structure', 'electrics', 'packaging'],
+  chargeKinds: ['cleaning', 'damage', 'late', 'other'],
+  hasStock: true,
+  hasCertificates: false,
 }

@@ -6,4 +6,7 @@ export const none: Addon = {
   meterKey: null,
   requiredDocTypes: [],
   checklist: ['condition', 'completeness', 'cleanliness'],
+  chargeKinds: ['cleaning', 'damage', 'late', 'other'],
+  hasStock: false,
+  hasCertificates: false,
 }

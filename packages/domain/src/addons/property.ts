@@ -13,4 +13,7 @@ export const property: Addon = {
   meterKey: 'utilityMeter',
   requiredDocTypes: ['photo_id', 'proof_of_income'],
   checklist: ['smoke_alarms', 'heating', 'plumbing', 'walls_and_floors', 'appliances', 'locks', 'damp'],
+  chargeKinds: ['cleaning', 'damage', 'late', 'usage', 'other'],
+  hasStock: false,
+  hasCertificates: true,
 }

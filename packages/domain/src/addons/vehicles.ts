@@ -14,4 +14,7 @@ export const vehicles: Addon = {
   meterKey: 'odometer',
   requiredDocTypes: ['driving_licence'],
   checklist: ['tyres', 'lights', 'brakes', 'glass', 'bodywork', 'interior', 'fluids', 'warning_lights'],
+  chargeKinds: ['fuel', 'toll', 'fine', 'cleaning', 'damage', 'late', 'usage', 'other'],
+  hasStock: false,
+  hasCertificates: true,
 }

@@ -43,7 +43,12 @@ export const useBookingList = (): ListModel<Booking> => {
       },
       isManager && { name: 'hasPendingChange', type: 'flag', label: t('bookings.changeRequested') },
       isManager && { name: 'unbilled', type: 'flag', label: t('invoices.unbilled') },
-      isManager && { name: 'depositHeld', type: 'flag', label: t('deposits.held') },
+      isManager &&
+        (business.hasDeposits || amountField === 'depositBalance') && {
+          name: 'depositHeld',
+          type: 'flag',
+          label: t('deposits.held'),
+        },
       business.inspectionIntervalDays !== null && {
         name: 'inspection',
         type: 'single',

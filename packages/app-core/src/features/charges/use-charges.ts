@@ -6,7 +6,7 @@ import {
   type Charge,
   type Incident,
 } from '@rentlark/contract'
-import { CHARGE_KINDS, createChargeLine, type ChargeKind } from '@rentlark/domain'
+import { ADDONS, CHARGE_KINDS, createChargeLine, type ChargeKind } from '@rentlark/domain'
 import {
   compact,
   defineForm,
@@ -30,6 +30,7 @@ const useChargeForm = (
   const { business, formatter } = useBusiness()
   const { taxRateField } = useTaxRates(booking?.pricesIncludeTax)
   const api = useApi()
+  const { chargeKinds } = ADDONS[business.industryAddon]
   const getKindName = (kind: ChargeKind): string => t(`pricing.charges.kinds.${kind}`)
 
   return (title, { id: chargeId, kind, label = '', amount, date = business.today, taxRateId, incidentId }) =>
@@ -48,7 +49,10 @@ const useChargeForm = (
         kind: {
           type: 'select',
           label: t('common.type'),
-          options: CHARGE_KINDS.map((value) => ({ value, label: getKindName(value) })),
+          options: CHARGE_KINDS.filter((value) => value === kind || chargeKinds.includes(value)).map((value) => ({
+            value,
+            label: getKindName(value),
+          })),
         },
         amount: { type: 'amount', label: t('common.amount') },
         label: {

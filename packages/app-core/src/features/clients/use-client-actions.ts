@@ -1,5 +1,5 @@
 import { reasonBodySchema, type Membership } from '@rentlark/contract'
-import { compact, defineForm, useApi, useNavigation, useTranslation, type Action } from '../..'
+import { compact, defineForm, useApi, useBusiness, useNavigation, useTranslation, type Action } from '../..'
 
 /** Returns what a manager can do with a client, by the part of the screen that offers it. */
 export const useClientActions = ({
@@ -9,6 +9,7 @@ export const useClientActions = ({
   onboarding,
 }: Membership): Record<'main' | 'menu' | 'contact' | 'profile', Action[]> => {
   const { t } = useTranslation()
+  const { business } = useBusiness()
   const { goBack } = useNavigation()
   const api = useApi()
   const isApproved = onboarding === 'approved'
@@ -59,7 +60,16 @@ export const useClientActions = ({
 
   return {
     main: compact([isApproved ? bookAction : approveAction, onboarding === 'submitted' && rejectAction]),
-    menu: compact([isApproved && rejectAction, archiveAction]),
+    menu: compact<Action>([
+      // The Documents section, which also has this action, is then hidden while it is empty.
+      business.requiredDocTypes.length === 0 && {
+        label: t('documents.upload'),
+        icon: 'upload',
+        route: { name: 'newDocument', query: { clientId: membershipId } },
+      },
+      isApproved && rejectAction,
+      archiveAction,
+    ]),
     contact: userId
       ? []
       : [{ label: t('invites.create.client'), icon: 'invite', route: { name: 'newInvite', query: { membershipId } } }],

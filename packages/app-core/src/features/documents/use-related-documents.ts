@@ -1,15 +1,16 @@
 import type { Route } from '@rentlark/contract'
-import { useRelatedList, useTranslation, type RelatedListModel } from '../..'
+import { useBusiness, useRelatedList, useTranslation, type RelatedListModel } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
 
 /** One client's newest documents, as a section of a manager's screen. */
 export const useRelatedDocuments = ({ clientId }: { clientId: string }): RelatedListModel => {
   const { t } = useTranslation()
+  const { business } = useBusiness()
   const { getSummary, getUploadRoute } = useDocumentPresenter()
 
   return useRelatedList('listDocuments', {
     title: t('navigation.documents'),
-    emptyHint: t('documents.emptyHint.related'),
+    emptyHint: business.requiredDocTypes.length > 0 ? t('documents.emptyHint.related') : undefined,
     actions: [{ label: t('documents.upload'), icon: 'upload', route: getUploadRoute({ clientId }) }],
     viewAllRoute: { name: 'documents', query: { clientId } },
     query: { clientId },

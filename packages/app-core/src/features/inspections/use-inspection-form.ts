@@ -1,7 +1,15 @@
 import type { Item } from '@rentlark/contract'
-import { CHECKLIST_RESULTS, getMeterValue, LIMITS, type ChecklistResult, type HandoverKind } from '@rentlark/domain'
+import {
+  ADDONS,
+  CHECKLIST_RESULTS,
+  getMeterValue,
+  LIMITS,
+  type ChecklistResult,
+  type HandoverKind,
+} from '@rentlark/domain'
 import { useState } from 'react'
 import {
+  createRevealAction,
   useApiQuery,
   useAppForm,
   useBusiness,
@@ -29,6 +37,8 @@ export interface InspectionForm extends FormModel {
   /** The notes and photos of the pickup, during a return. */
   pickup: { title: string; notes: string; imageKeys: string[] } | null
   findingFields: Field[]
+  /** Reveals the reading, for an add-on that has no meter. */
+  readingAction: Action | null
 }
 
 /** Makes the form one step of a pickup or a return, which decides what is inspected. */
@@ -65,6 +75,11 @@ export const useInspectionForm = (
     draft?.body.checklist ?? business.checklist.map((label) => ({ label, result: '' })),
   )
 
+  const [isReadingRevealed, setIsReadingRevealed] = useState(
+    (ADDONS[business.industryAddon].meterKey ?? draft?.body.reading ?? pickupReading) !== null,
+  )
+  const acceptsReading = handover?.itemId !== null
+
   const findLastReading = (itemId: string | null | undefined): number | null => {
     const item = queryClient.getQueryData<Item>([business.id, 'getItem', { itemId }])
     return pickupReading ?? (item ? getMeterValue(business.industryAddon, item) : null)
@@ -89,17 +104,18 @@ export const useInspectionForm = (
         ...(!handover && subject.getFields(values)),
         kind: isManager &&
           !handover && { type: 'choice', label: t('common.type'), options: listInspectionKindOptions(t) },
-        reading: handover?.itemId !== null && {
-          type: 'decimal',
-          label: meterLabel,
-          hint:
-            lastReading === null
-              ? undefined
-              : t(pickupReading === null ? 'inspections.lastReading' : 'handovers.inspection.atPickup', {
-                  value: formatter.formatNumber(lastReading),
-                }),
-          isOptional: true,
-        },
+        reading: acceptsReading &&
+          isReadingRevealed && {
+            type: 'decimal',
+            label: meterLabel,
+            hint:
+              lastReading === null
+                ? undefined
+                : t(pickupReading === null ? 'inspections.lastReading' : 'handovers.inspection.atPickup', {
+                    value: formatter.formatNumber(lastReading),
+                  }),
+            isOptional: true,
+          },
         notes: {
           type: 'multiline',
           label: t('common.notes'),
@@ -152,7 +168,10 @@ export const useInspectionForm = (
   const { values, methods, fields } = form
   const itemId = subject.resolveItemId(values)
   useChosenBooking(values.bookingId)
-  useApiQuery('getItem', itemId ? { itemId } : null)
+  const item = useApiQuery('getItem', itemId ? { itemId } : null).data
+  if (item?.usagePrice && !isReadingRevealed) {
+    setIsReadingRevealed(true)
+  }
 
   const options = CHECKLIST_RESULTS.map((result) => ({ value: result, label: t(`inspections.results.${result}`) }))
   const unansweredIndexes = values.checklist.flatMap(({ result }, index) => (result ? [] : [index]))
@@ -192,5 +211,7 @@ export const useInspectionForm = (
         ? { ...pickup, title: t('handovers.comparison.pickup') }
         : null,
     findingFields: fields.slice(findingIndex),
+    readingAction:
+      acceptsReading && !isReadingRevealed ? createRevealAction(meterLabel, () => setIsReadingRevealed(true)) : null,
   }
 }

@@ -1,4 +1,5 @@
 import type { EndpointInput, Item } from '@rentlark/contract'
+import { ADDONS } from '@rentlark/domain'
 import {
   useBusiness,
   useRelatedList,
@@ -21,6 +22,8 @@ export interface ItemRecords {
   schedule: RelatedListModel[]
   /** The item's other records. */
   trailing: RelatedListModel[]
+  /** The actions of sections that are hidden while they are empty. */
+  menuActions: Action[]
 }
 
 type BookingFilter = Pick<NonNullable<EndpointInput<'listBookings', 'query'>>, 'status' | 'sort' | 'from'>
@@ -85,17 +88,20 @@ export const useManagerItemRecords = (item: Item): ItemRecords => {
     { status: 'requested,confirmed', from: business.today, sort: 'start' },
     { title: t('itemRecords.next'), emptyHint: item.archivedAt === null ? t('itemRecords.noneNext') : undefined },
   )
+  const requirements = useItemRequirements(item)
+  const { hasCertificates } = ADDONS[business.industryAddon]
   // The affected bookings of an unavailable item are its current and next ones.
   const isAvailable = item.status === 'available'
   return {
     leading: [isAvailable ? current : affected],
     schedule: [...(isAvailable ? [next] : []), useItemBlocks(item)],
     trailing: [
-      useItemRequirements(item),
+      hasCertificates ? requirements : { ...requirements, emptyHint: undefined },
       useRelatedIncidents({ itemId }, { canReport: false }),
       useMeterReadings(itemId),
       useItemBookings(itemId, { status: 'completed', sort: '-end' }, { title: t('itemRecords.past') }),
     ],
+    menuActions: hasCertificates ? [] : (requirements.actions ?? []),
   }
 }
 
@@ -120,6 +126,7 @@ export const useClientItemRecords = ({ id: itemId }: Item): ItemRecords => {
   return {
     leading: [current],
     schedule: [],
+    menuActions: [],
     trailing: [{ title, viewAllRoute, query: { ...query, data: otherBookings } }],
   }
 }

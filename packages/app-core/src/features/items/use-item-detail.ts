@@ -72,7 +72,8 @@ const useItemDeletion = ({ id: itemId, name }: Item): { action: Action; notice: 
   }
 }
 
-export const useItemDetail = (item: Item): ItemDetailModel => {
+/** `recordActions` come first in the menu. */
+export const useItemDetail = (item: Item, recordActions: Action[]): ItemDetailModel => {
   const { t } = useTranslation()
   const { isManager, formatter } = useBusiness()
   const { start, end } = useNavigation().query
@@ -116,7 +117,7 @@ export const useItemDetail = (item: Item): ItemDetailModel => {
       isManager && item.code && { label: t('items.code'), text: item.code },
     ]),
     actions: item.archivedAt === null ? actions : [],
-    menuActions: isManager && item.archivedAt === null ? [labelAction, deletion.action] : [],
+    menuActions: isManager && item.archivedAt === null ? [...recordActions, labelAction, deletion.action] : [],
     notice: deletion.notice,
   }
 }

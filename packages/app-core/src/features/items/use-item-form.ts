@@ -1,12 +1,13 @@
 import { itemInputSchema, type Item } from '@rentlark/contract'
-import { LIMITS } from '@rentlark/domain'
+import { ADDONS, LIMITS } from '@rentlark/domain'
 import { useState } from 'react'
 import {
   compact,
+  createRevealAction,
   useApi,
   useAppForm,
+  useBusiness,
   useEditedRecord,
-  useFormatter,
   useNavigation,
   useTranslation,
   type Action,
@@ -23,10 +24,8 @@ import { useUsageFields } from './use-usage-fields'
 export interface ItemFormModel extends FormModel {
   /** The first section has no title. */
   sections: { title?: string; fields: Field[] }[]
-  /** Reveals the stock section, which a business of single items does not need. Null once it shows. */
-  stockAction: Action | null
-  /** Reveal the other rates and the allowance, while they are hidden. */
-  priceActions: Action[]
+  /** Reveal the other rates, the allowance and the stock, while they are hidden. */
+  revealActions: Action[]
 }
 
 export const useEditedItem = (): QueryModel<Item | null> => {
@@ -37,14 +36,15 @@ export const useEditedItem = (): QueryModel<Item | null> => {
 /** Edits `item`, or creates one if it is null. */
 export const useItemForm = (item: Item | null): ItemFormModel => {
   const { t } = useTranslation()
-  const { formatAmountInput, formatNumberInput } = useFormatter()
+  const { business, formatter } = useBusiness()
+  const { formatAmountInput, formatNumberInput } = formatter
   const { goBack, replace } = useNavigation()
   const api = useApi()
   const attributes = useAttributeFields(item?.attrs)
   const rates = useRateFields(item)
   const usage = useUsageFields(item)
   const [hasStockSection, setHasStockSection] = useState(
-    item !== null && (item.stockQuantity > 1 || item.bufferDays > 0 || item.code !== null),
+    ADDONS[business.industryAddon].hasStock || business.hasStockedItems || Boolean(item?.bufferDays || item?.code),
   )
 
   const form = useAppForm({
@@ -65,17 +65,17 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
       bufferDays: formatNumberInput(item?.bufferDays ?? 0),
       code: item?.code ?? '',
     },
-    fields: ({ status }) => ({
+    fields: (values) => ({
       name: { type: 'text', label: t('common.name') },
       category: { type: 'suggest', label: t('items.category'), hint: t('items.categoryHint'), source: CATEGORY_SOURCE },
-      dailyRate: { type: 'amount', label: t('items.dailyRate') },
+      dailyRate: { type: 'amount', label: t('items.dailyRate'), isOptional: rates.hasOtherRate(values) },
       deposit: { type: 'amount', label: t('items.deposit'), isOptional: true },
       ...rates.specs,
       ...usage.specs,
       status: {
         type: 'choice',
         label: t('common.status'),
-        hint: status === 'available' ? undefined : t('items.statusHint'),
+        hint: values.status === 'available' ? undefined : t('items.statusHint'),
         options: listItemStatusOptions(t),
       },
       ...attributes.specs,
@@ -102,7 +102,7 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
     }),
     toInput: (values, { parseAmount, parseNumber }) => ({
       ...values,
-      dailyRate: parseAmount(values.dailyRate),
+      dailyRate: parseAmount(values.dailyRate) ?? (rates.hasOtherRate(values) ? 0 : undefined),
       ...rates.parseValues(values),
       ...usage.parseValues(values),
       deposit: parseAmount(values.deposit) ?? 0,
@@ -129,20 +129,16 @@ export const useItemForm = (item: Item | null): ItemFormModel => {
   return {
     ...form,
     sections: [
-      { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'taxRateId', 'status') },
+      { fields: pickFields('name', 'category', 'dailyRate', 'deposit', 'taxRateId') },
       { title: t('items.rates'), fields: pickFields('weeklyRate', 'monthlyRate', 'flatRate') },
       { title: t('handovers.usage.title'), fields: pickFields('dailyAllowance', 'usagePrice') },
-      { title: t('items.details'), fields: pickFields('attrs', 'description', 'imageKeys') },
       { title: t('items.stock'), fields: pickFields('stockQuantity', 'bufferDays', 'code') },
+      { title: t('items.details'), fields: pickFields('status', 'attrs', 'description', 'imageKeys') },
     ].filter(({ fields }) => fields.length > 0),
-    priceActions: compact([rates.revealAction, usage.revealAction]),
-    stockAction: hasStockSection
-      ? null
-      : {
-          label: t('items.stockSection'),
-          icon: 'add',
-          perform: () => setHasStockSection(true),
-          isAvailableOffline: true,
-        },
+    revealActions: compact([
+      rates.revealAction,
+      usage.revealAction,
+      !hasStockSection && createRevealAction(t('items.stockSection'), () => setHasStockSection(true)),
+    ]),
   }
 }

@@ -1,6 +1,6 @@
 import type { Item } from '@rentlark/contract'
 import { useState } from 'react'
-import { useFormatter, useInputParsers, useTranslation, type Action, type FieldSpec } from '../..'
+import { createRevealAction, useFormatter, useInputParsers, useTranslation, type Action, type FieldSpec } from '../..'
 import { useTaxRates } from '../pricing'
 
 type RateFieldName = 'weeklyRate' | 'monthlyRate' | 'flatRate' | 'taxRateId'
@@ -10,6 +10,8 @@ interface RateFields {
   initialValues: RateValues
   specs: Record<RateFieldName, FieldSpec | false>
   parseValues: (values: RateValues) => Pick<Item, RateFieldName>
+  /** Whether a rate is entered that makes the daily rate optional. */
+  hasOtherRate: (values: RateValues) => boolean
   /** Null once the weekly, monthly and flat rates show. */
   revealAction: Action | null
 }
@@ -45,8 +47,8 @@ export const useRateFields = (item: Item | null): RateFields => {
       flatRate: parseAmount(values.flatRate) ?? null,
       taxRateId: values.taxRateId || null,
     }),
-    revealAction: isVisible
-      ? null
-      : { label: t('items.ratesSection'), icon: 'add', perform: () => setIsRevealed(true), isAvailableOffline: true },
+    hasOtherRate: ({ weeklyRate, monthlyRate, flatRate }) =>
+      [weeklyRate, monthlyRate, flatRate].some((text) => text.trim()),
+    revealAction: isVisible ? null : createRevealAction(t('items.ratesSection'), () => setIsRevealed(true)),
   }
 }

@@ -1,10 +1,11 @@
 import type { Payment } from '@rentlark/contract'
 import { PAYMENT_METHODS, PAYMENT_STATUSES } from '@rentlark/domain'
-import { useList, useTranslation, type ListModel } from '../..'
+import { useBusiness, useList, useTranslation, type ListModel } from '../..'
 import { usePaymentPresenter } from './use-payment-presenter'
 
 export const usePaymentList = (): ListModel<Payment> => {
   const { t } = useTranslation()
+  const { business } = useBusiness()
   const { filters, columns, getSummary, listDecisionActions } = usePaymentPresenter()
 
   return useList('listPayments', {
@@ -30,7 +31,10 @@ export const usePaymentList = (): ListModel<Payment> => {
         name: 'method',
         type: 'multiple',
         label: t('payments.method'),
-        options: PAYMENT_METHODS.map((value) => ({ value, label: t(`payments.methods.${value}`) })),
+        options: PAYMENT_METHODS.filter((value) => value !== 'deposit' || business.hasDeposits).map((value) => ({
+          value,
+          label: t(`payments.methods.${value}`),
+        })),
       },
       ...filters,
     ],
