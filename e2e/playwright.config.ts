@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { CHROMIUM_ARGUMENTS, findChromium } from './support/chromium'
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each worker runs a browser, and a server with up to 15 of PostgreSQL's default 100 connections.
+  workers: Math.min(4, Math.ceil(availableParallelism() * 0.75)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -13,6 +15,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     locale: 'en-US',
     timezoneId: 'UTC',
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     // Each new browser context would download the whole app. The offline tests allow the service worker.
     serviceWorkers: 'block',

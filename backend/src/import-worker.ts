@@ -1,9 +1,9 @@
-import { ApiError, type ImportPreview, type ImportResult } from '@rentlark/contract'
+import { ApiError } from '@rentlark/contract'
 import type { MemberContext } from './context'
 import { createPool, getDatabase } from './db/database'
 import { isInfrastructureFailure, unwrapQueryError } from './db/errors'
 import { checkImport, runImport } from './import/run-import'
-import type { ImportTask } from './import/workers'
+import type { ImportTask, ImportTaskResults } from './import/task'
 import { createLogger } from './setup/logger'
 
 // The entry point of the processes that run imports.
@@ -30,8 +30,8 @@ const runWithContext = async <Result>(
   }
 }
 
-export const checkFile = (task: ImportTask): Promise<ImportPreview> =>
+export const checkFile = (task: ImportTask): Promise<ImportTaskResults['checkFile']> =>
   runWithContext(task, (context) => checkImport(context, task.source))
 
-export const importFile = (task: ImportTask): Promise<ImportResult> =>
+export const importFile = (task: ImportTask): Promise<ImportTaskResults['importFile']> =>
   runWithContext(task, (context) => runImport(context, task.source, task.idempotentRequest))

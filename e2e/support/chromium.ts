@@ -9,12 +9,33 @@ const EXECUTABLE_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ]
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process per browser context, which no test uses.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables these for deterministic navigation, and to prevent background requests.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+]
+
 /** Gives Chromium a synthetic camera, and keeps it from contacting any host but this machine. */
 export const CHROMIUM_ARGUMENTS = [
   '--use-fake-device-for-media-stream',
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-domain-reliability',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
   '--disable-sync',
   '--no-pings',
   '--no-proxy-server',

@@ -15,7 +15,7 @@ export const joinMatchKeys = (...parts: (string | null | undefined)[]): string |
  * Returns the id that an exported record gets in the business that imports it. A later import of bookings finds the
  * record by it, even among others of the same name.
  */
-export const deriveRecordId = (businessId: string, exportedId: string): string =>
+const deriveRecordId = (businessId: string, exportedId: string): string =>
   createHash('sha256')
     .update(businessId + exportedId)
     .digest('hex')

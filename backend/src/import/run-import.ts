@@ -15,7 +15,8 @@ import type { ImportPlan, Planner, ReportProgress } from './plan'
 import { planClients } from './plan-clients'
 import { planItems } from './plan-items'
 import { buildPreview } from './preview'
-import { readTable, type ImportSource, type ImportTable } from './table'
+import { readTable, type ImportTable } from './table'
+import type { ImportSource } from './task'
 
 const IMPORTERS: Record<ImportResource, { planImport: Planner; tables: PgTable[] }> = {
   items: { planImport: planItems, tables: [items] },

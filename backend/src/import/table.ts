@@ -4,7 +4,6 @@ import {
   type ImportField,
   type ImportOptions,
   type ImportPreview,
-  type ImportResource,
 } from '@rentlark/contract'
 import type { BusinessContext } from '../context'
 import { createCellReader, findCellDefect, isPlaceholder } from './cells'
@@ -14,14 +13,8 @@ import { readFile, type DataSheet } from './files/read-file'
 import { readTextCell, type Cell, type SheetRow } from './files/sheet'
 import { IssueLog } from './issue-log'
 import { createColumnMapper, type ColumnMapping } from './mapping'
+import type { ImportSource } from './task'
 import { loadVocabulary } from './vocabulary'
-
-export interface ImportSource {
-  resource: ImportResource
-  /** A Buffer arrives in the worker process as a plain Uint8Array. */
-  content: Uint8Array
-  options: ImportOptions
-}
 
 export interface ImportRow extends SheetRow {
   /** By field. An empty or unreadable cell has no entry. */

@@ -22,5 +22,3 @@ export const incidents = pgTable(
     ...createSearchIndexes(table),
   ],
 )
-
-export type IncidentRow = typeof incidents.$inferSelect

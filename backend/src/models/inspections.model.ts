@@ -27,5 +27,3 @@ export const inspections = pgTable(
     index('inspections_unreviewed_index').on(table.businessId, table.at, table.id).where(isNull(table.reviewedAt)),
   ],
 )
-
-export type InspectionRow = typeof inspections.$inferSelect

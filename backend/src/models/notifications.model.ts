@@ -23,5 +23,3 @@ export const notifications = pgTable(
     index('notifications_unread_index').on(table.recipientId, table.createdAt, table.id).where(isNull(table.readAt)),
   ],
 )
-
-export type NotificationRow = typeof notifications.$inferSelect

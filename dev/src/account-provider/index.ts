@@ -1,2 +1,1 @@
 export * from './account-provider'
-export type { TestLogin } from './login-page'

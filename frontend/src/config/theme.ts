@@ -50,6 +50,7 @@ const OUTLINED_INPUT = {
 export const theme = createTheme({
   cssVariables: true,
   colorSchemes: { light: { palette: createPalette(PALETTES.light) }, dark: { palette: createPalette(PALETTES.dark) } },
+  motion: { reducedMotion: 'system' },
   shape: { borderRadius: 8 },
   typography: {
     fontFamily: 'var(--fontFamily)',

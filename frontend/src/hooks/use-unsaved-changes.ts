@@ -10,7 +10,7 @@ const mountedForms = new Set<RefObject<GuardedForm>>()
 const findUnsavedForm = (): GuardedForm | undefined =>
   [...mountedForms].find(({ current }) => current.hasUnsavedChanges())?.current
 
-export const hasUnsavedForm = (): boolean => findUnsavedForm() !== undefined
+const hasUnsavedForm = (): boolean => findUnsavedForm() !== undefined
 
 const preventUnload = (event: BeforeUnloadEvent): void => {
   if (hasUnsavedForm()) {

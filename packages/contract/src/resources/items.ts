@@ -77,8 +77,6 @@ export const itemQuerySchema = listQuerySchema.extend({
 
 const itemCategorySchema = z.object({ name: z.string(), itemCount: z.number() })
 
-export type ItemCategory = z.output<typeof itemCategorySchema>
-
 const COLLECTION = `${BUSINESS_PATH}/items` as const
 const RECORD = `${COLLECTION}/:itemId` as const
 const response = itemSchema

@@ -34,8 +34,6 @@ export const refundInputSchema = z.object({
   reference: paymentReferenceSchema,
 })
 
-export type RefundInput = z.output<typeof refundInputSchema>
-
 const refundQuerySchema = listQuerySchema.extend({
   invoiceId: idSchema.optional(),
   clientId: idSchema.optional(),

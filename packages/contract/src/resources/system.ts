@@ -8,8 +8,6 @@ export const serverInfoSchema = z.object({
   hasSessionCookie: z.boolean(),
 })
 
-export type ServerInfo = z.output<typeof serverInfoSchema>
-
 export const systemEndpoints = {
   getHealth: { method: 'get', path: '/health', access: 'public', response: z.object({ status: z.literal('ok') }) },
   getServerInfo: { method: 'get', path: '/server-info', access: 'public', response: serverInfoSchema },

@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logo',
   logoHint: 'Erscheint auf Rechnungen, Belegen und anderen PDFs. Ausgestellte Rechnungen behalten ihr bisheriges Logo.',
   quantity: 'Menge',
-  tax: 'Steuer',
   paymentInstructions: 'Zahlungshinweise',
   paymentRequest: 'Bitte zahlen Sie {{amount}} bis zum {{date}} mit dem Verwendungszweck {{number}}.',
   receiptTitle: 'Zahlungsbeleg zu {{number}}',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Auswahl ausblenden',
   noSelection: 'Keine Auswahl',
   resetFilters: 'Zurücksetzen',
-  sort: { label: 'Sortieren', ascending: '{{label}}, aufsteigend', descending: '{{label}}, absteigend' },
+  sort: { ascending: '{{label}}, aufsteigend', descending: '{{label}}, absteigend' },
   paging: {
     range: 'Zeilen {{first}} bis {{last}}',
     previous: 'Vorherige Seite',

@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logo',
   logoHint: 'Printed on invoices, receipts and other PDFs. Issued invoices keep the logo that they had.',
   quantity: 'Qty',
-  tax: 'Tax',
   paymentInstructions: 'How to pay',
   paymentRequest: 'Please pay {{amount}} by {{date}}, with the reference {{number}}.',
   receiptTitle: 'Receipt for {{number}}',

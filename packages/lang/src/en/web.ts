@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Hide options',
   noSelection: 'No selection',
   resetFilters: 'Reset',
-  sort: { label: 'Sort', ascending: '{{label}}, ascending', descending: '{{label}}, descending' },
+  sort: { ascending: '{{label}}, ascending', descending: '{{label}}, descending' },
   paging: {
     range: 'Rows {{first}} to {{last}}',
     previous: 'Previous page',

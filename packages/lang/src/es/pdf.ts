@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logotipo',
   logoHint: 'Se imprime en facturas, recibos y otros PDF. Las facturas emitidas conservan el logotipo que tenían.',
   quantity: 'Cant.',
-  tax: 'Impuesto',
   paymentInstructions: 'Forma de pago',
   paymentRequest: 'Le rogamos que pague {{amount}} a más tardar el {{date}}, con la referencia {{number}}.',
   receiptTitle: 'Recibo de {{number}}',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Ocultar opciones',
   noSelection: 'Sin selección',
   resetFilters: 'Restablecer',
-  sort: { label: 'Ordenar', ascending: '{{label}}, ascendente', descending: '{{label}}, descendente' },
+  sort: { ascending: '{{label}}, ascendente', descending: '{{label}}, descendente' },
   paging: {
     range: 'Filas {{first}} a {{last}}',
     previous: 'Página anterior',

@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logo',
   logoHint: 'Imprimé sur les factures, reçus et autres PDF. Les factures émises conservent leur logo d’origine.',
   quantity: 'Qté',
-  tax: 'Taxe',
   paymentInstructions: 'Modalités de paiement',
   paymentRequest: 'Veuillez régler {{amount}} au plus tard le {{date}}, avec la référence {{number}}.',
   receiptTitle: 'Reçu pour {{number}}',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Masquer les options',
   noSelection: 'Aucune sélection',
   resetFilters: 'Réinitialiser',
-  sort: { label: 'Trier', ascending: '{{label}}, ordre croissant', descending: '{{label}}, ordre décroissant' },
+  sort: { ascending: '{{label}}, ordre croissant', descending: '{{label}}, ordre décroissant' },
   paging: {
     range: 'Lignes {{first}} à {{last}}',
     previous: 'Page précédente',

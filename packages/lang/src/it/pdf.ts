@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logo',
   logoHint: 'Compare su fatture, ricevute e altri PDF. Le fatture emesse mantengono il logo che avevano.',
   quantity: 'Q.tà',
-  tax: 'Imposta',
   paymentInstructions: 'Modalità di pagamento',
   paymentRequest: 'La preghiamo di pagare {{amount}} entro il {{date}}, con la causale {{number}}.',
   receiptTitle: 'Ricevuta per {{number}}',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Nascondi opzioni',
   noSelection: 'Nessuna selezione',
   resetFilters: 'Reimposta',
-  sort: { label: 'Ordina', ascending: '{{label}}, crescente', descending: '{{label}}, decrescente' },
+  sort: { ascending: '{{label}}, crescente', descending: '{{label}}, decrescente' },
   paging: {
     range: 'Righe da {{first}} a {{last}}',
     previous: 'Pagina precedente',

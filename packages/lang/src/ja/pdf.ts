@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'ロゴ',
   logoHint: '請求書、領収書などのPDFに印字されます。発行済みの請求書のロゴは変わりません。',
   quantity: '数量',
-  tax: '税',
   paymentInstructions: 'お支払い方法',
   paymentRequest: '{{date}}までに、参照番号{{number}}を添えて{{amount}}をお支払いください。',
   receiptTitle: '領収書（{{number}}）',

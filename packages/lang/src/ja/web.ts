@@ -5,7 +5,7 @@ export const web = {
   hideOptions: '選択肢を隠す',
   noSelection: '未選択',
   resetFilters: 'リセット',
-  sort: { label: '並べ替え', ascending: '{{label}}（昇順）', descending: '{{label}}（降順）' },
+  sort: { ascending: '{{label}}（昇順）', descending: '{{label}}（降順）' },
   paging: {
     range: '{{first}}～{{last}}件目',
     previous: '前のページ',

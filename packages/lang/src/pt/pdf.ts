@@ -6,7 +6,6 @@ export const pdf = {
   logo: 'Logotipo',
   logoHint: 'Impresso em faturas, recibos e outros PDFs. As faturas emitidas mantêm o logotipo que tinham.',
   quantity: 'Qtd.',
-  tax: 'Imposto',
   paymentInstructions: 'Como pagar',
   paymentRequest: 'Pague {{amount}} até {{date}}, com a referência {{number}}.',
   receiptTitle: 'Recibo de {{number}}',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: 'Ocultar opções',
   noSelection: 'Nenhuma seleção',
   resetFilters: 'Redefinir',
-  sort: { label: 'Ordenar', ascending: '{{label}}, crescente', descending: '{{label}}, decrescente' },
+  sort: { ascending: '{{label}}, crescente', descending: '{{label}}, decrescente' },
   paging: {
     range: 'Linhas {{first}} a {{last}}',
     previous: 'Página anterior',

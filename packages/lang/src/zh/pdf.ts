@@ -6,7 +6,6 @@ export const pdf = {
   logo: '标志',
   logoHint: '印在账单、收据和其他 PDF 上。已开具的账单保留原标志。',
   quantity: '数量',
-  tax: '税费',
   paymentInstructions: '付款方式',
   paymentRequest: '请在 {{date}} 前支付 {{amount}}，并注明附言 {{number}}。',
   receiptTitle: '{{number}} 的收据',

@@ -5,7 +5,7 @@ export const web = {
   hideOptions: '隐藏选项',
   noSelection: '未选择',
   resetFilters: '重置',
-  sort: { label: '排序', ascending: '{{label}}（升序）', descending: '{{label}}（降序）' },
+  sort: { ascending: '{{label}}（升序）', descending: '{{label}}（降序）' },
   paging: {
     range: '第 {{first}} 至 {{last}} 行',
     previous: '上一页',
