@@ -153,6 +153,13 @@ describe('clients', () => {
       'Firma;Vorname;Nachname;Straße;Hausnr.;PLZ;Ort\nBau GmbH;Jörg;Müller;Hauptstr.;5;01067;Dresden',
       { name: 'Jörg Müller', legalName: 'Bau GmbH', address: 'Hauptstr. 5\n01067 Dresden' },
     ],
+    ['名,姓\n小明,王', { name: '王小明' }],
+    ['名字,名前\n山田,はなこ', { name: '山田 はなこ' }],
+    ['氏名,姓,名\n山田太郎,山田,太郎', { name: '山田太郎' }],
+    [
+      '会社名,姓,名,郵便番号,市区町村,住所,番地\n港商事,山田,太郎,100-0005,千代田区,丸の内,1-2',
+      { name: '山田 太郎', legalName: '港商事', address: '100-0005\n千代田区丸の内1-2' },
+    ],
   ])('reads the name and the address of %j', async (content, expectedClient) => {
     const manager = await createManager(server)
 

@@ -66,7 +66,7 @@ describe('mail', () => {
 
     const mail = await server.takeMail(client.user.email)
     expect(mail.subject).toBe('Führerschein abgelehnt')
-    expect(mail.text).toContain(`Begründung: <b>Unscharf</b>\n\nDokument öffnen: ${expectedUrl}`)
+    expect(mail.text).toContain(`Begründung: <b>Unscharf</b>\n\nDokument öffnen\n${expectedUrl}`)
     expect(mail.html).toContain('Begründung: &lt;b&gt;Unscharf&lt;/b&gt;')
     expect(mail.html).toContain(`href="${expectedUrl}"`)
     expect(await listReceivedSubjects(manager)).toEqual(['Driving licence to review'])

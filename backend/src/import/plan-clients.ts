@@ -9,6 +9,7 @@ import { refreshBookingSearch } from '../services/booking-search.service'
 import { revokeInvitesToOtherAddresses } from '../services/invites.service'
 import { describeMembership, findProfileIssues } from '../services/memberships.service'
 import { applyChanges, insertRows, type RecordChange } from './bulk-writes'
+import { mergeClientColumns } from './client-columns'
 import {
   getMatchKey,
   indexExportedRecords,
@@ -19,7 +20,6 @@ import {
   type MatchRule,
 } from './matching'
 import { processBatches, type Planner } from './plan'
-import type { ImportRow } from './table'
 
 const clientRowSchema = membershipInputSchema.extend({
   onboarding: z.enum(ONBOARDING_STATES).optional(),
@@ -27,31 +27,6 @@ const clientRowSchema = membershipInputSchema.extend({
 })
 
 type ClientInput = z.output<typeof clientRowSchema>
-
-const joinParts = (separator: string, parts: unknown[]): string | undefined =>
-  parts.filter(Boolean).join(separator) || undefined
-
-/** Joins the parts of a name and an address that the file has in separate columns. A company needs no contact. */
-const mergeColumns = ({
-  firstName,
-  name,
-  address,
-  houseNumber,
-  addressLine2,
-  postcode,
-  city,
-  country,
-  ...values
-}: ImportRow['values']): object => ({
-  ...values,
-  name: name && ` ${name} `.includes(` ${firstName} `) ? name : (joinParts(' ', [firstName, name]) ?? values.legalName),
-  address: joinParts('\n', [
-    joinParts(' ', [address, houseNumber]),
-    addressLine2,
-    joinParts(' ', [postcode, city]),
-    country,
-  ]),
-})
 
 /** Members of one household can share an email address, and their names then tell them apart. */
 const getPersonKey = ({ email, name }: ClientInput | MembershipRow): string | undefined => joinMatchKeys(email, name)
@@ -70,7 +45,7 @@ const listMatchRules = ({ findRecord }: ExportedRecords<MembershipRow>): MatchRu
 export const planClients: Planner = async (context, { rows, issues }) => {
   const { db, business, now } = context
   const entries = rows.flatMap((row) => {
-    const input = issues.validateRow(row, clientRowSchema, mergeColumns(row.values))
+    const input = issues.validateRow(row, clientRowSchema, mergeClientColumns(row.values))
     return input ? { row, input } : []
   })
   reportDuplicates(entries, 'email', (input) => (input.data ? undefined : getPersonKey(input)), issues)

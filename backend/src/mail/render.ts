@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html'
 import type { MailMessage } from './message'
 
 export const renderText = ({ paragraphs, code, link, footer }: MailMessage): string =>
-  [...paragraphs, code, link && `${link.label}: ${link.url}`, footer].filter(Boolean).join('\n\n')
+  [...paragraphs, code, link && `${link.label}\n${link.url}`, footer].filter(Boolean).join('\n\n')
 
 const renderParagraph = (text: string | undefined, style = ''): string =>
   text ? `<p style="margin:0 0 16px;${style}">${escapeHtml(text).replaceAll('\n', '<br>')}</p>` : ''

@@ -22,7 +22,7 @@ export const renderPackingList = async (
   const client = getSingleRow(await db.select().from(memberships).where(eq(memberships.id, booking.clientId)))
   const title = `${t('pdf.packingList.title')} #${booking.number}`
   const formatAppointment = (date: IsoDate, time: string | null): string =>
-    [formatter.formatDate(date), time && formatter.formatTime(time)].filter(Boolean).join(', ')
+    [formatter.formatDate(date), time && formatter.formatTime(time)].filter(Boolean).join(t('common.separators.clause'))
 
   return renderPdf({
     title,

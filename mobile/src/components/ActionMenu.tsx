@@ -41,7 +41,7 @@ export const ActionMenu = ({ actions, title, color }: ActionMenuProps): ReactNod
       <>
         <IconButton
           icon="dots-vertical"
-          label={title ? `${label}: ${title}` : label}
+          label={title ? t('common.labeledValue', { label, value: title }) : label}
           color={color}
           onPress={() => setIsOpen(true)}
         />

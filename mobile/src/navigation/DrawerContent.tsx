@@ -51,7 +51,7 @@ const DrawerMenu = ({ onSelect }: DrawerContentProps): ReactNode => {
       <View style={[styles.header, { paddingTop: top, paddingLeft: left }]}>
         <TouchableRipple
           role="button"
-          aria-label={`${t('navigation.switchBusiness')}: ${businessName}`}
+          aria-label={t('common.labeledValue', { label: t('navigation.switchBusiness'), value: businessName })}
           aria-expanded={isSwitcherOpen}
           rippleColor="rgba(255, 255, 255, 0.16)"
           disabled={businesses.length === 0}

@@ -148,7 +148,7 @@ const listConditionRows = (
       label: t(`inspections.results.${result}`),
       text: checklist
         .flatMap((row) => (row.result === result ? translateValue('addons.checklist', row.label) : []))
-        .join(', '),
+        .join(t('common.separators.list')),
     })),
     { label: t('common.notes'), text: notes },
     {
@@ -167,7 +167,12 @@ export const describeAgreement = (content: AgreementContent, wording: AgreementW
   })),
   totalRows: listClosingRows(content, wording),
   conditions: content.conditions.map((condition) => ({
-    title: [wording.t('handovers.agreement.condition'), condition.itemName].filter(Boolean).join(': '),
+    title: condition.itemName
+      ? wording.t('common.labeledValue', {
+          label: wording.t('handovers.agreement.condition'),
+          value: condition.itemName,
+        })
+      : wording.t('handovers.agreement.condition'),
     rows: listConditionRows(condition, wording),
   })),
 })

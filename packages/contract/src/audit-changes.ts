@@ -61,7 +61,10 @@ const formatChoice = (value: string, { translateValue, event, field }: FieldCont
 }
 
 const formatLine = ({ name, identifier, qty, priceOverride }: Line, { t, formatter }: FieldContext): string => {
-  const text = [qty > 1 && `${formatter.formatNumber(qty)} ×`, name, identifier && `(${identifier})`]
+  const text = [
+    qty > 1 && `${formatter.formatNumber(qty)} ×`,
+    identifier ? t('common.annotatedText', { text: name, note: identifier }) : name,
+  ]
     .filter(Boolean)
     .join(' ')
   return typeof priceOverride === 'number'
@@ -116,7 +119,7 @@ const compareLists = (
   label: string,
   [from = [], to = []]: string[][],
   wording: AuditWording,
-  joinElements = (elements: string[]) => elements.join(', '),
+  joinElements = (elements: string[]) => elements.join(wording.t('common.separators.list')),
 ): ChangeContent[] => {
   const subtractList = (list: string[], other: string[]): string => {
     const elements = list.filter((element) => !other.includes(element))

@@ -19,6 +19,8 @@ export type ImportFieldType =
 /** A column that an import reads and an export writes. */
 export interface ImportField {
   key: string
+  /** The key of the label in `imports.fields`; the default is `key`. */
+  labelKey?: string
   type: ImportFieldType
   isRequired?: boolean
   /** Whether the import merges the column into another field, so that exports and templates omit it. */
@@ -50,7 +52,7 @@ const ITEM_FIELDS: ImportField[] = [
 ]
 
 const CLIENT_FIELDS: ImportField[] = [
-  { key: 'name', type: 'text', isRequired: true },
+  { key: 'name', labelKey: 'personName', type: 'text', isRequired: true },
   { key: 'email', type: 'contact' },
   { key: 'phone', type: 'contact' },
   { key: 'onboarding', type: 'choice', choices: { values: ONBOARDING_STATES, scope: 'clients.states' } },
@@ -109,5 +111,5 @@ export const listImportFields = (resource: ImportResource, addonName: AddonName)
 /** Returns the header of a field's column. */
 export const getImportFieldLabel = (
   { translateValue }: Translator,
-  { key, attributeKey }: Pick<ImportField, 'key' | 'attributeKey'>,
-): string => (attributeKey ? translateValue('addons.fields', attributeKey) : translateValue('imports.fields', key))
+  { key, labelKey = key, attributeKey }: Pick<ImportField, 'key' | 'labelKey' | 'attributeKey'>,
+): string => (attributeKey ? translateValue('addons.fields', attributeKey) : translateValue('imports.fields', labelKey))

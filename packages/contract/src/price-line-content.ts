@@ -29,7 +29,7 @@ const describeMix = (parts: RatePart[], quantity: Text, wording: Wording): strin
   if (parts.length === 1) {
     return joinTexts([quantity, length, ...parts.map(({ rate }) => wording.formatter.formatAmount(rate))], ' × ')
   }
-  const rates = parts.map((part) => describeRate(part, wording)).join(', ')
+  const rates = parts.map((part) => describeRate(part, wording)).join(wording.t('common.separators.list'))
   return `${quantity ? `${quantity} × (${length})` : length} · ${rates}`
 }
 

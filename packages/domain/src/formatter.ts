@@ -25,6 +25,9 @@ export interface Formatter {
   formatNumberInput: (value: number | null | undefined) => string
 }
 
+// Hermes has no `DateTimeFormat.formatRange`.
+const RANGE_SEPARATORS: Record<string, string> = { ja: '～', zh: '至' }
+
 export const createFormatter = (currency: string, locale: string): Formatter => {
   // Date.parse reads an IsoDate as UTC midnight.
   const dayOptions = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const
@@ -41,6 +44,7 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
   const numberFormat = new Intl.NumberFormat(locale)
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits: PERCENT_DIGIT_COUNT })
   const formatDate = (date: IsoDate): string => dateFormat.format(Date.parse(date))
+  const rangeSeparator = RANGE_SEPARATORS[locale.slice(0, 2)] ?? ' – '
 
   const formatDateRange = ({ start, end }: DateRange): string => {
     const year = start.slice(0, 4)
@@ -48,11 +52,11 @@ export const createFormatter = (currency: string, locale: string): Formatter => 
       return formatDate(start)
     }
     if (!end.startsWith(year)) {
-      return `${formatDate(start)} – ${formatDate(end)}`
+      return `${formatDate(start)}${rangeSeparator}${formatDate(end)}`
     }
     return formatDate(start).startsWith(year)
-      ? `${formatDate(start)} – ${dayFormat.format(Date.parse(end))}`
-      : `${dayFormat.format(Date.parse(start))} – ${formatDate(end)}`
+      ? `${formatDate(start)}${rangeSeparator}${dayFormat.format(Date.parse(end))}`
+      : `${dayFormat.format(Date.parse(start))}${rangeSeparator}${formatDate(end)}`
   }
 
   return {

@@ -44,7 +44,7 @@ export const parseAmount = (text: string, currency: string, locale: string): num
   const number = text
     .replace(new RegExp(currency, 'i'), '')
     .replace(getCurrencySymbol(currency, locale), '')
-    .replace(/^\s*\p{Sc}|\p{Sc}\s*$/u, '')
+    .replace(/^\s*\p{Sc}|[\p{Sc}円元]\s*$/u, '')
   return parseScaledInteger(number, getCurrencyDigits(currency), locale)
 }
 

@@ -7,7 +7,8 @@ export const getDecimalSeparator = (locale: string): string => ((1.5).toLocaleSt
 
 /** Splits a typed non-negative number into its integer and fraction digits. */
 const splitDigits = (text: string, locale: string): [string, string] | null => {
-  const compact = text.normalize('NFKC').replace(GROUP_SPACES, '')
+  // Chinese and Japanese keyboards type "。" and "、" on the full stop and comma keys.
+  const compact = text.normalize('NFKC').replace(GROUP_SPACES, '').replace(/。/g, '.').replace(/、/g, ',')
   const separators = compact.match(/[.,]/g) ?? []
   const isUniform = separators.every((separator) => separator === separators[0])
   // Only "1,234" and "1.234" fit both readings, and the locale decides those.

@@ -6,7 +6,7 @@ type NameLists = Record<string, string>
 /** What files in one language call the fields and their values, beside the labels in packages/lang. */
 export interface Synonyms {
   headers: Record<ImportResource, NameLists>
-  /** The headers of a column that needs the first name before it. */
+  /** The headers of a column that is joined with the first name. */
   surnameHeaders?: string
   /** Headers that mean the first name in a file with a surname column, and otherwise the whole name. */
   ambiguousNameHeaders?: string

@@ -1,4 +1,5 @@
 import { Box, Typography } from '@mui/material'
+import { useTranslation } from '@rentlark/app-core'
 import type { AuditEntry } from '@rentlark/app-core/audit'
 import type { ChangeContent, SentencePart } from '@rentlark/contract'
 import type { ReactNode } from 'react'
@@ -37,20 +38,23 @@ const PartView = ({ text, isName, route }: SentencePart): ReactNode =>
     </Box>
   )
 
-const ChangeView = ({ label, from, to }: ChangeContent): ReactNode => (
-  <Typography variant="body2" color="textSecondary" sx={{ mt: 0.25 }}>
-    {label}:{' '}
-    {from !== null && (
-      <>
-        <del>{from}</del>
-        {' → '}
-      </>
-    )}
-    <Box component="span" sx={{ color: 'text.primary' }}>
-      {to}
-    </Box>
-  </Typography>
-)
+const ChangeView = ({ label, from, to }: ChangeContent): ReactNode => {
+  const { t } = useTranslation()
+  return (
+    <Typography variant="body2" color="textSecondary" sx={{ mt: 0.25 }}>
+      {t('common.labeledValue', { label, value: '' })}
+      {from !== null && (
+        <>
+          <del>{from}</del>
+          {' → '}
+        </>
+      )}
+      <Box component="span" sx={{ color: 'text.primary' }}>
+        {to}
+      </Box>
+    </Typography>
+  )
+}
 
 export const AuditTrail = ({ entries }: { entries: AuditEntry[] }): ReactNode => (
   <Box component="ol" sx={{ m: 0, p: 0, listStyle: 'none', containerType: 'inline-size' }}>

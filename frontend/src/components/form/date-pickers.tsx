@@ -3,9 +3,9 @@ import { DatePicker } from '@mui/x-date-pickers/DatePicker'
 import { DateTimePicker } from '@mui/x-date-pickers/DateTimePicker'
 import { LocalizationProvider } from '@mui/x-date-pickers/LocalizationProvider'
 import { useTranslation } from '@rentlark/app-core'
-import { formatIsoDate, LIMITS, parseIsoDate, type IsoDate } from '@rentlark/domain'
+import { formatIsoDate, getFirstWeekday, LIMITS, parseIsoDate, type IsoDate } from '@rentlark/domain'
 import { isValid } from 'date-fns/isValid'
-import { use, useReducer, useState, type ReactNode, type SyntheticEvent } from 'react'
+import { use, useMemo, useReducer, useState, type ReactNode, type SyntheticEvent } from 'react'
 import { flushSync } from 'react-dom'
 import { loadPickerLanguage } from '@/config/locales'
 import type { InputProps } from './input-props'
@@ -28,8 +28,12 @@ const EffectFlusher = ({ children }: { children: ReactNode }): ReactNode => {
 const PickerLocalization = ({ children }: { children: ReactNode }): ReactNode => {
   const { language, locale } = useTranslation()
   const { localeText, selectDateLocale } = use(loadPickerLanguage(language))
+  const dateLocale = useMemo(() => {
+    const { options, ...formats } = selectDateLocale(locale)
+    return { ...formats, options: { ...options, weekStartsOn: getFirstWeekday(locale) } }
+  }, [locale, selectDateLocale])
   return (
-    <LocalizationProvider dateAdapter={AdapterDateFns} adapterLocale={selectDateLocale(locale)} localeText={localeText}>
+    <LocalizationProvider dateAdapter={AdapterDateFns} adapterLocale={dateLocale} localeText={localeText}>
       <EffectFlusher>{children}</EffectFlusher>
     </LocalizationProvider>
   )

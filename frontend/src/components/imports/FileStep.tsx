@@ -30,7 +30,7 @@ export const FileStep = ({ wizard: { resource, pendingFileName, checkFile } }: {
       <Stack sx={{ gap: 0.5 }}>
         <Typography variant="h3">{t('imports.file.optional')}</Typography>
         <Typography variant="body2" color="textSecondary">
-          {guide.optionalColumns.join(', ')}
+          {guide.optionalColumns.join(t('common.separators.list'))}
         </Typography>
       </Stack>
       <ActionButton action={guide.templateAction} />

@@ -58,7 +58,7 @@ export const FilterLayout = ({ model, extraControls, children }: FilterLayoutPro
               onClick={() => setIsSheetOpen(true)}
               sx={{ flexShrink: 0 }}
             >
-              {activeCount > 0 ? `${title} (${activeCount})` : title}
+              {activeCount > 0 ? t('common.annotatedText', { text: title, note: activeCount }) : title}
             </Button>
           )}
         </Box>

@@ -48,7 +48,7 @@ export const BusinessSwitcher = ({
   return (
     <>
       <ButtonBase
-        aria-label={activeBusiness ? `${label}: ${activeBusiness.label}` : label}
+        aria-label={activeBusiness ? t('common.labeledValue', { label, value: activeBusiness.label }) : label}
         aria-haspopup="menu"
         aria-expanded={anchor !== null}
         onClick={(event) => setAnchor(event.currentTarget)}

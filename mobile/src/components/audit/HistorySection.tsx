@@ -16,6 +16,7 @@ const EntryView = ({
   entry: AuditEntry
   isLast: boolean
 }): ReactNode => {
+  const { t } = useTranslation()
   const styles = useStyles()
   return (
     <View role="listitem" style={styles.entry}>
@@ -33,7 +34,7 @@ const EntryView = ({
         </Text>
         {changes.map(({ label, from, to }, index) => (
           <Text key={index} variant="bodyMedium" style={styles.secondary}>
-            {`${label}: ${from === null ? '' : `${from} → `}`}
+            {t('common.labeledValue', { label, value: from === null ? '' : `${from} → ` })}
             <Text variant="bodyMedium">{to}</Text>
           </Text>
         ))}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@rentlark/app-core'
+import { useNavigation, useTranslation } from '@rentlark/app-core'
 import type { DashboardCount } from '@rentlark/app-core/dashboard'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -8,6 +8,7 @@ import { createStylesHook, RADIUS, usePalette } from '../../config/theme'
 
 /** Today's two counts share the first row, and the other three share the second. */
 export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode => {
+  const { t } = useTranslation()
   const { navigate } = useNavigation()
   const { tones } = usePalette()
   const styles = useStyles()
@@ -18,7 +19,7 @@ export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode 
           key={label}
           borderless
           role="link"
-          aria-label={`${label}: ${value}`}
+          aria-label={t('common.labeledValue', { label, value })}
           style={[styles.tile, index < 2 && styles.wideTile]}
           onPress={() => navigate(route)}
         >

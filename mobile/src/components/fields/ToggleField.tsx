@@ -1,4 +1,4 @@
-import { useField, type Field } from '@rentlark/app-core'
+import { useField, useTranslation, type Field } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Switch, Text, TouchableRipple } from 'react-native-paper'
@@ -18,11 +18,12 @@ interface ToggleRowProps {
 
 /** A checkbox or a switch whose whole row is the touch target. */
 export const ToggleRow = ({ role, label, description, value, isDisabled, onChange }: ToggleRowProps): ReactNode => {
+  const { t } = useTranslation()
   const { accent } = usePalette()
   return (
     <TouchableRipple
       role={role}
-      aria-label={description ? `${label}, ${description}` : label}
+      aria-label={description ? [label, description].join(t('common.separators.clause')) : label}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

@@ -1,3 +1,4 @@
+import { useTranslation } from '@rentlark/app-core'
 import type { InspectionComparison } from '@rentlark/app-core/inspections'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -11,6 +12,7 @@ export const ComparisonSection = ({
 }: {
   comparison: InspectionComparison
 }): ReactNode => {
+  const { t } = useTranslation()
   const styles = useStyles()
   return (
     <Section title={title}>
@@ -38,7 +40,12 @@ export const ComparisonSection = ({
           <Caption>{label}</Caption>
           <View style={styles.columns}>
             {cells.map(({ text, secondaryText, badges }, index) => (
-              <View key={index} role="group" aria-label={`${label}, ${sides[index]?.title}`} style={styles.column}>
+              <View
+                key={index}
+                role="group"
+                aria-label={[label, sides[index]?.title].join(t('common.separators.clause'))}
+                style={styles.column}
+              >
                 {badges ? <StatusChips badges={badges} /> : <Text variant="bodyLarge">{text}</Text>}
                 <Caption>{secondaryText}</Caption>
               </View>

@@ -27,6 +27,7 @@ const PickerFilterChip = ({ filter }: { filter: Filter & { type: 'picker' } }): 
 )
 
 const ActiveFilterChip = ({ filter }: { filter: Filter }): ReactNode => {
+  const { t } = useTranslation()
   const { formatDate } = useFormatter()
   switch (filter.type) {
     case 'picker':
@@ -34,10 +35,20 @@ const ActiveFilterChip = ({ filter }: { filter: Filter }): ReactNode => {
     case 'flag':
       return <RemovableChip filter={filter} text={filter.label} />
     case 'date':
-      return <RemovableChip filter={filter} text={`${filter.label}: ${formatDate(filter.value)}`} />
+      return (
+        <RemovableChip
+          filter={filter}
+          text={t('common.labeledValue', { label: filter.label, value: formatDate(filter.value) })}
+        />
+      )
     default: {
       const options = filter.options.filter(({ value }) => filter.value.split(',').includes(value))
-      return <RemovableChip filter={filter} text={options.map(({ label }) => label).join(', ') || filter.label} />
+      return (
+        <RemovableChip
+          filter={filter}
+          text={options.map(({ label }) => label).join(t('common.separators.list')) || filter.label}
+        />
+      )
     }
   }
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@rentlark/app-core'
+import { useNavigation, useTranslation } from '@rentlark/app-core'
 import { useBusinessReport, type HeadlineFigure } from '@rentlark/app-core/reports'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -20,13 +20,14 @@ import { createStylesHook, RADIUS } from '../../config/theme'
 const MAX_HALF_WIDTH_LENGTH = 12
 
 const HeadlineTile = ({ figure: { label, value, caption, route } }: { figure: HeadlineFigure }): ReactNode => {
+  const { t } = useTranslation()
   const { navigate } = useNavigation()
   const styles = useStyles()
   return (
     <TouchableRipple
       borderless
       role="link"
-      aria-label={`${label}: ${value}. ${caption}`}
+      aria-label={[t('common.labeledValue', { label, value }), caption].join(t('common.separators.heading'))}
       style={[styles.cell, styles.tile, value.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth]}
       onPress={() => navigate(route)}
     >

@@ -45,7 +45,9 @@ export const useErrorMessages = (): ErrorMessages => {
         megabytes: Math.ceil(limit / 2 ** 20),
         minutes: Math.ceil(retryAfterSeconds / 60),
       })
-      return issues?.[0] && !reason ? `${message} ${describeFieldIssue(issues[0])}` : message
+      return issues?.[0] && !reason
+        ? [message, describeFieldIssue(issues[0])].join(t('common.separators.sentence'))
+        : message
     }
 
     return { describeError, describeFieldIssue }

@@ -161,6 +161,7 @@ export const imports = {
     number: 'Nummer',
     onboarding: 'Registrierung',
     paid: 'Bezahlt',
+    personName: 'Name',
     phone: 'Telefon',
     pickupTime: 'Abholzeit',
     postcode: 'Postleitzahl',

@@ -4,6 +4,7 @@ export const common = {
   add: 'Add',
   all: 'All',
   amount: 'Amount',
+  annotatedText: '{{text}} ({{note}})',
   approve: 'Approve',
   back: 'Back',
   booking: 'Booking',
@@ -41,6 +42,7 @@ export const common = {
   notes: 'Notes',
   offline: { title: 'Offline', message: 'You are seeing saved data.', disabledReason: 'Not available while offline.' },
   optionalLabel: '{{label}} (optional)',
+  personName: 'Name',
   phone: 'Phone',
   quantity: 'Quantity',
   reason: 'Reason',
@@ -51,6 +53,16 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
+  separators: {
+    list: ', ',
+    clause: ', ',
+    /** Between list elements that can contain commas. */
+    group: '; ',
+    /** After a text that ends with a full stop. */
+    sentence: ' ',
+    /** After a text that has no full stop. */
+    heading: '. ',
+  },
   showMore: 'Show more',
   sortBy: 'Sort by',
   status: 'Status',

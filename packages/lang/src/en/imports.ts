@@ -159,6 +159,7 @@ export const imports = {
     number: 'Number',
     onboarding: 'Onboarding',
     paid: 'Paid',
+    personName: 'Name',
     phone: 'Phone',
     pickupTime: 'Pickup time',
     postcode: 'Postcode',

@@ -161,6 +161,7 @@ export const imports = {
     number: 'Número',
     onboarding: 'Alta',
     paid: 'Pagado',
+    personName: 'Nombre',
     phone: 'Teléfono',
     pickupTime: 'Hora de entrega',
     postcode: 'Código postal',

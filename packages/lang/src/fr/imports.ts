@@ -161,6 +161,7 @@ export const imports = {
     number: 'Numéro',
     onboarding: 'Inscription',
     paid: 'Payé',
+    personName: 'Nom',
     phone: 'Téléphone',
     pickupTime: 'Heure de retrait',
     postcode: 'Code postal',

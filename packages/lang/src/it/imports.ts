@@ -161,6 +161,7 @@ export const imports = {
     number: 'Numero',
     onboarding: 'Registrazione',
     paid: 'Pagato',
+    personName: 'Nome',
     phone: 'Telefono',
     pickupTime: 'Ora del ritiro',
     postcode: 'CAP',

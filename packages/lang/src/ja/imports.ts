@@ -154,6 +154,7 @@ export const imports = {
     number: '番号',
     onboarding: '利用登録',
     paid: '支払済み',
+    personName: '氏名',
     phone: '電話番号',
     pickupTime: '貸出時刻',
     postcode: '郵便番号',

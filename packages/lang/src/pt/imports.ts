@@ -158,6 +158,7 @@ export const imports = {
     number: 'Número',
     onboarding: 'Cadastro',
     paid: 'Pago',
+    personName: 'Nome',
     phone: 'Telefone',
     pickupTime: 'Horário de retirada',
     postcode: 'Código postal',

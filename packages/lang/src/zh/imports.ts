@@ -151,6 +151,7 @@ export const imports = {
     number: '编号',
     onboarding: '资料登记',
     paid: '已付',
+    personName: '姓名',
     phone: '电话',
     pickupTime: '交付时间',
     postcode: '邮政编码',

@@ -1,5 +1,5 @@
 import { dateSchema, type Item } from '@rentlark/contract'
-import { addDays, getLaterDate, listDates, type IsoDate } from '@rentlark/domain'
+import { addDays, getFirstWeekday, getLaterDate, listDates, type IsoDate } from '@rentlark/domain'
 import { useState } from 'react'
 import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type QueryModel } from '../..'
 import { includesDate } from './day-selection'
@@ -20,7 +20,7 @@ export interface ItemCalendarDay extends CalendarDay {
 export interface ItemCalendarModel {
   title: string
   period: PeriodNavigation
-  /** From Monday. */
+  /** From the locale's first day of the week. */
   weekdays: string[]
   /** The count of empty cells before the first day of the month. */
   leadingDayCount: number
@@ -39,7 +39,7 @@ export const useItemCalendar = (
   { id: itemId, stockQuantity }: Item,
   selection: DaySelectionModel,
 ): ItemCalendarModel => {
-  const { t } = useTranslation()
+  const { t, locale } = useTranslation()
   const {
     business: { today },
     formatter,
@@ -58,14 +58,14 @@ export const useItemCalendar = (
       quantity !== undefined && t(quantity > 0 ? 'availability.states.free' : 'availability.states.booked')
     return {
       ...day,
-      label: compact([day.label, stateLabel, text]).join(', '),
+      label: compact([day.label, stateLabel, text]).join(t('common.separators.clause')),
       isFree: Boolean(quantity),
       isBooked: quantity === 0,
       text,
     }
   })
   const row = { itemId, days }
-  const leadingDayCount = (new Date(start).getUTCDay() + WEEK_DAY_COUNT - 1) % WEEK_DAY_COUNT
+  const leadingDayCount = (new Date(start).getUTCDay() + WEEK_DAY_COUNT - getFirstWeekday(locale)) % WEEK_DAY_COUNT
 
   return {
     title: t('navigation.availability'),

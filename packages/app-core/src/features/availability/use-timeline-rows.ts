@@ -119,7 +119,8 @@ export const useTimelineRows = (items: ItemAvailability[] | undefined): Timeline
           const state = dayStates[index] ?? 'free'
           const isFree = state === 'free'
           const text = isStocked && state !== 'unavailable' ? formatNumber(availableQuantity) : null
-          const stateLabel = compact([stateLabels[state], isFree && text]).join(': ')
+          const stateLabel =
+            isFree && text ? t('common.labeledValue', { label: stateLabels.free, value: text }) : stateLabels[state]
           return { date, state, isFree, text, isReduced: availableQuantity < stockQuantity, stateLabel }
         }),
         bars: bars.map((bar) => createBar(bar, isStocked)),

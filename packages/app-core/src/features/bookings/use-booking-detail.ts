@@ -56,7 +56,7 @@ const useContact = ({
     title: t(isManager ? 'common.client' : 'bookings.detail.contact'),
     rows: compact<DetailRow>([
       {
-        label: t('common.name'),
+        label: t('common.personName'),
         text: contact.name,
         secondaryText: contact.address,
         route: isManager ? { name: 'client', clientId } : undefined,

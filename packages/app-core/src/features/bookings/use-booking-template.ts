@@ -20,7 +20,7 @@ export const useBookingTemplate = (): { template: Booking | null; notice: Notice
   }
 
   const start = isBookingClosed(data) ? business.today : getLaterDate(business.today, data.end)
-  const names = data.omittedNames.join(', ')
+  const names = data.omittedNames.join(t('common.separators.list'))
   return {
     template: { ...data, start, end: addDays(start, countDays(data.start, data.end)), billedThrough: null },
     notice: names ? { tone: 'warning', title: t('orders.duplicate.omitted', { names }) } : null,

@@ -37,7 +37,7 @@ export const useClientFields = (client: Membership | null): ClientFields => {
       taxId: client?.taxId ?? '',
     },
     fields: {
-      name: { type: 'text', label: t('common.name') },
+      name: { type: 'text', label: t('common.personName') },
       email: {
         type: 'email',
         label: t('common.email'),

@@ -33,7 +33,7 @@ export const useClientList = (): ListModel<MembershipListRow> => {
     columns: [
       {
         key: 'name',
-        label: t('common.name'),
+        label: t('common.personName'),
         isSortable: true,
         flex: 1.6,
         getCell: (client) => ({

@@ -41,7 +41,7 @@ export const useDepositActions = (booking: DepositBooking): DepositActions => {
               kind === 'refund' &&
                 owedAmount > 0 &&
                 t('deposits.refund.stillOwed', { amount: formatAmount(owedAmount) }),
-            ]).join(' '),
+            ]).join(t('common.separators.sentence')),
             submitLabel: t(`deposits.${kind}.label`),
             schema: depositTransactionInputSchema,
             initialValues: {

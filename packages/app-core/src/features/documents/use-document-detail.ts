@@ -67,7 +67,7 @@ export const useDocumentDetail = (document: ClientDocument): DocumentDetailModel
       reviewedAt !== null && { label: t('documents.reviewedAt'), text: formatter.formatDateTime(reviewedAt) },
     ]),
     profileRows: isManager
-      ? [{ label: t('common.name'), text: clientName, route: { name: 'client', clientId } }, ...profileRows]
+      ? [{ label: t('common.personName'), text: clientName, route: { name: 'client', clientId } }, ...profileRows]
       : null,
     canReview: isManager && status === 'pending',
   }

@@ -30,7 +30,8 @@ export const useDamageList = ({ booking, subjects, createList }: HandoverState):
 
   const damagedSubject = subjects.find((subject) => listNewIssues(subject).length > 0)
   const findings =
-    damagedSubject && t('handovers.damage.newIssues', { labels: listNewIssues(damagedSubject).join(', ') })
+    damagedSubject &&
+    t('handovers.damage.newIssues', { labels: listNewIssues(damagedSubject).join(t('common.separators.list')) })
   const initialItemId = damagedSubject?.itemId ?? ''
   const form = defineForm({
     title: t('handovers.damage.record'),
@@ -68,7 +69,7 @@ export const useDamageList = ({ booking, subjects, createList }: HandoverState):
 
   return createList(incidents.query.data ?? [], {
     title: t('handovers.damage.title'),
-    emptyHint: compact([t('handovers.damage.none'), findings]).join(' '),
+    emptyHint: compact([t('handovers.damage.none'), findings]).join(t('common.separators.sentence')),
     viewAllRoute: incidents.viewAllRoute,
     actions: [{ label: t('handovers.damage.record'), icon: 'incidents', form }],
   })

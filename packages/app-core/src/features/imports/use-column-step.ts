@@ -105,7 +105,9 @@ export const useColumnStep = ({ resource, checkFile, openStep }: ImportWizard, d
       label: t('common.continue'),
       variant: 'primary',
       disabledReason:
-        emptyLabels.length > 0 ? t('imports.columns.stillMissing', { fields: emptyLabels.join(', ') }) : null,
+        emptyLabels.length > 0
+          ? t('imports.columns.stillMissing', { fields: emptyLabels.join(t('common.separators.list')) })
+          : null,
       // An unchanged file without issues needs no second check.
       perform: () =>
         options.mapping || preview.issueCount > 0

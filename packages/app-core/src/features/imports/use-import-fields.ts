@@ -5,7 +5,7 @@ import {
   type ImportIssue,
   type ImportResource,
 } from '@rentlark/contract'
-import { compact, useBusiness, useErrorMessages, useTranslation } from '../..'
+import { useBusiness, useErrorMessages, useTranslation } from '../..'
 
 export interface LabelledField extends ImportField {
   label: string
@@ -34,9 +34,10 @@ export const useIssuePresenter = (resource: ImportResource): ((issue: ImportIssu
     const { row, column, columnLetter, value, limit, otherRow } = issue
     const { label, choices } = fields.find(({ key }) => key === issue.path) ?? {}
     const reason = issue.reason === 'booking_conflict' && otherRow ? 'row_conflict' : issue.reason
-    const columnName = columnLetter
-      ? compact([columnLetter, column !== columnLetter && `(${column})`]).join(' ')
-      : (label ?? column)
+    const columnName =
+      columnLetter && column !== columnLetter
+        ? t('common.annotatedText', { text: columnLetter, note: column })
+        : (columnLetter ?? label ?? column)
     return {
       location: t('imports.preview.location', { row, column: columnName }),
       value,
@@ -44,7 +45,9 @@ export const useIssuePresenter = (resource: ImportResource): ((issue: ImportIssu
         ? t(`imports.issues.${reason}`, {
             limit,
             otherRow,
-            choices: choices?.values.map((choice) => translateValue(choices.scope, choice)).join(', '),
+            choices: choices?.values
+              .map((choice) => translateValue(choices.scope, choice))
+              .join(t('common.separators.list')),
           })
         : describeFieldIssue(issue),
     }

@@ -58,7 +58,8 @@ export const usePreviewStep = (
     }
     const lines = compact([
       ...(['createdCount', 'updatedCount'] as const).map((key) => preview[key] > 0 && describeCount(key, preview[key])),
-      unusedHeaders.length > 0 && t('imports.preview.unused', { columns: unusedHeaders.join(', ') }),
+      unusedHeaders.length > 0 &&
+        t('imports.preview.unused', { columns: unusedHeaders.join(t('common.separators.list')) }),
     ])
     return openQuestionCount > 0 ? null : { tone: 'success', title: t('imports.preview.ready'), lines }
   }

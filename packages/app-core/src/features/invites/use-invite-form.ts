@@ -61,7 +61,7 @@ export const useInviteForm = (client: Membership | null): InviteFormModel => {
     schema: inviteInputSchema,
     initialValues,
     fields: {
-      name: { type: 'text', label: t('common.name') },
+      name: { type: 'text', label: t('common.personName') },
       email: { type: 'email', label: t('common.email') },
       phone: { type: 'phone', label: t('common.phone'), isOptional: true },
     },

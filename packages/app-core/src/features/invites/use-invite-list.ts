@@ -31,7 +31,7 @@ export const useInviteList = (): ListModel<Invite> => {
     columns: [
       {
         key: 'name',
-        label: t('common.name'),
+        label: t('common.personName'),
         isSortable: true,
         flex: 2.2,
         getCell: (invite) => ({ text: invite.name, secondaryText: invite.email, route: getSummary(invite).route }),

@@ -42,7 +42,7 @@ export const useBillingSchedule = (): BillingSchedulePresenter => {
           text: compact([
             t(`pricing.billing.periods.${billingPeriod}`),
             autoRenew && status !== 'completed' && status !== 'cancelled' && t('pricing.billing.renews'),
-          ]).join(', '),
+          ]).join(t('common.separators.clause')),
           secondaryText: nextInvoiceDate && t('pricing.billing.nextInvoice', { date: formatDate(nextInvoiceDate) }),
         },
         billedThrough && { label: t('pricing.billing.billedThrough'), text: formatDate(billedThrough) },

@@ -22,7 +22,7 @@ export const useProfileForm = (): FormModel => {
     schema: accountUpdateSchema,
     initialValues: { displayName: user.displayName, phone: user.phone ?? '' },
     fields: {
-      displayName: { type: 'text', label: t('common.name'), autoComplete: 'name' },
+      displayName: { type: 'text', label: t('common.personName'), autoComplete: 'name' },
       phone: { type: 'phone', label: t('common.phone'), hint: t('settings.phoneHint'), isOptional: true },
     },
     submit: useSaveAccount(),
