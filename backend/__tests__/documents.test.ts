@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals'
-import { createClient, createDocument, createManager, uploadTestImage } from '@rentlark/dev/testing'
+import { createClient, createDocument, createManager, createTestEmail, uploadTestImage } from '@rentlark/dev/testing'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -84,6 +84,19 @@ describe('review', () => {
     await manager.rejectDocument({ documentId, body: { reason: 'Blurred' } })
 
     expect(await client.getDocument({ documentId })).toMatchObject({ status: 'rejected', reason: 'Blurred' })
+  })
+
+  test('an original that a manager has checked needs no image, and its walk-in client gets no approval mail', async () => {
+    const { manager } = await createMembers()
+    const email = createTestEmail()
+    const { id: clientId } = await manager.createMembership({ body: { name: 'Walt Inman', email } })
+
+    await manager.approveOnboarding({ membershipId: clientId })
+    const { id: documentId } = await createDocument(manager, { clientId, approve: true, imageKeys: [] })
+
+    expect((await manager.getMembership({ membershipId: clientId })).eligibility.isEligible).toBe(true)
+    await manager.rejectDocument({ documentId, body: { reason: 'Revoked' } })
+    expect((await server.takeMail(email)).subject).toBe('Driving licence rejected')
   })
 
   test('rejection of an approved renewal makes the previous document count again', async () => {

@@ -73,8 +73,24 @@ describe('agreements', () => {
       expect(text).toContain(expectedText)
     }
     expect((await client.getHandover({ bookingId })).agreements).toMatchObject([{ id: agreementId, termsVersion: 2 }])
-    const { attachments } = await server.takeMail(client.user.email, /Rental agreement/)
+    const { attachments, text: mailText } = await server.takeMail(client.user.email, /Rental agreement/)
+    expect(mailText).toContain('Transit van (AB12 CDE)')
     expect(attachments.map(({ content }) => content.equals(file))).toEqual([true])
+  })
+
+  test('a signature accepts its version of the terms, unless the client has accepted a later one', async () => {
+    const { manager, client, sign } = await startRental()
+    const signedAt = Date.parse('2031-03-01T09:45:00Z')
+    await manager.updateBusiness({ body: { terms: 'No pets.' } })
+
+    await sign({ termsVersion: 3, signedAt })
+    await sign({ termsVersion: 2 })
+
+    expect(await manager.getAcceptedTerms({ membershipId: client.membershipId })).toEqual({
+      version: 3,
+      acceptedAt: signedAt,
+      text: 'No pets.',
+    })
   })
 
   test('a signature that arrives late keeps the terms and the booking that were shown', async () => {

@@ -254,9 +254,10 @@ describe('unbilled amount', () => {
   })
 
   test('bills the lines of a void invoice again, under a new number', async () => {
-    const { manager, invoiceId, bookingId } = await createInvoicedBusiness(server)
+    const { manager, client, invoiceId, bookingId } = await createInvoicedBusiness(server)
 
     expect(await manager.voidInvoice({ invoiceId })).toMatchObject({ status: 'void', number: 'INV-0001', balance: 0 })
+    expect((await server.takeMail(client.user.email, /INV-0001 voided/)).text).toContain('Please do not pay it.')
     await expect(manager.voidInvoice({ invoiceId })).rejects.toMatchObject(INVALID_TRANSITION)
     expect(await createIssuedInvoice(manager, { bookingId })).toMatchObject({ number: 'INV-0002', total: 18_000 })
   })

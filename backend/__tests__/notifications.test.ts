@@ -88,10 +88,11 @@ describe('mail', () => {
     const client = await createClient(server, manager)
     await updateMembershipRow(client, { userId: null, email: 'walk-in@example.test' })
 
-    await createApprovedDocument(manager, { clientId: client.membershipId })
+    const { id: documentId } = await createDocument(manager, { clientId: client.membershipId })
+    await manager.rejectDocument({ documentId, body: { reason: 'Unscharf' } })
 
     const mail = await server.takeMail('walk-in@example.test')
-    expect(mail.subject).toBe('Führerschein freigegeben')
+    expect(mail.subject).toBe('Führerschein abgelehnt')
     expect(mail.text).not.toContain(server.url)
   })
 

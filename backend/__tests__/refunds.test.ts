@@ -180,7 +180,7 @@ describe('corrections', () => {
   const body = { reason: 'Wrong invoice' }
 
   test('reverses a manual payment once, and keeps it with its reason', async () => {
-    const { manager, invoiceId } = await createInvoicedBusiness(server)
+    const { manager, client, invoiceId } = await createInvoicedBusiness(server)
     const { id: paymentId } = await recordCash(manager, invoiceId, 18_000)
     const reverse = () => manager.reversePayment({ paymentId, body })
 
@@ -191,6 +191,7 @@ describe('corrections', () => {
       status: 'reversed',
       reversalReason: 'Wrong invoice',
     })
+    expect((await server.takeMail(client.user.email, /reversed/)).text).toContain('Reason: Wrong invoice')
     expect(await manager.getInvoice({ invoiceId })).toMatchObject({ status: 'issued', paid: 0, balance: 18_000 })
     expect((await manager.voidInvoice({ invoiceId })).status).toBe('void')
   })

@@ -71,9 +71,9 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
 
   await test.step('the manager approves both', async () => {
     await openMailLink(managerPage, server, manager.user.email, /Driving licence to review/)
+    await expect(managerPage.getByRole('checkbox', { name: 'Also approve the onboarding of Nora Novak' })).toBeChecked()
     await clickButton(managerPage, 'Approve')
-    await expect(managerPage.getByRole('heading', { name: 'Nora Novak' })).toBeVisible()
-    await clickButton(managerPage, 'Approve')
+    await expect(managerPage.getByRole('link', { name: 'New booking' })).toBeVisible()
   })
 
   await test.step('the client requests a booking, and the manager confirms it', async () => {

@@ -48,7 +48,7 @@ test('an extension and a toll are billed as the difference, which the deposit se
   await submitAmount('Apply', '138.00')
   await expect(deposit).toContainText('$162.00 held')
   await submitAmount('Refund', '162.00')
-  await expect(deposit).toContainText('Settled in full')
+  await expect(deposit).toContainText('No deposit is held any more')
   await expectRows('Invoiced $498.00', 'Paid $498.00')
   await expectAccessible(page)
   expect(await manager.getBooking({ bookingId })).toMatchObject({

@@ -58,7 +58,7 @@ test('a manager agrees a price, gives a discount, and charges for an incident', 
   const priceRows = page.getByRole('region', { name: 'Price', exact: true }).getByRole('row')
 
   await page.getByRole('button', { name: 'Special price, discount or recurring billing' }).click()
-  await page.getByLabel('Price per unit').fill('120')
+  await page.getByLabel('Agreed price').fill('120')
   await selectOption(page, 'Discount type', 'Fixed amount')
   await page.getByLabel('Discount (optional)').fill('15.50')
   await expect(priceRows).toHaveText([

@@ -20,10 +20,7 @@ test('with no card processor, a client reports a transfer and a manager confirms
   await expect(page.getByText('Issued', { exact: true })).toBeVisible()
 
   const managerPage = await openPage(manager, { name: 'payments' })
-  await managerPage
-    .getByRole('region', { name: 'Transfers to confirm' })
-    .getByRole('button', { name: 'Confirm' })
-    .click()
+  await managerPage.getByRole('region', { name: 'Transfers to check' }).getByRole('button', { name: 'Confirm' }).click()
   await managerPage.getByRole('dialog').getByRole('button', { name: 'Confirm' }).click()
   await expect(managerPage.getByRole('row', { name: /Bank transfer.*Received/ })).toBeVisible()
 

@@ -6,7 +6,7 @@ import { getFormatter } from '../formatters'
 import { agreements } from '../models/handovers.model'
 import { renderAgreementPdf } from '../pdf/agreement'
 import type { Handler, StagedHandler } from '../routes/handler'
-import { loadAgreementPdf } from '../services/agreements.service'
+import { loadAgreementPdf, recordTermsAcceptance } from '../services/agreements.service'
 import { recordAuditEvent } from '../services/audit.service'
 import { notifyCounterparty } from '../services/booking-writes.service'
 import { loadBooking, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
@@ -50,6 +50,8 @@ export const createAgreement: StagedHandler<'createAgreement'> = async (context,
   )
 
   return async (transaction) => {
+    // The membership is locked before the booking, as in an account deletion.
+    await recordTermsAcceptance(transaction, agreement)
     assertSameClient(await lockBooking(transaction, bookingId), clientId)
     await transaction.db.insert(agreements).values({ ...agreement, ...file, businessId: business.id, createdAt: now })
     await recordAuditEvent(transaction, {

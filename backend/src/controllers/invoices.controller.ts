@@ -23,6 +23,7 @@ import {
   presentInvoice,
   saveInvoiceChanges,
 } from '../services/invoices.service'
+import { enqueueNotification } from '../services/notifications.service'
 import { deleteRevenueLines } from '../services/revenue-lines.service'
 
 const lockDraft = async (
@@ -99,6 +100,12 @@ export const voidInvoice: Handler<'voidInvoice'> = async (context, { params }) =
   await saveBillingProgress(context, { ...booking, billedAmount: booking.billedAmount - invoice.total })
   await deleteRevenueLines(context.db, invoice.id)
   await recordAuditEvent(context, { ...describeInvoice(invoice), action: 'voided' })
+  await enqueueNotification(context, {
+    recipient: { clientId: invoice.clientId },
+    type: 'invoice_voided',
+    recordId: invoice.id,
+    params: { invoiceNumber: invoice.number ?? undefined, amount: invoice.total },
+  })
   return presentInvoice(context, await saveInvoiceChanges(context, invoice, { status: 'void' }))
 }
 

@@ -89,6 +89,6 @@ export const reversePayment: Handler<'reversePayment'> = async (context, { param
       payment,
     )
   }
-  await notifyOfPayment(context, payment, 'payment_reversed', { clientId: payment.clientId })
+  await notifyOfPayment(context, payment, 'payment_reversed', { clientId: payment.clientId }, { reason: body.reason })
   return finalizePayment(context, payment, { status: 'reversed', reversalReason: body.reason }, 'reversed')
 }

@@ -1,4 +1,4 @@
-import { buildRoutePath, describeNotification } from '@rentlark/contract'
+import { buildRoutePath, describeNotification, type NotificationType } from '@rentlark/contract'
 import { DEFAULT_LANGUAGE, loadTranslator } from '@rentlark/lang'
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
@@ -13,6 +13,9 @@ import { notifications } from '../models/notifications.model'
 import { users } from '../models/users.model'
 import { createBusinessContext } from '../services/businesses.service'
 import type { JobPayloads } from './job-queue'
+
+/** These answer a submission, which a client with no account has never made. */
+const ACCOUNT_ONLY_TYPES: NotificationType[] = ['onboarding_approved', 'onboarding_rejected', 'document_approved']
 
 const creators = alias(users, 'creators')
 
@@ -46,6 +49,9 @@ export const sendNotificationMail = async (
     return
   }
   const { notification, business, recipient, user, creatorLanguage } = delivery
+  if (!user && ACCOUNT_ONLY_TYPES.includes(notification.type)) {
+    return
+  }
   const { language, t } = await loadTranslator(user?.language ?? creatorLanguage ?? DEFAULT_LANGUAGE)
   const formatter = getFormatter(business.currency, language)
   const content = describeNotification(notification, { role: recipient.role, t, formatter })

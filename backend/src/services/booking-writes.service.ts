@@ -196,13 +196,29 @@ export const saveBooking = async (
   return savedBooking
 }
 
+const NOTIFIED_ITEM_COUNT = 3
+
+/** Names the first items with their quantity and identifier, which is all that differs after a like-for-like swap. */
+const describeItems = (items: BookingRecord['items']): string => {
+  const names = items
+    .slice(0, NOTIFIED_ITEM_COUNT)
+    .map(({ name, qty, identifier }) => `${qty > 1 ? `${qty} × ` : ''}${name}${identifier ? ` (${identifier})` : ''}`)
+  return (items.length > names.length ? [...names, '…'] : names).join(', ')
+}
+
 export const getBookingNotificationParams = ({
   number,
   clientName,
   items,
   start,
   end,
-}: BookingRecord): NotificationParams => ({ bookingNumber: number, clientName, itemName: items[0]?.name, start, end })
+}: BookingRecord): NotificationParams => ({
+  bookingNumber: number,
+  clientName,
+  itemName: describeItems(items),
+  start,
+  end,
+})
 
 /** Notifies the managers of what a client did to `booking`, or the client of what a manager did. */
 export const notifyCounterparty = (

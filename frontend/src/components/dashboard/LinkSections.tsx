@@ -41,11 +41,11 @@ export const ReviewSection = ({
 )
 
 export const SetupChecklist = ({
-  checklist: { title, description, steps },
+  checklist: { title, description, actions, steps },
 }: {
   checklist: SetupChecklistModel
 }): ReactNode => (
-  <Section title={title} description={description} isFlush>
+  <Section title={title} description={description} actions={actions} isFlush>
     {steps.map(({ label, hint, isDone, route }) => (
       <LinkRow key={label} route={route}>
         {isDone ? <CheckCircleIcon color="secondary" /> : <CircleIcon color="action" />}

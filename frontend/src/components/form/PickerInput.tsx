@@ -21,7 +21,7 @@ export const PickerInput = ({
       options={options ?? []}
       filterOptions={(serverOptions) => serverOptions}
       loading={!options && !errorMessage}
-      noOptionsText={errorMessage ?? t('common.noOptions')}
+      noOptionsText={errorMessage ?? ((!searchText && source.emptyHint) || t('common.noOptions'))}
       open={isOpen}
       onOpen={() => setIsOpen(true)}
       onClose={() => setIsOpen(false)}

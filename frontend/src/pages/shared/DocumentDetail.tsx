@@ -60,7 +60,7 @@ const DocumentView = ({ document }: DocumentProps): ReactNode => {
       <Columns aside={aside}>
         <Section title={t('documents.images')}>
           <ImageGallery imageKeys={document.imageKeys} label={title} size="large" />
-          {document.imageKeys.length === 0 && <EmptyState icon="gallery" hint={t('documents.imagesDeleted')} />}
+          {document.imageKeys.length === 0 && <EmptyState icon="gallery" hint={t('documents.noImages')} />}
         </Section>
       </Columns>
     </Page>

@@ -8,12 +8,13 @@ import { Columns, DetailList, ImageGallery, Page, QueryView, RelatedList, Sectio
 
 const IncidentView = ({ incident }: { incident: IncidentRecord }): ReactNode => {
   const { t } = useTranslation()
-  const { title, badges, actions, menuActions, steps, stepIndex, rows, reply } = useIncidentDetail(incident)
+  const { title, badges, actions, menuActions, steps, stepIndex, rows, detailActions, reply } =
+    useIncidentDetail(incident)
   return (
     <Page title={title} badges={badges} actions={actions} menuActions={menuActions} backRoute={{ name: 'incidents' }}>
       <Columns
         aside={
-          <Section title={t('incidents.details')}>
+          <Section title={t('incidents.details')} actions={detailActions}>
             <DetailList rows={rows} />
           </Section>
         }

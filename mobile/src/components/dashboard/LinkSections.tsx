@@ -46,13 +46,13 @@ export const ReviewSection = ({ review: { title, counts } }: Pick<DashboardSumma
   )
 
 export const SetupChecklist = ({
-  checklist: { title, description, steps },
+  checklist: { title, description, actions, steps },
 }: {
   checklist: SetupChecklistModel
 }): ReactNode => {
   const { accent } = usePalette()
   return (
-    <Section title={title} description={description} isFlush>
+    <Section title={title} description={description} actions={actions} isFlush>
       {steps.map(({ isDone, ...step }) => (
         <LinkRow
           key={step.label}

@@ -67,11 +67,12 @@ const RemoteOptionList = ({ source, ...selection }: SelectionProps & { source: O
   const [searchText, setSearchText] = useState('')
   const { data, errorMessage, refetch } = useOptionSearch(source, searchText)
   const pendingState = errorMessage ? <ErrorState message={errorMessage} onRetry={refetch} /> : <LoadingState />
+  const emptyState = !searchText && source.emptyHint ? <EmptyState icon="magnify" hint={source.emptyHint} /> : undefined
   return (
     <OptionList
       {...selection}
       options={data ?? []}
-      emptyState={data ? undefined : pendingState}
+      emptyState={data ? emptyState : pendingState}
       searchText={searchText}
       onSearch={setSearchText}
     />

@@ -34,7 +34,7 @@ const DocumentContent = ({ document, detail, children }: DocumentProps & { child
     <>
       <NoticeView notice={detail.notice} />
       <ImageGallery imageKeys={document.imageKeys} label={detail.title} size={imageSize} />
-      {document.imageKeys.length === 0 && <EmptyState icon="gallery" hint={t('documents.imagesDeleted')} />}
+      {document.imageKeys.length === 0 && <EmptyState icon="gallery" hint={t('documents.noImages')} />}
       {children}
       {detail.profileRows && (
         <Section title={t('common.client')}>

@@ -8,7 +8,7 @@ import { Caption, DetailList, ImageGallery, QueryView, RelatedList, Screen, Sect
 
 const IncidentView = ({ incident }: { incident: Incident }): ReactNode => {
   const { t } = useTranslation()
-  const { title, actions, menuActions, steps, stepIndex, rows, reply } = useIncidentDetail(incident)
+  const { title, actions, menuActions, steps, stepIndex, rows, detailActions, reply } = useIncidentDetail(incident)
   return (
     <Screen title={title} actions={actions} menuActions={menuActions}>
       <Stepper steps={steps} activeIndex={stepIndex} />
@@ -29,7 +29,7 @@ const IncidentView = ({ incident }: { incident: Incident }): ReactNode => {
         </Text>
         <ImageGallery imageKeys={incident.imageKeys} label={title} />
       </Section>
-      <Section title={t('incidents.details')}>
+      <Section title={t('incidents.details')} actions={detailActions}>
         <DetailList rows={rows} />
       </Section>
       <RelatedList list={useIncidentCharges(incident)} />

@@ -7,6 +7,8 @@ import type { Option } from '../view/view-models'
 export interface OptionSource {
   /** Identifies the source in the query cache. */
   key: string
+  /** Says what to do when the source has no options at all. */
+  emptyHint?: string
   searchOptions: (api: BusinessApi, search: string) => Promise<Option[]>
   /** Returns the option of a preset value. */
   loadOption: (api: BusinessApi, value: string) => Promise<Option>

@@ -2,6 +2,7 @@ import { DOCUMENT_STATUSES, findDocumentType, LIMITS, STANDARD_DOCUMENT_TYPES } 
 import type { Translate } from '@rentlark/lang'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
+import { describeIssue } from '../field-issues'
 import {
   createClearableSchema,
   createImageKeysSchema,
@@ -41,10 +42,15 @@ export const documentInputSchema = z.object({
   clientId: idSchema,
   type: documentTypeSchema,
   expiry: createClearableSchema(dateSchema),
-  imageKeys: createImageKeysSchema(1, LIMITS.documentImageCount),
-  /** A manager who has checked the original approves the document with its upload. */
+  imageKeys: createImageKeysSchema(0, LIMITS.documentImageCount),
+  /** A manager who has checked the original approves the document at once, and need not keep an image of it. */
   approve: z.boolean().optional(),
 })
+
+const reviewImageCheck = z.refine<z.output<typeof documentInputSchema>>(
+  ({ approve, imageKeys }) => approve || imageKeys.length > 0,
+  describeIssue('too_few', 'imageKeys must not be empty unless approve is true', { path: 'imageKeys', limit: 1 }),
+)
 
 const documentQuerySchema = listQuerySchema.extend({
   clientId: idSchema.optional(),
@@ -69,7 +75,7 @@ export const documentEndpoints = {
     method: 'post',
     path: COLLECTION,
     access: MEMBERS,
-    body: documentInputSchema,
+    body: documentInputSchema.check(reviewImageCheck),
     response,
     status: 201,
   },

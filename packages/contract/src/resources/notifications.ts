@@ -27,6 +27,7 @@ export const NOTIFICATION_TYPES = [
   'document_expired',
   'invoice_issued',
   'invoice_overdue',
+  'invoice_voided',
   'credit_issued',
   'payment_reported',
   'payment_received',

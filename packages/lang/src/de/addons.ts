@@ -79,4 +79,5 @@ export const addons = {
     walls_and_floors: 'Wände und Böden',
     warning_lights: 'Warnleuchten',
   },
+  allowances: { odometer: 'Freikilometer', hours: 'Inklusivstunden', utilityMeter: 'Inklusivverbrauch' },
 }

@@ -46,6 +46,8 @@ export const auth = {
     timeZone: 'Zeitzone',
     timeZoneHint: 'Bestimmt, welche Abholungen und Rückgaben heute fällig sind.',
     addon: 'Branchenpaket',
+    managerName: 'Ihr Name',
+    managerNameHint: 'Ihr Team sieht ihn anstelle Ihrer E-Mail-Adresse.',
   },
   invite: {
     description: 'Den 8-stelligen Code finden Sie in der Einladung der Firma.',

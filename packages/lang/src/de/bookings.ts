@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'Reserviert wird erst, wenn {{businessName}} bestätigt.',
     saved: 'Buchung gespeichert',
     requestSent: 'Anfrage gesendet',
+    saveAsRequest: 'Als Anfrage speichern',
+    noItems: 'Sie haben noch keine Mietobjekte',
   },
   detail: {
     rental: 'Miete',

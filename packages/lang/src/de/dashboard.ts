@@ -32,7 +32,11 @@ export const dashboard = {
       hasItem: { label: 'Erstes Mietobjekt anlegen', hint: 'Was Sie vermieten, mit Tagespreis.' },
       hasClient: { label: 'Ersten Kunden einladen', hint: 'Kunden tragen ihre Daten und Dokumente selbst ein.' },
       hasTransferInstructions: { label: 'Bankverbindung hinterlegen', hint: 'Kunden sehen sie, wenn sie überweisen.' },
-      hasBooking: { label: 'Erste Buchung anlegen', hint: 'Wählen Sie Kunde, Mietobjekt und Zeitraum.' },
+      hasBooking: {
+        label: 'Erste Buchung anlegen',
+        hint: 'Wählen Sie Mietobjekt und Zeitraum. Den Kunden können Sie dabei anlegen.',
+      },
+      hasAddress: { label: 'Anschrift hinterlegen', hint: 'Sie steht auf Rechnungen und Mietverträgen.' },
     },
   },
 }

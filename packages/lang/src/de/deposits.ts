@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Kaution',
   held: 'Kaution hinterlegt',
   heldAmount: '{{amount}} hinterlegt',
-  settled: 'Vollständig abgerechnet',
+  settled: 'Es ist keine Kaution mehr hinterlegt',
   emptyHint: 'Die Kaution von {{amount}} wurde noch nicht hinterlegt.',
   cardTerminal: 'Kartenterminal',
   kinds: {

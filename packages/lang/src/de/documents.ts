@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Abgelaufen am {{date}}',
   images: 'Fotos',
   imagesHint: 'Fügen Sie Vorder- und Rückseite hinzu. Alle vier Ecken und der ganze Text müssen zu sehen sein.',
-  imagesDeleted: 'Die Fotos wurden zusammen mit dem Konto gelöscht.',
   uploadedAt: 'Hochgeladen',
   reviewedAt: 'Geprüft',
   requiredDocuments: 'Erforderliche Dokumente',
@@ -58,6 +57,7 @@ export const documents = {
       other: '{{count}} weitere Dokumente warten auf Prüfung.',
     },
     skip: 'Nächstes Dokument',
+    approveClient: 'Auch die Registrierung von {{name}} freigeben',
   },
   notices: {
     pending: '{{businessName}} prüft dieses Dokument',
@@ -77,4 +77,5 @@ export const documents = {
     title: { one: 'Ein Dokument läuft während der Miete ab', other: 'Dokumente laufen während der Miete ab' },
     line: '{{type}} ist gültig bis {{date}}.',
   },
+  noImages: 'Von diesem Dokument sind keine Fotos gespeichert.',
 }

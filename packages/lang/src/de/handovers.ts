@@ -139,9 +139,8 @@ export const handovers = {
   },
   usage: {
     title: 'Inklusivnutzung',
-    reveal: 'Inklusivnutzung und Preis für Mehrnutzung',
     dailyAllowance: 'Inklusivnutzung pro Tag',
-    dailyAllowanceHint: 'In der Einheit des Zählers ({{meter}}), zum Beispiel 100.',
+    dailyAllowanceHint: 'In der Einheit des Zählers ({{meter}}), etwa km oder Stunden.',
     usagePrice: 'Preis je weitere Einheit',
     usagePriceHint: 'Wird bei der Rückgabe vorgeschlagen. Leer lassen für unbegrenzte Nutzung.',
     terms: '{{allowance}} pro Tag inklusive, danach {{price}} je Einheit',
@@ -158,5 +157,9 @@ export const handovers = {
     prompt: 'Bitte prüfen Sie {{name}} und senden Sie einen kurzen Bericht. Er war am {{date}} fällig.',
     promptToday: 'Bitte prüfen Sie {{name}} und senden Sie heute einen kurzen Bericht.',
     action: 'Jetzt prüfen',
+  },
+  swap: {
+    title: 'Kein Endstand für {{name}}',
+    hint: 'Es wurde ausgetauscht. Die Mehrnutzung wird erst mit einem Zählerstand berechnet.',
   },
 }

@@ -84,5 +84,6 @@ export const invoices = {
     emptyDraftMessage: 'Die Buchung hat sich seit diesem Entwurf geändert. Sie können den Entwurf löschen.',
     voidTitle: 'Diese Rechnung ist storniert',
     voidMessage: 'Es ist nichts zu bezahlen.',
+    noBankDetails: 'Er nennt keinen Zahlungsweg, weil Ihre Bankverbindung fehlt.',
   },
 }

@@ -142,5 +142,9 @@ export const notifications = {
     incident_reported: { title: 'Vorfall gemeldet', message: 'Ein Schaden oder Unfall wurde gemeldet.' },
     incident_replied: { title: 'Antwort auf Ihre Meldung', message: 'Zu Ihrer Meldung gibt es eine Antwort.' },
     incident_closed: { title: 'Vorfall abgeschlossen', message: 'Die Meldung wurde geprüft und abgeschlossen.' },
+    invoice_voided: {
+      title: 'Rechnung {{invoiceNumber}} storniert',
+      message: 'Diese Rechnung gilt nicht mehr. Bitte bezahlen Sie sie nicht.',
+    },
   },
 }

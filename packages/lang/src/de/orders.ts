@@ -29,6 +29,8 @@ export const orders = {
     done: 'Mietobjekt getauscht',
     since: 'Seit {{date}}',
     swappedOut: 'Ausgetauscht',
+    noReplacement:
+      'Kein anderes Mietobjekt ist im ganzen Zeitraum {{dates}} frei. Kürzen Sie diese Buchung oder verschieben Sie eine andere.',
   },
   affected: {
     title: 'Betroffene Buchungen',
@@ -37,16 +39,17 @@ export const orders = {
   walkIn: {
     add: 'Neuer Kunde',
     addAndApprove: 'Anlegen und freigeben',
-    documentsNext: 'Danach fotografieren Sie die Dokumente. In die App können Sie den Kunden später einladen.',
+    documentsNext: 'Danach prüfen Sie die Dokumente. In die App können Sie den Kunden später einladen.',
     verify: 'Dokumente erfassen und freigeben',
     approve: 'Kunden freigeben',
     documentsTitle: 'Dokumente von {{name}}',
-    documentsDescription:
-      'Prüfen Sie jedes Original und fotografieren Sie es. Damit geben Sie den Kunden und die Dokumente frei.',
+    documentsDescription: 'Geben Sie frei, wenn Sie jedes Dokument geprüft haben. Mit Fotos behalten Sie eine Kopie.',
     expiry: '{{type}}: Ablaufdatum',
     expired: 'Dieses Dokument ist abgelaufen.',
     approved: 'Kunde freigegeben',
     uploading: 'Die Dokumente werden hochgeladen',
     uploadingHint: 'Sobald sie angekommen sind, lässt sich die Buchung speichern.',
+    changeRequirements: 'Erforderliche Dokumente ändern',
+    noClients: 'Noch keine Kunden. Wählen Sie „Neuer Kunde“ unter diesem Feld.',
   },
 }

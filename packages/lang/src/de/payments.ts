@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Bezahlen',
   emptyHint: 'Hier erscheinen Kartenzahlungen, Barzahlungen und Überweisungen zu Rechnungen.',
   viewUnpaid: 'Offene Rechnungen',
-  reportedTitle: 'Zu bestätigende Überweisungen',
   method: 'Zahlungsart',
   methods: { card: 'Karte', cash: 'Bar', transfer: 'Überweisung', deposit: 'Kaution' },
   statuses: { pending: 'Ausstehend', succeeded: 'Erhalten', failed: 'Nicht erhalten', reversed: 'Storniert' },

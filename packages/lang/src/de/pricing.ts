@@ -69,9 +69,9 @@ export const pricing = {
   options: {
     title: 'Rabatt und Abrechnung',
     reveal: 'Preis, Rabatt und Abrechnung',
-    override: { once: 'Preis pro Stück', week: 'Preis pro Woche', month: 'Preis pro Monat' },
+    override: { once: 'Vereinbarter Preis', week: 'Preis pro Woche', month: 'Preis pro Monat' },
     overrideHint: {
-      once: 'Für die ganze Mietdauer. Leer lassen für den Listenpreis.',
+      once: 'Je Stück, für die ganze Mietdauer. Leer lassen für den Listenpreis.',
       week: 'Für ein Stück. Leer lassen für den Listenpreis.',
       month: 'Für ein Stück. Leer lassen für den Listenpreis.',
     },
@@ -80,6 +80,8 @@ export const pricing = {
     repricingTitle: 'Änderungen gelten auch für berechnete Zeiträume',
     repricingHint:
       'Neue Preise, Rabatte, Mietobjekte und Leistungen gelten ab Mietbeginn. Um die Miete ab einem späteren Datum zu ändern, beenden Sie diese Buchung dann und legen Sie eine neue an.',
+    fixedPriceTitle: 'Der vereinbarte Preis ändert sich nicht mit dem Zeitraum',
+    fixedPriceHint: 'Er wurde für {{before}} vereinbart und würde nun für {{after}} gelten.',
   },
   billing: {
     period: 'Abrechnung',

@@ -73,4 +73,5 @@ export const addons = {
     walls_and_floors: 'Walls and floors',
     warning_lights: 'Warning lights',
   },
+  allowances: { odometer: 'Mileage allowance', hours: 'Hours allowance', utilityMeter: 'Utilities allowance' },
 }

@@ -44,6 +44,8 @@ export const auth = {
     timeZone: 'Time zone',
     timeZoneHint: 'Decides which pickups and returns are due today.',
     addon: 'Industry add-on',
+    managerName: 'Your name',
+    managerNameHint: 'Shown to your team in place of your email address.',
   },
   invite: {
     description: 'You will find the 8-character code in the invite from the business.',

@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'Nothing is reserved until {{businessName}} confirms.',
     saved: 'Booking saved',
     requestSent: 'Request sent',
+    saveAsRequest: 'Save as request',
+    noItems: 'You have no items to rent out yet',
   },
   detail: {
     rental: 'Rental',

@@ -26,7 +26,11 @@ export const dashboard = {
       hasItem: { label: 'Add your first item', hint: 'What you rent out, and its daily rate.' },
       hasClient: { label: 'Invite your first client', hint: 'They fill in their own details and documents.' },
       hasTransferInstructions: { label: 'Add your bank details', hint: 'Clients see them when they pay by transfer.' },
-      hasBooking: { label: 'Make your first booking', hint: 'Choose a client, an item and the dates.' },
+      hasBooking: {
+        label: 'Make your first booking',
+        hint: 'Choose an item and the dates. You can add the client as you go.',
+      },
+      hasAddress: { label: 'Add your address', hint: 'It is printed on invoices and rental agreements.' },
     },
   },
 }

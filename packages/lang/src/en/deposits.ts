@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Deposit',
   held: 'Deposit held',
   heldAmount: '{{amount}} held',
-  settled: 'Settled in full',
+  settled: 'No deposit is held any more',
   emptyHint: 'The deposit of {{amount}} has not been collected yet.',
   cardTerminal: 'Card terminal',
   kinds: {

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Expired on {{date}}',
   images: 'Photos',
   imagesHint: 'Add the front and the back. All four corners and all text must be visible.',
-  imagesDeleted: 'The photos were deleted together with the account.',
   uploadedAt: 'Uploaded',
   reviewedAt: 'Reviewed',
   requiredDocuments: 'Required documents',
@@ -55,6 +54,7 @@ export const documents = {
     rejected: 'Document rejected',
     remaining: { one: '{{count}} more document awaits review.', other: '{{count}} more documents await review.' },
     skip: 'Next document',
+    approveClient: 'Also approve the onboarding of {{name}}',
   },
   notices: {
     pending: '{{businessName}} is checking this document',
@@ -74,4 +74,5 @@ export const documents = {
     title: { one: 'A document expires during the rental', other: 'Documents expire during the rental' },
     line: '{{type}} is valid until {{date}}.',
   },
+  noImages: 'No photos of this document are stored.',
 }

@@ -127,9 +127,8 @@ export const handovers = {
   },
   usage: {
     title: 'Allowance',
-    reveal: 'Allowance and price of extra use',
     dailyAllowance: 'Included use per day',
-    dailyAllowanceHint: 'In the units of the reading ({{meter}}), such as 100.',
+    dailyAllowanceHint: 'In the units of the reading ({{meter}}), such as miles, km or hours.',
     usagePrice: 'Price per extra unit',
     usagePriceHint: 'Proposed as a charge at return. Leave empty for unlimited use.',
     terms: '{{allowance}} a day included, then {{price}} per unit',
@@ -145,5 +144,9 @@ export const handovers = {
     prompt: 'Please check {{name}} and send a short report. It was due on {{date}}.',
     promptToday: 'Please check {{name}} and send a short report today.',
     action: 'Inspect now',
+  },
+  swap: {
+    title: 'No final reading of {{name}}',
+    hint: 'It was swapped out. Its extra use is only charged once you record a reading.',
   },
 }

@@ -83,5 +83,6 @@ export const invoices = {
     emptyDraftMessage: 'The booking has changed since this draft was created. You can delete the draft.',
     voidTitle: 'This invoice is void',
     voidMessage: 'There is nothing to pay on it.',
+    noBankDetails: 'It does not say how to pay, because you have not added your bank details.',
   },
 }

@@ -132,5 +132,9 @@ export const notifications = {
     incident_reported: { title: 'Incident reported', message: 'Damage or an accident has been reported.' },
     incident_replied: { title: 'Reply to your incident report', message: 'There is a reply to your report.' },
     incident_closed: { title: 'Incident closed', message: 'The report has been reviewed and closed.' },
+    invoice_voided: {
+      title: 'Invoice {{invoiceNumber}} voided',
+      message: 'This invoice no longer applies. Please do not pay it.',
+    },
   },
 }

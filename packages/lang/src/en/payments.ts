@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Pay',
   emptyHint: 'Card, cash and transfer payments on invoices will appear here.',
   viewUnpaid: 'Unpaid invoices',
-  reportedTitle: 'Transfers to confirm',
   method: 'Method',
   methods: { card: 'Card', cash: 'Cash', transfer: 'Bank transfer', deposit: 'Deposit' },
   statuses: { pending: 'Pending', succeeded: 'Received', failed: 'Not received', reversed: 'Reversed' },

@@ -68,9 +68,9 @@ export const pricing = {
   options: {
     title: 'Discount and billing',
     reveal: 'Special price, discount or recurring billing',
-    override: { once: 'Price per unit', week: 'Price per week', month: 'Price per month' },
+    override: { once: 'Agreed price', week: 'Price per week', month: 'Price per month' },
     overrideHint: {
-      once: 'For the whole rental. Leave empty to use the rates.',
+      once: 'Per unit, for the whole rental. Leave empty to use the rates.',
       week: 'For one unit. Leave empty to use the rates.',
       month: 'For one unit. Leave empty to use the rates.',
     },
@@ -79,6 +79,8 @@ export const pricing = {
     repricingTitle: 'Changes also apply to invoiced periods',
     repricingHint:
       'A new price, discount, item or service counts from the start date. To change the rent from a later date, end this booking then and add a new one.',
+    fixedPriceTitle: 'The agreed price does not follow the new dates',
+    fixedPriceHint: 'It was agreed for {{before}}, and would now cover {{after}}.',
   },
   billing: {
     period: 'Billing',

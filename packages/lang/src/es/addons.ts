@@ -73,4 +73,5 @@ export const addons = {
     walls_and_floors: 'Paredes y suelos',
     warning_lights: 'Testigos',
   },
+  allowances: { odometer: 'Kilometraje incluido', hours: 'Horas incluidas', utilityMeter: 'Consumo incluido' },
 }

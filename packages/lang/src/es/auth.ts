@@ -45,6 +45,8 @@ export const auth = {
     timeZone: 'Zona horaria',
     timeZoneHint: 'Determina qué entregas y devoluciones corresponden a hoy.',
     addon: 'Módulo sectorial',
+    managerName: 'Su nombre',
+    managerNameHint: 'Su equipo lo verá en lugar de su correo electrónico.',
   },
   invite: {
     description: 'Encontrará el código de 8 caracteres en la invitación de la empresa.',

@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'No se reserva nada hasta que {{businessName}} lo confirme.',
     saved: 'Reserva guardada',
     requestSent: 'Solicitud enviada',
+    saveAsRequest: 'Guardar como solicitud',
+    noItems: 'Aún no tiene artículos para alquilar',
   },
   detail: {
     rental: 'Alquiler',

@@ -38,7 +38,11 @@ export const dashboard = {
         label: 'Añada sus datos bancarios',
         hint: 'Los clientes los ven al pagar por transferencia.',
       },
-      hasBooking: { label: 'Haga su primera reserva', hint: 'Elija un cliente, un artículo y las fechas.' },
+      hasBooking: {
+        label: 'Haga su primera reserva',
+        hint: 'Elija un artículo y las fechas. Puede añadir el cliente sobre la marcha.',
+      },
+      hasAddress: { label: 'Añada su dirección', hint: 'Aparece en las facturas y los contratos de alquiler.' },
     },
   },
 }

@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Fianza',
   held: 'Fianza en depósito',
   heldAmount: '{{amount}} en depósito',
-  settled: 'Liquidada por completo',
+  settled: 'Ya no queda fianza en depósito',
   emptyHint: 'Aún no se ha cobrado la fianza de {{amount}}.',
   cardTerminal: 'Terminal de pago',
   kinds: {

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Caducó el {{date}}',
   images: 'Fotos',
   imagesHint: 'Añada el anverso y el reverso. Deben verse las cuatro esquinas y todo el texto.',
-  imagesDeleted: 'Las fotos se eliminaron junto con la cuenta.',
   uploadedAt: 'Subido',
   reviewedAt: 'Revisado',
   requiredDocuments: 'Documentos obligatorios',
@@ -58,6 +57,7 @@ export const documents = {
       other: 'Quedan {{count}} documentos más por revisar.',
     },
     skip: 'Siguiente documento',
+    approveClient: 'Aprobar también el alta de {{name}}',
   },
   notices: {
     pending: '{{businessName}} está revisando este documento',
@@ -77,4 +77,5 @@ export const documents = {
     title: { one: 'Un documento caduca durante el alquiler', other: 'Varios documentos caducan durante el alquiler' },
     line: '{{type}}: en vigor hasta el {{date}}.',
   },
+  noImages: 'No hay fotos guardadas de este documento.',
 }

@@ -130,9 +130,8 @@ export const handovers = {
   },
   usage: {
     title: 'Uso incluido',
-    reveal: 'Uso incluido y precio del uso adicional',
     dailyAllowance: 'Uso incluido por día',
-    dailyAllowanceHint: 'En las unidades de la lectura ({{meter}}), por ejemplo 100.',
+    dailyAllowanceHint: 'En la unidad de la lectura ({{meter}}), por ejemplo km u horas.',
     usagePrice: 'Precio por unidad adicional',
     usagePriceHint: 'Se propone como cargo en la devolución. Déjelo en blanco para un uso ilimitado.',
     terms: '{{allowance}} al día incluidos; después, {{price}} por unidad',
@@ -149,5 +148,9 @@ export const handovers = {
     prompt: 'Revise {{name}} y envíe un breve informe. Estaba previsto para el {{date}}.',
     promptToday: 'Revise {{name}} y envíe hoy un breve informe.',
     action: 'Inspeccionar ahora',
+  },
+  swap: {
+    title: 'Falta la lectura final de {{name}}',
+    hint: 'Fue sustituido. Su uso adicional solo se cobra cuando registre una lectura.',
   },
 }

@@ -83,5 +83,6 @@ export const invoices = {
     emptyDraftMessage: 'La reserva ha cambiado desde que se creó este borrador. Puede eliminarlo.',
     voidTitle: 'Esta factura está anulada',
     voidMessage: 'No hay nada que pagar.',
+    noBankDetails: 'No indica cómo pagar, porque no ha añadido sus datos bancarios.',
   },
 }

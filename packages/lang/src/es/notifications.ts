@@ -133,5 +133,9 @@ export const notifications = {
     incident_reported: { title: 'Incidencia comunicada', message: 'Se han comunicado daños o un accidente.' },
     incident_replied: { title: 'Respuesta a su informe de incidencia', message: 'Hay una respuesta a su informe.' },
     incident_closed: { title: 'Incidencia cerrada', message: 'El informe se ha revisado y cerrado.' },
+    invoice_voided: {
+      title: 'Factura {{invoiceNumber}} anulada',
+      message: 'Esta factura ya no es válida. No la pague.',
+    },
   },
 }

@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Pagar',
   emptyHint: 'Aquí aparecerán los pagos de facturas con tarjeta, en efectivo y por transferencia.',
   viewUnpaid: 'Facturas sin pagar',
-  reportedTitle: 'Transferencias por confirmar',
   method: 'Método',
   methods: { card: 'Tarjeta', cash: 'Efectivo', transfer: 'Transferencia', deposit: 'Fianza' },
   statuses: { pending: 'Pendiente', succeeded: 'Recibido', failed: 'No recibido', reversed: 'Revertido' },

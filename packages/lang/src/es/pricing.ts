@@ -69,9 +69,9 @@ export const pricing = {
   options: {
     title: 'Descuento y facturación',
     reveal: 'Precio especial, descuento o facturación periódica',
-    override: { once: 'Precio por unidad', week: 'Precio por semana', month: 'Precio por mes' },
+    override: { once: 'Precio acordado', week: 'Precio por semana', month: 'Precio por mes' },
     overrideHint: {
-      once: 'Para todo el alquiler. Déjelo en blanco para usar las tarifas.',
+      once: 'Por unidad, para todo el alquiler. Déjelo en blanco para usar las tarifas.',
       week: 'Por una unidad. Déjelo en blanco para usar las tarifas.',
       month: 'Por una unidad. Déjelo en blanco para usar las tarifas.',
     },
@@ -80,6 +80,8 @@ export const pricing = {
     repricingTitle: 'Los cambios también se aplican a los periodos facturados',
     repricingHint:
       'Un nuevo precio, descuento, artículo o servicio cuenta desde la fecha de inicio. Para cambiar el alquiler desde una fecha posterior, termine esta reserva en esa fecha y cree otra.',
+    fixedPriceTitle: 'El precio acordado no cambia con las nuevas fechas',
+    fixedPriceHint: 'Se acordó para {{before}} y ahora cubriría {{after}}.',
   },
   billing: {
     period: 'Facturación',

@@ -79,4 +79,5 @@ export const addons = {
     walls_and_floors: 'Murs et sols',
     warning_lights: 'Voyants',
   },
+  allowances: { odometer: 'Kilométrage inclus', hours: 'Heures incluses', utilityMeter: 'Consommation incluse' },
 }

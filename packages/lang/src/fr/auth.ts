@@ -46,6 +46,8 @@ export const auth = {
     timeZone: 'Fuseau horaire',
     timeZoneHint: 'Détermine les retraits et les retours du jour.',
     addon: 'Module métier',
+    managerName: 'Votre nom',
+    managerNameHint: 'Affiché à votre équipe à la place de votre adresse e-mail.',
   },
   invite: {
     description: 'Le code à 8 caractères figure dans l’invitation de l’entreprise.',

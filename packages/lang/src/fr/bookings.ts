@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'Rien n’est réservé avant la confirmation par {{businessName}}.',
     saved: 'Réservation enregistrée',
     requestSent: 'Demande envoyée',
+    saveAsRequest: 'Enregistrer en demande',
+    noItems: 'Vous n’avez pas encore de bien à louer',
   },
   detail: {
     rental: 'Location',

@@ -38,7 +38,11 @@ export const dashboard = {
         label: 'Ajoutez vos coordonnées bancaires',
         hint: 'Les clients les voient lorsqu’ils paient par virement.',
       },
-      hasBooking: { label: 'Créez votre première réservation', hint: 'Choisissez un client, un bien et des dates.' },
+      hasBooking: {
+        label: 'Créez votre première réservation',
+        hint: 'Choisissez un bien et des dates. Vous pouvez ajouter le client au passage.',
+      },
+      hasAddress: { label: 'Ajoutez votre adresse', hint: 'Elle figure sur les factures et les contrats de location.' },
     },
   },
 }

@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Caution',
   held: 'Caution détenue',
   heldAmount: '{{amount}} en dépôt',
-  settled: 'Entièrement soldée',
+  settled: 'Plus aucune caution n’est détenue',
   emptyHint: 'La caution de {{amount}} n’a pas encore été encaissée.',
   cardTerminal: 'Terminal de paiement',
   kinds: {

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Expiré le {{date}}',
   images: 'Photos',
   imagesHint: 'Ajoutez le recto et le verso. Les quatre coins et tout le texte doivent être visibles.',
-  imagesDeleted: 'Les photos ont été supprimées avec le compte.',
   uploadedAt: 'Envoyé le',
   reviewedAt: 'Vérifié le',
   requiredDocuments: 'Documents requis',
@@ -55,6 +54,7 @@ export const documents = {
     rejected: 'Document refusé',
     remaining: { one: 'Il reste {{count}} document à vérifier.', other: 'Il reste {{count}} documents à vérifier.' },
     skip: 'Document suivant',
+    approveClient: 'Valider aussi l’inscription de {{name}}',
   },
   notices: {
     pending: '{{businessName}} vérifie ce document',
@@ -77,4 +77,5 @@ export const documents = {
     title: { one: 'Un document expire pendant la location', other: 'Des documents expirent pendant la location' },
     line: '{{type}} : valable jusqu’au {{date}}.',
   },
+  noImages: 'Aucune photo de ce document n’est conservée.',
 }

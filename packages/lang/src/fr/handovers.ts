@@ -133,9 +133,8 @@ export const handovers = {
   },
   usage: {
     title: 'Utilisation incluse',
-    reveal: 'Utilisation incluse et prix du dépassement',
     dailyAllowance: 'Utilisation incluse par jour',
-    dailyAllowanceHint: 'Dans l’unité du relevé ({{meter}}), par exemple 100.',
+    dailyAllowanceHint: 'Dans l’unité du relevé ({{meter}}), par exemple en km ou en heures.',
     usagePrice: 'Prix par unité supplémentaire',
     usagePriceHint: 'Proposé en supplément au retour. Laissez vide pour une utilisation illimitée.',
     terms: '{{allowance}} par jour inclus, puis {{price}} par unité',
@@ -152,5 +151,9 @@ export const handovers = {
     prompt: 'Veuillez contrôler {{name}} et envoyer un bref rapport. Il était attendu le {{date}}.',
     promptToday: 'Veuillez contrôler {{name}} et envoyer un bref rapport aujourd’hui.',
     action: 'Faire l’état des lieux',
+  },
+  swap: {
+    title: 'Aucun relevé final pour {{name}}',
+    hint: 'Ce bien a été remplacé. Son dépassement n’est facturé qu’après un relevé.',
   },
 }

@@ -83,5 +83,6 @@ export const invoices = {
     emptyDraftMessage: 'La réservation a changé depuis la création de ce brouillon. Vous pouvez le supprimer.',
     voidTitle: 'Cette facture est annulée',
     voidMessage: 'Il n’y a rien à payer.',
+    noBankDetails: 'Il n’indique pas comment payer, car vous n’avez pas ajouté vos coordonnées bancaires.',
   },
 }

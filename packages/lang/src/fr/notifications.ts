@@ -143,5 +143,9 @@ export const notifications = {
     incident_reported: { title: 'Incident signalé', message: 'Un dommage ou un accident a été signalé.' },
     incident_replied: { title: 'Réponse à votre signalement', message: 'Votre signalement a reçu une réponse.' },
     incident_closed: { title: 'Incident clos', message: 'Le signalement a été examiné et clos.' },
+    invoice_voided: {
+      title: 'Facture {{invoiceNumber}} annulée',
+      message: 'Cette facture n’est plus valable. Merci de ne pas la régler.',
+    },
   },
 }

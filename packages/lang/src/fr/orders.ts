@@ -29,6 +29,8 @@ export const orders = {
     done: 'Le bien a été remplacé',
     since: 'Depuis le {{date}}',
     swappedOut: 'Remplacé',
+    noReplacement:
+      'Aucun autre bien n’est libre sur toute la période {{dates}}. Raccourcissez cette réservation ou déplacez-en une autre.',
   },
   affected: {
     title: 'Réservations concernées',
@@ -37,16 +39,17 @@ export const orders = {
   walkIn: {
     add: 'Nouveau client',
     addAndApprove: 'Ajouter et valider',
-    documentsNext: 'Vous photographierez ensuite ses documents. Vous pourrez l’inviter dans l’application plus tard.',
+    documentsNext: 'Vous vérifierez ensuite ses documents. Vous pourrez l’inviter dans l’application plus tard.',
     verify: 'Ajouter les documents et valider',
     approve: 'Valider le client',
     documentsTitle: 'Documents de {{name}}',
-    documentsDescription:
-      'Vérifiez que chaque original correspond au client, puis photographiez-le. Le client et ses documents sont alors validés.',
+    documentsDescription: 'Validez après avoir vérifié chaque document. Ajoutez des photos pour en garder une copie.',
     expiry: '{{type}} : date d’expiration',
     expired: 'Ce document a expiré.',
     approved: 'Client validé',
     uploading: 'Envoi des documents',
     uploadingHint: 'La réservation pourra être enregistrée dès leur réception.',
+    changeRequirements: 'Modifier les documents requis',
+    noClients: 'Aucun client pour l’instant. Utilisez Nouveau client, sous ce champ.',
   },
 }

@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Payer',
   emptyHint: 'Les paiements de factures par carte, en espèces et par virement apparaîtront ici.',
   viewUnpaid: 'Factures impayées',
-  reportedTitle: 'Virements à confirmer',
   method: 'Mode',
   methods: { card: 'Carte', cash: 'Espèces', transfer: 'Virement', deposit: 'Caution' },
   statuses: { pending: 'En attente', succeeded: 'Reçu', failed: 'Non reçu', reversed: 'Contrepassé' },

@@ -69,9 +69,9 @@ export const pricing = {
   options: {
     title: 'Remise et facturation',
     reveal: 'Prix spécial, remise ou facturation récurrente',
-    override: { once: 'Prix unitaire', week: 'Prix par semaine', month: 'Prix par mois' },
+    override: { once: 'Prix convenu', week: 'Prix par semaine', month: 'Prix par mois' },
     overrideHint: {
-      once: 'Pour toute la location. Laissez vide pour appliquer les tarifs.',
+      once: 'Par unité, pour toute la location. Laissez vide pour appliquer les tarifs.',
       week: 'Pour une unité. Laissez vide pour appliquer les tarifs.',
       month: 'Pour une unité. Laissez vide pour appliquer les tarifs.',
     },
@@ -80,6 +80,8 @@ export const pricing = {
     repricingTitle: 'Les modifications s’appliquent aussi aux périodes facturées',
     repricingHint:
       'Tout changement de prix, de remise, de bien ou de service vaut dès la date de début. Pour changer le loyer plus tard, terminez cette réservation à la date voulue et créez-en une nouvelle.',
+    fixedPriceTitle: 'Le prix convenu ne suit pas les nouvelles dates',
+    fixedPriceHint: 'Il a été convenu pour {{before}} et couvrirait désormais {{after}}.',
   },
   billing: {
     period: 'Facturation',

@@ -73,4 +73,5 @@ export const addons = {
     walls_and_floors: 'Pareti e pavimenti',
     warning_lights: 'Spie',
   },
+  allowances: { odometer: 'Chilometraggio incluso', hours: 'Ore incluse', utilityMeter: 'Consumi inclusi' },
 }

@@ -44,6 +44,8 @@ export const auth = {
     timeZone: 'Fuso orario',
     timeZoneHint: 'Determina quali ritiri e riconsegne sono previsti oggi.',
     addon: 'Modulo di settore',
+    managerName: 'Il suo nome',
+    managerNameHint: 'Il team lo vede al posto del suo indirizzo email.',
   },
   invite: {
     description: 'Trova il codice di 8 caratteri nell’invito dell’azienda.',

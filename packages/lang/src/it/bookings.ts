@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'Nulla è riservato finché {{businessName}} non conferma.',
     saved: 'Prenotazione salvata',
     requestSent: 'Richiesta inviata',
+    saveAsRequest: 'Salva come richiesta',
+    noItems: 'Non ha ancora beni da noleggiare',
   },
   detail: {
     rental: 'Noleggio',

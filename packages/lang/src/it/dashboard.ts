@@ -35,7 +35,11 @@ export const dashboard = {
         label: 'Aggiunga le coordinate bancarie',
         hint: 'I clienti le vedono quando pagano con bonifico.',
       },
-      hasBooking: { label: 'Crei la prima prenotazione', hint: 'Scelga un cliente, un bene e le date.' },
+      hasBooking: {
+        label: 'Crei la prima prenotazione',
+        hint: 'Scelga un bene e le date. Può aggiungere il cliente al momento.',
+      },
+      hasAddress: { label: 'Aggiunga il suo indirizzo', hint: 'Compare su fatture e contratti di noleggio.' },
     },
   },
 }

@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Cauzione',
   held: 'Cauzione in deposito',
   heldAmount: '{{amount}} in deposito',
-  settled: 'Regolata per intero',
+  settled: 'Non c’è più cauzione in deposito',
   emptyHint: 'La cauzione di {{amount}} non è ancora stata incassata.',
   cardTerminal: 'POS',
   kinds: {

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Scaduto il {{date}}',
   images: 'Foto',
   imagesHint: 'Aggiunga fronte e retro. I quattro angoli e tutto il testo devono essere visibili.',
-  imagesDeleted: 'Le foto sono state eliminate insieme all’account.',
   uploadedAt: 'Caricato il',
   reviewedAt: 'Verificato il',
   requiredDocuments: 'Documenti richiesti',
@@ -55,6 +54,7 @@ export const documents = {
     rejected: 'Documento rifiutato',
     remaining: { one: 'Resta {{count}} documento da verificare.', other: 'Restano {{count}} documenti da verificare.' },
     skip: 'Documento successivo',
+    approveClient: 'Approva anche la registrazione di {{name}}',
   },
   notices: {
     pending: '{{businessName}} sta verificando questo documento',
@@ -77,4 +77,5 @@ export const documents = {
     title: { one: 'Un documento scade durante il noleggio', other: 'Alcuni documenti scadono durante il noleggio' },
     line: '{{type}}: validità fino al {{date}}.',
   },
+  noImages: 'Non ci sono foto salvate di questo documento.',
 }

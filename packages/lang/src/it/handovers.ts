@@ -133,9 +133,8 @@ export const handovers = {
   },
   usage: {
     title: 'Utilizzo incluso',
-    reveal: 'Utilizzo incluso e prezzo dell’extra',
     dailyAllowance: 'Utilizzo incluso al giorno',
-    dailyAllowanceHint: 'Nell’unità della lettura ({{meter}}), ad esempio 100.',
+    dailyAllowanceHint: 'Nell’unità della lettura ({{meter}}), ad esempio km o ore.',
     usagePrice: 'Prezzo per unità extra',
     usagePriceHint: 'Proposto come addebito alla riconsegna. Lasci vuoto per un utilizzo illimitato.',
     terms: 'Soglia inclusa di {{allowance}} al giorno, poi {{price}} per unità',
@@ -152,5 +151,9 @@ export const handovers = {
     prompt: 'La preghiamo di controllare {{name}} e di inviare un breve rapporto. Era previsto per il {{date}}.',
     promptToday: 'La preghiamo di controllare {{name}} e di inviare oggi un breve rapporto.',
     action: 'Ispeziona ora',
+  },
+  swap: {
+    title: 'Manca la lettura finale di {{name}}',
+    hint: 'È stato sostituito. L’utilizzo extra viene addebitato solo dopo una lettura.',
   },
 }

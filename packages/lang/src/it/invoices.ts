@@ -83,5 +83,6 @@ export const invoices = {
     emptyDraftMessage: 'La prenotazione è cambiata dopo la creazione di questa bozza. Può eliminare la bozza.',
     voidTitle: 'Questa fattura è annullata',
     voidMessage: 'Non c’è nulla da pagare.',
+    noBankDetails: 'Non indica come pagare, perché non ha aggiunto le coordinate bancarie.',
   },
 }

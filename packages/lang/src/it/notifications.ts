@@ -142,5 +142,9 @@ export const notifications = {
     incident_reported: { title: 'Sinistro segnalato', message: 'È stato segnalato un danno o un incidente.' },
     incident_replied: { title: 'Risposta alla sua segnalazione', message: 'C’è una risposta alla sua segnalazione.' },
     incident_closed: { title: 'Sinistro chiuso', message: 'La segnalazione è stata esaminata e chiusa.' },
+    invoice_voided: {
+      title: 'Fattura {{invoiceNumber}} annullata',
+      message: 'Questa fattura non è più valida. Non deve pagarla.',
+    },
   },
 }

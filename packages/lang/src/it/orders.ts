@@ -26,6 +26,8 @@ export const orders = {
     done: 'Bene sostituito',
     since: 'Dal {{date}}',
     swappedOut: 'Sostituito',
+    noReplacement:
+      'Nessun altro bene è libero per l’intero periodo {{dates}}. Accorci questa prenotazione o ne sposti un’altra.',
   },
   affected: {
     title: 'Prenotazioni interessate',
@@ -34,16 +36,18 @@ export const orders = {
   walkIn: {
     add: 'Nuovo cliente',
     addAndApprove: 'Aggiungi e approva',
-    documentsNext: 'Poi fotograferà i documenti. Potrà invitare il cliente nell’app in seguito.',
+    documentsNext: 'Poi verificherà i documenti. Potrà invitare il cliente nell’app in seguito.',
     verify: 'Aggiungi documenti e approva',
     approve: 'Approva cliente',
     documentsTitle: 'Documenti di {{name}}',
     documentsDescription:
-      'Verifichi che ogni originale corrisponda al cliente, poi lo fotografi. Così approva il cliente e i documenti.',
+      'Approvi dopo aver verificato ogni documento. Aggiunga delle foto se vuole conservarne una copia.',
     expiry: '{{type}}: data di scadenza',
     expired: 'Questo documento è scaduto.',
     approved: 'Cliente approvato',
     uploading: 'Caricamento dei documenti',
     uploadingHint: 'Potrà salvare la prenotazione appena saranno arrivati.',
+    changeRequirements: 'Modifica i documenti richiesti',
+    noClients: 'Ancora nessun cliente. Usi Nuovo cliente, sotto questo campo.',
   },
 }

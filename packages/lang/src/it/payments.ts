@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Paga',
   emptyHint: 'Qui compariranno i pagamenti delle fatture con carta, in contanti e con bonifico.',
   viewUnpaid: 'Fatture da pagare',
-  reportedTitle: 'Bonifici da confermare',
   method: 'Metodo',
   methods: { card: 'Carta', cash: 'Contanti', transfer: 'Bonifico', deposit: 'Cauzione' },
   statuses: { pending: 'In attesa', succeeded: 'Ricevuto', failed: 'Non ricevuto', reversed: 'Stornato' },

@@ -69,9 +69,9 @@ export const pricing = {
   options: {
     title: 'Sconto e fatturazione',
     reveal: 'Prezzo speciale, sconto o fatturazione ricorrente',
-    override: { once: 'Prezzo unitario', week: 'Prezzo a settimana', month: 'Prezzo al mese' },
+    override: { once: 'Prezzo concordato', week: 'Prezzo a settimana', month: 'Prezzo al mese' },
     overrideHint: {
-      once: 'Per l’intero noleggio. Lasci vuoto per usare le tariffe.',
+      once: 'Per unità, per l’intero noleggio. Lasci vuoto per usare le tariffe.',
       week: 'Per un’unità. Lasci vuoto per usare le tariffe.',
       month: 'Per un’unità. Lasci vuoto per usare le tariffe.',
     },
@@ -80,6 +80,8 @@ export const pricing = {
     repricingTitle: 'Le modifiche valgono anche per i periodi fatturati',
     repricingHint:
       'Un nuovo prezzo, sconto, bene o servizio vale dalla data di inizio. Per cambiare il canone da una data successiva, termini la prenotazione in quella data e ne crei una nuova.',
+    fixedPriceTitle: 'Il prezzo concordato non cambia con le nuove date',
+    fixedPriceHint: 'È stato concordato per {{before}} e ora coprirebbe {{after}}.',
   },
   billing: {
     period: 'Fatturazione',

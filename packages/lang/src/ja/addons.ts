@@ -73,4 +73,5 @@ export const addons = {
     walls_and_floors: '壁・床',
     warning_lights: '警告灯',
   },
+  allowances: { odometer: '無料走行距離', hours: '無料稼働時間', utilityMeter: '無料の光熱使用量' },
 }

@@ -44,6 +44,8 @@ export const auth = {
     timeZone: 'タイムゾーン',
     timeZoneHint: '本日の貸出と返却の判定に使われます。',
     addon: '業種アドオン',
+    managerName: 'あなたの名前',
+    managerNameHint: 'メールアドレスの代わりにチームに表示されます。',
   },
   invite: {
     description: '8文字のコードは、事業者からの招待に記載されています。',

@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: '{{businessName}}が確定するまで、物件は確保されません。',
     saved: '予約を保存しました',
     requestSent: '申請を送信しました',
+    saveAsRequest: '申請として保存',
+    noItems: '貸し出せる物件がまだありません',
   },
   detail: {
     rental: 'レンタル',

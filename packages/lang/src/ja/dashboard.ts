@@ -26,7 +26,8 @@ export const dashboard = {
       hasItem: { label: '最初の物件を追加', hint: '貸し出すものと日額料金を登録します。' },
       hasClient: { label: '最初の顧客を招待', hint: '情報と書類は顧客自身が登録します。' },
       hasTransferInstructions: { label: '振込先を登録', hint: '振込で支払う顧客に表示されます。' },
-      hasBooking: { label: '最初の予約を作成', hint: '顧客、物件、日程を選びます。' },
+      hasBooking: { label: '最初の予約を作成', hint: '物件と日程を選びます。顧客はその場で追加できます。' },
+      hasAddress: { label: '住所を登録', hint: '請求書と契約書に記載されます。' },
     },
   },
 }

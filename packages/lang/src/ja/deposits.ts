@@ -2,7 +2,7 @@ export const deposits = {
   title: '保証金',
   held: '預かり中の保証金',
   heldAmount: '{{amount}}を預かり中',
-  settled: '全額精算済み',
+  settled: '預かり中の保証金はありません',
   emptyHint: '保証金{{amount}}はまだ受領していません。',
   cardTerminal: 'カード決済端末',
   kinds: { collect: '受領', apply: '{{number}}に充当', refund: '返金', reversal: '{{number}}から戻し入れ' },

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: '{{date}}に期限切れ',
   images: '写真',
   imagesHint: '表面と裏面を追加してください。四隅とすべての文字が写るようにしてください。',
-  imagesDeleted: '写真はアカウントとともに削除されました。',
   uploadedAt: 'アップロード日',
   reviewedAt: '確認日時',
   requiredDocuments: '必要書類',
@@ -55,6 +54,7 @@ export const documents = {
     rejected: '書類を却下しました',
     remaining: { other: '確認待ちの書類があと{{count}}件あります。' },
     skip: '次の書類',
+    approveClient: '{{name}}さんの利用登録も承認する',
   },
   notices: {
     pending: '{{businessName}}がこの書類を確認しています',
@@ -74,4 +74,5 @@ export const documents = {
     title: { other: 'レンタル期間中に期限が切れる書類があります' },
     line: '{{type}}の有効期限は{{date}}です。',
   },
+  noImages: 'この書類の写真は保存されていません。',
 }

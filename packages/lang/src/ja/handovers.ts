@@ -121,9 +121,8 @@ export const handovers = {
   },
   usage: {
     title: '無料使用量',
-    reveal: '無料使用量と超過料金',
     dailyAllowance: '1日あたりの無料使用量',
-    dailyAllowanceHint: 'メーター（{{meter}}）の単位で入力します（例：100）。',
+    dailyAllowanceHint: 'メーター（{{meter}}）の単位で入力します（kmや時間など）。',
     usagePrice: '超過分の単価',
     usagePriceHint: '返却時に追加料金の候補になります。無制限の場合は空欄にしてください。',
     terms: '1日{{allowance}}まで無料、超過分は1単位につき{{price}}',
@@ -139,5 +138,9 @@ export const handovers = {
     prompt: '{{name}}を点検し、簡単な報告をお送りください。期日は{{date}}でした。',
     promptToday: '本日中に{{name}}を点検し、簡単な報告をお送りください。',
     action: '今すぐ点検',
+  },
+  swap: {
+    title: '{{name}}の最終メーター値がありません',
+    hint: '交換済みの物件です。メーター値を記録すると超過分を請求できます。',
   },
 }

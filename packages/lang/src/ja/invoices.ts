@@ -80,5 +80,6 @@ export const invoices = {
     emptyDraftMessage: 'この下書きの作成後に予約が変更されました。下書きは削除できます。',
     voidTitle: 'この請求書は無効です',
     voidMessage: 'お支払いは不要です。',
+    noBankDetails: '振込先が未登録のため、支払い方法が記載されません。',
   },
 }

@@ -131,5 +131,9 @@ export const notifications = {
     incident_reported: { title: '事故・破損が報告されました', message: '破損または事故の報告がありました。' },
     incident_replied: { title: '事故・破損の報告への返信', message: 'ご報告に返信がありました。' },
     incident_closed: { title: '事故・破損の対応が完了しました', message: '報告を確認し、対応を完了しました。' },
+    invoice_voided: {
+      title: '請求書{{invoiceNumber}}は無効になりました',
+      message: 'この請求書は無効です。お支払いにならないようお願いします。',
+    },
   },
 }

@@ -4,7 +4,6 @@ export const payments = {
   pay: '支払う',
   emptyHint: '請求書に対するカード、現金、振込の入金がここに表示されます。',
   viewUnpaid: '未払いの請求書',
-  reportedTitle: '確認待ちの振込',
   method: '方法',
   methods: { card: 'カード', cash: '現金', transfer: '銀行振込', deposit: '保証金' },
   statuses: { pending: '保留中', succeeded: '受領済み', failed: '未受領', reversed: '取消済み' },

@@ -73,4 +73,9 @@ export const addons = {
     walls_and_floors: 'Paredes e pisos',
     warning_lights: 'Luzes do painel',
   },
+  allowances: {
+    odometer: 'Franquia de quilometragem',
+    hours: 'Franquia de horas',
+    utilityMeter: 'Franquia de consumo',
+  },
 }

@@ -45,6 +45,8 @@ export const auth = {
     timeZone: 'Fuso horário',
     timeZoneHint: 'Define quais retiradas e devoluções são de hoje.',
     addon: 'Módulo do setor',
+    managerName: 'Seu nome',
+    managerNameHint: 'Aparece para sua equipe no lugar do seu e-mail.',
   },
   invite: {
     description: 'O código de 8 caracteres está no convite da empresa.',

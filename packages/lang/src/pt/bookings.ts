@@ -50,6 +50,8 @@ export const bookings = {
     requestHint: 'Nada fica reservado até {{businessName}} confirmar.',
     saved: 'Reserva salva',
     requestSent: 'Solicitação enviada',
+    saveAsRequest: 'Salvar como solicitação',
+    noItems: 'Você ainda não tem itens para alugar',
   },
   detail: {
     rental: 'Locação',

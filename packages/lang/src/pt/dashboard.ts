@@ -38,7 +38,11 @@ export const dashboard = {
         label: 'Adicione seus dados bancários',
         hint: 'Os clientes os veem ao pagar por transferência.',
       },
-      hasBooking: { label: 'Faça sua primeira reserva', hint: 'Escolha um cliente, um item e as datas.' },
+      hasBooking: {
+        label: 'Faça sua primeira reserva',
+        hint: 'Escolha um item e as datas. Você pode cadastrar o cliente na hora.',
+      },
+      hasAddress: { label: 'Adicione seu endereço', hint: 'Ele aparece nas faturas e nos contratos de locação.' },
     },
   },
 }

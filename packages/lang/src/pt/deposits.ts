@@ -2,7 +2,7 @@ export const deposits = {
   title: 'Caução',
   held: 'Caução retida',
   heldAmount: '{{amount}} em caução',
-  settled: 'Totalmente acertada',
+  settled: 'Não há mais caução retida',
   emptyHint: 'A caução de {{amount}} ainda não foi recebida.',
   cardTerminal: 'Máquina de cartão',
   kinds: {

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: 'Venceu em {{date}}',
   images: 'Fotos',
   imagesHint: 'Adicione a frente e o verso. Os quatro cantos e todo o texto devem estar visíveis.',
-  imagesDeleted: 'As fotos foram excluídas junto com a conta.',
   uploadedAt: 'Enviado',
   reviewedAt: 'Analisado',
   requiredDocuments: 'Documentos obrigatórios',
@@ -58,6 +57,7 @@ export const documents = {
       other: 'Mais {{count}} documentos aguardam análise.',
     },
     skip: 'Próximo documento',
+    approveClient: 'Aprovar também o cadastro de {{name}}',
   },
   notices: {
     pending: '{{businessName}} está analisando este documento',
@@ -77,4 +77,5 @@ export const documents = {
     title: { one: 'Um documento vence durante a locação', other: 'Há documentos que vencem durante a locação' },
     line: '{{type}}: validade até {{date}}.',
   },
+  noImages: 'Não há fotos salvas deste documento.',
 }

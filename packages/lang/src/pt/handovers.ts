@@ -130,9 +130,8 @@ export const handovers = {
   },
   usage: {
     title: 'Franquia',
-    reveal: 'Franquia e preço do uso excedente',
     dailyAllowance: 'Uso incluído por dia',
-    dailyAllowanceHint: 'Na unidade da leitura ({{meter}}), por exemplo 100.',
+    dailyAllowanceHint: 'Na unidade da leitura ({{meter}}), como km ou horas.',
     usagePrice: 'Preço por unidade excedente',
     usagePriceHint: 'Sugerido como cobrança na devolução. Deixe em branco para uso ilimitado.',
     terms: 'Franquia de {{allowance}} por dia; depois, {{price}} por unidade',
@@ -149,5 +148,9 @@ export const handovers = {
     prompt: 'Verifique {{name}} e envie um breve relatório. O prazo era {{date}}.',
     promptToday: 'Verifique {{name}} e envie um breve relatório hoje.',
     action: 'Vistoriar agora',
+  },
+  swap: {
+    title: 'Falta a leitura final de {{name}}',
+    hint: 'O item foi trocado. O uso excedente só é cobrado depois de registrada uma leitura.',
   },
 }

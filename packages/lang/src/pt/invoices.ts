@@ -83,5 +83,6 @@ export const invoices = {
     emptyDraftMessage: 'A reserva mudou desde que este rascunho foi criado. Você pode excluí-lo.',
     voidTitle: 'Esta fatura foi anulada',
     voidMessage: 'Não há nada a pagar.',
+    noBankDetails: 'Ele não informa como pagar, porque você não adicionou seus dados bancários.',
   },
 }

@@ -135,5 +135,9 @@ export const notifications = {
     incident_reported: { title: 'Ocorrência relatada', message: 'Um dano ou acidente foi relatado.' },
     incident_replied: { title: 'Resposta ao seu relato de ocorrência', message: 'Há uma resposta ao seu relato.' },
     incident_closed: { title: 'Ocorrência encerrada', message: 'O relato foi analisado e encerrado.' },
+    invoice_voided: {
+      title: 'Fatura {{invoiceNumber}} anulada',
+      message: 'Esta fatura não é mais válida. Não a pague.',
+    },
   },
 }

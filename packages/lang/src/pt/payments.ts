@@ -4,7 +4,6 @@ export const payments = {
   pay: 'Pagar',
   emptyHint: 'Os pagamentos de faturas com cartão, dinheiro e transferência aparecerão aqui.',
   viewUnpaid: 'Faturas em aberto',
-  reportedTitle: 'Transferências a confirmar',
   method: 'Forma',
   methods: { card: 'Cartão', cash: 'Dinheiro', transfer: 'Transferência', deposit: 'Caução' },
   statuses: { pending: 'Pendente', succeeded: 'Recebido', failed: 'Não recebido', reversed: 'Estornado' },

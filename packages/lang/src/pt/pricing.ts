@@ -69,9 +69,9 @@ export const pricing = {
   options: {
     title: 'Desconto e faturamento',
     reveal: 'Preço especial, desconto ou faturamento recorrente',
-    override: { once: 'Preço por unidade', week: 'Preço por semana', month: 'Preço por mês' },
+    override: { once: 'Preço combinado', week: 'Preço por semana', month: 'Preço por mês' },
     overrideHint: {
-      once: 'Para toda a locação. Deixe em branco para usar as tarifas.',
+      once: 'Por unidade, para toda a locação. Deixe em branco para usar as tarifas.',
       week: 'Por unidade. Deixe em branco para usar as tarifas.',
       month: 'Por unidade. Deixe em branco para usar as tarifas.',
     },
@@ -80,6 +80,8 @@ export const pricing = {
     repricingTitle: 'As alterações também valem para os períodos faturados',
     repricingHint:
       'Um novo preço, desconto, item ou serviço vale desde a data de início. Para mudar o aluguel a partir de uma data posterior, encerre esta reserva nessa data e crie outra.',
+    fixedPriceTitle: 'O preço combinado não muda com as novas datas',
+    fixedPriceHint: 'Ele foi combinado para {{before}} e agora cobriria {{after}}.',
   },
   billing: {
     period: 'Faturamento',

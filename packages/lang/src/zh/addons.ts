@@ -73,4 +73,5 @@ export const addons = {
     walls_and_floors: '墙面和地面',
     warning_lights: '警示灯',
   },
+  allowances: { odometer: '包含里程', hours: '包含工时', utilityMeter: '包含水电用量' },
 }

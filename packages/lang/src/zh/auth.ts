@@ -40,6 +40,8 @@ export const auth = {
     timeZone: '时区',
     timeZoneHint: '用于确定今天应交付和归还的预订。',
     addon: '行业模块',
+    managerName: '您的姓名',
+    managerNameHint: '团队成员将看到此姓名，而不是您的邮箱地址。',
   },
   invite: {
     description: '8 位邀请码可在商家发来的邀请中找到。',

@@ -41,6 +41,8 @@ export const bookings = {
     requestHint: '在{{businessName}}确认之前，不会为您保留。',
     saved: '预订已保存',
     requestSent: '申请已提交',
+    saveAsRequest: '保存为申请',
+    noItems: '您还没有可出租的租赁物',
   },
   detail: {
     rental: '租赁',

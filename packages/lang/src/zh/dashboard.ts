@@ -26,7 +26,8 @@ export const dashboard = {
       hasItem: { label: '添加第一个租赁物', hint: '您出租的物品及其日租金。' },
       hasClient: { label: '邀请第一位客户', hint: '客户自行填写资料并上传证件。' },
       hasTransferInstructions: { label: '添加银行信息', hint: '客户转账付款时可见。' },
-      hasBooking: { label: '创建第一个预订', hint: '选择客户、租赁物和日期。' },
+      hasBooking: { label: '创建第一个预订', hint: '选择租赁物和日期，可同时添加客户。' },
+      hasAddress: { label: '添加地址', hint: '地址会印在账单和租赁协议上。' },
     },
   },
 }

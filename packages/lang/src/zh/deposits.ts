@@ -2,7 +2,7 @@ export const deposits = {
   title: '押金',
   held: '在押押金',
   heldAmount: '在押 {{amount}}',
-  settled: '已全部结清',
+  settled: '已无在押押金',
   emptyHint: '押金 {{amount}} 尚未收取。',
   cardTerminal: 'POS 机',
   kinds: { collect: '已收取', apply: '已抵扣 {{number}}', refund: '已退还', reversal: '已从 {{number}} 转回' },

@@ -25,7 +25,6 @@ export const documents = {
   expiredOn: '已于 {{date}} 过期',
   images: '照片',
   imagesHint: '请添加正反两面，确保四角和全部文字清晰可见。',
-  imagesDeleted: '照片已随账号一并删除。',
   uploadedAt: '上传时间',
   reviewedAt: '审核时间',
   requiredDocuments: '必需证件',
@@ -51,6 +50,7 @@ export const documents = {
     rejected: '证件已驳回',
     remaining: { other: '还有 {{count}} 份证件待审核。' },
     skip: '下一份证件',
+    approveClient: '同时通过{{name}}的资料登记',
   },
   notices: {
     pending: '{{businessName}}正在审核此证件',
@@ -67,4 +67,5 @@ export const documents = {
     openOnboarding: '前往资料登记',
   },
   warning: { title: { other: '有证件将在租期内到期' }, line: '{{type}}有效期至 {{date}}。' },
+  noImages: '未保存此证件的照片。',
 }

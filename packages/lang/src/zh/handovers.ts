@@ -114,9 +114,8 @@ export const handovers = {
   },
   usage: {
     title: '包含用量',
-    reveal: '包含用量与超量价格',
     dailyAllowance: '每日包含用量',
-    dailyAllowanceHint: '单位与读数（{{meter}}）相同，例如 100。',
+    dailyAllowanceHint: '以读数（{{meter}}）的单位计，例如公里或小时。',
     usagePrice: '超量单价',
     usagePriceHint: '归还时作为建议附加费。留空表示不限用量。',
     terms: '每天包含 {{allowance}}，超出部分每单位 {{price}}',
@@ -133,4 +132,5 @@ export const handovers = {
     promptToday: '请于今天检查{{name}}并提交简短报告。',
     action: '立即检查',
   },
+  swap: { title: '{{name}}缺少最终读数', hint: '该租赁物已被换下。记录读数后才能收取超额使用费。' },
 }

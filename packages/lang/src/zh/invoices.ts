@@ -79,5 +79,6 @@ export const invoices = {
     emptyDraftMessage: '创建此草稿后预订已有变更。您可以删除草稿。',
     voidTitle: '此账单已作废',
     voidMessage: '无需付款。',
+    noBankDetails: '您尚未添加银行信息，因此账单上没有付款方式。',
   },
 }

@@ -88,5 +88,6 @@ export const notifications = {
     incident_reported: { title: '有异常事件上报', message: '收到一份损坏或事故报告。' },
     incident_replied: { title: '您的异常事件报告有回复', message: '您的报告已有回复。' },
     incident_closed: { title: '异常事件已结案', message: '报告已处理并结案。' },
+    invoice_voided: { title: '账单 {{invoiceNumber}} 已作废', message: '此账单已失效，请勿付款。' },
   },
 }

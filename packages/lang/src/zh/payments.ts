@@ -4,7 +4,6 @@ export const payments = {
   pay: '付款',
   emptyHint: '账单的银行卡、现金和转账付款会显示在这里。',
   viewUnpaid: '未付账单',
-  reportedTitle: '待确认转账',
   method: '方式',
   methods: { card: '银行卡', cash: '现金', transfer: '银行转账', deposit: '押金' },
   statuses: { pending: '待处理', succeeded: '已收到', failed: '未收到', reversed: '已冲正' },

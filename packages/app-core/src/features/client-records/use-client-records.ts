@@ -2,7 +2,7 @@ import type { MembershipDetail } from '@rentlark/contract'
 import type { Notice, RelatedListModel } from '../..'
 import { useRelatedBookings } from '../bookings'
 import { isCurrentClient } from '../clients'
-import { useEligibilityNotice, useRelatedDocuments } from '../documents'
+import { useApprovalNotice, useRelatedDocuments } from '../documents'
 import { useRelatedIncidents } from '../incidents'
 import { useOpenInvites } from '../invites'
 import { useRelatedInvoices } from '../invoices'
@@ -26,7 +26,7 @@ export const useClientRecords = (client: MembershipDetail): ClientRecordsModel =
     useRelatedIncidents({ clientId }, { canReport: false }),
   ]
   return {
-    notice: useEligibilityNotice(isEditable ? client.eligibility : null, clientId),
+    notice: useApprovalNotice(isEditable ? client.eligibility : null, clientId),
     lists: isEditable ? lists : lists.map((list) => ({ ...list, actions: [] })),
   }
 }

@@ -1,6 +1,7 @@
 import type { Dashboard, Route } from '@rentlark/contract'
 import { useApiQuery, useBusiness, useTranslation, type Action, type IconName, type QueryModel, type Tone } from '../..'
 import { useBookingPresenter } from '../bookings'
+import { useSetupChecklist, type SetupChecklistModel } from './use-setup-checklist'
 
 /** A count that links to the list it counts. */
 export interface DashboardCount {
@@ -12,24 +13,10 @@ export interface DashboardCount {
   route: Route
 }
 
-export interface SetupStep {
-  label: string
-  hint: string
-  isDone: boolean
-  route: Route
-}
-
-export interface SetupChecklistModel {
-  title: string
-  description: string
-  steps: SetupStep[]
-}
-
 export interface DashboardSummary {
   counts: DashboardCount[]
   /** Only the counts above zero. */
   review: { title: string; emptyHint: string; counts: DashboardCount[] }
-  /** Null once the business has a booking. */
   checklist: SetupChecklistModel | null
 }
 
@@ -54,12 +41,8 @@ const REVIEW_COUNTS: CountSpec[] = [
   ['requestCount', 'bookings', 'warning', { name: 'bookings', query: { status: 'requested' } }],
   ['pendingChangeCount', 'edit', 'warning', { name: 'bookings', query: { hasPendingChange: 'true' } }],
   ['submittedOnboardingCount', 'clients', 'warning', { name: 'clients', query: { onboarding: 'submitted' } }],
-  [
-    'pendingTransferCount',
-    'transfer',
-    'warning',
-    { name: 'payments', query: { status: 'pending', method: 'transfer' } },
-  ],
+  // The unfiltered list starts with these transfers and their Confirm buttons.
+  ['pendingTransferCount', 'transfer', 'warning', { name: 'payments' }],
   [
     'unbilledBookingCount',
     'invoices',
@@ -77,17 +60,11 @@ const REVIEW_COUNTS: CountSpec[] = [
   ['overdueInspectionCount', 'inspections', 'warning', { name: 'bookings', query: { inspection: 'overdue' } }],
 ]
 
-const SETUP_STEPS: [name: keyof Dashboard['setup'], route: Route][] = [
-  ['hasItem', { name: 'newItem' }],
-  ['hasClient', { name: 'newInvite' }],
-  ['hasTransferInstructions', { name: 'businessSettings', query: { section: 'invoicing' } }],
-  ['hasBooking', { name: 'newBooking' }],
-]
-
 export const useDashboard = (): DashboardModel => {
   const { t } = useTranslation()
   const { business, formatter } = useBusiness()
   const { getCreateAction } = useBookingPresenter()
+  const createChecklist = useSetupChecklist()
   const query = useApiQuery('getDashboard', {})
 
   const summarizeDashboard = (dashboard: Dashboard): DashboardSummary => {
@@ -98,13 +75,6 @@ export const useDashboard = (): DashboardModel => {
       tone: dashboard[name] > 0 ? tone : 'neutral',
       route,
     })
-    const steps = SETUP_STEPS.map(([name, route]) => ({
-      label: t(`dashboard.setup.steps.${name}.label`),
-      hint: t(dashboard.setup[name] ? 'common.done' : `dashboard.setup.steps.${name}.hint`),
-      isDone: dashboard.setup[name],
-      route,
-    }))
-    const progress = { doneCount: steps.filter(({ isDone }) => isDone).length, stepCount: steps.length }
     return {
       counts: MAIN_COUNTS.map(describeCount),
       review: {
@@ -112,9 +82,7 @@ export const useDashboard = (): DashboardModel => {
         emptyHint: t('dashboard.review.emptyHint'),
         counts: REVIEW_COUNTS.filter(([name]) => dashboard[name] > 0).map(describeCount),
       },
-      checklist: dashboard.setup.hasBooking
-        ? null
-        : { title: t('dashboard.setup.title'), description: t('dashboard.setup.progress', progress), steps },
+      checklist: createChecklist(dashboard.setup),
     }
   }
 

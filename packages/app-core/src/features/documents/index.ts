@@ -1,4 +1,5 @@
 export * from './document-types'
+export * from './use-counter-approval'
 export * from './use-document-detail'
 export * from './use-document-form'
 export * from './use-document-list'

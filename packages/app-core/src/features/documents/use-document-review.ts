@@ -1,4 +1,5 @@
 import { ENDPOINTS, type ClientDocument } from '@rentlark/contract'
+import { filterDocumentsByType } from '@rentlark/domain'
 import { useApi, useApiQuery, useAppForm, useNavigation, useTranslation, type Action, type FormModel } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
 import { useRejectionForm } from './use-rejection-form'
@@ -26,6 +27,14 @@ export const useDocumentReview = (document: ClientDocument): DocumentReviewModel
   const nextDocument = otherDocuments.find(({ createdAt }) => createdAt > document.createdAt) ?? otherDocuments[0]
   const remainingCount = Math.max(otherDocuments.length, (pendingPage?.totalCount ?? 0) - 1)
 
+  const client = useApiQuery('getMembership', { membershipId: clientId }).data
+  const missingDocuments = client?.eligibility.missingDocuments ?? []
+  // The manager has the profile beside the images, so the last document can decide the onboarding too.
+  const completesOnboarding =
+    client?.id === clientId &&
+    client.onboarding === 'submitted' &&
+    filterDocumentsByType(missingDocuments, document.type).length === missingDocuments.length
+
   const openNextDocument = (): void =>
     nextDocument
       ? replace({ name: 'document', documentId: nextDocument.id, query: { clientId: query.clientId } })
@@ -36,10 +45,21 @@ export const useDocumentReview = (document: ClientDocument): DocumentReviewModel
     description: remainingCount > 0 ? t('documents.review.remaining', { count: remainingCount }) : undefined,
     submitLabel: t('common.approve'),
     schema: ENDPOINTS.approveDocument.body,
-    initialValues: { expiry: document.expiry ?? '' },
-    fields: { expiry: { type: 'date', label: t('documents.expiry'), hint: t('documents.review.expiryHint') } },
+    initialValues: { expiry: document.expiry ?? '', approvesClient: true },
+    fields: {
+      expiry: { type: 'date', label: t('documents.expiry'), hint: t('documents.review.expiryHint') },
+      approvesClient: completesOnboarding && {
+        type: 'checkbox',
+        label: t('documents.review.approveClient', { name: document.clientName }),
+      },
+    },
+    toInput: ({ expiry }) => ({ expiry }),
     getConfirmation: ({ expiry }) => getExpiryConfirmation(expiry),
-    submit: async (body) => {
+    submit: async (body, { values }) => {
+      // The onboarding is first, because its approval can be repeated after a failure.
+      if (completesOnboarding && values.approvesClient) {
+        await api.approveOnboarding({ membershipId: clientId })
+      }
       await api.approveDocument({ documentId, body })
       openNextDocument()
     },

@@ -1,4 +1,5 @@
 import type { DocumentWarning, Eligibility } from '@rentlark/contract'
+import { filterDocumentsByType } from '@rentlark/domain'
 import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type Action, type Notice } from '../..'
 import { useDocumentPresenter } from './use-document-presenter'
 
@@ -18,6 +19,11 @@ export const useEligibilityNotice = (
       ? { query: { clientId, status: 'pending', sort: 'createdAt', limit: 1 } }
       : null,
   ).data?.data[0]
+  const hasMissingDocument = eligibility?.missingDocuments.some(({ state }) => state === 'missing')
+  const rejectedDocuments = useApiQuery(
+    'listDocuments',
+    hasMissingDocument && clientId ? { query: { clientId, status: 'rejected' } } : null,
+  ).data?.data
   if (!eligibility || eligibility.isEligible || !clientId) {
     return null
   }
@@ -38,17 +44,27 @@ export const useEligibilityNotice = (
     },
     ...uploadActions,
   ])
-  // Onboarding includes the uploads.
-  const clientActions: Action[] = isOnboardingApproved
-    ? uploadActions
-    : [{ label: t('documents.eligibility.openOnboarding'), route: { name: 'onboarding' } }]
+  const describeMissingDocument = ({ type, state }: Eligibility['missingDocuments'][number]): string[] => {
+    const reason = state === 'missing' && filterDocumentsByType(rejectedDocuments ?? [], type)[0]?.reason
+    return reason
+      ? [
+          t('notifications.types.document_rejected.title', { documentType: getTypeName(type) }),
+          t('notifications.reason', { reason }),
+        ]
+      : [t(`documents.eligibility.${state}`, { type: getTypeName(type) })]
+  }
+  // An onboarding that is still open includes the uploads.
+  const clientActions: Action[] =
+    isOnboardingApproved || membership.onboarding === 'submitted'
+      ? uploadActions
+      : [{ label: t('documents.eligibility.openOnboarding'), route: { name: 'onboarding' } }]
 
   return {
     tone: 'warning',
     title: t(`documents.eligibility.${membership.role}.title`),
     lines: compact([
       !isOnboardingApproved && t(`documents.eligibility.${membership.role}.onboarding`),
-      ...missingDocuments.map(({ type, state }) => t(`documents.eligibility.${state}`, { type: getTypeName(type) })),
+      ...missingDocuments.flatMap(describeMissingDocument),
     ]),
     actions: isManager ? managerActions : clientActions,
   }

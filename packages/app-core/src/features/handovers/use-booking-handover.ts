@@ -5,6 +5,7 @@ import { getHandoverRoute } from '../bookings'
 import { useHandover } from './use-handover'
 import { useHandoverPresenter } from './use-handover-presenter'
 import { useProposalRecords } from './use-proposal-records'
+import { useSwapNotices } from './use-swap-notices'
 
 /** The sections of a booking's screen: the charges that Complete proposes, the guided flows and the signed agreements. */
 export const useBookingHandover = (booking: BookingDetail): RelatedListModel[] => {
@@ -15,6 +16,12 @@ export const useBookingHandover = (booking: BookingDetail): RelatedListModel[] =
   const { agreementRecords } = useHandoverPresenter({ booking, subjects, agreements })
   const { status, depositBalance } = booking
   const proposalRecords = useProposalRecords(booking.id, status === 'completed' ? proposedCharges : [])
+  const swapRecords = useSwapNotices(booking).map(({ title, lines, actions }) => ({
+    key: title,
+    title,
+    lines,
+    actions,
+  }))
 
   const getFlowRecord = (kind: HandoverKind, isBegun: boolean): RelatedRecord => ({
     key: kind,
@@ -29,10 +36,10 @@ export const useBookingHandover = (booking: BookingDetail): RelatedListModel[] =
     ],
   })
   const isInspected = (kind: HandoverKind): boolean => subjects.some((subject) => subject[kind])
-  const flowRecords = compact([
+  const flowRecords = compact<RelatedRecord>([
     (status === 'confirmed' || (status === 'active' && isInspected('pickup') && agreements.length === 0)) &&
       getFlowRecord('pickup', isInspected('pickup') || agreements.length > 0),
-    status === 'active' && getFlowRecord('return', isInspected('return')),
+    ...(status === 'active' ? [...swapRecords, getFlowRecord('return', isInspected('return'))] : []),
     status === 'completed' &&
       (depositBalance > 0 || (isInspected('return') && state?.detail?.unbilledAmount !== 0)) &&
       getFlowRecord('return', true),

@@ -1,8 +1,19 @@
-import { compact, useFormatter, useTranslation, type Action, type RelatedRecord } from '../..'
+import {
+  compact,
+  useFormatter,
+  useIsOffline,
+  useTranslation,
+  type Action,
+  type RelatedListModel,
+  type RelatedRecord,
+} from '../..'
 import { useDepositActions } from '../deposits'
+import { useRelatedInvoices } from '../invoices'
 import { useItemWarningNotice } from '../item-compliance'
+import { useBalanceActions } from '../payments'
 import type { HandoverFlow, StepSummary } from './use-handover-flow'
 import { useHandoverPresenter } from './use-handover-presenter'
+import { useIssueAction } from './use-issue-action'
 
 export const useDepositSummary = (flow: HandoverFlow): StepSummary => {
   const { t } = useTranslation()
@@ -37,6 +48,17 @@ export const useSignatureSummary = (flow: HandoverFlow): StepSummary => {
   }
 }
 
+/** The booking's invoices, with the next step for a business that is paid at the counter. */
+const useCounterInvoices = ({ booking, detail }: HandoverFlow): RelatedListModel => {
+  const { t } = useTranslation()
+  const issueAction = useIssueAction(detail?.isInvoiceable ? detail : null)
+  const { recordPayment } = useBalanceActions(booking.openInvoices)
+  return {
+    ...useRelatedInvoices({ bookingId: booking.id }),
+    actions: compact([issueAction ? { ...issueAction, label: t('invoices.create') } : recordPayment]),
+  }
+}
+
 export const useStartSummary = (flow: HandoverFlow): StepSummary => {
   const { t } = useTranslation()
   const { formatDate } = useFormatter()
@@ -52,7 +74,9 @@ export const useStartSummary = (flow: HandoverFlow): StepSummary => {
       badges: [{ label: t('handovers.states.unsigned'), tone: 'neutral' }],
     },
   ])
-  const lists = [flow.createList(records, { title: t('handovers.summary') })]
+  const invoices = useCounterInvoices(flow)
+  const isOffline = useIsOffline()
+  const lists = compact([flow.createList(records, { title: t('handovers.summary') }), !isOffline && invoices])
   if (statusAction) {
     return { notices: compact([warningNotice]), lists, actions: [...flow.listStepActions(null), statusAction] }
   }

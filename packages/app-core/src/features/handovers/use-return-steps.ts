@@ -1,5 +1,4 @@
-import type { BookingDetail } from '@rentlark/contract'
-import { compact, useApi, useFormatter, useIsOffline, useTranslation, type Action, type Notice } from '../..'
+import { compact, useIsOffline, useTranslation, type Action, type Notice } from '../..'
 import { useBookingCharges } from '../charges'
 import { useDepositActions, useDepositSection } from '../deposits'
 import { useComparisonPresenter } from '../inspections'
@@ -9,7 +8,9 @@ import { useBalanceActions } from '../payments'
 import { useDamageList } from './use-damage-list'
 import type { HandoverFlow, StepSummary } from './use-handover-flow'
 import { useHandoverPresenter } from './use-handover-presenter'
+import { useIssueAction } from './use-issue-action'
 import { useProposalRecords } from './use-proposal-records'
+import { useSwapNotices } from './use-swap-notices'
 
 export const useChargesSummary = (flow: HandoverFlow): StepSummary => {
   const { t } = useTranslation()
@@ -20,6 +21,7 @@ export const useChargesSummary = (flow: HandoverFlow): StepSummary => {
   const isAwaitingServer = useIsOffline() || subjects.some((subject) => subject.return?.id === null)
 
   return {
+    notices: useSwapNotices(booking),
     comparisons: compact(
       subjects.map(
         (subject) =>
@@ -70,32 +72,6 @@ export const useCompletionSummary = (flow: HandoverFlow): StepSummary => {
   }
 }
 
-/** Returns the action that issues the final invoice or credit note, or null if nothing is unbilled. */
-const useFinalBillAction = (booking: BookingDetail | null): Action | null => {
-  const { t } = useTranslation()
-  const { formatAmount } = useFormatter()
-  const api = useApi()
-  if (!booking || (!booking.isInvoiceable && booking.unbilledAmount >= 0)) {
-    return null
-  }
-  const body = { bookingId: booking.id }
-  const kind = booking.isInvoiceable ? 'invoice' : 'creditNote'
-  return {
-    label: t(`handovers.settlement.${kind}.issue`),
-    icon: 'invoices',
-    confirmation: {
-      title: t(`handovers.settlement.${kind}.title`, { amount: formatAmount(Math.abs(booking.unbilledAmount)) }),
-      message: t('handovers.settlement.issueMessage', { name: booking.clientName }),
-      confirmLabel: t('invoices.issue'),
-    },
-    perform: async () =>
-      kind === 'invoice'
-        ? api.issueInvoice({ invoiceId: (await api.createInvoice({ body })).id })
-        : api.createCreditNote({ body }),
-    successMessage: t(`handovers.settlement.${kind}.issued`),
-  }
-}
-
 /**
  * The main action is the next of: open proposals, the final bill, applying the deposit to it, a refund due, refunding the
  * rest of the deposit, a payment of the balance, and Done. A balance can stay open, so Done is offered beside its payment.
@@ -107,7 +83,7 @@ export const useSettlementSummary = (flow: HandoverFlow): StepSummary => {
   const { apply, refund } = useDepositActions(booking)
   const billingRows = useBillingRows(booking)
   const { recordPayment, refundPayment } = useBalanceActions(booking.openInvoices)
-  const finalBillAction = useFinalBillAction(detail)
+  const finalBillAction = useIssueAction(detail)
   const [undecidedNotice] = useUndecidedNotices(flow)
   const requiredAction = undecidedNotice?.actions?.[0] ?? finalBillAction ?? apply ?? refundPayment ?? refund
   const mainAction = requiredAction ?? recordPayment ?? flow.doneAction

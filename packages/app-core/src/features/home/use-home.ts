@@ -2,6 +2,7 @@ import type { Booking } from '@rentlark/contract'
 import { countDays, UNPAID_INVOICE_STATUSES } from '@rentlark/domain'
 import {
   compact,
+  useApiQuery,
   useBusiness,
   useRelatedList,
   useTranslation,
@@ -63,13 +64,19 @@ export const useHome = (): HomeModel => {
     getSummary: (booking) => getCountdownSummary(booking, 'start'),
   })
   const invoices = useRelatedInvoices({ status: UNPAID_INVOICE_STATUSES.join(',') })
+  const reportedPayments = useApiQuery(
+    'listPayments',
+    invoices.query.data?.length ? { query: { status: 'pending', method: 'transfer' } } : null,
+  ).data?.data
   const unpaidInvoices: RelatedListModel = {
     ...invoices,
     query: {
       ...invoices.query,
       data: invoices.query.data?.map((invoice) => ({
         ...invoice,
-        actions: [{ label: t('payments.pay'), icon: 'card', route: invoice.route }],
+        ...(reportedPayments?.some(({ invoiceId }) => invoiceId === invoice.key)
+          ? { lines: [...(invoice.lines ?? []), t('payments.headlines.reported')] }
+          : { actions: [{ label: t('payments.pay'), icon: 'card', route: invoice.route }] }),
       })),
     },
     title: t('home.unpaid'),

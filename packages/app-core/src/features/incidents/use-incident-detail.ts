@@ -1,6 +1,7 @@
 import { incidentUpdateSchema, type Incident } from '@rentlark/contract'
-import { INCIDENT_STATUSES, type IncidentStatus } from '@rentlark/domain'
+import { INCIDENT_STATUSES, isBookingClosed, type IncidentStatus } from '@rentlark/domain'
 import {
+  compact,
   defineForm,
   useApi,
   useApiQuery,
@@ -14,6 +15,8 @@ import {
   type QueryModel,
 } from '../..'
 import { listReportRows } from '../booking-reports'
+import { useBookingPresenter } from '../bookings'
+import { useContactActions } from '../clients'
 import { getIncidentBadge } from './incident-options'
 
 export interface IncidentDetail {
@@ -22,6 +25,8 @@ export interface IncidentDetail {
   steps: string[]
   stepIndex: number
   rows: DetailRow[]
+  /** Call and Email, and for a manager, Swap item. */
+  detailActions: Action[]
   /** The manager's reply, or a placeholder while a client awaits one. */
   reply: { title: string; text: string; isPlaceholder: boolean } | null
   actions: Action[]
@@ -36,6 +41,14 @@ export const useIncidentDetail = (incident: Incident): IncidentDetail => {
   const { business, isManager, formatter } = useBusiness()
   const api = useApi()
   const { id: incidentId, status, resolution } = incident
+  const { describeLine, getSwapAction } = useBookingPresenter()
+  const booking = useApiQuery('getBooking', { bookingId: incident.bookingId }).data
+  const currentLine = booking?.items.find(({ itemId }) => itemId === incident.itemId)
+  const line = currentLine ?? booking?.swaps.find(({ itemId }) => itemId === incident.itemId)
+  const itemName = line ? describeLine({ ...line, qty: 1 }) : incident.itemName
+  const contactActions = useContactActions(
+    isManager ? { phone: booking?.clientPhone ?? null, email: booking?.clientEmail ?? null } : business,
+  )
 
   const defineReplyForm = (step: 'reply' | 'close', nextStatus: IncidentStatus | undefined): AnyFormDefinition =>
     defineForm({
@@ -79,9 +92,13 @@ export const useIncidentDetail = (incident: Incident): IncidentDetail => {
     stepIndex: status === 'closed' ? INCIDENT_STATUSES.length : INCIDENT_STATUSES.indexOf(status),
     rows: [
       { label: t('incidents.happened'), text: formatter.formatDateTime(incident.occurredAt) },
-      ...listReportRows(t, isManager, incident),
+      ...listReportRows(t, isManager, { ...incident, itemName }),
       { label: t('incidents.received'), text: formatter.formatDateTime(incident.createdAt) },
     ],
+    detailActions: compact([
+      ...contactActions,
+      isManager && booking && currentLine && !isBookingClosed(booking) && getSwapAction(booking, currentLine.itemId),
+    ]),
     reply:
       resolution || isAwaitingReply
         ? {

@@ -88,7 +88,7 @@ const useInvoiceActions = (invoice: InvoiceDetail): Record<'issue' | 'changeDueD
 /** The heading of an invoice screen, and what a manager can do to the invoice itself. */
 export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => {
   const { t } = useTranslation()
-  const { isManager } = useBusiness()
+  const { business, isManager } = useBusiness()
   const { getBadges } = useInvoicePresenter()
   const actions = useInvoiceActions(invoice)
   const { kind, status, isIssuable } = invoice
@@ -97,15 +97,31 @@ export const useInvoiceDetail = (invoice: InvoiceDetail): InvoiceDetailModel => 
   const isDraft = status === 'draft'
   const draftNoticeName = isIssuable ? 'draft' : 'emptyDraft'
   const noticeName = isDraft ? draftNoticeName : status === 'void' && status
+  // An issued invoice keeps the bank details of its day of issue.
+  const lacksBankDetails = isIssuable && !business.transferInstructions && !business.hasCardPayments
 
   return {
     title,
     badges: isDraft || kind === 'credit_note' ? [] : getBadges(invoice),
     notice: noticeName
       ? {
-          tone: noticeName === 'emptyDraft' ? 'warning' : 'neutral',
+          tone: noticeName === 'emptyDraft' || lacksBankDetails ? 'warning' : 'neutral',
           title: t(`invoices.notices.${noticeName}Title`),
-          lines: [t(`invoices.notices.${noticeName}Message`)],
+          lines: compact([
+            t(`invoices.notices.${noticeName}Message`),
+            lacksBankDetails && t('invoices.notices.noBankDetails'),
+          ]),
+          actions: compact<Action>([
+            lacksBankDetails && {
+              label: t('dashboard.setup.steps.hasTransferInstructions.label'),
+              route: { name: 'businessSettings', query: { section: 'invoicing' } },
+            },
+            isManager &&
+              status === 'void' && {
+                label: t('bookings.open', { number: invoice.bookingNumber }),
+                route: { name: 'booking', bookingId: invoice.bookingId },
+              },
+          ]),
         }
       : null,
     actions: isIssuable ? [actions.issue, actions.changeDueDate] : [pdfAction],

@@ -20,6 +20,7 @@ export const useUsageFields = (item: UsageTerms | null): UsageFields => {
   const { parseAmount, parseNumber } = useInputParsers()
   const [isRevealed, setIsRevealed] = useState(false)
   const addonName = business.industryAddon
+  const { meterKey } = ADDONS[addonName]
   const isVisible = isRevealed || typeof (item?.dailyAllowance ?? item?.usagePrice) === 'number'
 
   const createSpec = (name: keyof UsageTerms, type: 'decimal' | 'amount'): FieldSpec | false =>
@@ -41,10 +42,10 @@ export const useUsageFields = (item: UsageTerms | null): UsageFields => {
       usagePrice: parseAmount(values.usagePrice) ?? null,
     }),
     revealAction:
-      isVisible || !ADDONS[addonName].meterKey
+      isVisible || !meterKey
         ? null
         : {
-            label: t('handovers.usage.reveal'),
+            label: translateValue('addons.allowances', meterKey),
             icon: 'add',
             perform: () => setIsRevealed(true),
             isAvailableOffline: true,

@@ -9,7 +9,7 @@ export const useReportedPayments = (list: ListModel<Payment>): RelatedListModel 
   const { t } = useTranslation()
   const { isManager } = useBusiness()
   const reportedPayments = useRelatedList('listPayments', {
-    title: t('payments.reportedTitle'),
+    title: t('dashboard.counts.pendingTransferCount'),
     query: { ...REPORTED_FILTER, limit: ROW_COUNT },
     viewAllRoute: { name: 'payments', query: REPORTED_FILTER },
     getSummary: (payment) => ({ ...list.getSummary(payment), badges: [], actions: list.getRowActions?.(payment) }),
