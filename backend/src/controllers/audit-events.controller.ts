@@ -49,7 +49,7 @@ export const listAuditEvents: Handler<'listAuditEvents'> = async (context, { que
       recordRole: memberships.role,
     },
     joins: [
-      [actors, eq(actors.id, auditEvents.actorId)],
+      [sql`${memberships} as ${actors}`, eq(actors.id, auditEvents.actorId)],
       [apiKeys, eq(apiKeys.id, auditEvents.apiKeyId)],
       [memberships, eq(memberships.id, auditEvents.recordId)],
     ],

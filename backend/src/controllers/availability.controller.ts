@@ -1,46 +1,71 @@
-import type { ListQuery } from '@rentlark/contract'
-import { countBookableUnits, extendToOneDay, listDates, listDayAvailability, type DateRange } from '@rentlark/domain'
+import type { ListQuery, Page } from '@rentlark/contract'
+import {
+  countBookableUnits,
+  extendToOneDay,
+  listDates,
+  listDayAvailability,
+  type DateRange,
+  type Reservation,
+  type ReservedItem,
+} from '@rentlark/domain'
 import { and, eq, isNull, ne, type SQL } from 'drizzle-orm'
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { fetchPage, planNameSearchOrder } from '../db/pagination'
+import { encodeCursor, fetchPage, planNameSearchOrder, type PageSource } from '../db/pagination'
+import { fetchRows } from '../db/rows'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
-import { matchIds, matchReservationPeriod, selectReservations, STOCK_COLUMNS } from '../services/item-usage.service'
+import {
+  matchBookableCandidates,
+  matchReservationPeriod,
+  selectReservations,
+  STOCK_COLUMNS,
+} from '../services/item-usage.service'
 import { loadTimelineHolders } from '../services/occupancies.service'
 import { ITEM_PRICE_COLUMNS } from '../services/pricing-rules.service'
 
 const ITEM_ORDER = { keys: [items.name, items.id], isDescending: false }
 const BATCH_GROWTH_FACTOR = 3
 
-/**
- * Returns the ids of the items of `filter` that can be booked for `range`. It reads growing batches until it has more
- * than the requested page holds, or all items if `query` asks for their total.
- */
-const findBookableItemIds = async (
-  context: BusinessContext,
-  query: ListQuery,
-  filter: SQL | undefined,
+const ITEM_COLUMNS = {
+  ...STOCK_COLUMNS,
+  ...ITEM_PRICE_COLUMNS,
+  itemId: items.id,
+  code: items.code,
+  attrs: items.attrs,
+  imageKeys: items.imageKeys,
+}
+
+type ItemColumns = typeof ITEM_COLUMNS & { reservations: SQL<Reservation[]> }
+
+/** Reads a page of the items that can be booked for `range`, from growing batches of candidates. */
+const fetchBookablePage = async (
+  { db, today }: BusinessContext,
+  { limit, cursor, includeTotal }: ListQuery,
+  source: PageSource<ItemColumns>,
   range: DateRange,
-): Promise<string[]> => {
-  const source = {
-    table: items,
-    columns: { ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(range)) },
-    where: [filter],
-    order: ITEM_ORDER,
+): Promise<Page<SelectResultFields<ItemColumns>>> => {
+  const candidates = { ...source, where: [...source.where, matchBookableCandidates(range)] }
+  const isBookable = (item: ReservedItem): boolean => countBookableUnits(item, range, today) > 0
+  let batch = await fetchPage(db, { limit: limit + 1, cursor }, candidates)
+  const rows = batch.data.filter(isBookable)
+  while (batch.nextCursor && rows.length <= limit) {
+    batch = await fetchPage(
+      db,
+      { limit: batch.data.length * BATCH_GROWTH_FACTOR, cursor: batch.nextCursor },
+      candidates,
+    )
+    rows.push(...batch.data.filter(isBookable).slice(0, limit + 1))
   }
-  const itemIds: string[] = []
-  let cursor = query.includeTotal ? undefined : query.cursor
-  let { limit } = query
-  do {
-    limit *= BATCH_GROWTH_FACTOR
-    const batch = await fetchPage(context.db, { limit, cursor }, source)
-    itemIds.push(...batch.data.filter((item) => countBookableUnits(item, range, context.today) > 0).map(({ id }) => id))
-    cursor = batch.nextCursor ?? undefined
-  } while (cursor && (query.includeTotal || itemIds.length <= query.limit))
-  return itemIds
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined
+  return {
+    data: rows.slice(0, limit),
+    nextCursor: lastRow ? encodeCursor([lastRow.name, lastRow.id]) : null,
+    totalCount: includeTotal ? (await fetchRows(db, candidates)).filter(isBookable).length : undefined,
+  }
 }
 
 export const listAvailability: Handler<'listAvailability'> = async (context, { query }) => {
@@ -53,28 +78,18 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
     matchFilter(items.category, query.category),
     matchIdentifierSearch(items.searchText, query.search),
   )
-  const page = await fetchPage(db, query, {
+  const source = {
     table: items,
-    columns: {
-      ...STOCK_COLUMNS,
-      code: items.code,
-      attrs: items.attrs,
-      ...ITEM_PRICE_COLUMNS,
-      imageKeys: items.imageKeys,
-      reservations: selectReservations(matchReservationPeriod(range)),
-    },
-    where: [
-      filter,
-      query.availableOnly ? matchIds(items.id, await findBookableItemIds(context, query, filter, range)) : undefined,
-    ],
+    columns: { ...ITEM_COLUMNS, reservations: selectReservations(matchReservationPeriod(range)) },
+    where: [filter],
     order: planNameSearchOrder(query.search, ITEM_ORDER),
-  })
+  }
+  const page = await (query.availableOnly
+    ? fetchBookablePage(context, query, source, range)
+    : fetchPage(db, query, source))
   if (query.itemId && page.data.length === 0) {
-    const rows = await db
-      .select({ id: items.id })
-      .from(items)
-      .where(matchRecord(context, items, query.itemId))
-    requireRow(rows, `itemId ${query.itemId}`)
+    const where = [matchRecord(context, items, query.itemId)]
+    requireRow(await fetchRows(db, { table: items, columns: {}, where }), `itemId ${query.itemId}`)
   }
 
   const includesBookings = query.includeBookings && membership.role === 'manager'
@@ -84,7 +99,6 @@ export const listAvailability: Handler<'listAvailability'> = async (context, { q
     ...page,
     data: page.data.map((item, index) =>
       Object.assign(item, {
-        itemId: item.id,
         bookableQuantity: countBookableUnits(item, range, today),
         days: listDayAvailability(item, dates, today),
         ...holders[index],

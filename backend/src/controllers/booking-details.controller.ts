@@ -11,7 +11,8 @@ import {
   summarizePrice,
 } from '@rentlark/domain'
 import { eq } from 'drizzle-orm'
-import { defineStatement } from '../db/database'
+import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
+import { prepareSelect } from '../db/rows'
 import { requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { memberships } from '../models/memberships.model'
@@ -19,41 +20,32 @@ import type { Handler } from '../routes/handler'
 import { BILLED_DOCUMENTS } from '../services/billing.service'
 import { priceTerms } from '../services/booking-edits.service'
 import { resolveClientId, resolveSelection } from '../services/booking-sources.service'
-import {
-  BOOKING_RECORD_COLUMNS,
-  IDENTIFIED_BOOKING,
-  identifyBooking,
-  loadBooking,
-  presentBooking,
-} from '../services/bookings.service'
+import { BOOKING_RECORD_COLUMNS, loadBooking, presentBooking } from '../services/bookings.service'
 import { loadClientWithDocuments, selectClientDocuments } from '../services/eligibility.service'
 import { findItemWarnings } from '../services/item-requirements.service'
 import { assessAvailability } from '../services/reservations.service'
 
-const selectBookingDetail = defineStatement((db) =>
-  db
-    .select({
-      ...BOOKING_RECORD_COLUMNS,
-      clientEmail: memberships.email,
-      clientPhone: memberships.phone,
-      onboarding: memberships.onboarding,
-      documents: selectClientDocuments(bookings.clientId),
-      billedDocuments: BILLED_DOCUMENTS,
-    })
-    .from(bookings)
-    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-    .where(IDENTIFIED_BOOKING)
-    .prepare('select_booking_detail'),
-)
+const selectBookingDetail = prepareSelect('select_booking_detail', {
+  table: bookings,
+  columns: {
+    ...BOOKING_RECORD_COLUMNS,
+    clientEmail: memberships.email,
+    clientPhone: memberships.phone,
+    onboarding: memberships.onboarding,
+    documents: selectClientDocuments(bookings.clientId),
+    billedDocuments: BILLED_DOCUMENTS,
+  },
+  joins: [[memberships, eq(memberships.id, bookings.clientId)]],
+  where: [matchIdentifiedRecord(bookings)],
+})
 
 export const getBooking: Handler<'getBooking'> = async (context, { params: { bookingId } }) => {
   const { db, business, today } = context
   const booking = requireRow(
-    await selectBookingDetail(db).execute(identifyBooking(context, bookingId)),
+    await selectBookingDetail(db, identifyRecord(context, bookingId)),
     `bookingId ${bookingId}`,
   )
   return {
-    ...booking,
     ...presentBooking(context, booking),
     ...summarizeBilling(getBillableBooking(booking, today), booking.billedDocuments),
     ...summarizePrice(booking),

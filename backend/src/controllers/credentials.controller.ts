@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { API_PREFIX, buildPath, ENDPOINTS, type Credential, type ListQuery, type Page } from '@rentlark/contract'
 import { eq, getTableColumns, sql } from 'drizzle-orm'
-import type { SelectedFields } from 'drizzle-orm/pg-core'
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core'
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import type { MemberContext } from '../context'
 import { matchSearch } from '../db/conditions'
@@ -26,7 +26,7 @@ import { lockMembership } from '../services/memberships.service'
 
 const creatorName = sql<string>`${memberships.name}`
 
-const fetchCredentialPage = <Columns extends SelectedFields>(
+const fetchCredentialPage = <Columns extends SelectedFieldsFlat>(
   context: MemberContext,
   type: CredentialType,
   query: ListQuery,

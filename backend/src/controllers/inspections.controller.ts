@@ -1,10 +1,13 @@
 import type { Inspection } from '@rentlark/contract'
 import { applyMeterReading, getMeterValue } from '@rentlark/domain'
-import { and, eq, isNotNull, isNull } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { fetchPage, fetchRows, resolveOrder } from '../db/pagination'
+import { fetchPage, resolveOrder } from '../db/pagination'
+import { prepareInsert } from '../db/row-writes'
+import { fetchRows, prepareSelect } from '../db/rows'
 import { matchIdentifierSearch } from '../db/search-spellings'
+import { deferStatement } from '../db/transaction'
 import { createFieldError, getSingleRow, requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
 import { inspections } from '../models/inspections.model'
@@ -18,7 +21,20 @@ import {
   resolveReportSubject,
 } from '../services/booking-reports.service'
 import { INSPECTION_SOURCE, restartInspectionInterval } from '../services/inspections.service'
+import { updateItemRow } from '../services/items.service'
 import { enqueueNotification } from '../services/notifications.service'
+
+const insertInspectionRow = prepareInsert(inspections)
+
+const lockMeter = prepareSelect(
+  'lock_meter',
+  {
+    table: items,
+    columns: { attrs: items.attrs, meterReadAt: items.meterReadAt },
+    where: [eq(items.id, sql.placeholder('itemId'))],
+  },
+  sql`for no key update`,
+)
 
 const loadInspection = async (context: MemberContext, inspectionId: string): Promise<Inspection> =>
   requireRow(
@@ -37,12 +53,12 @@ const updateMeter = async (
   if (itemId === null) {
     throw createFieldError('itemId', 'required', 'a reading on a multi-item booking requires itemId')
   }
-  const item = getSingleRow(await db.select().from(items).where(eq(items.id, itemId)).for('no key update'))
+  const item = getSingleRow(await lockMeter(db, { itemId }))
   const meter = applyMeterReading(industryAddon, item, { reading, at }, now)
   if (!meter) {
     return null
   }
-  await db.update(items).set(meter).where(eq(items.id, itemId))
+  await deferStatement(db, updateItemRow(db, { ...meter, id: itemId }))
   return getMeterValue(industryAddon, item)
 }
 
@@ -71,12 +87,7 @@ export const createInspection: Handler<'createInspection'> = async (context, { b
   await restartInspectionInterval(context, body.bookingId, fields.at)
   const previousReading = await updateMeter(context, fields)
   const reviewedAt = membership.role === 'manager' ? now : null
-  const row = getSingleRow(
-    await db
-      .insert(inspections)
-      .values({ ...fields, previousReading, reviewedAt })
-      .returning(),
-  )
+  const row = await insertInspectionRow(db, { ...fields, previousReading, reviewedAt })
   const inspection = { ...subject, ...row }
   await registerReport(context, 'inspection', inspection)
   if (inspection.hasIssue) {

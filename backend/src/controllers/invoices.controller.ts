@@ -11,9 +11,9 @@ import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
 import { matchReceivableAges } from '../services/balance-report.service'
 import { HAS_REFUND_DUE, matchOverdueInvoices, saveBillingProgress } from '../services/billing.service'
-import { loadBooking, lockBooking } from '../services/bookings.service'
+import { loadBooking } from '../services/bookings.service'
 import { cancelPendingCheckout } from '../services/checkout-results.service'
-import { loadNextDocument, recomputeDrafts, saveDraft } from '../services/invoice-drafts.service'
+import { loadNextDocument, lockNextDocument, recomputeDrafts, saveDraft } from '../services/invoice-drafts.service'
 import * as issuing from '../services/invoice-issuing.service'
 import {
   describeInvoice,
@@ -68,7 +68,7 @@ export const listInvoices: Handler<'listInvoices'> = async (context, { query }) 
 }
 
 export const createInvoice: Handler<'createInvoice'> = async (context, { body }) =>
-  presentInvoice(context, await saveDraft(context, await lockBooking(context, body.bookingId), body.dueDate))
+  presentInvoice(context, await saveDraft(context, await lockNextDocument(context, body.bookingId), body.dueDate))
 
 export const getInvoice: Handler<'getInvoice'> = async (context, { params }) =>
   presentCurrentInvoice(context, await loadInvoice(context, params.invoiceId))
@@ -109,7 +109,5 @@ export const voidInvoice: Handler<'voidInvoice'> = async (context, { params }) =
   return presentInvoice(context, await saveInvoiceChanges(context, invoice, { status: 'void' }))
 }
 
-export const createCreditNote: Handler<'createCreditNote'> = async (context, { body }) => {
-  const booking = await lockBooking(context, body.bookingId)
-  return presentInvoice(context, await issuing.issueCreditNote(context, await loadNextDocument(context, booking.id)))
-}
+export const createCreditNote: Handler<'createCreditNote'> = async (context, { body }) =>
+  presentInvoice(context, await issuing.issueCreditNote(context, await lockNextDocument(context, body.bookingId)))

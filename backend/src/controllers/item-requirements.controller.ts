@@ -3,16 +3,19 @@ import { ADDONS, applyMeterReading, getMeterValue, scheduleNextService } from '@
 import { eq, or } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchSearch } from '../db/conditions'
+import { prepareInsert } from '../db/row-writes'
 import { matchIdentifierSearch } from '../db/search-spellings'
-import { createFieldError, getSingleRow, requireRow } from '../errors'
+import { createFieldError, requireRow } from '../errors'
 import { itemRequirements, type ItemRequirementRow } from '../models/item-requirements.model'
 import { items, type ItemRow } from '../models/items.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
 import { fetchRequirements, IS_ITEM_IN_USE, matchRequirementState } from '../services/item-requirements.service'
-import { lockItem } from '../services/items.service'
+import { lockItem, updateItemRow } from '../services/items.service'
 
 type Schedule = Pick<ItemRequirementRow, 'dueDate' | 'dueReading' | 'intervalMonths' | 'intervalUsage'>
+
+const insertRequirementRow = prepareInsert(itemRequirements)
 
 const describeRequirement = ({ id, kind, itemId, itemName }: ItemRequirement): AuditSubject => ({
   recordType: `item_${kind}`,
@@ -94,7 +97,7 @@ const saveRequirement = async (
 const advanceMeter = async ({ db, business, now }: BusinessContext, item: ItemRow, reading: number): Promise<void> => {
   const meter = applyMeterReading(business.industryAddon, item, { reading, at: now }, now)
   if (meter && reading > (getMeterValue(business.industryAddon, item) ?? -Infinity)) {
-    await db.update(items).set(meter).where(eq(items.id, item.id))
+    await updateItemRow(db, { ...meter, id: item.id })
   }
 }
 
@@ -108,12 +111,11 @@ export const listItemRequirements: Handler<'listItemRequirements'> = (context, {
 
 export const createItemRequirement: Handler<'createItemRequirement'> = async (context, { body }) => {
   const item = await lockItem(context, body.itemId)
-  const { id } = getSingleRow(
-    await context.db
-      .insert(itemRequirements)
-      .values({ ...body, ...resolveSchedule(context, item, body), businessId: context.business.id })
-      .returning({ id: itemRequirements.id }),
-  )
+  const { id } = await insertRequirementRow(context.db, {
+    ...body,
+    ...resolveSchedule(context, item, body),
+    businessId: context.business.id,
+  })
   const requirement = await loadRequirement(context, id)
   await recordAuditEvent(context, { ...describeRequirement(requirement), action: 'created' })
   return requirement

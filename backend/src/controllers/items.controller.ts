@@ -1,7 +1,8 @@
-import { and, count, eq, exists, getTableColumns, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
+import { and, count, eq, exists, isNull, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { MemberContext } from '../context'
 import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage, planNameSearchOrder, resolveOrder } from '../db/pagination'
+import { getRecordColumns } from '../db/rows'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
 import { bookedItems } from '../models/booking-swaps.model'
@@ -30,7 +31,7 @@ const matchListedItems = (context: MemberContext): SQL | undefined =>
 export const listItems: Handler<'listItems'> = (context, { query }) =>
   fetchPage(context.db, query, {
     table: items,
-    columns: getTableColumns(items),
+    columns: getRecordColumns(items),
     where: [
       matchListedItems(context),
       matchFilter(items.category, query.category),

@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm'
-import { defineStatement } from '../db/database'
+import { eq, inArray, isNull, or, sql } from 'drizzle-orm'
+import { prepareSelect } from '../db/rows'
 import { getSingleRow, requireRow } from '../errors'
 import { processImage } from '../media/image-processing'
 import { openImageFile, writeImageFiles } from '../media/media-files'
@@ -12,26 +12,21 @@ const CATALOGUE_CACHE_CONTROL = 'private, max-age=2592000, immutable'
 
 const isCatalogueImage = matchAttachedMedia(inArray(mediaAttachments.recordType, ['business', 'item']))
 
-const selectReadableMedia = defineStatement((db) =>
-  db
-    .select({ businessId: media.businessId, isCatalogueImage: sql<boolean>`${isCatalogueImage}` })
-    .from(media)
-    .innerJoin(memberships, eq(memberships.businessId, media.businessId))
-    .where(
-      and(
-        eq(media.id, sql.placeholder('key')),
-        eq(memberships.userId, sql.placeholder('userId')),
-        isNull(memberships.archivedAt),
-        or(
-          eq(memberships.role, 'manager'),
-          eq(media.uploaderId, memberships.id),
-          isCatalogueImage,
-          matchAttachedMedia(eq(mediaAttachments.clientId, memberships.id)),
-        ),
-      ),
-    )
-    .prepare('select_readable_media'),
-)
+const selectReadableMedia = prepareSelect('select_readable_media', {
+  table: sql`${media} join ${memberships} on ${eq(memberships.businessId, media.businessId)}`,
+  columns: { businessId: media.businessId, isCatalogueImage: sql<boolean>`${isCatalogueImage}` },
+  where: [
+    eq(media.id, sql.placeholder('key')),
+    eq(memberships.userId, sql.placeholder('userId')),
+    isNull(memberships.archivedAt),
+    or(
+      eq(memberships.role, 'manager'),
+      eq(media.uploaderId, memberships.id),
+      isCatalogueImage,
+      matchAttachedMedia(eq(mediaAttachments.clientId, memberships.id)),
+    ),
+  ],
+})
 
 export const uploadMedia: StagedHandler<'uploadMedia'> = async (
   { db, config, business, membership, now },
@@ -51,7 +46,7 @@ export const uploadMedia: StagedHandler<'uploadMedia'> = async (
 
 /** A browser may keep catalogue photos and logos. It stores no client's images, which would outlive the session. */
 export const getMedia: Handler<'getMedia'> = async ({ db, config, user, apiKey }, { params: { key }, query }) => {
-  const images = await selectReadableMedia(db).execute({ key, userId: user.id })
+  const images = await selectReadableMedia(db, { key, userId: user.id })
   const image = requireRow(
     images.filter(({ businessId }) => !apiKey || businessId === apiKey.businessId),
     `image key ${key}`,

@@ -8,7 +8,7 @@ import { matchPhoneSearch } from '../db/search-spellings'
 import { createValidationError } from '../errors'
 import { assertCallerMayManageRole } from '../middlewares/api-keys'
 import { bookings } from '../models/bookings.model'
-import { memberships, type MembershipRow } from '../models/memberships.model'
+import { MEMBERSHIP_SCOPE, memberships, type MembershipRow } from '../models/memberships.model'
 import type { Handler } from '../routes/handler'
 import { matchOpenBookings } from '../services/booking-conditions.service'
 import { lockBusiness } from '../services/businesses.service'
@@ -21,7 +21,6 @@ import {
   loadMembership,
   lockMembership,
   MEMBERSHIP_COLUMNS,
-  MEMBERSHIP_SCOPE,
   saveMembership,
 } from '../services/memberships.service'
 import { assertClientSettled } from '../services/obligations.service'
@@ -94,7 +93,7 @@ export const updateMembership: Handler<'updateMembership'> = async (context, { p
 
 /** Removes a manager other than the last, or archives a client who has no open booking and no money outstanding. */
 export const deleteMembership: Handler<'deleteMembership'> = async (context, { params }) => {
-  const membership = await lockMembership(context, params.membershipId)
+  const membership = await lockMembership(context, params.membershipId, 'update')
   assertCallerMayManageRole(context, membership.role)
   if (membership.role === 'manager') {
     await lockBusiness(context)

@@ -5,5 +5,5 @@ export const selectSum = (value: SQLWrapper, filter?: SQL): SQL<number> =>
   sql`coalesce(sum(${value}) ${filter && sql`filter (where ${filter})`}, 0)`.mapWith(Number)
 
 /** The rows of `query` as one JSON array, in its order. Each field of `query` needs its own name as its alias. */
-export const selectRowArray = <Row>(query: SQLWrapper & PromiseLike<Row[]>): SQL<Row[]> =>
-  sql`(select coalesce(json_agg(query_row), '[]') from ${query} as query_row)`
+export const selectRowArray = <Row>(query: SQL | (SQLWrapper & PromiseLike<Row[]>)): SQL<Row[]> =>
+  sql`(select coalesce(json_agg(query_row), '[]') from (${query}) as query_row)`

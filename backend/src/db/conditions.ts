@@ -19,6 +19,20 @@ export const matchScope = ({ business, membership }: BusinessContext, table: Sco
 export const matchRecord = (context: BusinessContext, table: ScopedTable & { id: PgColumn }, id: string): SQL =>
   sql`${eq(table.id, id)} and ${matchScope(context, table)}`
 
+/** `matchRecord` for a prepared statement, whose placeholder values come from `identifyRecord`. */
+export const matchIdentifiedRecord = (table: ScopedTable & { id: PgColumn }): SQL | undefined =>
+  and(
+    eq(table.id, sql.placeholder('id')),
+    eq(table.businessId, sql.placeholder('businessId')),
+    table.clientId && sql`${table.clientId} = coalesce(${sql.placeholder('callerClientId')}, ${table.clientId})`,
+  )
+
+export const identifyRecord = ({ business, membership }: BusinessContext, id: string): Record<string, unknown> => ({
+  id,
+  businessId: business.id,
+  callerClientId: membership?.role === 'client' ? membership.id : null,
+})
+
 /** Matches one value or any of several. An undefined filter gives no condition. */
 export const matchFilter = <Column extends PgColumn>(
   column: Column,

@@ -18,6 +18,11 @@ const SESSION_SETTINGS = [
   'gin_pending_list_limit=128kB',
 ]
 
+export const COLUMN_CASING = 'snake_case'
+
+/** Builds the statements that `prepareQuery` takes. It has no connection. */
+export const statementBuilder = drizzle.mock({ casing: COLUMN_CASING })
+
 export type Database = NodePgDatabase & { $client: pg.Pool | pg.PoolClient }
 
 export const createPool = (databaseUrl: string, maxConnectionCount: number, logger: Logger): pg.Pool => {
@@ -26,6 +31,7 @@ export const createPool = (databaseUrl: string, maxConnectionCount: number, logg
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'rentlark',
@@ -43,20 +49,7 @@ const databases = new WeakMap<Database['$client'], Database>()
 
 /** Returns the one Drizzle instance of a pool or a connection. */
 export const getDatabase = (client: Database['$client']): Database => {
-  const db = databases.get(client) ?? drizzle({ client, casing: 'snake_case' })
+  const db = databases.get(client) ?? drizzle({ client, casing: COLUMN_CASING })
   databases.set(client, db)
   return db
-}
-
-/**
- * Defines a prepared statement. It is prepared once per pool and once per connection, because a statement that is
- * prepared on the pool would run outside the caller's transaction.
- */
-export const defineStatement = <Statement>(prepare: (db: Database) => Statement): ((db: Database) => Statement) => {
-  const statements = new WeakMap<Database, Statement>()
-  return (db) => {
-    const statement = statements.get(db) ?? prepare(db)
-    statements.set(db, statement)
-    return statement
-  }
 }

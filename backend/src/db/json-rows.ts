@@ -1,10 +1,18 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
-import type { PgTable } from 'drizzle-orm/pg-core'
+import { Column, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { PgTable, SelectedFieldsFlat } from 'drizzle-orm/pg-core'
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 
-/** A JSON object with one property per entry of `columns`. Values skip Drizzle's decoders: an instant stays text. */
-export const buildJsonObject = (columns: Record<string, SQLWrapper>): SQL =>
+const selectJsonValue = (column: SQLWrapper): SQLWrapper =>
+  column instanceof Column && column.getSQLType().startsWith('timestamp')
+    ? sql`(extract(epoch from ${column}) * 1000)::bigint`
+    : column
+
+/** A JSON object with one property per entry of `columns`. An instant column becomes epoch milliseconds. */
+export const buildJsonObject = <Columns extends SelectedFieldsFlat>(
+  columns: Columns,
+): SQL<SelectResultFields<Columns>> =>
   sql`json_build_object(${sql.join(
-    Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+    Object.entries(columns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${selectJsonValue(column)}`),
     sql`, `,
   )})`
 

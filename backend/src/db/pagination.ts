@@ -1,10 +1,11 @@
 import type { ListQuery, Page, SortOrder } from '@rentlark/contract'
-import { and, asc, count, desc, sql, type SQL, type Subquery } from 'drizzle-orm'
-import type { PgColumn, PgSelect, PgTable, SelectedFields } from 'drizzle-orm/pg-core'
+import { asc, count, desc, sql, type SQL } from 'drizzle-orm'
+import type { PgColumn, SelectedFieldsFlat } from 'drizzle-orm/pg-core'
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import { createFieldError } from '../errors'
 import type { Database } from './database'
 import { isDataException } from './errors'
+import { fetchRows, type RowSource } from './rows'
 
 type SortKey = PgColumn | SQL
 
@@ -14,12 +15,7 @@ export interface PageOrder {
   isDescending: boolean
 }
 
-export interface PageSource<Columns extends SelectedFields> {
-  table: PgTable | Subquery | SQL
-  columns: Columns
-  /** Left joins on unique keys, which PostgreSQL skips when it counts. */
-  joins?: [table: PgTable, on: SQL | undefined][]
-  where: (SQL | undefined)[]
+export interface PageSource<Columns extends SelectedFieldsFlat> extends RowSource<Columns> {
   order: PageOrder
 }
 
@@ -66,58 +62,39 @@ const matchRowsAfter = (cursor: string, { keys, isDescending }: PageOrder): SQL 
   return sql`${keys} ${sql.raw(isDescending ? '<' : '>')} ${values}`
 }
 
-const selectJoinedFields = (
-  db: Database,
-  { table, joins = [] }: Pick<PageSource<SelectedFields>, 'table' | 'joins'>,
-  fields: SelectedFields,
-): PgSelect =>
-  joins.reduce<PgSelect>(
-    (select, [joinedTable, on]) => select.leftJoin(joinedTable, on),
-    db.select(fields).from(table).$dynamic(),
-  )
-
-/** Reads all matching rows, so that a detail can share the columns and joins of its list. */
-export const fetchRows = async <Columns extends SelectedFields>(
-  db: Database,
-  source: Omit<PageSource<Columns>, 'order'>,
-): Promise<SelectResultFields<Columns>[]> =>
-  (await selectJoinedFields(db, source, source.columns).where(and(...source.where))) as SelectResultFields<Columns>[]
-
-export const hasRow = async (db: Database, table: PgTable, condition: SQL | undefined): Promise<boolean> =>
-  (
-    await db
-      .select({ isFound: sql`true` })
-      .from(table)
-      .where(condition)
-      .limit(1)
-  ).length > 0
+/** Returns the cursor after the row whose sort keys have the text `values`. */
+export const encodeCursor = (values: unknown[]): string =>
+  Buffer.from(values.join(CURSOR_SEPARATOR)).toString('base64url')
 
 /** Reads one page by keyset pagination, so that the last page costs what the first does. */
-export const fetchPage = async <Columns extends SelectedFields>(
+export const fetchPage = async <Columns extends SelectedFieldsFlat>(
   db: Database,
   { limit, cursor, includeTotal }: ListQuery,
   { table, columns, joins, where, order }: PageSource<Columns>,
 ): Promise<Page<SelectResultFields<Columns>>> => {
-  const selectFields = (fields: SelectedFields): PgSelect => selectJoinedFields(db, { table, joins }, fields)
-  const cursorValues = sql<string[]>`json_build_array(${sql.join(
-    order.keys.map((key) => sql`(${key})::text`),
-    sql`, `,
-  )})`
+  const cursorColumns = Object.fromEntries(order.keys.map((key, index) => [`cursorValue${index}`, sql`(${key})::text`]))
+  const sortKeys = sql.join(order.keys.map(order.isDescending ? desc : asc), sql`, `)
 
   const [rows, countRows] = await Promise.all([
-    selectFields({ ...columns, cursorValues })
-      .where(and(...where, cursor ? matchRowsAfter(cursor, order) : undefined))
-      .orderBy(...order.keys.map(order.isDescending ? desc : asc))
-      .limit(limit + 1),
-    includeTotal ? selectFields({ totalCount: count() }).where(and(...where)) : undefined,
+    fetchRows<SelectedFieldsFlat>(
+      db,
+      {
+        table,
+        joins,
+        columns: { ...columns, ...cursorColumns },
+        where: cursor ? [...where, matchRowsAfter(cursor, order)] : where,
+      },
+      sql`order by ${sortKeys} limit ${limit + 1}`,
+    ),
+    includeTotal ? fetchRows(db, { table, joins, where, columns: { totalCount: count() } }) : undefined,
   ]).catch((error: unknown) => {
     throw cursor && isDataException(error) ? createCursorError() : error
   })
 
-  const lastValues = rows.length > limit ? (rows[limit - 1]?.cursorValues as string[]) : undefined
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined
   return {
     data: rows.slice(0, limit) as SelectResultFields<Columns>[],
-    nextCursor: lastValues ? Buffer.from(lastValues.join(CURSOR_SEPARATOR)).toString('base64url') : null,
-    totalCount: countRows?.[0]?.totalCount as number | undefined,
+    nextCursor: lastRow ? encodeCursor(Object.keys(cursorColumns).map((key) => lastRow[key])) : null,
+    totalCount: countRows?.[0]?.totalCount,
   }
 }

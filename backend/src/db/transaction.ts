@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import pg from 'pg'
 import { getDatabase, type Database } from './database'
 import { getDatabaseError } from './errors'
@@ -17,22 +18,55 @@ export class TransactionRestart extends Error {
   }
 }
 
+/** The errors of the deferred statements of each open transaction. */
+const deferredErrors = new WeakMap<Database, unknown[]>()
+
+/**
+ * Continues a transaction without waiting for `statement`, which is one statement that is already sent. PostgreSQL
+ * runs it before the next one, and its failure fails the transaction. Outside a transaction, it waits.
+ */
+export const deferStatement = async (db: Database, statement: Promise<unknown>): Promise<void> => {
+  const errors = deferredErrors.get(db)
+  if (errors) {
+    statement.catch((error: unknown) => errors.push(error))
+  } else {
+    await statement
+  }
+}
+
+/**
+ * Waits for steps whose first statements share one round trip. PostgreSQL runs those in order, each with a snapshot of
+ * its own. Unlike `Promise.all`, it waits for every step before it throws, so none outlasts its transaction.
+ */
+export const awaitPipeline = async <const Steps extends readonly unknown[]>(
+  steps: Steps,
+): Promise<{ -readonly [Index in keyof Steps]: Awaited<Steps[Index]> }> => {
+  await Promise.allSettled(steps)
+  return Promise.all(steps)
+}
+
 const attemptTransaction = async <Result>(pool: pg.Pool, run: (db: Database) => Promise<Result>): Promise<Result> => {
   const connection = await pool.connect()
+  const db = getDatabase(connection)
+  const errors: unknown[] = []
   let isBroken = false
+  deferredErrors.set(db, errors)
   try {
-    await connection.query('begin')
-    const result = await run(getDatabase(connection))
-    // After a statement error that `run` caught, PostgreSQL answers COMMIT with ROLLBACK and no error.
-    const { command } = await connection.query('commit')
-    if (command !== 'COMMIT') {
+    await deferStatement(db, connection.query('begin'))
+    const result = await run(db)
+    // After this, each deferred statement has either been sent, or failed before it reached PostgreSQL.
+    await setImmediate()
+    // After a statement error that was deferred or caught, PostgreSQL answers COMMIT with ROLLBACK and no error.
+    if (errors.length > 0 || (await connection.query('commit')).command !== 'COMMIT') {
       throw new Error('transaction was aborted by a caught statement error')
     }
     return result
   } catch (error) {
     await connection.query('rollback').catch(() => (isBroken = true))
-    throw error
+    // The statements after a failed one report only that the transaction is aborted.
+    throw errors[0] ?? error
   } finally {
+    deferredErrors.delete(db)
     connection.release(isBroken)
   }
 }

@@ -1,6 +1,7 @@
 import type pg from 'pg'
 import PgBoss from 'pg-boss'
 import type { Database } from '../db/database'
+import { deferStatement } from '../db/transaction'
 import type { MailMessage } from '../mail/message'
 import { describeError, type Logger } from '../setup/logger'
 
@@ -38,13 +39,16 @@ export const createBoss = (pool: pg.Pool, logger: Logger): PgBoss => {
 }
 
 export const createJobQueue = (boss: PgBoss): JobQueue => {
-  const enqueueJobs: JobQueue['enqueueJobs'] = async ({ $client }, name, payloads) => {
-    // The statement is on the path of every notification, so it is prepared once per connection.
-    const db: PgBoss.Db = { executeSql: (text, values) => $client.query({ name: 'insert_jobs', text, values }) }
+  const enqueueJobs: JobQueue['enqueueJobs'] = async (db, name, payloads) => {
+    // The statement is on the path of every notification, so it is prepared once per connection. It returns no rows.
+    const executeSql: PgBoss.Db['executeSql'] = async (text, values) => {
+      await deferStatement(db, db.$client.query({ name: 'insert_jobs', text, values }))
+      return { rows: [] }
+    }
     if (payloads.length > 0) {
       await boss.insert(
         payloads.map((data) => ({ name, data })),
-        { db },
+        { db: { executeSql } },
       )
     }
   }

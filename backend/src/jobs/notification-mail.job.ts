@@ -1,41 +1,45 @@
 import { buildRoutePath, describeNotification, type NotificationType } from '@rentlark/contract'
 import { DEFAULT_LANGUAGE, loadTranslator } from '@rentlark/lang'
-import { and, eq, isNull, sql } from 'drizzle-orm'
-import { alias } from 'drizzle-orm/pg-core'
+import { eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm'
+import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Context } from '../context'
-import { defineStatement } from '../db/database'
+import { buildJsonObject } from '../db/json-rows'
+import { prepareSelect } from '../db/rows'
 import { getFormatter } from '../formatters'
 import { ATTACHMENT_RENDERERS } from '../mail/attachments'
 import type { MailMessage } from '../mail/message'
 import { businesses } from '../models/businesses.model'
 import { memberships } from '../models/memberships.model'
 import { notifications } from '../models/notifications.model'
-import { users } from '../models/users.model'
+import { users, type UserRow } from '../models/users.model'
 import { createBusinessContext } from '../services/businesses.service'
 import type { JobPayloads } from './job-queue'
 
 /** These answer a submission, which a client with no account has never made. */
 const ACCOUNT_ONLY_TYPES: NotificationType[] = ['onboarding_approved', 'onboarding_rejected', 'document_approved']
 
-const creators = alias(users, 'creators')
+const selectUserSettings = (
+  userId: PgColumn,
+): SQL<Pick<UserRow, 'email' | 'language' | 'emailNotifications'> | null> => {
+  const { id, email, language, emailNotifications } = users
+  return sql`(select ${buildJsonObject({ email, language, emailNotifications })} from ${users} where ${eq(id, userId)})`
+}
 
-const selectDelivery = defineStatement((db) =>
-  db
-    .select({
-      notification: notifications,
-      business: businesses,
-      recipient: { role: memberships.role, email: memberships.email },
-      user: { email: users.email, language: users.language, emailNotifications: users.emailNotifications },
-      creatorLanguage: creators.language,
-    })
-    .from(notifications)
-    .innerJoin(memberships, eq(memberships.id, notifications.recipientId))
-    .innerJoin(businesses, eq(businesses.id, notifications.businessId))
-    .leftJoin(users, eq(users.id, memberships.userId))
-    .leftJoin(creators, eq(creators.id, businesses.createdBy))
-    .where(and(eq(notifications.id, sql.placeholder('notificationId')), isNull(memberships.archivedAt)))
-    .prepare('select_notification_delivery'),
-)
+const selectDelivery = prepareSelect('select_notification_delivery', {
+  table: notifications,
+  columns: {
+    notification: buildJsonObject(getTableColumns(notifications)),
+    business: buildJsonObject(getTableColumns(businesses)),
+    recipient: buildJsonObject({ role: memberships.role, email: memberships.email }),
+    user: selectUserSettings(memberships.userId),
+    creator: selectUserSettings(businesses.createdBy),
+  },
+  joins: [
+    [memberships, eq(memberships.id, notifications.recipientId)],
+    [businesses, eq(businesses.id, notifications.businessId)],
+  ],
+  where: [eq(notifications.id, sql.placeholder('notificationId')), isNull(memberships.archivedAt)],
+})
 
 /** A client with no account gets the language of the business's creator, and no link, which they could not open. */
 export const sendNotificationMail = async (
@@ -43,16 +47,16 @@ export const sendNotificationMail = async (
   payload: JobPayloads['sendNotificationMail'],
 ): Promise<void> => {
   const { db, config, mailer } = context
-  const [delivery] = await selectDelivery(db).execute(payload)
+  const [delivery] = await selectDelivery(db, payload)
   const address = delivery?.user?.email ?? delivery?.recipient.email
   if (!delivery || !address || delivery.user?.emailNotifications === false) {
     return
   }
-  const { notification, business, recipient, user, creatorLanguage } = delivery
+  const { notification, business, recipient, user, creator } = delivery
   if (!user && ACCOUNT_ONLY_TYPES.includes(notification.type)) {
     return
   }
-  const { language, t } = await loadTranslator(user?.language ?? creatorLanguage ?? DEFAULT_LANGUAGE)
+  const { language, t } = await loadTranslator(user?.language ?? creator?.language ?? DEFAULT_LANGUAGE)
   const formatter = getFormatter(business.currency, language)
   const content = describeNotification(notification, { role: recipient.role, t, formatter })
   const message: MailMessage = {

@@ -1,8 +1,9 @@
 import { ApiError, idSchema, isMutation, type Endpoint } from '@rentlark/contract'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { Request } from 'express'
 import type { Context, MemberContext, UserContext } from '../context'
-import { defineStatement } from '../db/database'
+import { buildJsonObject } from '../db/json-rows'
+import { prepareSelect } from '../db/rows'
 import { hashText } from '../hashing'
 import { sessions } from '../models/auth.model'
 import { businesses } from '../models/businesses.model'
@@ -15,47 +16,58 @@ import { getLocalDate } from '../services/time-zones.service'
 import { assertApiKeyScope, isApiKey } from './api-keys'
 import { isSameOriginRequest, readSessionCookie } from './session-cookie'
 
-type Caller = Pick<UserContext, 'sessionId' | 'user' | 'apiKey'> & {
-  [Key in 'business' | 'membership']: MemberContext[Key] | null
+type Caller = Pick<MemberContext, 'sessionId' | 'user' | 'apiKey' | 'membership'> & {
+  /** Null if the caller is not a member, in which case the fields of `membership` are null too. */
+  business: MemberContext['business'] | null
 }
 
 const CALLER_COLUMNS = {
-  user: { id: users.id, email: users.email, displayName: users.displayName, language: users.language },
-  membership: { id: memberships.id, role: memberships.role, name: memberships.name },
-  business: businesses,
+  user: buildJsonObject({ id: users.id, email: users.email, displayName: users.displayName, language: users.language }),
+  membership: buildJsonObject({ id: memberships.id, role: memberships.role, name: memberships.name }),
+  business: buildJsonObject(getTableColumns(businesses)),
 }
 
-const selectSessionCaller = defineStatement((db) =>
-  db
-    .select({ ...CALLER_COLUMNS, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(
+const selectSessionCaller = prepareSelect('select_session_caller', {
+  table: sessions,
+  columns: CALLER_COLUMNS,
+  joins: [
+    [users, eq(users.id, sessions.userId)],
+    [
       memberships,
       and(
-        eq(memberships.userId, users.id),
+        eq(memberships.userId, sessions.userId),
         eq(memberships.businessId, sql.placeholder('businessId')),
         isNull(memberships.archivedAt),
       ),
-    )
-    .leftJoin(businesses, eq(businesses.id, memberships.businessId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('select_session_caller'),
-)
+    ],
+    [businesses, eq(businesses.id, memberships.businessId)],
+  ],
+  where: [eq(sessions.id, sql.placeholder('sessionId'))],
+})
 
-const selectApiKeyCaller = defineStatement((db) =>
-  db
-    .select({
-      ...CALLER_COLUMNS,
-      apiKey: { id: apiKeys.id, businessId: apiKeys.businessId, scope: apiKeys.scope, lastUsedAt: apiKeys.lastUsedAt },
-    })
-    .from(apiKeys)
-    .innerJoin(memberships, and(eq(memberships.id, apiKeys.creatorId), isNull(memberships.archivedAt)))
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(businesses, eq(businesses.id, apiKeys.businessId))
-    .where(and(eq(apiKeys.secretHash, sql.placeholder('secretHash')), isNull(apiKeys.revokedAt)))
-    .prepare('select_api_key_caller'),
-)
+const selectApiKeyCaller = prepareSelect('select_api_key_caller', {
+  table: apiKeys,
+  columns: {
+    ...CALLER_COLUMNS,
+    apiKey: buildJsonObject({
+      id: apiKeys.id,
+      businessId: apiKeys.businessId,
+      scope: apiKeys.scope,
+      lastUsedAt: apiKeys.lastUsedAt,
+    }),
+  },
+  joins: [
+    [memberships, eq(memberships.id, apiKeys.creatorId)],
+    [users, eq(users.id, memberships.userId)],
+    [businesses, eq(businesses.id, apiKeys.businessId)],
+  ],
+  where: [
+    eq(apiKeys.secretHash, sql.placeholder('secretHash')),
+    isNull(apiKeys.revokedAt),
+    isNull(memberships.archivedAt),
+    isNotNull(users.id),
+  ],
+})
 
 const findSessionCaller = async (
   context: Context,
@@ -63,7 +75,12 @@ const findSessionCaller = async (
   businessId: string | null,
 ): Promise<Caller | undefined> => {
   const sessionId = await verifySessionToken(context, token)
-  return sessionId ? (await selectSessionCaller(context.db).execute({ sessionId, businessId }))[0] : undefined
+  const [row] = sessionId ? await selectSessionCaller(context.db, { sessionId, businessId }) : []
+  if (!sessionId || !row) {
+    return undefined
+  }
+  const { user, membership, business } = row
+  return { sessionId, user, membership, business: business.id === null ? null : business }
 }
 
 /** A key is a member of its own business only, whatever other businesses its creator belongs to. */
@@ -72,7 +89,7 @@ const findApiKeyCaller = async (
   token: string,
   businessId: string | null,
 ): Promise<Caller | undefined> => {
-  const [caller] = await selectApiKeyCaller(context.db).execute({ secretHash: hashText(token) })
+  const [caller] = await selectApiKeyCaller(context.db, { secretHash: hashText(token) })
   if (!caller) {
     return undefined
   }
@@ -118,7 +135,7 @@ export const authorizeRequest = async (
   if (access === 'user') {
     return { ...context, ...session }
   }
-  if (!business || !membership) {
+  if (!business) {
     throw new ApiError('not_found', `businessId ${businessId} was not found`)
   }
   if (!access.includes(membership.role)) {

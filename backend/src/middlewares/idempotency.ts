@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Context, UserContext } from '../context'
-import { defineStatement } from '../db/database'
+import { statementBuilder } from '../db/database'
+import { prepareQuery, prepareSelect } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { createFieldError } from '../errors'
 import { idempotencyKeys } from '../models/requests.model'
 import type { RequestInput } from './request-input'
@@ -16,8 +18,9 @@ const KEY_CONDITION = and(
   eq(idempotencyKeys.key, sql.placeholder('key')),
 )
 
-const insertKey = defineStatement((db) =>
-  db
+const insertKey = prepareQuery<{ key: string }>(
+  'insert_idempotency_key',
+  statementBuilder
     .insert(idempotencyKeys)
     .values({
       userId: sql.placeholder('userId'),
@@ -26,19 +29,21 @@ const insertKey = defineStatement((db) =>
       createdAt: sql.placeholder('now'),
     })
     .onConflictDoNothing()
-    .prepare('insert_idempotency_key'),
+    .returning({ key: idempotencyKeys.key }),
 )
 
-const selectKey = defineStatement((db) =>
-  db.select().from(idempotencyKeys).where(KEY_CONDITION).prepare('select_idempotency_key'),
-)
+const selectKey = prepareSelect('select_idempotency_key', {
+  table: idempotencyKeys,
+  columns: getTableColumns(idempotencyKeys),
+  where: [KEY_CONDITION],
+})
 
-const updateResponse = defineStatement((db) =>
-  db
+const updateResponse = prepareQuery(
+  'update_idempotent_response',
+  statementBuilder
     .update(idempotencyKeys)
     .set({ responseBody: sql`${sql.placeholder('responseBody')}` })
-    .where(KEY_CONDITION)
-    .prepare('update_idempotent_response'),
+    .where(KEY_CONDITION),
 )
 
 /** Each API key has idempotency keys of its own, because two programs can choose the same one. */
@@ -64,7 +69,7 @@ export const identifyRequest = (
 
 /** Returns the response body of an earlier success with this key, if there was one. */
 export const findStoredResponse = async ({ db }: Context, request: IdempotentRequest): Promise<string | undefined> => {
-  const [stored] = await selectKey(db).execute(request)
+  const [stored] = await selectKey(db, request)
   if (stored && stored.requestHash !== request.requestHash) {
     throw createFieldError(IDEMPOTENCY_HEADER, 'duplicate', 'key was already used for a different request')
   }
@@ -81,15 +86,14 @@ export const runOncePerKey = async (
   run: () => Promise<string>,
   secretField?: string,
 ): Promise<string> => {
-  const { rowCount } = await insertKey(context.db).execute({ ...request, now: context.now })
-  const storedBody = rowCount === 0 ? await findStoredResponse(context, request) : undefined
+  const { db, now } = context
+  const insertedKeys = await insertKey(db, { ...request, now })
+  const storedBody = insertedKeys.length === 0 ? await findStoredResponse(context, request) : undefined
   if (storedBody !== undefined) {
     return storedBody
   }
   const responseBody = await run()
-  await updateResponse(context.db).execute({
-    ...request,
-    responseBody: secretField ? JSON.stringify({ ...JSON.parse(responseBody), [secretField]: null }) : responseBody,
-  })
+  const bodyToStore = secretField ? JSON.stringify({ ...JSON.parse(responseBody), [secretField]: null }) : responseBody
+  await deferStatement(db, updateResponse(db, { ...request, responseBody: bodyToStore }))
   return responseBody
 }

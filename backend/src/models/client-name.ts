@@ -1,4 +1,4 @@
-import { eq, getTableName, sql, type SQL } from 'drizzle-orm'
+import { eq, getTableName, sql } from 'drizzle-orm'
 import { foreignKey, type AnyPgColumn, type ForeignKeyBuilder } from 'drizzle-orm/pg-core'
 import { memberships } from './memberships.model'
 
@@ -10,6 +10,10 @@ export const referenceClientName = (clientId: AnyPgColumn, clientName: AnyPgColu
     foreignColumns: [memberships.id, memberships.name],
   }).onUpdate('cascade')
 
-/** The `clientName` of a new row. The lock waits for a concurrent rename, which would violate the foreign key. */
-export const selectClientName = (clientId: string): SQL<string> =>
-  sql`(select ${memberships.name} from ${memberships} where ${eq(memberships.id, clientId)} for key share)`
+/**
+ * The `clientName` of a new row, for the placeholder `clientId`. The lock waits for a concurrent rename, which would
+ * violate the foreign key.
+ */
+export const CLIENT_NAME = sql`(
+  select ${memberships.name} from ${memberships} where ${eq(memberships.id, sql.placeholder('clientId'))} for key share
+)`

@@ -48,3 +48,6 @@ export const memberships = pgTable(
 )
 
 export type MembershipRow = typeof memberships.$inferSelect
+
+/** The columns that `matchScope` reads. A client's own record is the one whose id is their `clientId`. */
+export const MEMBERSHIP_SCOPE = { id: memberships.id, businessId: memberships.businessId, clientId: memberships.id }

@@ -1,7 +1,9 @@
 import type { AuditAction, AuditChanges, AuditField, AuditRecordType } from '@rentlark/domain'
 import { sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { defineStatement } from '../db/database'
+import { statementBuilder } from '../db/database'
+import { prepareQuery } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { auditEvents } from '../models/audit.model'
 
 export interface AuditSubject {
@@ -18,23 +20,21 @@ export interface AuditEvent extends AuditSubject {
   changes?: AuditChanges | null
 }
 
-const insertAuditEvent = defineStatement((db) =>
-  db
-    .insert(auditEvents)
-    .values({
-      businessId: sql.placeholder('businessId'),
-      actorId: sql.placeholder('actorId'),
-      apiKeyId: sql.placeholder('apiKeyId'),
-      recordType: sql.placeholder('recordType'),
-      recordId: sql.placeholder('recordId'),
-      recordLabel: sql.placeholder('recordLabel'),
-      action: sql.placeholder('action'),
-      at: sql.placeholder('at'),
-      // Drizzle's array and JSON encoders do not pass null through, and the sql wrapper skips them.
-      parentIds: sql`${sql.placeholder('parentIds')}`,
-      changes: sql`${sql.placeholder('changes')}`,
-    })
-    .prepare('insert_audit_event'),
+const insertAuditEvent = prepareQuery(
+  'insert_audit_event',
+  statementBuilder.insert(auditEvents).values({
+    businessId: sql.placeholder('businessId'),
+    actorId: sql.placeholder('actorId'),
+    apiKeyId: sql.placeholder('apiKeyId'),
+    recordType: sql.placeholder('recordType'),
+    recordId: sql.placeholder('recordId'),
+    recordLabel: sql.placeholder('recordLabel'),
+    action: sql.placeholder('action'),
+    at: sql.placeholder('at'),
+    // Drizzle's array and JSON encoders do not pass null through, and the sql wrapper skips them.
+    parentIds: sql`${sql.placeholder('parentIds')}`,
+    changes: sql`${sql.placeholder('changes')}`,
+  }),
 )
 
 export const buildAuditRow = (
@@ -50,9 +50,8 @@ export const buildAuditRow = (
   at: now,
 })
 
-export const recordAuditEvent = async (context: BusinessContext, event: AuditEvent): Promise<void> => {
-  await insertAuditEvent(context.db).execute(buildAuditRow(context, event))
-}
+export const recordAuditEvent = (context: BusinessContext, event: AuditEvent): Promise<void> =>
+  deferStatement(context.db, insertAuditEvent(context.db, buildAuditRow(context, event)))
 
 /** Returns the fields of `update` that differ from `record`, or null if none does. An undefined field is unchanged. */
 export const compareFields = <Row extends object>(

@@ -4,7 +4,7 @@ import type { BusinessContext } from '../context'
 import { buildJsonObject } from '../db/json-rows'
 import { bookings } from '../models/bookings.model'
 import { invoices, matchUnpaidStatus, type InvoiceRow } from '../models/invoices.model'
-import type { BookingRecord } from './bookings.service'
+import { updateBookingRow, type BookingRecord } from './bookings.service'
 
 const { id, number, status, lines, total, credited, paid } = invoices
 const BILLED_COLUMNS = { id, number, status, lines, total, credited, paid }
@@ -19,12 +19,11 @@ export const BILLED_DOCUMENTS = sql<BilledInvoice[]>`(
 )`
 
 /** Stores `billedAmount` and `unbilledFrom` of a locked booking, after a change to its documents or its charges. */
-export const saveBillingProgress = async ({ db, today }: BusinessContext, booking: BookingRecord): Promise<void> => {
-  await db
-    .update(bookings)
-    .set({ billedAmount: booking.billedAmount, unbilledFrom: findUnbilledDate(booking, today) })
-    .where(eq(bookings.id, booking.id))
-}
+export const saveBillingProgress = (context: BusinessContext, booking: BookingRecord): Promise<void> =>
+  updateBookingRow(context, booking.id, {
+    billedAmount: booking.billedAmount,
+    unbilledFrom: findUnbilledDate(booking, context.today),
+  })
 
 /** What a client owes on all invoices, less the refunds due to them. */
 export const selectClientBalance = (clientId: SQLWrapper): SQL<number> =>

@@ -1,16 +1,17 @@
 import type { BookingReport, BookingReportQuery } from '@rentlark/contract'
-import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { eq, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 import type { MemberContext } from '../context'
-import { matchFilter, matchRecord, matchScope } from '../db/conditions'
+import { identifyRecord, matchFilter, matchIdentifiedRecord, matchScope } from '../db/conditions'
+import { prepareSelect } from '../db/rows'
 import { createFieldError, requireRow } from '../errors'
-import { bookedItems } from '../models/booking-swaps.model'
-import { bookingItems, bookings } from '../models/bookings.model'
+import { bookings } from '../models/bookings.model'
 import type { incidents } from '../models/incidents.model'
 import type { inspections } from '../models/inspections.model'
 import { items } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
 import { recordAuditEvent, type AuditSubject } from './audit.service'
+import { loadBooking } from './bookings.service'
 import { attachMedia } from './media.service'
 
 // The steps that incidents and inspections share.
@@ -44,41 +45,31 @@ export const matchReportFilters = (
   matchFilter(table.itemId, query.itemId),
 ]
 
+const selectItemName = prepareSelect('select_item_name', {
+  table: items,
+  columns: { itemId: items.id, itemName: items.name },
+  where: [matchIdentifiedRecord(items)],
+})
+
 /** Returns the fields of a new report that follow from its booking, whose status may have changed while it was queued. */
 export const resolveReportSubject = async (
   context: MemberContext,
   { bookingId, itemId }: { bookingId: string; itemId?: string | null },
 ): Promise<Omit<BookingReport, 'id' | 'imageKeys'>> => {
   const { db, business, membership, now } = context
-  const rows = await db
-    .select({
-      booking: { bookingNumber: bookings.number, clientId: bookings.clientId, clientName: memberships.name },
-      item: { itemId: items.id, itemName: items.name },
-      currentItemId: bookingItems.itemId,
-    })
-    .from(bookings)
-    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-    .innerJoin(bookedItems, eq(bookedItems.bookingId, bookings.id))
-    .innerJoin(items, eq(items.id, bookedItems.itemId))
-    .leftJoin(bookingItems, and(eq(bookingItems.bookingId, bookings.id), eq(bookingItems.itemId, items.id)))
-    .where(matchRecord(context, bookings, bookingId))
-  const { booking } = requireRow(rows, `bookingId ${bookingId}`)
-  const currentItemIds = [...new Set(rows.flatMap(({ currentItemId }) => currentItemId ?? []))]
-  const subjectItemId = itemId ?? (currentItemIds.length === 1 ? currentItemIds[0] : undefined)
-  const item = rows.find((row) => row.item.itemId === subjectItemId)?.item
-  if (itemId && !item) {
-    requireRow(
-      await db
-        .select({ id: items.id })
-        .from(items)
-        .where(matchRecord(context, items, itemId)),
-      `itemId ${itemId}`,
-    )
+  const booking = await loadBooking(context, bookingId)
+  const subjectItemId = itemId ?? (booking.items.length === 1 ? booking.items[0]?.itemId : undefined)
+  const item = subjectItemId
+    ? requireRow(await selectItemName(db, identifyRecord(context, subjectItemId)), `itemId ${subjectItemId}`)
+    : { itemId: null, itemName: null }
+  if (itemId && ![...booking.items, ...booking.swaps].some((line) => line.itemId === itemId)) {
     throw createFieldError('itemId', 'invalid', `itemId ${itemId} is not part of bookingId ${bookingId}`)
   }
   return {
-    ...booking,
-    ...(item ?? { itemId: null, itemName: null }),
+    ...item,
+    bookingNumber: booking.number,
+    clientId: booking.clientId,
+    clientName: booking.clientName,
     bookingId,
     businessId: business.id,
     reporterId: membership.id,

@@ -2,6 +2,9 @@ import { ADDONS } from '@rentlark/domain'
 import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter } from '../db/conditions'
+import { statementBuilder } from '../db/database'
+import { prepareQuery } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { bookedItems } from '../models/booking-swaps.model'
 import { bookings } from '../models/bookings.model'
 import { items } from '../models/items.model'
@@ -53,29 +56,37 @@ export const buildBookingSearchText = ({
     )
   ))`
 
-/** Recomputes the search text of the bookings that `filter` names, by default all of the business's. */
-export const refreshBookingSearch = async (
-  context: BusinessContext,
-  filter: { bookingId?: string; clientId?: string; itemId?: string } = {},
-): Promise<void> => {
-  const { db, business } = context
+const buildSearchUpdate = (identifierKey: SearchSources['identifierKey'], condition: SQL | undefined): SQLWrapper => {
   const searchText = buildBookingSearchText({
     number: bookings.number,
     reference: bookings.reference,
     clientId: bookings.clientId,
-    lines: db.select().from(bookedItems).where(eq(bookedItems.bookingId, bookings.id)),
-    identifierKey: getIdentifierKey(context),
+    lines: statementBuilder.select().from(bookedItems).where(eq(bookedItems.bookingId, bookings.id)),
+    identifierKey,
   })
-  await db
+  return statementBuilder
     .update(bookings)
     .set({ searchText })
-    .where(
-      and(
-        eq(bookings.businessId, business.id),
-        matchFilter(bookings.id, filter.bookingId),
-        matchFilter(bookings.clientId, filter.clientId),
-        matchBookedItem(filter.itemId),
-        ne(bookings.searchText, searchText),
-      ),
-    )
+    .where(and(condition, ne(bookings.searchText, searchText)))
 }
+
+/** Recomputes the search text of the bookings that `filter` names, by default all of the business's. */
+export const refreshBookingSearch = async (
+  context: BusinessContext,
+  filter: { clientId?: string; itemId?: string } = {},
+): Promise<void> => {
+  const condition = and(
+    eq(bookings.businessId, context.business.id),
+    matchFilter(bookings.clientId, filter.clientId),
+    matchBookedItem(filter.itemId),
+  )
+  await context.db.execute(buildSearchUpdate(getIdentifierKey(context), condition))
+}
+
+const updateSearchOfBooking = prepareQuery(
+  'update_booking_search',
+  buildSearchUpdate(sql.placeholder('identifierKey'), eq(bookings.id, sql.placeholder('bookingId'))),
+)
+
+export const refreshSearchOfBooking = (context: BusinessContext, bookingId: string): Promise<void> =>
+  deferStatement(context.db, updateSearchOfBooking(context.db, { bookingId, identifierKey: getIdentifierKey(context) }))

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import type { BookingItem, EndpointOutput } from '@rentlark/contract'
 import { copyItemPrices, getEarlierDate, resolveLineTax, type CatalogueItem } from '@rentlark/domain'
-import { and, eq, isNull, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, isNull, sql, type Placeholder, type SQL } from 'drizzle-orm'
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
-import { defineStatement } from '../db/database'
 import { buildJsonObject } from '../db/json-rows'
+import { prepareSelect } from '../db/rows'
+import { awaitPipeline } from '../db/transaction'
 import { createFieldError, getSingleRow, requireRow } from '../errors'
 import { businesses } from '../models/businesses.model'
 import { items, type ItemRow } from '../models/items.model'
@@ -13,6 +15,7 @@ import type { BookingRecord } from './bookings.service'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
 import { matchIds } from './item-usage.service'
 import { ITEM_PRICE_COLUMNS, PRICING_RULE_COLUMNS } from './pricing-rules.service'
+import { lockRequestedItems } from './reservation-rows.service'
 
 type Selection = Pick<EndpointOutput<'updateBooking', 'body'>, 'items' | 'itemId' | 'services' | 'start'>
 type BookingLines = Pick<BookingRecord, 'items' | 'services'>
@@ -29,36 +32,36 @@ interface ResolvedSelection {
   addedItems: ItemSource[]
 }
 
+const NO_LINES: BookingLines = { items: [], services: [] }
+
 const selectCatalogueRows = <Row>(
   table: typeof items | typeof serviceOptions,
   ids: Placeholder,
-  columns: Record<string, SQLWrapper>,
+  columns: SelectedFieldsFlat,
 ): SQL<Row[]> => {
   const row = buildJsonObject({ id: table.id, name: table.name, ...columns })
   const condition = and(matchIds(table.id, ids), eq(table.businessId, businesses.id), isNull(table.archivedAt))
   return sql`(select coalesce(json_agg(${row}), '[]') from ${table} where ${condition})`
 }
 
-const selectSources = defineStatement((db) =>
-  db
-    .select({
-      ...PRICING_RULE_COLUMNS,
-      itemSources: selectCatalogueRows<ItemSource>(items, sql.placeholder('itemIds'), {
-        identifier: ITEM_IDENTIFIER,
-        ...ITEM_PRICE_COLUMNS,
-        status: items.status,
-        archivedAt: items.archivedAt,
-      }),
-      serviceSources: selectCatalogueRows<ServiceSource>(serviceOptions, sql.placeholder('serviceIds'), {
-        price: serviceOptions.price,
-        per: serviceOptions.per,
-        taxRateId: serviceOptions.taxRateId,
-      }),
-    })
-    .from(businesses)
-    .where(eq(businesses.id, sql.placeholder('businessId')))
-    .prepare('select_booking_sources'),
-)
+const selectSources = prepareSelect('select_booking_sources', {
+  table: businesses,
+  columns: {
+    ...PRICING_RULE_COLUMNS,
+    itemSources: selectCatalogueRows<ItemSource>(items, sql.placeholder('itemIds'), {
+      identifier: ITEM_IDENTIFIER,
+      ...ITEM_PRICE_COLUMNS,
+      status: items.status,
+      archivedAt: items.archivedAt,
+    }),
+    serviceSources: selectCatalogueRows<ServiceSource>(serviceOptions, sql.placeholder('serviceIds'), {
+      price: serviceOptions.price,
+      per: serviceOptions.per,
+      taxRateId: serviceOptions.taxRateId,
+    }),
+  },
+  where: [eq(businesses.id, sql.placeholder('businessId'))],
+})
 
 /** Returns the client that a request names. A client's own id is the default. */
 export const resolveClientId = ({ membership }: BusinessContext, clientId: string | undefined): string | undefined =>
@@ -87,12 +90,12 @@ const requireSource = <Source extends { id: string }>(sources: Source[], field: 
 export const resolveSelection = async (
   { db, business, today }: BusinessContext,
   selection: Selection,
-  current: BookingLines & Pick<Selection, 'start'> = { items: [], services: [] },
+  current: BookingLines & Pick<Selection, 'start'> = NO_LINES,
 ): Promise<ResolvedSelection> => {
   const selectedServices = selection.services ?? current.services
   const selectedItems = listSelectedItems(selection, current)
   const { itemSources, serviceSources, ...rules } = getSingleRow(
-    await selectSources(db).execute({
+    await selectSources(db, {
       businessId: business.id,
       seasonsFrom: getEarlierDate(selection.start ?? current.start ?? today, today),
       itemIds: selectedItems.map(({ itemId }) => itemId),
@@ -128,4 +131,14 @@ export const resolveSelection = async (
   }
   const addedItems = itemSources.filter(({ id }) => !current.items.some(({ itemId }) => itemId === id))
   return { lines, itemSources, addedItems }
+}
+
+/** `resolveSelection` for a write. The selected items cannot be renamed or deleted until the commit. */
+export const lockSelection: typeof resolveSelection = async (context, selection, current = NO_LINES) => {
+  const itemIds = listSelectedItems(selection, current).map(({ itemId }) => itemId)
+  const [, resolvedSelection] = await awaitPipeline([
+    lockRequestedItems(context.db, { businessId: context.business.id, itemIds }),
+    resolveSelection(context, selection, current),
+  ])
+  return resolvedSelection
 }

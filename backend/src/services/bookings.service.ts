@@ -2,9 +2,12 @@ import type { Booking, BookingItem, ListQuery, Page } from '@rentlark/contract'
 import { getInspectionDueDate, isBookingOverdue, type ItemSwap } from '@rentlark/domain'
 import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { defineStatement } from '../db/database'
-import { buildJsonObject } from '../db/json-rows'
+import { selectRowArray } from '../db/aggregates'
+import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
 import { fetchPage, type PageSource } from '../db/pagination'
+import { prepareUpdate } from '../db/row-writes'
+import { buildSelect, precompile, prepareSelect } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { getSingleRow, requireRow } from '../errors'
 import { bookingSwaps } from '../models/booking-swaps.model'
 import {
@@ -41,8 +44,8 @@ const selectLines = <Line>(
   extraColumns?: Record<string, SQL>,
 ): SQL<Line[]> => {
   const { businessId: _businessId, bookingId, position, ...columns } = getTableColumns(table)
-  const lines = sql`json_agg(${buildJsonObject({ ...columns, ...extraColumns })} order by ${position})`
-  return sql`(select coalesce(${lines}, '[]') from ${table} where ${eq(bookingId, bookings.id)})`
+  const source = { table, columns: { ...columns, ...extraColumns }, where: [eq(bookingId, bookings.id)] }
+  return precompile(selectRowArray<Line>(buildSelect(source, sql`order by ${position}`)))
 }
 
 const {
@@ -65,38 +68,22 @@ export const BOOKING_RECORD_COLUMNS = {
   charges: selectLines<BookingChargeLine>(bookingCharges),
 }
 
-/** `matchRecord` for a prepared statement, whose parameters come from `identifyBooking`. */
-export const IDENTIFIED_BOOKING = sql`${eq(bookings.id, sql.placeholder('bookingId'))}
-  and ${eq(bookings.businessId, sql.placeholder('businessId'))}
-  and ${bookings.clientId} = coalesce(${sql.placeholder('callerClientId')}, ${bookings.clientId})`
+const IDENTIFIED_BOOKING = { table: bookings, where: [matchIdentifiedRecord(bookings)] }
 
-export const identifyBooking = (
-  { business, membership }: BusinessContext,
-  bookingId: string,
-): Record<string, unknown> => ({
-  bookingId,
-  businessId: business.id,
-  callerClientId: membership?.role === 'client' ? membership.id : null,
-})
+const selectBooking = prepareSelect('select_booking', { ...IDENTIFIED_BOOKING, columns: BOOKING_RECORD_COLUMNS })
 
-const selectBooking = defineStatement((db) =>
-  db.select(BOOKING_RECORD_COLUMNS).from(bookings).where(IDENTIFIED_BOOKING).prepare('select_booking'),
-)
+const selectLockedRow = prepareSelect('lock_booking', { ...IDENTIFIED_BOOKING, columns: {} }, sql`for no key update`)
 
-const lockBookingRow = defineStatement((db) =>
-  db.select({ id: bookings.id }).from(bookings).where(IDENTIFIED_BOOKING).for('no key update').prepare('lock_booking'),
-)
+const updateRow = prepareUpdate(bookings)
 
 /** Changes with every update of the row. */
 const ROW_VERSION = sql<string>`${bookings}.xmin`
 
-const selectBookings = defineStatement((db) =>
-  db
-    .select({ ...BOOKING_RECORD_COLUMNS, version: ROW_VERSION })
-    .from(bookings)
-    .where(matchIds(bookings.id, sql.placeholder('bookingIds')))
-    .prepare('select_bookings'),
-)
+const selectBookings = prepareSelect('select_bookings', {
+  table: bookings,
+  columns: { ...BOOKING_RECORD_COLUMNS, version: ROW_VERSION },
+  where: [matchIds(bookings.id, sql.placeholder('bookingIds'))],
+})
 
 /**
  * Reads the ids of a page, and then its records with a prepared statement, because `BOOKING_RECORD_COLUMNS` take longer
@@ -110,7 +97,7 @@ export const fetchBookingPage = async (
   const source = { ...selection, table: bookings }
   const page = await fetchPage(db, query, { ...source, columns: { id: bookings.id, version: ROW_VERSION } })
   const bookingIds = page.data.map(({ id }) => id)
-  const records = bookingIds.length > 0 ? await selectBookings(db).execute({ bookingIds }) : []
+  const records = bookingIds.length > 0 ? await selectBookings(db, { bookingIds }) : []
   const recordsById = new Map(records.map((record) => [record.id, record]))
   const data = page.data.flatMap(({ id, version }) => {
     const record = recordsById.get(id)
@@ -123,23 +110,35 @@ export const fetchBookingPage = async (
 
 /** Returns a booking that the caller may read, or throws 404. */
 export const loadBooking = async (context: BusinessContext, bookingId: string): Promise<BookingRecord> =>
-  requireRow(await selectBooking(context.db).execute(identifyBooking(context, bookingId)), `bookingId ${bookingId}`)
+  requireRow(await selectBooking(context.db, identifyRecord(context, bookingId)), `bookingId ${bookingId}`)
+
+/**
+ * Takes the lock of a booking that the caller may read, before the transaction's next statement. It reads nothing,
+ * because the subqueries of a statement that waited for the lock would see the rows as they were before the wait.
+ */
+export const acquireBookingLock = (context: BusinessContext, bookingId: string): Promise<void> =>
+  deferStatement(context.db, selectLockedRow(context.db, identifyRecord(context, bookingId)))
 
 /** Locks and returns a booking that the caller may read, or throws 404. */
 export const lockBooking = async (context: BusinessContext, bookingId: string): Promise<BookingRecord> => {
-  // The subqueries of a statement that waited for the lock would read the lines as they were before the wait.
-  await lockBookingRow(context.db).execute(identifyBooking(context, bookingId))
+  await acquireBookingLock(context, bookingId)
   return loadBooking(context, bookingId)
 }
 
-/** Adds the fields of the API's Booking that are computed when read. */
-export const presentBooking = ({ business, today }: BusinessContext, booking: BookingRecord): Booking => {
-  const { itemId, name: itemName } = getSingleRow(booking.items)
-  // On Node 20, a spread of this many fields takes several times as long.
-  return Object.assign({}, booking, {
-    itemId,
-    itemName,
-    isOverdue: isBookingOverdue(booking, today),
-    inspectionDueDate: getInspectionDueDate(booking, business.inspectionIntervalDays),
-  })
+export const updateBookingRow = ({ db }: BusinessContext, id: string, update: Partial<BookingRow>): Promise<void> =>
+  deferStatement(db, updateRow(db, { ...update, id }))
+
+/** Adds to `booking` the fields of the API's Booking that are computed when read. */
+export const presentBooking = <Row extends BookingRecord>(
+  { business, today }: BusinessContext,
+  booking: Row,
+): Row & Booking => {
+  const { itemId, name } = getSingleRow(booking.items)
+  // Copying a page of such wide records takes a tenth of the request.
+  const presentedBooking = booking as Row & Booking
+  presentedBooking.itemId = itemId
+  presentedBooking.itemName = name
+  presentedBooking.isOverdue = isBookingOverdue(booking, today)
+  presentedBooking.inspectionDueDate = getInspectionDueDate(booking, business.inspectionIntervalDays)
+  return presentedBooking
 }

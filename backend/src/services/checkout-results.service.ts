@@ -1,21 +1,26 @@
 import { CHECKOUT_LIFETIME_MS, PAYMENT_STATUS_BY_CHECKOUT, type CheckoutStatus } from '@rentlark/domain'
-import { and, eq, inArray } from 'drizzle-orm'
+import { getTableColumns, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import { prepareSelect } from '../db/rows'
 import { runTransaction, TransactionRestart } from '../db/transaction'
 import type { InvoiceRow } from '../models/invoices.model'
 import { payments, type PaymentRow } from '../models/payments.model'
 import { createProcessorClient } from '../payment/processor-client'
+import { matchIds } from './item-usage.service'
 import { finalizePayment, lockPayment, receivePayment } from './payments.service'
 
 type FinalStatus = Exclude<CheckoutStatus, 'pending'>
 
 const AUDIT_ACTION_BY_STATUS = { succeeded: 'confirmed', declined: 'rejected', cancelled: 'cancelled' } as const
 
+const selectPendingCheckouts = prepareSelect('select_pending_checkouts', {
+  table: payments,
+  columns: getTableColumns(payments),
+  where: [matchIds(payments.invoiceId, sql.placeholder('invoiceIds')), sql`${payments.checkoutStatus} = 'pending'`],
+})
+
 export const listPendingCheckouts = ({ db }: BusinessContext, invoiceIds: string[]): Promise<PaymentRow[]> =>
-  db
-    .select()
-    .from(payments)
-    .where(and(inArray(payments.invoiceId, invoiceIds), eq(payments.checkoutStatus, 'pending')))
+  selectPendingCheckouts(db, { invoiceIds })
 
 /** Stores `checkoutStatus`, unless another request stored a final status first. Returns the stored status. */
 const recordCheckoutResult = (

@@ -1,11 +1,12 @@
 import { ApiError, type Eligibility } from '@rentlark/contract'
 import { assessEligibility, type DocumentSummary } from '@rentlark/domain'
-import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { defineStatement } from '../db/database'
+import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
+import { prepareSelect } from '../db/rows'
 import { requireRow } from '../errors'
 import { documents } from '../models/documents.model'
-import { memberships, type MembershipRow } from '../models/memberships.model'
+import { MEMBERSHIP_SCOPE, memberships, type MembershipRow } from '../models/memberships.model'
 
 export interface ClientWithDocuments extends Pick<MembershipRow, 'id' | 'name' | 'email' | 'phone' | 'onboarding'> {
   documents: DocumentSummary[]
@@ -21,56 +22,56 @@ export const selectClientDocuments = (clientId: SQLWrapper): SQL<DocumentSummary
   return sql`coalesce((${subquery}), '[]')`
 }
 
-const selectClient = defineStatement((db) =>
-  db
-    .select({
-      id: memberships.id,
-      name: memberships.name,
-      email: memberships.email,
-      phone: memberships.phone,
-      onboarding: memberships.onboarding,
-      documents: selectClientDocuments(memberships.id),
-    })
-    .from(memberships)
-    .where(
-      and(
-        eq(memberships.id, sql.placeholder('clientId')),
-        eq(memberships.businessId, sql.placeholder('businessId')),
-        eq(memberships.role, 'client'),
-        isNull(memberships.archivedAt),
-      ),
-    )
-    .prepare('select_client_with_documents'),
-)
+const CLIENT_SOURCE = {
+  table: memberships,
+  columns: {
+    id: memberships.id,
+    name: memberships.name,
+    email: memberships.email,
+    phone: memberships.phone,
+    onboarding: memberships.onboarding,
+    documents: selectClientDocuments(memberships.id),
+  },
+  where: [matchIdentifiedRecord(MEMBERSHIP_SCOPE), sql`${memberships.role} = 'client'`, isNull(memberships.archivedAt)],
+}
+
+const selectClient = prepareSelect('select_client', CLIENT_SOURCE)
+const selectLockedClient = prepareSelect('lock_client', CLIENT_SOURCE, sql`for key share`)
 
 /** Throws 404 unless `clientId` is a current client of the business whom the caller may read. */
 export const loadClientWithDocuments = async (
-  { db, business, membership }: BusinessContext,
+  context: BusinessContext,
   clientId: string,
-): Promise<ClientWithDocuments> => {
-  const isOtherClient = membership?.role === 'client' && membership.id !== clientId
-  const rows = isOtherClient ? [] : await selectClient(db).execute({ clientId, businessId: business.id })
-  return requireRow(rows, `clientId ${clientId}`)
-}
+): Promise<ClientWithDocuments> =>
+  requireRow(await selectClient(context.db, identifyRecord(context, clientId)), `clientId ${clientId}`)
+
+/** `loadClientWithDocuments` for a write. The client cannot be renamed, archived or deleted until the commit. */
+export const lockClient = async (context: BusinessContext, clientId: string): Promise<ClientWithDocuments> =>
+  requireRow(await selectLockedClient(context.db, identifyRecord(context, clientId)), `clientId ${clientId}`)
 
 export const loadEligibility = async (context: BusinessContext, clientId: string): Promise<Eligibility> =>
   assessEligibility(await loadClientWithDocuments(context, clientId), context.business.requiredDocTypes, context.today)
 
-/** Returns the client, or throws `client_not_eligible` with what is missing. */
-export const assertClientEligible = async (
-  context: BusinessContext,
-  clientId: string,
-): Promise<ClientWithDocuments> => {
-  const client = await loadClientWithDocuments(context, clientId)
-  const eligibility = assessEligibility(client, context.business.requiredDocTypes, context.today)
+/** Throws `client_not_eligible` with what is missing. */
+export const assertEligible = ({ business, today }: BusinessContext, client: ClientWithDocuments): void => {
+  const eligibility = assessEligibility(client, business.requiredDocTypes, today)
   if (!eligibility.isEligible) {
     const causes = [
       ...(eligibility.isOnboardingApproved ? [] : [`onboarding is ${client.onboarding}`]),
       ...eligibility.missingDocuments.map(({ type, state }) => `document ${type} is ${state}`),
     ]
-    throw new ApiError('client_not_eligible', `clientId ${clientId} may not book: ${causes.join(', ')}`, {
+    throw new ApiError('client_not_eligible', `clientId ${client.id} may not book: ${causes.join(', ')}`, {
       eligibility,
     })
   }
+}
+
+/** Locks and returns the client, or throws `client_not_eligible`. */
+export const assertClientEligible = async (
+  context: BusinessContext,
+  clientId: string,
+): Promise<ClientWithDocuments> => {
+  const client = await lockClient(context, clientId)
+  assertEligible(context, client)
   return client
 }

@@ -10,7 +10,7 @@ import {
 import { and, eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext, MemberContext } from '../context'
 import { matchScope } from '../db/conditions'
-import { fetchRows } from '../db/pagination'
+import { fetchRows } from '../db/rows'
 import { agreements, chargeDecisions } from '../models/handovers.model'
 import { inspections } from '../models/inspections.model'
 import type { BookingRecord } from './bookings.service'

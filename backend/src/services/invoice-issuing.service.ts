@@ -9,11 +9,13 @@ import {
   type InvoiceKind,
   type IsoDate,
 } from '@rentlark/domain'
-import { eq, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import { statementBuilder } from '../db/database'
 import { isConstraintViolation } from '../db/errors'
+import { prepareQuery } from '../db/rows'
 import { getSingleRow } from '../errors'
-import { invoiceCounters, INVOICE_NUMBER_CONSTRAINT, invoices, type InvoiceRow } from '../models/invoices.model'
+import { INVOICE_NUMBER_CONSTRAINT, invoiceCounters, type InvoiceRow } from '../models/invoices.model'
 import { diffFields, recordAuditEvent } from './audit.service'
 import { saveBillingProgress } from './billing.service'
 import { cancelPendingCheckout } from './checkout-results.service'
@@ -29,25 +31,28 @@ import { describeInvoice, saveInvoiceChanges } from './invoices.service'
 import { enqueueNotification } from './notifications.service'
 import { insertRevenueLines } from './revenue-lines.service'
 
+const incrementCounter = prepareQuery<{ lastValue: number }>(
+  'increment_invoice_counter',
+  statementBuilder
+    .insert(invoiceCounters)
+    .values({ businessId: sql.placeholder('businessId'), kind: sql.placeholder('kind'), lastValue: 1 })
+    .onConflictDoUpdate({
+      target: [invoiceCounters.businessId, invoiceCounters.kind],
+      set: { lastValue: sql`${invoiceCounters.lastValue} + 1` },
+    })
+    .returning({ lastValue: sql`${invoiceCounters.lastValue}`.as('lastValue') }),
+)
+
 /** The counter row stays locked until the commit, so the booking and its invoices must be locked before it. */
 const takeNumber = async ({ db, business }: BusinessContext, kind: InvoiceKind): Promise<string> => {
-  const { lastValue } = getSingleRow(
-    await db
-      .insert(invoiceCounters)
-      .values({ businessId: business.id, kind, lastValue: 1 })
-      .onConflictDoUpdate({
-        target: [invoiceCounters.businessId, invoiceCounters.kind],
-        set: { lastValue: sql`${invoiceCounters.lastValue} + 1` },
-      })
-      .returning(),
-  )
+  const { lastValue } = getSingleRow(await incrementCounter(db, { businessId: business.id, kind }))
   return formatInvoiceNumber(kind === 'invoice' ? business.invoicePrefix : business.creditNotePrefix, lastValue)
 }
 
 /** Numbers and stores a document, in the row of `draft` if there is one, and sends it to the client. */
 const issueDocument = async (
   context: BusinessContext,
-  { booking, content }: NextDocument,
+  { booking, content, issueIndex }: NextDocument,
   kindFields: Pick<InvoiceRow, 'kind' | 'status' | 'dueDate'> & Partial<Pick<InvoiceRow, 'credited' | 'allocations'>>,
   draft?: InvoiceRow,
 ): Promise<InvoiceRow> => {
@@ -58,7 +63,7 @@ const issueDocument = async (
     ...kindFields,
     number,
     issueDate: context.today,
-    issueIndex: sql`(select count(${invoices.number}) from ${invoices} where ${eq(invoices.bookingId, booking.id)})`,
+    issueIndex,
   }
   const document = await (
     draft ? saveInvoiceChanges(context, draft, fields) : insertInvoice(context, booking, fields)
@@ -69,7 +74,7 @@ const issueDocument = async (
       : error
   })
   const { id, kind, clientId, total, dueDate } = document
-  await insertRevenueLines(context.db, eq(invoices.id, id))
+  await insertRevenueLines(context.db, id)
   await recordAuditEvent(context, { ...describeInvoice(document), action: 'issued' })
   await enqueueNotification(context, {
     recipient: { clientId },

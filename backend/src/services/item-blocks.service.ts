@@ -3,7 +3,7 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { PgTable } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
-import { fetchRows } from '../db/pagination'
+import { fetchRows } from '../db/rows'
 import { itemBlocks } from '../models/item-blocks.model'
 import { items } from '../models/items.model'
 

@@ -1,7 +1,9 @@
-import type { IsoDate, Reservation, ReservedItem } from '@rentlark/domain'
+import type { DateRange, IsoDate, Reservation, ReservedItem } from '@rentlark/domain'
 import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import { selectRowArray } from '../db/aggregates'
 import { matchScope } from '../db/conditions'
+import { buildSelect, fetchRows, precompile } from '../db/rows'
 import { items } from '../models/items.model'
 import { reservations } from '../models/reservations.model'
 
@@ -38,19 +40,29 @@ export const matchReservationPeriod = ({ start, end }: UsagePeriod): SQL | undef
       : undefined,
   )
 
+/** Matches a superset of the items that can be booked for `range`: those of which no one reservation holds every unit. */
+export const matchBookableCandidates = ({ start, end }: DateRange): SQL => sql`
+  ${items.status} = 'available' and not exists (
+    select from ${reservations}
+    where ${eq(reservations.itemId, items.id)} and ${reservations.qty} >= ${items.stockQuantity}
+      and ${reservations.status} <> 'completed' and ${reservations.swapDate} is null
+      and ${reservations.heldUntil} > ${start} and ${reservations.end} > ${start} and ${reservations.start} < ${end}
+    offset 0
+  )`
+
+const { holderId, qty, status, start, end, pickupDate, swapDate } = reservations
+
+const ITEM_RESERVATIONS = precompile(
+  buildSelect({
+    table: reservations,
+    columns: { holderId, qty, status, start, end, pickupDate, swapDate },
+    where: [eq(reservations.itemId, items.id)],
+  }),
+)
+
 /** A column for a query of `items`: the item's reservations that match `condition`, in date order. */
-export const selectReservations = (condition: SQL | undefined): SQL<Reservation[]> => {
-  const subquery = sql`
-    select coalesce(json_agg(json_build_object(
-      'holderId', ${reservations.holderId}, 'qty', ${reservations.qty}, 'status', ${reservations.status},
-      'start', ${reservations.start}, 'end', ${reservations.end}, 'pickupDate', ${reservations.pickupDate},
-      'swapDate', ${reservations.swapDate}
-    ) order by ${reservations.start}), '[]')
-    from ${reservations}
-    where ${and(eq(reservations.itemId, items.id), condition)}`
-  // Drizzle drops the table name from the top-level columns of a single-table select, but not from nested ones.
-  return sql`(${subquery})`
-}
+export const selectReservations = (condition: SQL | undefined): SQL<Reservation[]> =>
+  selectRowArray(sql`${ITEM_RESERVATIONS} and ${condition} order by start`)
 
 /** Returns the business's items that match `condition` in name order, each with its reservations during `period`. */
 export const loadReservedItems = (
@@ -58,8 +70,12 @@ export const loadReservedItems = (
   condition: SQL | undefined,
   period: UsagePeriod,
 ): Promise<ReservedItem[]> =>
-  context.db
-    .select({ ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(period)) })
-    .from(items)
-    .where(and(matchScope(context, items), condition))
-    .orderBy(items.name, items.id)
+  fetchRows(
+    context.db,
+    {
+      table: items,
+      columns: { ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(period)) },
+      where: [matchScope(context, items), condition],
+    },
+    sql`order by ${items.name}, ${items.id}`,
+  )

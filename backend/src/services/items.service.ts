@@ -8,10 +8,12 @@ import {
   type ItemAttributes,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchRecord } from '../db/conditions'
+import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
 import { isConstraintViolation } from '../db/errors'
+import { prepareUpdate } from '../db/row-writes'
+import { prepareSelect } from '../db/rows'
 import { createFieldError, createValidationError, getSingleRow, requireRow } from '../errors'
 import { bookingItems, bookings } from '../models/bookings.model'
 import { items, type ItemRow } from '../models/items.model'
@@ -25,15 +27,16 @@ export const describeItem = ({ id, name }: Pick<ItemRow, 'id' | 'name'>): AuditS
   recordLabel: name,
 })
 
+const selectLockedItem = prepareSelect(
+  'lock_item',
+  { table: items, columns: getTableColumns(items), where: [matchIdentifiedRecord(items), isNull(items.archivedAt)] },
+  sql`for no key update`,
+)
+
+export const updateItemRow = prepareUpdate(items)
+
 export const lockItem = async (context: BusinessContext, itemId: string): Promise<ItemRow> =>
-  requireRow(
-    await context.db
-      .select()
-      .from(items)
-      .where(and(matchRecord(context, items, itemId), isNull(items.archivedAt)))
-      .for('no key update'),
-    `itemId ${itemId}`,
-  )
+  requireRow(await selectLockedItem(context.db, identifyRecord(context, itemId)), `itemId ${itemId}`)
 
 type AttributeColumns = Pick<ItemRow, 'attrs' | 'meterReadAt'>
 

@@ -1,11 +1,12 @@
 import { ApiError, type FieldIssue, type MembershipDetail } from '@rentlark/contract'
 import { assessEligibility, type AuditAction } from '@rentlark/domain'
-import { and, eq, getTableColumns, isNull, ne, or, type SQL } from 'drizzle-orm'
+import { and, eq, isNull, ne, or, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchRecord } from '../db/conditions'
+import { identifyRecord, matchIdentifiedRecord, matchRecord } from '../db/conditions'
+import { getRecordColumns, precompile, prepareSelect } from '../db/rows'
 import { getSingleRow, requireRow } from '../errors'
 import { invites } from '../models/invites.model'
-import { memberships, type MembershipRow } from '../models/memberships.model'
+import { MEMBERSHIP_SCOPE, memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { selectClientBalance } from './billing.service'
 import { refreshBookingSearch } from './booking-search.service'
@@ -13,10 +14,10 @@ import { revokeCredentialsOfMember } from './credentials.service'
 import { selectClientDocuments } from './eligibility.service'
 import { revokeOpenInvites } from './invites.service'
 
-/** The columns that `matchScope` reads. A client's own record is the one whose id is their `clientId`. */
-export const MEMBERSHIP_SCOPE = { id: memberships.id, businessId: memberships.businessId, clientId: memberships.id }
-
-export const MEMBERSHIP_COLUMNS = { ...getTableColumns(memberships), balance: selectClientBalance(memberships.id) }
+export const MEMBERSHIP_COLUMNS = {
+  ...getRecordColumns(memberships),
+  balance: precompile(selectClientBalance(memberships.id)),
+}
 
 export type MembershipFields = Omit<typeof memberships.$inferInsert, 'id' | 'businessId' | 'joinedAt'>
 
@@ -42,26 +43,33 @@ export const findProfileIssues = (
   return issues
 }
 
+const selectMembership = prepareSelect('select_membership', {
+  table: memberships,
+  columns: { ...MEMBERSHIP_COLUMNS, documents: selectClientDocuments(memberships.id) },
+  where: [matchIdentifiedRecord(MEMBERSHIP_SCOPE)],
+})
+
 /** Returns the API record of a membership that the caller may read, archived or not. */
 export const loadMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipDetail> => {
   const membership = requireRow(
-    await context.db
-      .select({ ...MEMBERSHIP_COLUMNS, documents: selectClientDocuments(memberships.id) })
-      .from(memberships)
-      .where(matchRecord(context, MEMBERSHIP_SCOPE, membershipId)),
+    await selectMembership(context.db, identifyRecord(context, membershipId)),
     `membershipId ${membershipId}`,
   )
   return { ...membership, eligibility: assessEligibility(membership, context.business.requiredDocTypes, context.today) }
 }
 
-/** Locks a membership that is not archived. */
-export const lockMembership = async (context: BusinessContext, membershipId: string): Promise<MembershipRow> =>
+/** Locks a membership that is not archived. The strength `update` also excludes the holders of `lockClient`. */
+export const lockMembership = async (
+  context: BusinessContext,
+  membershipId: string,
+  strength: 'no key update' | 'update' = 'no key update',
+): Promise<MembershipRow> =>
   requireRow(
     await context.db
       .select()
       .from(memberships)
       .where(and(matchRecord(context, MEMBERSHIP_SCOPE, membershipId), isNull(memberships.archivedAt)))
-      .for('no key update'),
+      .for(strength),
     `membershipId ${membershipId}`,
   )
 

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto'
 import type { NotificationParams, NotificationType } from '@rentlark/contract'
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { defineStatement } from '../db/database'
+import { statementBuilder } from '../db/database'
+import { prepareQuery, type PreparedQuery } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { memberships } from '../models/memberships.model'
 import { notifications } from '../models/notifications.model'
 
@@ -12,15 +15,16 @@ export interface NotificationInput {
   params: NotificationParams
 }
 
-/** Defines the statement that inserts one notification per membership that satisfies `recipientCondition`. */
-const defineInsert = (name: string, recipientCondition: SQL) =>
-  defineStatement((db) =>
-    db
+/** Prepares the statement that inserts one notification per membership that satisfies `recipientCondition`. */
+const prepareNotificationInsert = (name: string, id: SQL, recipientCondition: SQL): PreparedQuery<{ id: string }> =>
+  prepareQuery(
+    name,
+    statementBuilder
       .insert(notifications)
       .select(
-        db
+        statementBuilder
           .select({
-            id: sql`gen_random_uuid()`.as('id'),
+            id: id.as('id'),
             businessId: memberships.businessId,
             recipientId: memberships.id,
             type: sql`${sql.placeholder('type')}`.as('type'),
@@ -35,27 +39,46 @@ const defineInsert = (name: string, recipientCondition: SQL) =>
               recipientCondition,
               eq(memberships.businessId, sql.placeholder('businessId')),
               isNull(memberships.archivedAt),
-              sql`${memberships.id} is distinct from ${sql.placeholder('actorId')}`,
             ),
           ),
       )
-      .returning({ notificationId: notifications.id })
-      .prepare(name),
+      .returning({ id: notifications.id }),
   )
 
 // The role is a literal, so that the generic plan knows how few rows it matches.
-const insertForManagers = defineInsert('insert_manager_notifications', sql`${memberships.role} = 'manager'`)
-const insertForClient = defineInsert('insert_client_notification', eq(memberships.id, sql.placeholder('clientId')))
+const insertForManagers = prepareNotificationInsert(
+  'insert_manager_notifications',
+  sql`gen_random_uuid()`,
+  sql`${memberships.role} = 'manager' and ${memberships.id} is distinct from ${sql.placeholder('actorId')}`,
+)
+
+const insertForClient = prepareNotificationInsert(
+  'insert_client_notification',
+  sql`${sql.placeholder('id')}::uuid`,
+  eq(memberships.id, sql.placeholder('clientId')),
+)
+
+/** Returns the ids of the new notifications. That of an archived client names no row, so its job sends nothing. */
+const insertNotifications = async (
+  { db, business, membership, now }: BusinessContext,
+  { recipient, ...notification }: NotificationInput,
+): Promise<{ id: string }[]> => {
+  const actorId = membership?.id ?? null
+  const values = { ...notification, businessId: business.id, actorId, createdAt: new Date(now) }
+  if (recipient === 'managers') {
+    return insertForManagers(db, values)
+  }
+  if (recipient.clientId === actorId) {
+    return []
+  }
+  const id = randomUUID()
+  await deferStatement(db, insertForClient(db, { ...values, ...recipient, id }))
+  return [{ id }]
+}
 
 /** Notifies `recipient` in the app and by mail, in the caller's transaction. Nobody is notified of their own action. */
-export const enqueueNotification = async (
-  { db, jobQueue, business, membership, now }: BusinessContext,
-  { recipient, ...notification }: NotificationInput,
-): Promise<void> => {
-  const values = { ...notification, businessId: business.id, actorId: membership?.id ?? null, createdAt: new Date(now) }
-  const payloads = await (recipient === 'managers'
-    ? insertForManagers(db).execute(values)
-    : insertForClient(db).execute({ ...values, ...recipient }))
+export const enqueueNotification = async (context: BusinessContext, input: NotificationInput): Promise<void> => {
+  const payloads = (await insertNotifications(context, input)).map(({ id }) => ({ notificationId: id }))
   // One job per recipient, so that the retry of a failed mail does not repeat the others.
-  await jobQueue.enqueueJobs(db, 'sendNotificationMail', payloads)
+  await context.jobQueue.enqueueJobs(context.db, 'sendNotificationMail', payloads)
 }

@@ -8,12 +8,12 @@ import {
   type Reservation,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, eq, gte, lt } from 'drizzle-orm'
+import { eq, gte, lt, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchScope } from '../db/conditions'
+import { prepareSelect } from '../db/rows'
 import { bookingItems, bookings } from '../models/bookings.model'
 import { itemBlocks } from '../models/item-blocks.model'
-import { memberships } from '../models/memberships.model'
+import { BOOKING_RECORD_COLUMNS } from './bookings.service'
 import { loadItemBlocks } from './item-blocks.service'
 import { matchIds } from './item-usage.service'
 
@@ -24,25 +24,56 @@ interface Holders {
   blocks: ItemBlock[]
 }
 
-const BOOKING_LABEL_COLUMNS = { bookingId: bookings.id, bookingNumber: bookings.number, clientName: memberships.name }
+const LABEL_COLUMNS = {
+  bookingId: bookings.id,
+  bookingNumber: bookings.number,
+  clientName: BOOKING_RECORD_COLUMNS.clientName,
+}
+const IS_IN_BUSINESS = eq(bookings.businessId, sql.placeholder('businessId'))
+const IS_LISTED_ITEM = matchIds(bookingItems.itemId, sql.placeholder('itemIds'))
+
+const selectLabels = prepareSelect('select_booking_labels', {
+  table: bookings,
+  columns: LABEL_COLUMNS,
+  where: [IS_IN_BUSINESS, matchIds(bookings.id, sql.placeholder('bookingIds'))],
+})
+
+// Each side of the intersection is read from an index alone. A join would fetch every booking of one of them.
+const selectRequests = prepareSelect('select_item_requests', {
+  table: sql`${bookings}, lateral (
+    select * from ${bookingItems} where ${eq(bookingItems.bookingId, bookings.id)} offset 0
+  ) as ${bookingItems}`,
+  columns: {
+    ...LABEL_COLUMNS,
+    status: bookings.status,
+    start: bookings.start,
+    end: bookings.end,
+    pickupDate: bookings.pickupDate,
+    itemId: bookingItems.itemId,
+    qty: bookingItems.qty,
+  },
+  where: [
+    IS_LISTED_ITEM,
+    sql`${bookings.id} = any(array(
+      select ${bookingItems.bookingId} from ${bookingItems} where ${IS_LISTED_ITEM}
+      intersect
+      select ${bookings.id} from ${bookings}
+      where ${IS_IN_BUSINESS} and ${bookings.status} = 'requested'
+        and ${gte(bookings.end, sql.placeholder('start'))} and ${lt(bookings.start, sql.placeholder('end'))}
+    ))`,
+  ],
+})
 
 /** Loads the bookings and blocks behind `allReservations`. Returns a function that describes any of those. */
 export const loadHolders = async (
   context: BusinessContext,
   allReservations: readonly Reservation[],
 ): Promise<(reservations: readonly Reservation[]) => Holders> => {
-  const { db, today } = context
+  const { db, business, today } = context
   const listIds = (isBlock: boolean): string[] =>
     allReservations.filter(({ status }) => (status === 'blocked') === isBlock).map(({ holderId }) => holderId)
   const [bookingIds, blockIds] = [listIds(false), listIds(true)]
-  const labels =
-    bookingIds.length > 0
-      ? await db
-          .select(BOOKING_LABEL_COLUMNS)
-          .from(bookings)
-          .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-          .where(and(matchScope(context, bookings), matchIds(bookings.id, bookingIds)))
-      : []
+  const labels = bookingIds.length > 0 ? await selectLabels(db, { businessId: business.id, bookingIds }) : []
   const blocks = blockIds.length > 0 ? await loadItemBlocks(context, matchIds(itemBlocks.id, blockIds)) : []
   const labelsById = new Map(labels.map((label) => [label.bookingId, label]))
   const blocksById = new Map(blocks.map((block) => [block.id, block]))
@@ -62,28 +93,15 @@ export const loadHolders = async (
 }
 
 const loadRequests = async (
-  context: BusinessContext,
+  { db, business, today }: BusinessContext,
   itemIds: string[],
   range: DateRange,
-): Promise<(Occupancy & { itemId: string })[]> => {
-  const { status, start, end, pickupDate } = bookings
-  const { itemId, qty } = bookingItems
-  const rows = await context.db
-    .select({ ...BOOKING_LABEL_COLUMNS, status, start, end, pickupDate, itemId, qty })
-    .from(bookings)
-    .innerJoin(bookingItems, eq(bookingItems.bookingId, bookings.id))
-    .innerJoin(memberships, eq(memberships.id, bookings.clientId))
-    .where(
-      and(
-        matchScope(context, bookings),
-        eq(status, 'requested'),
-        lt(start, range.end),
-        gte(end, range.start),
-        matchIds(itemId, itemIds),
-      ),
-    )
-  return rows.map((row) => ({ ...row, ...getOccupiedRange(row, context.today), isOverdue: false }))
-}
+): Promise<(Occupancy & { itemId: string })[]> =>
+  (await selectRequests(db, { ...range, businessId: business.id, itemIds })).map((row) => ({
+    ...row,
+    ...getOccupiedRange(row, today),
+    isOverdue: false,
+  }))
 
 /** Returns the bookings and blocks of each of `pageItems` that overlap `range`, in date order. */
 export const loadTimelineHolders = async (

@@ -1,10 +1,13 @@
 import type { NotificationType } from '@rentlark/contract'
 import { applyPayment, type IsoDate } from '@rentlark/domain'
-import { eq } from 'drizzle-orm'
+import { getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchRecord } from '../db/conditions'
-import { createFieldError, getSingleRow, requireRow } from '../errors'
-import { selectClientName } from '../models/client-name'
+import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
+import { prepareInsert, prepareUpdate } from '../db/row-writes'
+import { prepareSelect } from '../db/rows'
+import { deferStatement } from '../db/transaction'
+import { createFieldError, requireRow } from '../errors'
+import { CLIENT_NAME } from '../models/client-name'
 import type { InvoiceRow } from '../models/invoices.model'
 import { payments, type PaymentRow } from '../models/payments.model'
 import { diffFields, recordAuditEvent, type AuditEvent, type AuditSubject } from './audit.service'
@@ -31,15 +34,18 @@ const describePayment = ({ id, invoiceNumber, invoiceId, bookingId }: PaymentRow
   parentIds: [invoiceId, bookingId],
 })
 
+const selectPayment = prepareSelect('select_payment', {
+  table: payments,
+  columns: getTableColumns(payments),
+  where: [matchIdentifiedRecord(payments)],
+})
+
+const insertPaymentRow = prepareInsert(payments, { clientName: CLIENT_NAME })
+const updatePaymentRow = prepareUpdate(payments)
+
 /** Returns a payment that the caller may read, or throws 404. */
 export const loadPayment = async (context: BusinessContext, paymentId: string): Promise<PaymentRow> =>
-  requireRow(
-    await context.db
-      .select()
-      .from(payments)
-      .where(matchRecord(context, payments, paymentId)),
-    `paymentId ${paymentId}`,
-  )
+  requireRow(await selectPayment(context.db, identifyRecord(context, paymentId)), `paymentId ${paymentId}`)
 
 /** Returns a payment and its invoice as they are under the lock of their booking. */
 export const lockPayment = async (context: BusinessContext, { id, invoiceId }: PaymentRow): Promise<LockedPayment> => ({
@@ -57,22 +63,16 @@ export const insertPayment = async (
   if (paymentDate > today) {
     throw createFieldError('paymentDate', 'in_future', `date must not be after ${today}`)
   }
-  const payment = getSingleRow(
-    await context.db
-      .insert(payments)
-      .values({
-        ...fields,
-        businessId,
-        invoiceId,
-        invoiceNumber: number ?? '',
-        bookingId,
-        clientId,
-        clientName: selectClientName(clientId),
-        paymentDate,
-        at: paymentDate === today ? now : getInstantOnDate(paymentDate, business.timeZone),
-      })
-      .returning(),
-  )
+  const payment = await insertPaymentRow(context.db, {
+    ...fields,
+    businessId,
+    invoiceId,
+    invoiceNumber: number ?? '',
+    bookingId,
+    clientId,
+    paymentDate,
+    at: paymentDate === today ? now : getInstantOnDate(paymentDate, business.timeZone),
+  })
   const { amount, method, status } = payment
   const changes = diffFields<Partial<PaymentRow>>({}, { amount, method, status })
   await recordAuditEvent(context, { ...describePayment(payment), action: 'created', changes })
@@ -84,7 +84,7 @@ export const savePaymentChanges = async (
   { id }: PaymentRow,
   update: PaymentUpdate,
 ): Promise<void> => {
-  await db.update(payments).set(update).where(eq(payments.id, id))
+  await deferStatement(db, updatePaymentRow(db, { ...update, id }))
 }
 
 /** Gives a payment its final status. */

@@ -2,8 +2,8 @@ import type { IsoDate, NamedTaxRate, PricingRules } from '@rentlark/domain'
 import { and, eq, gte, isNull, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchRecord } from '../db/conditions'
-import { defineStatement } from '../db/database'
 import { buildJsonObject } from '../db/json-rows'
+import { prepareSelect } from '../db/rows'
 import { getSingleRow, requireRow } from '../errors'
 import { businesses, taxRates, type TaxRateRow } from '../models/businesses.model'
 import { items } from '../models/items.model'
@@ -44,19 +44,17 @@ export const PRICING_RULE_COLUMNS = {
   )`,
 }
 
-const selectPricingRules = defineStatement((db) =>
-  db
-    .select(PRICING_RULE_COLUMNS)
-    .from(businesses)
-    .where(eq(businesses.id, sql.placeholder('businessId')))
-    .prepare('select_pricing_rules'),
-)
+const selectPricingRules = prepareSelect('select_pricing_rules', {
+  table: businesses,
+  columns: PRICING_RULE_COLUMNS,
+  where: [eq(businesses.id, sql.placeholder('businessId'))],
+})
 
 export const loadPricingRules = async (
   { db, business, today }: BusinessContext,
   seasonsFrom: IsoDate = today,
 ): Promise<Omit<PricingRules, 'seasons'> & { seasons: StoredSeason[] }> =>
-  getSingleRow(await selectPricingRules(db).execute({ businessId: business.id, seasonsFrom }))
+  getSingleRow(await selectPricingRules(db, { businessId: business.id, seasonsFrom }))
 
 /** Locks and returns a rate that is not archived, or throws 404. */
 export const lockTaxRate = async (

@@ -1,10 +1,12 @@
 import { ApiError } from '@rentlark/contract'
 import { adjustInvoice, assertRefundable, type AuditAction } from '@rentlark/domain'
-import { and, eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchRecord } from '../db/conditions'
-import { getSingleRow, requireRow } from '../errors'
-import { selectClientName } from '../models/client-name'
+import { prepareInsert } from '../db/row-writes'
+import { prepareSelect } from '../db/rows'
+import { requireRow } from '../errors'
+import { CLIENT_NAME } from '../models/client-name'
 import type { InvoiceRow } from '../models/invoices.model'
 import { refunds, type RefundRow } from '../models/refunds.model'
 import { diffFields, recordAuditEvent } from './audit.service'
@@ -12,6 +14,14 @@ import { saveInvoiceChanges } from './invoices.service'
 import { notifyOfPayment, savePaymentChanges, type LockedPayment } from './payments.service'
 
 export type NewRefund = Pick<typeof refunds.$inferInsert, 'amount' | 'method' | 'reference' | 'requestKey'>
+
+const insertRefundRow = prepareInsert(refunds, { clientName: CLIENT_NAME })
+
+const selectPendingRefunds = prepareSelect('select_pending_refunds', {
+  table: refunds,
+  columns: {},
+  where: [eq(refunds.invoiceId, sql.placeholder('invoiceId')), sql`${refunds.status} = 'pending'`],
+})
 
 /** Returns a refund that the caller may read, or throws 404. */
 export const loadRefund = async (context: BusinessContext, refundId: string): Promise<RefundRow> =>
@@ -37,7 +47,7 @@ export const auditRefund = (context: BusinessContext, refund: RefundRow, action:
 
 /** Must precede whatever lowers a locked invoice's refund due, so that a pending refund still fits when it succeeds. */
 export const assertNoPendingRefund = async ({ db }: BusinessContext, { id }: InvoiceRow): Promise<void> => {
-  if ((await db.$count(refunds, and(eq(refunds.invoiceId, id), eq(refunds.status, 'pending')))) > 0) {
+  if ((await selectPendingRefunds(db, { invoiceId: id })).length > 0) {
     throw new ApiError('invalid_transition', `invoiceId ${id} has a pending card refund`, { reason: 'refund_pending' })
   }
 }
@@ -51,19 +61,13 @@ export const insertRefund = async (
   assertRefundable(invoice, payment, fields)
   await assertNoPendingRefund(context, invoice)
   const { id: paymentId, businessId, invoiceId, invoiceNumber, bookingId, clientId } = payment
-  const refund = getSingleRow(
-    await context.db
-      .insert(refunds)
-      .values({
-        ...fields,
-        ...{ paymentId, businessId, invoiceId, invoiceNumber, bookingId, clientId },
-        clientName: selectClientName(clientId),
-        status: fields.method === 'card' ? 'pending' : 'succeeded',
-        refundDate: context.today,
-        at: context.now,
-      })
-      .returning(),
-  )
+  const refund = await insertRefundRow(context.db, {
+    ...fields,
+    ...{ paymentId, businessId, invoiceId, invoiceNumber, bookingId, clientId },
+    status: fields.method === 'card' ? 'pending' : 'succeeded',
+    refundDate: context.today,
+    at: context.now,
+  })
   await auditRefund(context, refund, 'created')
   return refund
 }

@@ -102,10 +102,10 @@ export const reserveItemsInBatch = async (
   const previousRows = await db.delete(reservations).where(matchHolders(bookings)).returning()
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     const json = JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT))
-    await db.execute(buildReservationUpsert(db, sql.param(json)))
+    await db.execute(buildReservationUpsert(sql.param(json)))
   }
   // Other transactions do not see the rows before the commit, so only the check needs the locks.
   const requestsByItemId = groupByItem(rows.filter(isHoldingUnits))
-  await lockRequestedItems(db).execute({ businessId: business.id, itemIds: [...requestsByItemId.keys()] })
+  await lockRequestedItems(db, { businessId: business.id, itemIds: [...requestsByItemId.keys()] })
   return checkBatch(context, bookings, requestsByItemId, previousRows)
 }

@@ -1,7 +1,8 @@
 import type { ReservableBooking, Reservation } from '@rentlark/domain'
 import { and, eq, sql, type SQLWrapper } from 'drizzle-orm'
-import { defineStatement, type Database } from '../db/database'
+import { statementBuilder } from '../db/database'
 import { selectJsonRows } from '../db/json-rows'
+import { prepareSelect } from '../db/rows'
 import { items } from '../models/items.model'
 import { reservations, type NewReservationRow } from '../models/reservations.model'
 import { matchIds } from './item-usage.service'
@@ -15,14 +16,10 @@ export const REQUESTED_ITEMS = and(
 )
 
 // Lock item rows in id order to prevent a deadlock between multi-item bookings.
-export const lockRequestedItems = defineStatement((db) =>
-  db
-    .select({ id: items.id })
-    .from(items)
-    .where(REQUESTED_ITEMS)
-    .orderBy(items.id)
-    .for('no key update')
-    .prepare('lock_items'),
+export const lockRequestedItems = prepareSelect(
+  'lock_items',
+  { table: items, columns: {}, where: [REQUESTED_ITEMS] },
+  sql`order by ${items.id} for no key update`,
 )
 
 export const buildReservationRows = (
@@ -43,8 +40,8 @@ export const buildReservationRows = (
   }))
 
 /** `rows` is a JSON array of the results of `buildReservationRows`. */
-export const buildReservationUpsert = (db: Database, rows: SQLWrapper): SQLWrapper =>
-  db
+export const buildReservationUpsert = (rows: SQLWrapper): SQLWrapper =>
+  statementBuilder
     .insert(reservations)
     .select(selectJsonRows(reservations, rows))
     .onConflictDoUpdate({

@@ -12,8 +12,9 @@ import {
 } from '@rentlark/domain'
 import { and, eq, ne, not, sql } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
-import { matchFilter } from '../db/conditions'
-import { defineStatement } from '../db/database'
+import { statementBuilder } from '../db/database'
+import { buildSelect, prepareQuery, prepareSelect } from '../db/rows'
+import { deferStatement } from '../db/transaction'
 import { items } from '../models/items.model'
 import { reservations } from '../models/reservations.model'
 import { matchIds, matchReservationPeriod, selectReservations, STOCK_COLUMNS } from './item-usage.service'
@@ -41,29 +42,45 @@ const USAGE_COLUMNS = {
   ),
 }
 
-const selectUsage = defineStatement((db) =>
-  db.select(USAGE_COLUMNS).from(items).where(REQUESTED_ITEMS).prepare('select_item_usage'),
-)
+const USAGE_SOURCE = { table: items, columns: USAGE_COLUMNS, where: [REQUESTED_ITEMS] }
+
+const selectUsage = prepareSelect('select_item_usage', USAGE_SOURCE)
+
+const IS_OPEN_HOLD = and(eq(reservations.holderId, holderId), ne(reservations.status, 'completed'))
 
 /** Stores a holder's reservations and returns the usage before that write, which its own statement does not see. */
-const replaceReservations = defineStatement((db) => {
-  const removal = db
-    .delete(reservations)
+const replaceReservations: typeof selectUsage = prepareQuery(
+  'replace_reservations',
+  sql`with
+    removal as ${statementBuilder
+      .delete(reservations)
+      .where(and(IS_OPEN_HOLD, not(matchIds(reservations.itemId, sql.placeholder('itemIds')))))},
+    upsert as ${buildReservationUpsert(sql.placeholder('rows'))}
+  ${buildSelect(USAGE_SOURCE)}`,
+)
+
+const deleteReservations = prepareQuery(
+  'delete_reservations',
+  statementBuilder.delete(reservations).where(eq(reservations.holderId, holderId)),
+)
+
+const RETURN_DATE = sql`${sql.placeholder('today')}::date`
+
+const completeReservations = prepareQuery(
+  'complete_reservations',
+  statementBuilder
+    .update(reservations)
+    .set({
+      status: 'completed',
+      start: sql`least(greatest(coalesce(${reservations.pickupDate}, ${reservations.start}), ${reservations.swapDate}), ${RETURN_DATE})`,
+      end: RETURN_DATE,
+      pickupDate: null,
+      swapDate: null,
+    })
     .where(
-      and(
-        eq(reservations.holderId, holderId),
-        ne(reservations.status, 'completed'),
-        not(matchIds(reservations.itemId, sql.placeholder('itemIds'))),
-      ),
-    )
-  const upsert = buildReservationUpsert(db, sql.placeholder('rows')).getSQL()
-  return db
-    .with(db.$with('removal').as(removal), db.$with('upsert', {}).as(upsert))
-    .select(USAGE_COLUMNS)
-    .from(items)
-    .where(REQUESTED_ITEMS)
-    .prepare('replace_reservations')
-})
+      and(IS_OPEN_HOLD, sql`${reservations.itemId} = coalesce(${sql.placeholder('itemId')}, ${reservations.itemId})`),
+    ),
+)
 
 const buildParameters = ({ business }: BusinessContext, booking: ReservableBooking): Record<string, unknown> => ({
   businessId: business.id,
@@ -93,9 +110,9 @@ export const assertItemsBookable = (bookedItems: readonly BookableItem[]): void 
 const holdItems = async (context: BusinessContext, booking: ReservableBooking): Promise<void> => {
   const rows = JSON.stringify(buildReservationRows(context.business.id, booking))
   const parameters = { ...buildParameters(context, booking), rows }
-  await lockRequestedItems(context.db).execute(parameters)
+  await deferStatement(context.db, lockRequestedItems(context.db, parameters))
   // Only a statement that starts after the lock sees what the lock's previous holder committed.
-  const reservedItems = (await replaceReservations(context.db).execute(parameters)).map(mergeOwnReservations)
+  const reservedItems = (await replaceReservations(context.db, parameters)).map(mergeOwnReservations)
   assertItemsBookable(listUnavailableItems(booking, reservedItems, context.today))
   const conflicts = await describeConflicts(context, booking, reservedItems)
   const [first] = conflicts
@@ -109,19 +126,8 @@ const holdItems = async (context: BusinessContext, booking: ReservableBooking): 
 }
 
 /** Ends the booking's hold on `itemId`, by default on all of its items, and stores the days on which they were out. */
-const returnItems = async ({ db, today }: BusinessContext, bookingId: string, itemId?: string): Promise<void> => {
-  const { status, start, pickupDate, swapDate } = reservations
-  await db
-    .update(reservations)
-    .set({
-      status: 'completed',
-      start: sql`least(greatest(coalesce(${pickupDate}, ${start}), ${swapDate}), ${today})`,
-      end: today,
-      pickupDate: null,
-      swapDate: null,
-    })
-    .where(and(eq(reservations.holderId, bookingId), ne(status, 'completed'), matchFilter(reservations.itemId, itemId)))
-}
+const returnItems = ({ db, today }: BusinessContext, bookingId: string, itemId: string | null = null): Promise<void> =>
+  deferStatement(db, completeReservations(db, { holderId: bookingId, itemId, today }))
 
 /**
  * Makes the reservations match a booking or an item block, which is in its new state. Checks only the days and units
@@ -141,7 +147,7 @@ export const reserveItems = async (
   } else if (holder.status === 'completed') {
     await returnItems(context, holder.id)
   } else if (holder.status === 'cancelled') {
-    await context.db.delete(reservations).where(eq(reservations.holderId, holder.id))
+    await deferStatement(context.db, deleteReservations(context.db, { holderId: holder.id }))
   }
 }
 
@@ -155,7 +161,7 @@ export const assessAvailability = async (
     return { conflicts: [], freeQuantities: [] }
   }
   const booking = { ...draft, id, status, pickupDate }
-  const rows = await selectUsage(context.db).execute(buildParameters(context, booking))
+  const rows = await selectUsage(context.db, buildParameters(context, booking))
   const reservedItems = rows.map(mergeOwnReservations)
   return {
     conflicts: await describeConflicts(context, booking, reservedItems),

@@ -5,8 +5,10 @@ import type { BusinessContext } from '../context'
 import { selectSum } from '../db/aggregates'
 import { matchDateRange, matchFilter, matchScope } from '../db/conditions'
 import type { Database } from '../db/database'
-import { fetchPage, fetchRows, resolveOrder, type PageSource } from '../db/pagination'
+import { fetchPage, resolveOrder, type PageSource } from '../db/pagination'
+import { fetchRows, prepareQuery } from '../db/rows'
 import { matchIdentifierSearch } from '../db/search-spellings'
+import { deferStatement } from '../db/transaction'
 import { getSingleRow } from '../errors'
 import { invoices } from '../models/invoices.model'
 import { items } from '../models/items.model'
@@ -14,18 +16,24 @@ import { revenueLines } from '../models/revenue-lines.model'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
 
 /** Copies the lines of the newly issued invoices or credit notes that `condition` matches. */
-export const insertRevenueLines = async (db: Database, condition: SQL): Promise<void> => {
-  await db.execute(sql`
-    insert into ${revenueLines}
-      (business_id, invoice_id, issue_date, item_id, net_amount, tax_amount, source, tax_rate, tax_name, label)
-    select
-      ${invoices.businessId}, ${invoices.id}, ${invoices.issueDate}, line."itemId", line."netAmount", line."taxAmount",
-      case when line."itemId" is null then line.kind else 'item' end, line."taxRate", line."taxName", line.label
-    from ${invoices}, jsonb_to_recordset(${invoices.lines}) as line(
-      "itemId" uuid, "netAmount" bigint, "taxAmount" bigint, kind text, "taxRate" numeric, "taxName" text, label text
-    )
-    where ${condition} and (line."netAmount", line."taxAmount") <> (0, 0)`)
-}
+export const buildRevenueLineInsert = (condition: SQL): SQL => sql`
+  insert into ${revenueLines}
+    (business_id, invoice_id, issue_date, item_id, net_amount, tax_amount, source, tax_rate, tax_name, label)
+  select
+    ${invoices.businessId}, ${invoices.id}, ${invoices.issueDate}, line."itemId", line."netAmount", line."taxAmount",
+    case when line."itemId" is null then line.kind else 'item' end, line."taxRate", line."taxName", line.label
+  from ${invoices}, jsonb_to_recordset(${invoices.lines}) as line(
+    "itemId" uuid, "netAmount" bigint, "taxAmount" bigint, kind text, "taxRate" numeric, "taxName" text, label text
+  )
+  where ${condition} and (line."netAmount", line."taxAmount") <> (0, 0)`
+
+const insertLinesOfInvoice = prepareQuery(
+  'insert_revenue_lines',
+  buildRevenueLineInsert(eq(invoices.id, sql.placeholder('invoiceId'))),
+)
+
+export const insertRevenueLines = (db: Database, invoiceId: string): Promise<void> =>
+  deferStatement(db, insertLinesOfInvoice(db, { invoiceId }))
 
 export const deleteRevenueLines = async (db: Database, invoiceId: string): Promise<void> => {
   await db.delete(revenueLines).where(eq(revenueLines.invoiceId, invoiceId))

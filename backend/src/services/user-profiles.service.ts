@@ -32,7 +32,7 @@ export const lockUserMemberships = async (context: Context, userId: string): Pro
     .innerJoin(businesses, eq(businesses.id, memberships.businessId))
     .where(eq(memberships.userId, userId))
     .orderBy(memberships.businessId, memberships.id)
-    .for('no key update', { of: memberships })
+    .for('update', { of: memberships })
   return rows.map(({ membership, business }) => ({ ...createBusinessContext(context, business), membership }))
 }
 
