@@ -113,10 +113,10 @@ describe('deleting', () => {
 
   test('leaves one manager when both managers of a business with clients delete their accounts at once', async () => {
     const owner = await createManager(server)
-    const colleague = await inviteMember(server, owner, { role: 'manager' })
+    const otherManager = await inviteMember(server, owner, { role: 'manager' })
     await owner.createMembership({ body: { name: 'Walter Walk-in' } })
 
-    expect(await collectOutcomes([owner.deleteAccount(), colleague.deleteAccount()])).toEqual([
+    expect(await collectOutcomes([owner.deleteAccount(), otherManager.deleteAccount()])).toEqual([
       'invalid_transition',
       'ok',
     ])

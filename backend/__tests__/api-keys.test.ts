@@ -84,7 +84,7 @@ test("does not reach its creator's other business, images included", async () =>
 
 test('cannot create access that would outlast it', async () => {
   const { manager, client } = await createTestBusiness(server)
-  const colleague = await inviteMember(server, manager, { role: 'manager' })
+  const otherManager = await inviteMember(server, manager, { role: 'manager' })
   const { id: inviteId } = await createInvite(manager, { role: 'manager' })
   const caller = await createKeyCaller(server, manager, 'write')
   const invitee = { name: 'Ivy', email: 'ivy@example.test' }
@@ -94,7 +94,7 @@ test('cannot create access that would outlast it', async () => {
     () => caller.createCalendarFeed({ body: { name: 'Copy' } }),
     () => caller.createInvite({ body: { ...invitee, role: 'manager' } }),
     () => caller.resendInvite({ inviteId }),
-    () => caller.deleteMembership({ membershipId: colleague.membershipId }),
+    () => caller.deleteMembership({ membershipId: otherManager.membershipId }),
     () => caller.getAccount(),
     () => caller.deleteAccount(),
     async () => (await createKeyCaller(server, manager, 'read')).listInvites(),
@@ -129,16 +129,16 @@ test('keeps the idempotency keys of two API keys apart', async () => {
 
 test.each(['removal', 'account deletion'])("stops keys and feeds at their creator's %s", async (cause) => {
   const manager = await createManager(server)
-  const colleague = await inviteMember(server, manager, { role: 'manager' })
+  const otherManager = await inviteMember(server, manager, { role: 'manager' })
   const remainingCaller = await createKeyCaller(server, manager, 'read')
-  const caller = await createKeyCaller(server, colleague, 'write')
-  const feedUrl = (await colleague.createCalendarFeed({ body: { name: 'Bookings' } })).url ?? ''
+  const caller = await createKeyCaller(server, otherManager, 'write')
+  const feedUrl = (await otherManager.createCalendarFeed({ body: { name: 'Bookings' } })).url ?? ''
   expect((await fetch(feedUrl)).status).toBe(200)
 
   await (cause === 'removal'
-    ? manager.deleteMembership({ membershipId: colleague.membershipId })
-    : colleague.deleteAccount())
-  await inviteMember(server, manager, { role: 'manager', email: colleague.user.email })
+    ? manager.deleteMembership({ membershipId: otherManager.membershipId })
+    : otherManager.deleteAccount())
+  await inviteMember(server, manager, { role: 'manager', email: otherManager.user.email })
 
   await expect(caller.listItems()).rejects.toMatchObject(UNAUTHENTICATED)
   expect((await fetch(feedUrl)).status).toBe(404)

@@ -70,12 +70,19 @@ const getRefusalStatuses = (path: string) => {
   return isFilter(path) ? [200, 404] : [404]
 }
 
-/** The intruder's own request with each of the owner's ids, with all of them, with no filter, and at last unchanged. */
-const listIntrusions = (name: EndpointName, description: string, owner: Party, intruder: Party): Attempt[] => {
-  const caller = intruder.scenario[intruder.role]
+/** The request of `unauthorizedParty` with each id of `owner`, with all of them, with no filter, and unchanged. */
+const listUnauthorizedAttempts = (
+  name: EndpointName,
+  description: string,
+  owner: Party,
+  unauthorizedParty: Party,
+): Attempt[] => {
+  const caller = unauthorizedParty.scenario[unauthorizedParty.role]
   const { businessMarker, clientMarker } = owner.scenario
-  const secrets = [clientMarker, businessMarker].filter((marker) => marker !== intruder.scenario.businessMarker)
-  const ownValues = new Map(listValues(intruder.input))
+  const secrets = [clientMarker, businessMarker].filter(
+    (marker) => marker !== unauthorizedParty.scenario.businessMarker,
+  )
+  const ownValues = new Map(listValues(unauthorizedParty.input))
   const foreignIds = listValues(owner.input).filter(
     ([path, value]) =>
       idSchema.safeParse(value).success &&
@@ -87,7 +94,7 @@ const listIntrusions = (name: EndpointName, description: string, owner: Party, i
   const createAttempt = (variant: string, values: [string, unknown][], expectedStatuses: number[]): Attempt => ({
     description: `${description}, ${variant}`,
     caller,
-    input: values.reduce((input, [path, value]) => replaceValue(input, path, value), intruder.input),
+    input: values.reduce((input, [path, value]) => replaceValue(input, path, value), unauthorizedParty.input),
     expectedStatuses,
     secrets,
   })
@@ -114,12 +121,12 @@ const listIntrusions = (name: EndpointName, description: string, owner: Party, i
 const listApiKeyAttempts = async (
   name: EndpointName,
   { scenario, role, input }: Party,
-  stranger: Party,
+  otherBusinessParty: Party,
 ): Promise<Attempt[]> => {
   const [readKey, writeKey, foreignKey] = await Promise.all([
     createKeyCaller(server, scenario.manager, 'read'),
     createKeyCaller(server, scenario.manager, 'write'),
-    createKeyCaller(server, stranger.scenario.manager, 'write'),
+    createKeyCaller(server, otherBusinessParty.scenario.manager, 'write'),
   ])
   const acceptsKey = name === 'getMedia' || (role === 'manager' && !SESSION_ONLY_PATH.test(ENDPOINTS[name].path))
   const acceptsReadKey = acceptsKey && !isMutation(ENDPOINTS[name]) && name !== 'listInvites'
@@ -134,20 +141,20 @@ const listApiKeyAttempts = async (
 const listRefusedAttempts = async (name: EndpointName, owner: Party): Promise<Attempt[]> => {
   const { access, roles } = getSample(name)
   const { scenario, role, input } = owner
-  const stranger = await prepareParty(name, await createScenario(server), role)
+  const otherBusinessParty = await prepareParty(name, await createScenario(server), role)
   const attempts: Attempt[] = [{ description: 'anonymous', input, expectedStatuses: [401] }]
   if (access !== 'user' && roles.length === 1) {
     const caller = role === 'client' ? scenario.manager : scenario.client
     attempts.push({ description: 'wrong role', caller, input, expectedStatuses: [403] })
   }
   if (role === roles[0]) {
-    attempts.push(...(await listApiKeyAttempts(name, owner, stranger)))
+    attempts.push(...(await listApiKeyAttempts(name, owner, otherBusinessParty)))
   }
   if (role === 'client') {
     const otherClient = await prepareParty(name, await addClientScenario(scenario), role)
-    attempts.push(...listIntrusions(name, 'another client', owner, otherClient))
+    attempts.push(...listUnauthorizedAttempts(name, 'another client', owner, otherClient))
   }
-  return [...attempts, ...listIntrusions(name, `another business's ${role}`, owner, stranger)]
+  return [...attempts, ...listUnauthorizedAttempts(name, `another business's ${role}`, owner, otherBusinessParty)]
 }
 
 test('binds every endpoint to exactly one route', () => {

@@ -11,22 +11,22 @@ const server = setUpServer()
 /** Creates a booking with an invoice of 180.00, and collects a deposit of `amount`. */
 const createDeposit = async (amount: number) => {
   const business = await createInvoicedBusiness(server)
-  const transact = (body: DepositTransactionInput) =>
+  const recordTransaction = (body: DepositTransactionInput) =>
     business.manager.createDepositTransaction({ bookingId: business.bookingId, body })
-  await transact({ kind: 'collect', amount, method: 'card' })
-  return { ...business, transact }
+  await recordTransaction({ kind: 'collect', amount, method: 'card' })
+  return { ...business, recordTransaction }
 }
 
 test('collects a deposit, pays an invoice from it and refunds the rest', async () => {
-  const { client, bookingId, invoiceId, transact } = await createDeposit(30_000)
+  const { client, bookingId, invoiceId, recordTransaction } = await createDeposit(30_000)
   expect(await client.getBooking({ bookingId })).toMatchObject({
     subtotal: 18_000,
     paidAmount: 0,
     depositBalance: 30_000,
   })
 
-  await transact({ kind: 'apply', amount: 18_000, invoiceId })
-  await transact({ kind: 'refund', amount: 12_000 })
+  await recordTransaction({ kind: 'apply', amount: 18_000, invoiceId })
+  await recordTransaction({ kind: 'refund', amount: 12_000 })
 
   expect((await client.listDepositTransactions({ bookingId, query: {} })).data).toMatchObject([
     { kind: 'refund', amount: 12_000, method: 'cash', depositBalance: 0 },
@@ -44,9 +44,9 @@ test.each([
   ['apply', 30_000, 18_001, 18_000],
   ['refund', 10_000, 10_001, 10_000],
 ] as const)('refuses to %s from a deposit of %i an amount of %i', async (kind, depositBalance, amount, balance) => {
-  const { manager, bookingId, transact } = await createDeposit(depositBalance)
+  const { manager, bookingId, recordTransaction } = await createDeposit(depositBalance)
 
-  await expect(transact({ kind, amount })).rejects.toMatchObject({
+  await expect(recordTransaction({ kind, amount })).rejects.toMatchObject({
     status: 409,
     code: 'amount_exceeds_balance',
     details: { balance },
@@ -59,15 +59,17 @@ test("refuses another booking's invoice, and a deposit above the limit", async (
   const { id: bookingId } = await createBooking(business)
   const { id: invoiceId } = await business.manager.createInvoice({ body: { bookingId } })
 
-  await expect(business.transact({ kind: 'apply', amount: 1, invoiceId })).rejects.toMatchObject({ status: 404 })
-  await expect(business.transact({ kind: 'collect', amount: 1 })).rejects.toMatchObject({ status: 422 })
+  await expect(business.recordTransaction({ kind: 'apply', amount: 1, invoiceId })).rejects.toMatchObject({
+    status: 404,
+  })
+  await expect(business.recordTransaction({ kind: 'collect', amount: 1 })).rejects.toMatchObject({ status: 422 })
 })
 
 test('never goes negative under concurrent requests, nor by a direct write', async () => {
-  const { manager, bookingId, transact } = await createDeposit(10_000)
+  const { manager, bookingId, recordTransaction } = await createDeposit(10_000)
 
   const outcomes = await listOutcomes(
-    (['apply', 'refund', 'apply', 'refund'] as const).map((kind) => transact({ kind, amount: 4000 })),
+    (['apply', 'refund', 'apply', 'refund'] as const).map((kind) => recordTransaction({ kind, amount: 4000 })),
   )
 
   expect(outcomes).toEqual(['amount_exceeds_balance', 'amount_exceeds_balance', 'ok', 'ok'])
@@ -78,8 +80,8 @@ test('never goes negative under concurrent requests, nor by a direct write', asy
 })
 
 test('returns a reversed deposit payment to the deposit', async () => {
-  const { manager, bookingId, transact } = await createDeposit(10_000)
-  const { paymentId } = await transact({ kind: 'apply', amount: 4000 })
+  const { manager, bookingId, recordTransaction } = await createDeposit(10_000)
+  const { paymentId } = await recordTransaction({ kind: 'apply', amount: 4000 })
 
   await manager.reversePayment({ paymentId: paymentId!, body: { reason: 'The client pays by transfer' } })
 
@@ -87,7 +89,7 @@ test('returns a reversed deposit payment to the deposit', async () => {
 })
 
 test('lists a held deposit, which keeps the client from leaving until it is settled', async () => {
-  const { manager, client, bookingId, invoiceId, transact } = await createDeposit(10_000)
+  const { manager, client, bookingId, invoiceId, recordTransaction } = await createDeposit(10_000)
   const archiveClient = () => manager.deleteMembership({ membershipId: client.membershipId })
   expect((await manager.getDashboard()).unsettledDepositCount).toBe(0)
   await manager.cancelBooking({ bookingId })
@@ -101,7 +103,7 @@ test('lists a held deposit, which keeps the client from leaving until it is sett
   await expect(archiveClient()).rejects.toMatchObject({ details: { reason: 'client_has_deposit' } })
   await expect(client.deleteAccount()).rejects.toMatchObject({ details: { reason: 'has_deposit' } })
 
-  await transact({ kind: 'refund', amount: 10_000 })
+  await recordTransaction({ kind: 'refund', amount: 10_000 })
   expect((await manager.listBookings({ query: { depositHeld: true } })).data).toEqual([])
   await client.deleteAccount()
 })

@@ -30,9 +30,9 @@ const startRental = async () => {
     { manager, client, item },
     { start: '2031-03-01', end: '2031-03-04' },
   )
-  const inspect = (body: Partial<EndpointInput<'createInspection', 'body'>>, reporter = manager) =>
+  const createInspection = (body: Partial<EndpointInput<'createInspection', 'body'>>, reporter = manager) =>
     reporter.createInspection({ body: { bookingId, checklist: [], ...body } })
-  await inspect({
+  await createInspection({
     kind: 'pickup',
     reading: 48_200,
     checklist: [{ label: 'glass', result: 'issue' }],
@@ -40,20 +40,20 @@ const startRental = async () => {
   })
   const booking = await manager.startBooking({ bookingId })
 
-  const sign = (body: Partial<EndpointInput<'createAgreement', 'body'>> = {}) =>
+  const signAgreement = (body: Partial<EndpointInput<'createAgreement', 'body'>> = {}) =>
     manager.createAgreement({
       body: { bookingId, signerName: 'Carl Client', strokes: TEST_SIGNATURE, termsVersion: 2, ...body },
     })
   const listProposals = async () =>
     (await manager.getHandover({ bookingId })).proposedCharges.map(({ kind, amount }) => [kind, amount])
-  return { manager, client, item, booking, bookingId, inspect, sign, listProposals }
+  return { manager, client, item, booking, bookingId, createInspection, signAgreement, listProposals }
 }
 
 describe('agreements', () => {
   test('the PDF holds the parties, rental, prices, condition and terms, and is mailed to the client', async () => {
-    const { client, bookingId, sign } = await startRental()
+    const { client, bookingId, signAgreement } = await startRental()
 
-    const { id: agreementId } = await sign({ signedAt: Date.parse('2031-03-01T09:45:00Z') })
+    const { id: agreementId } = await signAgreement({ signedAt: Date.parse('2031-03-01T09:45:00Z') })
 
     const file = Buffer.from(await client.getAgreementPdf({ agreementId }))
     const text = await extractPdfText(file)
@@ -94,7 +94,7 @@ describe('agreements', () => {
   })
 
   test('a signature that arrives late keeps the terms and the booking that were shown', async () => {
-    const { manager, booking, bookingId, sign } = await startRental()
+    const { manager, booking, bookingId, signAgreement } = await startRental()
     const wording = {
       ...(await loadTranslator('en')),
       formatter: createFormatter('USD', 'en'),
@@ -104,7 +104,7 @@ describe('agreements', () => {
     await manager.updateBusiness({ body: { terms: 'No pets.' } })
     await manager.updateBooking({ bookingId, body: { end: '2031-03-09' } })
 
-    const agreement = await sign({ content, strokes: undefined, signerName: 'Карл Клиент' })
+    const agreement = await signAgreement({ content, strokes: undefined, signerName: 'Карл Клиент' })
 
     const text = await extractPdfText(await manager.getAgreementPdf({ agreementId: agreement.id }))
     expect(agreement).toMatchObject({ end: '2031-03-04', subtotal: 15_000 })
@@ -113,8 +113,8 @@ describe('agreements', () => {
   })
 
   test('the file is unchanged after edits and after the client deletes their account', async () => {
-    const { manager, client, bookingId, sign } = await startRental()
-    const { id: agreementId } = await sign()
+    const { manager, client, bookingId, signAgreement } = await startRental()
+    const { id: agreementId } = await signAgreement()
     const file = Buffer.from(await manager.getAgreementPdf({ agreementId }))
 
     await manager.updateBusiness({ body: { name: 'Renamed Hire', terms: 'No pets.' } })
@@ -125,12 +125,12 @@ describe('agreements', () => {
   })
 
   test('returns 404 to another client and another business, and 403 to a client who signs', async () => {
-    const { manager, client, bookingId, sign } = await startRental()
-    const { id: agreementId } = await sign()
+    const { manager, client, bookingId, signAgreement } = await startRental()
+    const { id: agreementId } = await signAgreement()
 
-    for (const stranger of [await createClient(server, manager), await createManager(server)]) {
-      await expect(stranger.getAgreementPdf({ agreementId })).rejects.toMatchObject({ status: 404 })
-      await expect(stranger.getHandover({ bookingId })).rejects.toMatchObject({ status: 404 })
+    for (const unrelatedMember of [await createClient(server, manager), await createManager(server)]) {
+      await expect(unrelatedMember.getAgreementPdf({ agreementId })).rejects.toMatchObject({ status: 404 })
+      await expect(unrelatedMember.getHandover({ bookingId })).rejects.toMatchObject({ status: 404 })
     }
     await expect(
       client.createAgreement({ body: { bookingId, signerName: 'Carl', termsVersion: 2 } }),
@@ -138,12 +138,12 @@ describe('agreements', () => {
   })
 
   test('returns 422 for unknown terms, a tap, and a point outside the box', async () => {
-    const { sign } = await startRental()
+    const { signAgreement } = await startRental()
 
-    await expect(sign({ termsVersion: 3 })).rejects.toMatchObject({ status: 422 })
-    await expect(sign({ strokes: [[[5, 5]]] })).rejects.toMatchObject({ status: 422 })
+    await expect(signAgreement({ termsVersion: 3 })).rejects.toMatchObject({ status: 422 })
+    await expect(signAgreement({ strokes: [[[5, 5]]] })).rejects.toMatchObject({ status: 422 })
     await expect(
-      sign({
+      signAgreement({
         strokes: [
           [
             [5, 5],
@@ -157,10 +157,10 @@ describe('agreements', () => {
 
 describe('proposed charges', () => {
   test('Complete proposes charges at the prices of the booking, to managers only, and adds none', async () => {
-    const { manager, client, item, bookingId, inspect, listProposals } = await startRental()
+    const { manager, client, item, bookingId, createInspection, listProposals } = await startRental()
     await manager.updateItem({ itemId: item.id, body: { dailyRate: 9000, dailyAllowance: 1, usagePrice: 900 } })
     server.clock.setTime('2031-03-06T10:00:00Z')
-    await inspect({ reading: 48_940 })
+    await createInspection({ reading: 48_940 })
 
     expect((await manager.completeBooking({ bookingId })).charges).toEqual([])
     server.clock.setTime('2031-03-20T10:00:00Z')
@@ -173,13 +173,13 @@ describe('proposed charges', () => {
   })
 
   test('a proposal is decided once, and does not return when its charge is removed', async () => {
-    const { manager, item, bookingId, inspect, listProposals } = await startRental()
+    const { manager, item, bookingId, createInspection, listProposals } = await startRental()
     server.clock.setTime('2031-03-06T10:00:00Z')
-    await inspect({ kind: 'return', reading: 48_940 })
-    const accept = () =>
+    await createInspection({ kind: 'return', reading: 48_940 })
+    const acceptCharge = () =>
       manager.acceptProposedCharge({ bookingId, body: { key: 'late', label: 'Late return', amount: 8000 } })
 
-    const results = await Promise.allSettled([accept(), accept()])
+    const results = await Promise.allSettled([acceptCharge(), acceptCharge()])
     await manager.waiveProposedCharge({ bookingId, body: { key: `usage:${item.id}` } })
 
     const { charges } = await manager.getBooking({ bookingId })
@@ -187,27 +187,27 @@ describe('proposed charges', () => {
     expect(charges).toMatchObject([{ kind: 'late', label: 'Late return', amount: 8000 }])
     await manager.deleteCharge({ bookingId, chargeId: charges[0]!.id })
     expect(await listProposals()).toEqual([])
-    await expect(accept()).rejects.toMatchObject({ status: 409, code: 'invalid_transition' })
+    await expect(acceptCharge()).rejects.toMatchObject({ status: 409, code: 'invalid_transition' })
   })
 
   test('late days end at the capture time of a manager’s return inspection, and not of a client’s', async () => {
-    const { client, inspect, listProposals } = await startRental()
+    const { client, createInspection, listProposals } = await startRental()
     server.clock.setTime('2031-03-08T10:00:00Z')
 
-    await inspect({ kind: 'return', at: Date.parse('2031-03-04T10:00:00Z') }, client)
+    await createInspection({ kind: 'return', at: Date.parse('2031-03-04T10:00:00Z') }, client)
     expect(await listProposals()).toEqual([['late', 20_000]])
-    await inspect({ kind: 'return', at: Date.parse('2031-03-05T10:00:00Z') })
+    await createInspection({ kind: 'return', at: Date.parse('2031-03-05T10:00:00Z') })
     expect(await listProposals()).toEqual([['late', 5000]])
   })
 
   test('meter use is counted per item across a swap', async () => {
-    const { manager, item, bookingId, inspect, listProposals } = await startRental()
+    const { manager, item, bookingId, createInspection, listProposals } = await startRental()
     const spare = await createItem(manager, { name: 'Spare van', attrs: { odometer: '9000' } })
     server.clock.setTime('2031-03-03T10:00:00Z')
     await manager.swapBookingItem({ bookingId, body: { itemId: item.id, replacementItemId: spare.id } })
-    await inspect({ kind: 'return', itemId: item.id, reading: 48_440 })
+    await createInspection({ kind: 'return', itemId: item.id, reading: 48_440 })
     server.clock.setTime('2031-03-04T10:00:00Z')
-    await inspect({ kind: 'return', itemId: spare.id, reading: 9300 })
+    await createInspection({ kind: 'return', itemId: spare.id, reading: 9300 })
 
     expect(await listProposals()).toEqual([
       ['usage', 1000],

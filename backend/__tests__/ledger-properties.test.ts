@@ -167,7 +167,7 @@ const expectConsistentLedger = (ledger: Ledger) => {
 }
 
 /** Cancels the booking and pays everything back. */
-const unwindLedger = async ({ manager, bookingId, booking, payments }: Ledger) => {
+const settleLedger = async ({ manager, bookingId, booking, payments }: Ledger) => {
   await manager.cancelBooking({ bookingId })
   await Promise.all(booking.charges.map(({ id: chargeId }) => manager.deleteCharge({ bookingId, chargeId })))
   if (booking.billedAmount > 0) {
@@ -215,7 +215,7 @@ test('random operations bill nothing twice, lose no minor unit and leave no gap 
         expectConsistentLedger(ledger)
       }
 
-      await unwindLedger(ledger)
+      await settleLedger(ledger)
       ledger = await loadLedger(manager, bookingId, chargeRate.id)
       expectConsistentLedger(ledger)
       expect(ledger.booking).toMatchObject({ billedAmount: 0, paidAmount: 0, unbilledAmount: 0, openInvoices: [] })

@@ -174,9 +174,9 @@ describe('authorization', () => {
 
   test('returns 404 when a key is attached by another member, in another business, or does not exist', async () => {
     const { manager, client } = await createTestBusiness(server)
-    const sameUserElsewhere = await createManager(server, {}, { email: manager.user.email })
+    const otherMembership = await createManager(server, {}, { email: manager.user.email })
 
-    for (const key of [await uploadTestImage(client), await uploadTestImage(sameUserElsewhere), randomUUID()]) {
+    for (const key of [await uploadTestImage(client), await uploadTestImage(otherMembership), randomUUID()]) {
       await expect(createItem(manager, { imageKeys: [key] })).rejects.toMatchObject(NOT_FOUND)
     }
   })

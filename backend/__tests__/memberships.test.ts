@@ -22,15 +22,15 @@ describe('a client with no account', () => {
 
   test('loses its open invites when a manager corrects the email', async () => {
     const manager = await createManager(server)
-    const stranger = await signInUser(server)
+    const nonMember = await signInUser(server)
     const { id: membershipId } = await manager.createMembership({
-      body: { name: 'Walter', email: stranger.user.email },
+      body: { name: 'Walter', email: nonMember.user.email },
     })
-    const invite = await createInvite(manager, { email: stranger.user.email })
+    const invite = await createInvite(manager, { email: nonMember.user.email })
 
     await manager.updateMembership({ membershipId, body: { email: 'walter@example.test' } })
 
-    await expect(redeemInvite(stranger, invite)).rejects.toMatchObject({ status: 410 })
+    await expect(redeemInvite(nonMember, invite)).rejects.toMatchObject({ status: 410 })
   })
 })
 
@@ -136,13 +136,13 @@ describe('archiving a client', () => {
 describe('removing a manager', () => {
   test('ends their access and revokes only their open invites', async () => {
     const owner = await createManager(server)
-    const colleague = await inviteMember(server, owner, { role: 'manager' })
+    const otherManager = await inviteMember(server, owner, { role: 'manager' })
     const ownInvite = await createInvite(owner)
-    await createInvite(colleague, { role: 'manager' })
+    await createInvite(otherManager, { role: 'manager' })
 
-    await owner.deleteMembership({ membershipId: colleague.membershipId })
+    await owner.deleteMembership({ membershipId: otherManager.membershipId })
 
-    await expect(colleague.getBusiness()).rejects.toMatchObject({ status: 404 })
+    await expect(otherManager.getBusiness()).rejects.toMatchObject({ status: 404 })
     expect((await owner.listInvites({ query: { status: 'open' } })).data).toEqual([ownInvite])
   })
 
@@ -157,10 +157,10 @@ describe('removing a manager', () => {
 
   test('leaves one manager when all of them leave concurrently', async () => {
     const owner = await createManager(server)
-    const colleagues = await Promise.all([1, 2, 3].map(() => inviteMember(server, owner, { role: 'manager' })))
+    const otherManagers = await Promise.all([1, 2, 3].map(() => inviteMember(server, owner, { role: 'manager' })))
 
     const outcomes = await collectOutcomes(
-      [owner, ...colleagues].map((manager) => manager.deleteMembership({ membershipId: manager.membershipId })),
+      [owner, ...otherManagers].map((manager) => manager.deleteMembership({ membershipId: manager.membershipId })),
     )
 
     expect(outcomes).toEqual(['invalid_transition', 'ok', 'ok', 'ok'])

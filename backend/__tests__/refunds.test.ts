@@ -40,19 +40,19 @@ describe('cash and transfer refunds', () => {
     const rental = await createTaxedRental(server)
     const { manager, client, invoiceId } = rental
     const [small, large] = [await recordCash(manager, invoiceId, 5000), await recordCash(manager, invoiceId, 31_000)]
-    const refund = (paymentId: string, amount: number) => manager.createRefund({ body: { paymentId, amount } })
+    const requestRefund = (paymentId: string, amount: number) => manager.createRefund({ body: { paymentId, amount } })
     const describeRefusal = (balance: number) => ({ status: 409, code: 'amount_exceeds_balance', details: { balance } })
 
-    await expect(refund(large.id, 1)).rejects.toMatchObject(describeRefusal(0))
+    await expect(requestRefund(large.id, 1)).rejects.toMatchObject(describeRefusal(0))
     await creditTwoDays(rental)
-    await expect(refund(small.id, 5001)).rejects.toMatchObject(describeRefusal(5000))
+    await expect(requestRefund(small.id, 5001)).rejects.toMatchObject(describeRefusal(5000))
     await expect(
       manager.createRefund({ body: { paymentId: small.id, amount: 1, method: 'card' } }),
     ).rejects.toMatchObject({ details: { reason: 'not_card_payment' } })
-    expect(await refund(small.id, 5000)).toMatchObject({ method: 'cash', status: 'succeeded' })
-    await expect(refund(large.id, 7001)).rejects.toMatchObject(describeRefusal(7000))
+    expect(await requestRefund(small.id, 5000)).toMatchObject({ method: 'cash', status: 'succeeded' })
+    await expect(requestRefund(large.id, 7001)).rejects.toMatchObject(describeRefusal(7000))
 
-    expect(await listOutcomes([refund(large.id, 7000), refund(large.id, 7000)])).toEqual([
+    expect(await listOutcomes([requestRefund(large.id, 7000), requestRefund(large.id, 7000)])).toEqual([
       'amount_exceeds_balance',
       'ok',
     ])
@@ -86,9 +86,10 @@ describe('card refunds', () => {
   test('sends one refund for repeats of one Idempotency-Key', async () => {
     const { manager, invoiceId, paymentId } = await createOverpaidRental('card')
     const createRefund = jest.spyOn(cardProcessor, 'createRefund')
-    const refund = () => manager.createRefund({ body: { paymentId, amount: 4000 } }, { idempotencyKey: 'refund' })
+    const requestRefund = () =>
+      manager.createRefund({ body: { paymentId, amount: 4000 } }, { idempotencyKey: 'refund' })
 
-    const refunds = [...(await Promise.all([refund(), refund(), refund()])), await refund()]
+    const refunds = [...(await Promise.all([requestRefund(), requestRefund(), requestRefund()])), await requestRefund()]
 
     expect(new Set(refunds.map(({ id }) => id)).size).toBe(1)
     expect(createRefund.mock.calls).toMatchObject([
@@ -182,10 +183,10 @@ describe('corrections', () => {
   test('reverses a manual payment once, and keeps it with its reason', async () => {
     const { manager, client, invoiceId } = await createInvoicedBusiness(server)
     const { id: paymentId } = await recordCash(manager, invoiceId, 18_000)
-    const reverse = () => manager.reversePayment({ paymentId, body })
+    const reversePayment = () => manager.reversePayment({ paymentId, body })
 
     await expect(manager.reversePayment({ paymentId, body: { reason: ' ' } })).rejects.toMatchObject({ status: 422 })
-    expect(await listOutcomes([reverse(), reverse()])).toEqual(['invalid_transition', 'ok'])
+    expect(await listOutcomes([reversePayment(), reversePayment()])).toEqual(['invalid_transition', 'ok'])
 
     expect(await manager.getPayment({ paymentId })).toMatchObject({
       status: 'reversed',

@@ -77,11 +77,11 @@ test('a manager edits the business section by section, and a change of tab loses
 
 test('a manager leaves a business that has another manager', async ({ server, openPage }) => {
   const manager = await createManager(server)
-  const colleague = await signInUser(server)
+  const otherManager = await signInUser(server)
   const { code } = await manager.createInvite({
-    body: { name: 'Noor Colleague', email: colleague.user.email, role: 'manager' },
+    body: { name: 'Noor Colleague', email: otherManager.user.email, role: 'manager' },
   })
-  await colleague.redeemInvite({ body: { code } })
+  await otherManager.redeemInvite({ body: { code } })
   const page = await openPage(manager, { name: 'businessSettings', query: { section: 'team' } })
 
   await page.getByRole('button', { name: 'More actions for Maria Manager' }).click()

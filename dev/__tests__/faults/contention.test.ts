@@ -22,7 +22,7 @@ test('1,000 competing confirmations of multi-item orders in opposite order fill 
   const items = await Promise.all(
     listIndexes(4).map(async () => ({ itemId: (await createItem(manager, { stockQuantity: 3 })).id })),
   )
-  // 20 separate date ranges, each wanted by 50 orders.
+  // 20 separate date ranges, each requested by 50 orders.
   const requests = await mapConcurrently(listIndexes(1000), CALLER_COUNT, (index) => {
     const start = addDays('2131-01-01', 5 * Math.floor(index / 50))
     return manager.createBooking({

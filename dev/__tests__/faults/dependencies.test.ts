@@ -46,7 +46,7 @@ test('answers 503 while the database is down, and recovers from dropped connecti
   await runMaintenanceStatement(databaseUrl, `alter database ${databaseName} allow_connections true`)
 
   await workload.waitForProgress()
-  await workload.finish()
+  await workload.verifyResult()
   expect(await Promise.all(cluster.replicas.map((replica) => replica.stop()))).toEqual([0, 0])
 })
 

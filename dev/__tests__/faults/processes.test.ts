@@ -16,7 +16,7 @@ test('loses and repeats no write when a replica is killed 20 times during writes
     replica = await cluster.deployment.startReplica({ port: Number(new URL(replica.url).port) })
   }
 
-  await workload.finish()
+  await workload.verifyResult()
 })
 
 test('SIGTERM refuses new connections, and lets a running request finish', async () => {

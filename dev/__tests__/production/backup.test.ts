@@ -55,7 +55,7 @@ test('restores the documented backup into an empty database, reads everything ba
   const cluster = await startCluster({ environment })
   const { deployment, manager, client } = cluster
   const workload = await startWorkload(cluster)
-  await workload.finish()
+  await workload.verifyResult()
   const expectedRecords = await readRecords(manager)
   const backupDirectory = dirname(deployment.mediaDirectory)
   const target = await createTestDeployment()

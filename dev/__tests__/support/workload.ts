@@ -10,7 +10,7 @@ const CALLER_COUNT = 4
 // A job of a replica that was killed returns to its queue after 90 seconds.
 const MAIL_TIMEOUT_MS = 400_000
 
-/** Books, invoices, pays and reports damage in a loop, with callers that retry, until `finish` checks the result. */
+/** Books, invoices, pays and reports damage in a loop, with callers that retry, until `verifyResult` is called. */
 export const startWorkload = async ({ manager, client, deployment }: Cluster) => {
   const item = await createItem(manager)
   const acknowledged = {
@@ -54,7 +54,7 @@ export const startWorkload = async ({ manager, client, deployment }: Cluster) =>
     await waitUntil('two more rentals', () => acknowledged.incidents.length >= expectedCount, 120_000)
   }
 
-  const finish = async () => {
+  const verifyResult = async () => {
     isRunning = false
     expect((await callers).filter(({ status }) => status === 'rejected')).toEqual([])
     const stored = { ...(await checkInvariants(manager)), incidents: await listAll(manager.listIncidents) }
@@ -80,5 +80,5 @@ export const startWorkload = async ({ manager, client, deployment }: Cluster) =>
     }
   }
 
-  return { waitForProgress, finish }
+  return { waitForProgress, verifyResult }
 }

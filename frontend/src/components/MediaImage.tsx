@@ -1,13 +1,7 @@
 import { Box } from '@mui/material'
-import { API_PREFIX, buildPath, ENDPOINTS } from '@rentlark/contract'
+import { buildMediaPath, type ImageSize } from '@rentlark/app-core'
 import { useState, type ReactNode } from 'react'
 import { Icon } from './Icon'
-
-type ImageSize = 'thumbnail' | 'full'
-
-/** The session cookie authorizes the request. */
-export const getMediaUrl = (key: string, size: ImageSize): string =>
-  `${API_PREFIX}${buildPath(ENDPOINTS.getMedia.path, { key })}?size=${size}`
 
 interface MediaImageProps {
   /** Null shows a placeholder, as does an image that fails to load. */
@@ -20,6 +14,7 @@ interface MediaImageProps {
   fit?: 'cover' | 'contain'
 }
 
+/** An image on the server, read with the session cookie. */
 export const MediaImage = ({
   imageKey,
   alt = '',
@@ -34,7 +29,7 @@ export const MediaImage = ({
   return imageKey && imageKey !== failedKey ? (
     <Box
       component="img"
-      src={getMediaUrl(imageKey, size)}
+      src={buildMediaPath(imageKey, size)}
       alt={alt}
       loading="lazy"
       onError={() => setFailedKey(imageKey)}

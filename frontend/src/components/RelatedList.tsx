@@ -1,24 +1,19 @@
 import { Divider, Typography } from '@mui/material'
-import { useTranslation, type RelatedListModel } from '@rentlark/app-core'
+import { useRelatedSection, type RelatedListModel } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { QueryView } from './QueryView'
 import { RecordList } from './RecordList'
 import { Section } from './Section'
 
 export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => {
-  const { t } = useTranslation()
-  const { title, description, emptyHint, actions = [], viewAllRoute, query } = list
-  if (!emptyHint && !query.data?.length && !query.errorMessage) {
+  const section = useRelatedSection(list)
+  const { emptyHint, query } = list
+  if (!section) {
     return null
   }
 
   return (
-    <Section
-      title={title}
-      description={description}
-      actions={viewAllRoute ? [...actions, { label: t('common.viewAll'), route: viewAllRoute }] : actions}
-      isFlush
-    >
+    <Section {...section} isFlush>
       <Divider />
       <QueryView query={query}>
         {(records) =>

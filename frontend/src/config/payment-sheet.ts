@@ -1,7 +1,7 @@
 import type { Checkout, PaymentSheet, SheetExit } from '@rentlark/app-core/api'
 
 const STORAGE_KEY = 'rentlark:checkout'
-// Long enough that an impatient tap during a slow navigation does not cancel the payment.
+// Long enough that a second tap during a slow navigation does not cancel the payment.
 const NAVIGATION_TIMEOUT_MS = 10_000
 
 type StoredCheckout = Checkout & { exit: SheetExit }

@@ -1,4 +1,4 @@
-import { getDisabledReason, useOfflineReason, type Action } from '@rentlark/app-core'
+import { useDisabledReasons, type Action } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ActionButton } from './ActionButton'
@@ -14,8 +14,7 @@ interface ActionBarProps {
 
 /** A reason that disables several of the buttons is shown once. */
 export const ActionBar = ({ actions, menuActions = [] }: ActionBarProps): ReactNode => {
-  const offlineReason = useOfflineReason()
-  const reasons = new Set(actions.map((action) => getDisabledReason(action, offlineReason)))
+  const reasons = useDisabledReasons(actions)
   return (
     actions.length + menuActions.length > 0 && (
       <View style={styles.bar}>
@@ -25,8 +24,8 @@ export const ActionBar = ({ actions, menuActions = [] }: ActionBarProps): ReactN
               <ActionButton key={action.label} action={action} isReasonHidden />
             ))}
           </ButtonRow>
-          {[...reasons].map((reason) => (
-            <Caption key={reason ?? ''} isCentered>
+          {reasons.map((reason) => (
+            <Caption key={reason} isCentered>
               {reason}
             </Caption>
           ))}

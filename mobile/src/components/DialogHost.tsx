@@ -1,5 +1,5 @@
 import {
-  useAppForm,
+  useFormDialog,
   useOpenDialogs,
   useTranslation,
   type AnyFormDefinition,
@@ -50,15 +50,10 @@ const ConfirmationDialog = ({ confirmation, close }: DialogProps & { confirmatio
 }
 
 const FormDialog = ({ definition, close }: DialogProps & { definition: AnyFormDefinition }): ReactNode => {
-  const form = useAppForm(definition)
+  const { form, requestClose } = useFormDialog(definition, close)
   const styles = useStyles()
-  const cancelForm = async (): Promise<void> => {
-    if (!form.isSubmitting && (await form.confirmDiscard())) {
-      close(false)
-    }
-  }
   return (
-    <Sheet title={form.title} footer={<FormFooter form={form} onSaved={() => close(true)} />} onClose={cancelForm}>
+    <Sheet title={form.title} footer={<FormFooter form={form} />} onClose={requestClose}>
       {form.description ? (
         <Text variant="bodyMedium" style={styles.message}>
           {form.description}

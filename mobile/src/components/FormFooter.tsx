@@ -10,34 +10,26 @@ export interface FormFooterProps {
   form: FormModel
   /** Buttons before the submit button, such as one that calls `form.submit(intent)`. */
   secondaryActions?: Action[]
-  onSaved?: () => void
 }
 
 /** The form's submit button, with its failure above and the reason why it is disabled below. */
-export const FormFooter = ({ form, secondaryActions = [], onSaved }: FormFooterProps): ReactNode => {
-  const submitForm = async (): Promise<void> => {
-    if (await form.submit()) {
-      onSaved?.()
-    }
-  }
-  return (
-    <View style={styles.container}>
-      {form.errorMessage ? <NoticeView notice={{ tone: 'danger', title: form.errorMessage }} /> : null}
-      <ButtonRow>
-        {secondaryActions.map((action) => (
-          <ActionButton key={action.label} action={action} isReasonHidden />
-        ))}
-        <Button
-          label={form.submitLabel}
-          variant="primary"
-          isPending={form.isSubmitting}
-          isDisabled={form.disabledReason !== null}
-          onPress={submitForm}
-        />
-      </ButtonRow>
-      <Caption isCentered>{form.disabledReason}</Caption>
-    </View>
-  )
-}
+export const FormFooter = ({ form, secondaryActions = [] }: FormFooterProps): ReactNode => (
+  <View style={styles.container}>
+    {form.errorMessage ? <NoticeView notice={{ tone: 'danger', title: form.errorMessage }} /> : null}
+    <ButtonRow>
+      {secondaryActions.map((action) => (
+        <ActionButton key={action.label} action={action} isReasonHidden />
+      ))}
+      <Button
+        label={form.submitLabel}
+        variant="primary"
+        isPending={form.isSubmitting}
+        isDisabled={form.disabledReason !== null}
+        onPress={form.submit}
+      />
+    </ButtonRow>
+    <Caption isCentered>{form.disabledReason}</Caption>
+  </View>
+)
 
 const styles = StyleSheet.create({ container: { gap: 8 } })

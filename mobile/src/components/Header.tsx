@@ -8,11 +8,11 @@ import {
   PALETTES,
   useMenu,
   useNavigation,
+  useNotificationButton,
   useOptionalBusiness,
-  useTranslation,
-  useUnreadNotificationCount,
-  type Action,
   useStartRoute,
+  useTranslation,
+  type Action,
 } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -26,12 +26,10 @@ import { UploadIndicator } from './uploads/UploadIndicator'
 const MAX_UNREAD_COUNT = 99
 
 const NotificationButton = (): ReactNode => {
-  const { t } = useTranslation()
   const { navigate } = useNavigation()
   const { onHeader } = usePalette()
   const styles = useStyles()
-  const count = useUnreadNotificationCount()
-  const label = count > 0 ? t('navigation.unreadCount', { count }) : t('navigation.notifications')
+  const { count, label } = useNotificationButton()
   return (
     <View>
       <IconButton

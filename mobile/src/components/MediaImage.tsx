@@ -1,12 +1,9 @@
-import { useRuntime, useSession } from '@rentlark/app-core'
-import { API_PREFIX, buildPath, ENDPOINTS } from '@rentlark/contract'
+import { buildMediaPath, useRuntime, useSession, type ImageSize } from '@rentlark/app-core'
 import { Image, type ImageContentFit, type ImageSource } from 'expo-image'
 import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type DimensionValue } from 'react-native'
 import { createStylesHook, RADIUS } from '../config/theme'
 import { Icon } from './Icon'
-
-type ImageSize = 'thumbnail' | 'full'
 
 export const useMediaSource = (imageKey: string | null, size: ImageSize): ImageSource | null => {
   const { serverUrl } = useRuntime().platform
@@ -15,7 +12,7 @@ export const useMediaSource = (imageKey: string | null, size: ImageSize): ImageS
     () =>
       imageKey && token
         ? {
-            uri: `${serverUrl}${API_PREFIX}${buildPath(ENDPOINTS.getMedia.path, { key: imageKey })}?size=${size}`,
+            uri: serverUrl + buildMediaPath(imageKey, size),
             headers: { Authorization: `Bearer ${token}` },
           }
         : null,

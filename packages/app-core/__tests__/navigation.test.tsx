@@ -4,7 +4,7 @@ import type { AccountMembership } from '@rentlark/contract'
 import { loadTranslator } from '@rentlark/lang'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { act, renderHook } from '@testing-library/react'
-import { getStartRoute, RuntimeContext, TranslationContext, useApiQuery, useUnreadNotificationCount } from '../src'
+import { getStartRoute, RuntimeContext, TranslationContext, useApiQuery, useNotificationButton } from '../src'
 import { advanceTime, createAccount, createTestDevice } from './support/test-device'
 
 const translation = { ...(await loadTranslator('en')), locale: 'en-US' }
@@ -28,7 +28,7 @@ test('refetches the open screen only when the unread count rises', async () => {
   handlers.getMembership = () => ({ onboarding: 'submitted' })
   const runtime = await startApp()
   const useScreen = () => [
-    useUnreadNotificationCount(),
+    useNotificationButton().count,
     useApiQuery('getMembership', { membershipId: 'client-1' }).data?.onboarding,
   ]
   const { result } = renderHook(useScreen, {

@@ -39,7 +39,7 @@ export const filterDocumentsByType = <Document extends { type: string }>(
   type: string,
 ): Document[] => documents.filter((document) => getDocumentTypeKey(document.type) === getDocumentTypeKey(type))
 
-const expiresAfter = (first: DocumentSummary, second: DocumentSummary): boolean =>
+const hasLaterExpiry = (first: DocumentSummary, second: DocumentSummary): boolean =>
   second.expiry !== null && (first.expiry === null || first.expiry > second.expiry)
 
 /** Returns the approved document of `type` that is valid longest. */
@@ -50,7 +50,7 @@ export const findLatestApprovedDocument = <Document extends DocumentSummary>(
   filterDocumentsByType(documents, type)
     .filter(({ status }) => status === 'approved')
     .reduce<Document | undefined>(
-      (latest, document) => (!latest || expiresAfter(document, latest) ? document : latest),
+      (latest, document) => (!latest || hasLaterExpiry(document, latest) ? document : latest),
       undefined,
     )
 

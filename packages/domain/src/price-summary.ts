@@ -32,16 +32,17 @@ type SummarizedBooking = BookingTerms &
 
 export const summarizePrice = (booking: SummarizedBooking): PriceSummary => {
   const { status, charges = [], pricesIncludeTax } = booking
-  const totalLines = (lines: TaxedAmount[]): Totals => calculateTotals(sumAmountsByTax(lines), pricesIncludeTax)
+  const calculateLineTotals = (lines: TaxedAmount[]): Totals =>
+    calculateTotals(sumAmountsByTax(lines), pricesIncludeTax)
   const periods = pricePeriods(booking)
   const priceLines = mergePeriodLines(periods)
   const periodGroups = isRecurring(booking) ? groupEqualPeriods(periods) : []
   return {
-    ...totalLines(status === 'cancelled' ? charges : [...priceLines, ...charges]),
+    ...calculateLineTotals(status === 'cancelled' ? charges : [...priceLines, ...charges]),
     priceLines,
     chargeTotal: sumAmounts(charges),
     pricesIncludeTax,
-    periodGroups: periodGroups.map(({ lines, ...group }) => ({ ...group, amount: totalLines(lines).total })),
+    periodGroups: periodGroups.map(({ lines, ...group }) => ({ ...group, amount: calculateLineTotals(lines).total })),
   }
 }
 

@@ -16,9 +16,9 @@ const measureDistance = ([x1, y1]: SignaturePoint, [x2, y2]: SignaturePoint): nu
 
 /** Converts a position on a pad of `padWidth` pixels. A position outside the pad moves to its edge. */
 export const toSignaturePoint = (position: { x: number; y: number }, padWidth: number): SignaturePoint => {
-  const scale = (value: number, limit: number): number =>
+  const scaleCoordinate = (value: number, limit: number): number =>
     Math.min(limit, Math.max(0, Math.round((value * SIGNATURE_BOX.width) / padWidth)))
-  return [scale(position.x, SIGNATURE_BOX.width), scale(position.y, SIGNATURE_BOX.height)]
+  return [scaleCoordinate(position.x, SIGNATURE_BOX.width), scaleCoordinate(position.y, SIGNATURE_BOX.height)]
 }
 
 /** Returns `stroke` itself if `point` is too close to its last point to be visible. */

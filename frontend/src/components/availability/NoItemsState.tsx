@@ -1,4 +1,4 @@
-import { useTranslation, type Action, type FilterModel, type IconName } from '@rentlark/app-core'
+import { useNoMatchesState, type Action, type FilterModel, type IconName } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { EmptyState } from '../EmptyState'
 
@@ -9,13 +9,6 @@ interface NoItemsStateProps {
 }
 
 export const NoItemsState = ({ model, icon, action }: NoItemsStateProps): ReactNode => {
-  const { t } = useTranslation()
-  const clearAction = { label: t('common.clearFilters'), perform: model.clearFilters, isAvailableOffline: true }
-  return (
-    <EmptyState
-      icon={icon}
-      hint={model.isFiltered ? t('common.noMatches') : model.emptyHint}
-      action={model.isFiltered ? clearAction : action}
-    />
-  )
+  const noMatchesState = useNoMatchesState(model.clearFilters)
+  return <EmptyState icon={icon} {...(model.isFiltered ? noMatchesState : { hint: model.emptyHint, action })} />
 }

@@ -1,6 +1,7 @@
 import {
   includesDate,
   isInRange,
+  overlapsRange,
   TIMELINE_CELL_SIZE,
   type CalendarDay,
   type IndexRange,
@@ -26,7 +27,7 @@ interface RowProps extends IndexRange {
 
 const Row = ({ row, rowIndex, columns, dayWidth, selectedRange, tabStopIndex, ...dayRange }: RowProps): ReactNode => {
   const linkTabIndex = tabStopIndex === null ? -1 : 0
-  const bars = row.bars.filter((bar) => bar.startIndex < dayRange.endIndex && bar.endIndex > dayRange.startIndex)
+  const bars = row.bars.filter((bar) => overlapsRange(bar, dayRange))
   return (
     <div role="row" aria-rowindex={rowIndex + 2} className="row" style={{ height: getRowHeight(row) }}>
       <div role="rowheader" aria-colindex={1} className="label">

@@ -1,20 +1,15 @@
 import { Box, IconButton, Tooltip, Typography } from '@mui/material'
-import { useAction, useRuntime, useTranslation } from '@rentlark/app-core'
+import { useAction, useCopyAction, useTranslation } from '@rentlark/app-core'
 import { useId, type ReactNode } from 'react'
 import { Icon } from '../Icon'
 
 /** A value to paste into another program. */
 export const CopyField = ({ label, value }: { label: string; value: string }): ReactNode => {
   const { t } = useTranslation()
-  const { copyText } = useRuntime().platform
+  const createCopyAction = useCopyAction()
   const labelId = useId()
   const copyLabel = t('common.copy')
-  const { run } = useAction({
-    label: copyLabel,
-    perform: () => copyText(value),
-    successMessage: t('common.copied'),
-    isAvailableOffline: true,
-  })
+  const { run } = useAction(createCopyAction(copyLabel, value))
   return (
     <div role="group" aria-labelledby={labelId}>
       <Typography id={labelId} variant="body2" color="textSecondary" sx={{ mb: 0.5 }}>

@@ -1,5 +1,5 @@
 import { Checkbox, FormControl, FormControlLabel, FormLabel, Radio } from '@mui/material'
-import { useTranslation, type Filter, type Option } from '@rentlark/app-core'
+import { listFilterValues, toggleFilterValue, useTranslation, type Filter, type Option } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
 import { PickerInput } from '../form/PickerInput'
@@ -29,9 +29,7 @@ const FilterOption = ({ label, radioName, isChecked, onChange }: FilterOptionPro
 
 const OptionGroup = ({ filter, options }: { filter: Filter; options: Option[] }): ReactNode => {
   const isSingle = filter.type === 'single'
-  const selectedValues = isSingle ? [filter.value] : filter.value.split(',').filter(Boolean)
-  const toggleValue = (value: string, isChecked: boolean): string =>
-    (isChecked ? [...selectedValues, value] : selectedValues.filter((selected) => selected !== value)).join(',')
+  const selectedValues = isSingle ? [filter.value] : listFilterValues(filter)
 
   return (
     <FormControl component="fieldset">
@@ -44,7 +42,7 @@ const OptionGroup = ({ filter, options }: { filter: Filter; options: Option[] })
           label={label}
           radioName={isSingle ? filter.name : undefined}
           isChecked={selectedValues.includes(value)}
-          onChange={(isChecked) => filter.setValue(isSingle ? value : toggleValue(value, isChecked))}
+          onChange={() => toggleFilterValue(filter, value)}
         />
       ))}
     </FormControl>

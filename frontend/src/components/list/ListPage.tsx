@@ -1,4 +1,4 @@
-import { useTranslation, type Action, type ListModel } from '@rentlark/app-core'
+import { useNoMatchesState, useTranslation, type Action, type ListModel } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { EmptyState } from '../EmptyState'
@@ -29,13 +29,9 @@ const SortSelect = <Row,>({ list }: ListProps<Row>): ReactNode => {
 }
 
 const EmptyList = <Row,>({ list, emptyAction }: ListProps<Row>): ReactNode => {
-  const { t } = useTranslation()
+  const noMatchesState = useNoMatchesState(list.clearFilters)
   return list.isFiltered ? (
-    <EmptyState
-      icon={list.icon}
-      hint={t('common.noMatches')}
-      action={{ label: t('common.clearFilters'), perform: list.clearFilters, isAvailableOffline: true }}
-    />
+    <EmptyState icon={list.icon} {...noMatchesState} />
   ) : (
     <EmptyState icon={list.icon} hint={list.emptyHint} action={list.actions[0]} secondaryAction={emptyAction} />
   )

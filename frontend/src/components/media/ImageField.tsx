@@ -1,10 +1,9 @@
 import CloseIcon from '@mui/icons-material/Close'
 import { Box, Button, FormHelperText, IconButton, Typography } from '@mui/material'
-import { useTranslation, type Field } from '@rentlark/app-core'
+import { buildMediaPath, useTranslation, type Field } from '@rentlark/app-core'
 import { useImageField, type ImageTile } from '@rentlark/app-core/media'
 import { useId, useRef, useState, type DragEvent, type ReactNode, type Ref } from 'react'
 import { Icon } from '../Icon'
-import { getMediaUrl } from '../MediaImage'
 import { CropDialog } from './CropDialog'
 
 interface FileButtonProps {
@@ -57,7 +56,7 @@ const Tile = ({ tile: { image, label, remove } }: { tile: ImageTile }): ReactNod
     <Box sx={{ position: 'relative' }}>
       <Box
         component="img"
-        src={typeof image === 'string' ? getMediaUrl(image, 'thumbnail') : image.uri}
+        src={typeof image === 'string' ? buildMediaPath(image, 'thumbnail') : image.uri}
         alt={label}
         draggable={false}
         sx={{

@@ -1,4 +1,4 @@
-import { useTranslation } from '@rentlark/app-core'
+import { buildMediaPath, useTranslation } from '@rentlark/app-core'
 import type { GalleryImage } from '@rentlark/app-core/media'
 import { useState, type ReactNode } from 'react'
 import { Lightbox } from 'yet-another-react-lightbox'
@@ -6,7 +6,6 @@ import Counter from 'yet-another-react-lightbox/plugins/counter'
 import 'yet-another-react-lightbox/plugins/counter.css'
 import Zoom from 'yet-another-react-lightbox/plugins/zoom'
 import 'yet-another-react-lightbox/styles.css'
-import { getMediaUrl } from '../MediaImage'
 import { NoticeView } from '../NoticeView'
 
 const HIDDEN_ARROWS = { buttonPrev: () => null, buttonNext: () => null }
@@ -24,7 +23,7 @@ interface ImageViewerProps {
 export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps): ReactNode => {
   const { t } = useTranslation()
   // A new array would return the lightbox to `initialIndex`.
-  const [slides] = useState(() => images.map(({ key, label }) => ({ src: getMediaUrl(key, 'full'), alt: label })))
+  const [slides] = useState(() => images.map(({ key, label }) => ({ src: buildMediaPath(key, 'full'), alt: label })))
   return (
     <Lightbox
       open

@@ -1,6 +1,6 @@
 import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle } from '@mui/material'
 import {
-  useAppForm,
+  useFormDialog,
   useOpenDialogs,
   useRuntime,
   useTranslation,
@@ -48,19 +48,7 @@ const ConfirmationDialog = ({ confirmation, close }: CloseProps & { confirmation
 }
 
 const FormDialog = ({ definition, close }: CloseProps & { definition: AnyFormDefinition }): ReactNode => {
-  const form = useAppForm(definition)
-  const submit = async (intent?: string): Promise<boolean> => {
-    const isSaved = await form.submit(intent)
-    if (isSaved) {
-      close(true)
-    }
-    return isSaved
-  }
-  const requestClose = async (): Promise<void> => {
-    if (!form.isSubmitting && (await form.confirmDiscard())) {
-      close(false)
-    }
-  }
+  const { form, requestClose } = useFormDialog(definition, close)
   return (
     <Dialog {...DIALOG_PROPS} onClose={requestClose}>
       <DialogTitle sx={{ pb: 1 }}>{form.title}</DialogTitle>
@@ -68,7 +56,7 @@ const FormDialog = ({ definition, close }: CloseProps & { definition: AnyFormDef
         {form.description && (
           <DialogContentText sx={{ pb: 1, whiteSpace: 'pre-line' }}>{form.description}</DialogContentText>
         )}
-        <FormView form={{ ...form, submit }} onCancel={requestClose} />
+        <FormView form={form} onCancel={requestClose} />
       </DialogContent>
     </Dialog>
   )

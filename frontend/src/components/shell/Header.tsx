@@ -1,6 +1,6 @@
 import MenuIcon from '@mui/icons-material/Menu'
 import { Badge, Box, IconButton, Link } from '@mui/material'
-import { PALETTES, useOptionalBusiness, useTranslation, useUnreadNotificationCount } from '@rentlark/app-core'
+import { PALETTES, useNotificationButton, useOptionalBusiness, useTranslation } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { Link as RouterLink } from 'react-router'
 import { HEADER_HEIGHT, TOUCH_TARGET_SIZE } from '@/config/theme'
@@ -14,15 +14,14 @@ import { UploadIndicator } from '../uploads/UploadIndicator'
 const { accent, onAccent, border } = PALETTES.dark
 
 const NotificationButton = (): ReactNode => {
-  const { t } = useTranslation()
-  const count = useUnreadNotificationCount()
+  const { count, label } = useNotificationButton()
   return (
     <IconButton
       component={RouteAnchor}
       nativeButton={false}
       route={{ name: 'notifications' }}
       color="inherit"
-      aria-label={count > 0 ? t('navigation.unreadCount', { count }) : t('navigation.notifications')}
+      aria-label={label}
     >
       <Badge badgeContent={count} slotProps={{ badge: { sx: { bgcolor: accent, color: onAccent, fontWeight: 700 } } }}>
         <Icon name="notifications" />

@@ -1,4 +1,4 @@
-import { useTranslation } from '@rentlark/app-core'
+import { useNoMatchesState, useTranslation } from '@rentlark/app-core'
 import { useAuditLog } from '@rentlark/app-core/audit'
 import type { ReactNode } from 'react'
 import { EmptyState, FilterLayout, Page, QueryView, Section, ShowMoreButton } from '@/components'
@@ -7,6 +7,7 @@ import { AuditTrail } from '@/components/audit/AuditTrail'
 const AuditLog = (): ReactNode => {
   const { t } = useTranslation()
   const { query, ...filterModel } = useAuditLog()
+  const noMatchesState = useNoMatchesState(filterModel.clearFilters)
   return (
     <Page
       title={t('businessSettings.audit.title')}
@@ -17,19 +18,7 @@ const AuditLog = (): ReactNode => {
         <Section>
           <QueryView query={query}>
             {(entries) =>
-              entries.length > 0 ? (
-                <AuditTrail entries={entries} />
-              ) : (
-                <EmptyState
-                  icon="auditLog"
-                  hint={t('common.noMatches')}
-                  action={{
-                    label: t('common.clearFilters'),
-                    perform: filterModel.clearFilters,
-                    isAvailableOffline: true,
-                  }}
-                />
-              )
+              entries.length > 0 ? <AuditTrail entries={entries} /> : <EmptyState icon="auditLog" {...noMatchesState} />
             }
           </QueryView>
         </Section>

@@ -3,6 +3,7 @@ import {
   getBarBorderStyle,
   includesDate,
   isInRange,
+  overlapsRange,
   TIMELINE_CELL_SIZE,
   type CalendarDay,
   type DaySelectionModel,
@@ -142,7 +143,7 @@ const Row = ({
           )
         })}
         {row.bars
-          .filter((bar) => bar.startIndex < dayRange.endIndex && bar.endIndex > dayRange.startIndex)
+          .filter((bar) => overlapsRange(bar, dayRange))
           .map((bar) => (
             <Bar key={bar.key} bar={bar} dayWidth={dayWidth} scrollX={scrollX} />
           ))}

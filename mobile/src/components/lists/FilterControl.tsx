@@ -1,4 +1,4 @@
-import { useTranslation, type Filter, type ListModel } from '@rentlark/app-core'
+import { listFilterValues, toggleFilterValue, useTranslation, type Filter, type ListModel } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { DateInput } from '../fields/DateInput'
 import { FieldFrame } from '../fields/FieldFrame'
@@ -7,15 +7,16 @@ import { ToggleRow } from '../fields/ToggleField'
 import { ChipRow, ToggleChip } from '../ToggleChip'
 
 const OptionChips = ({ filter }: { filter: Filter & { type: 'single' | 'multiple' } }): ReactNode => {
-  const values = filter.value.split(',').filter(Boolean)
-  const toggleValue = (value: string): void => {
-    const otherValues = filter.type === 'multiple' ? values.filter((other) => other !== value) : []
-    filter.setValue((values.includes(value) ? otherValues : [...otherValues, value]).join(','))
-  }
+  const values = listFilterValues(filter)
   return (
     <ChipRow>
       {filter.options.map(({ value, label }) => (
-        <ToggleChip key={value} label={label} isSelected={values.includes(value)} onPress={() => toggleValue(value)} />
+        <ToggleChip
+          key={value}
+          label={label}
+          isSelected={values.includes(value)}
+          onPress={() => toggleFilterValue(filter, value)}
+        />
       ))}
     </ChipRow>
   )

@@ -1,4 +1,4 @@
-import { useTranslation, type ListModel } from '@rentlark/app-core'
+import { useNoMatchesState, type ListModel } from '@rentlark/app-core'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
@@ -12,16 +12,9 @@ import { PagedList } from './PagedList'
 import { RecordRow } from './RecordRow'
 
 /** The empty state of a list whose search or filters match nothing. */
-export const NoMatchesState = ({ onClear }: { onClear: () => void }): ReactNode => {
-  const { t } = useTranslation()
-  return (
-    <EmptyState
-      icon="magnify"
-      hint={t('common.noMatches')}
-      action={{ label: t('common.clearFilters'), perform: onClear, isAvailableOffline: true }}
-    />
-  )
-}
+export const NoMatchesState = ({ onClear }: { onClear: () => void }): ReactNode => (
+  <EmptyState icon="magnify" {...useNoMatchesState(onClear)} />
+)
 
 interface ListScreenProps<Row> {
   list: ListModel<Row>

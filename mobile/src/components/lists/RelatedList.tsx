@@ -1,4 +1,4 @@
-import { compact, useTranslation, type Action, type RelatedListModel } from '@rentlark/app-core'
+import { useRelatedSection, type RelatedListModel } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { Text } from 'react-native-paper'
 import { usePalette } from '../../config/theme'
@@ -7,20 +7,15 @@ import { Section } from '../Section'
 import { RecordList } from './RecordList'
 
 export const RelatedList = ({ list }: { list: RelatedListModel }): ReactNode => {
-  const { title, description, emptyHint, actions = [], viewAllRoute, query } = list
-  const { t } = useTranslation()
+  const { emptyHint, query } = list
+  const section = useRelatedSection(list)
   const { textSecondary } = usePalette()
   const hasRecords = Boolean(query.data?.length)
-  if (!emptyHint && !hasRecords && !query.errorMessage) {
+  if (!section) {
     return null
   }
   return (
-    <Section
-      title={title}
-      description={description}
-      isFlush={hasRecords}
-      actions={compact<Action>([...actions, viewAllRoute && { label: t('common.viewAll'), route: viewAllRoute }])}
-    >
+    <Section {...section} isFlush={hasRecords}>
       <QueryView query={query}>
         {(records) =>
           hasRecords ? (

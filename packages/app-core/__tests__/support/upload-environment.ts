@@ -5,7 +5,7 @@ import type { TabCoordinator } from '../../src/runtime/platform'
 import type { UploadRequest } from '../../src/uploads/upload-entry'
 import { createUploadQueue } from '../../src/uploads/upload-queue'
 
-type Interceptor = (call: ApiCall, respond: () => unknown) => unknown
+type Interceptor = (call: ApiCall, createResponse: () => unknown) => unknown
 
 export const createUploadRequest = (imageNames: string[] = [], fields: Partial<UploadRequest> = {}): UploadRequest => ({
   kind: 'incident',
@@ -58,10 +58,10 @@ export const createUploadEnvironment = () => {
     if (call.name === 'getAccount') {
       return { user: { id: server.userId } }
     }
-    const respond = () =>
+    const createResponse = () =>
       responses.set(idempotencyKey, responses.get(idempotencyKey) ?? applyMutation(call)).get(idempotencyKey)
     server.mutations.push(call)
-    return server.intercept ? server.intercept(call, respond) : respond()
+    return server.intercept ? server.intercept(call, createResponse) : createResponse()
   })
 
   const createTab = (): TabCoordinator => {

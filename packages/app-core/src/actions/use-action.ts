@@ -22,6 +22,12 @@ export const useOfflineReason = (): string | null => {
 export const getDisabledReason = (action: Action, offlineReason: string | null): string | null =>
   action.disabledReason ?? ((action.form ?? action.perform) && !action.isAvailableOffline ? offlineReason : null)
 
+/** Returns each distinct reason for which any of `actions` is disabled. */
+export const useDisabledReasons = (actions: Action[]): string[] => {
+  const offlineReason = useOfflineReason()
+  return [...new Set(actions.flatMap((action) => getDisabledReason(action, offlineReason) ?? []))]
+}
+
 /** The behaviour of the button that renders `action`. */
 export const useAction = (action: Action): ActionState => {
   const { platform, dialogs } = useRuntime()

@@ -2,6 +2,7 @@ import type { EndpointInput, Page, Route } from '@rentlark/contract'
 import type { Action } from '../actions/action'
 import type { BusinessApiInput } from '../api'
 import { useApiQuery, type QueryModel } from '../data/use-api-query'
+import { useTranslation } from '../i18n/use-translation'
 import type { RecordSummary } from '../view/view-models'
 import type { ListEndpointName, ListRow } from './use-paged-query'
 
@@ -47,4 +48,19 @@ export const useRelatedList = <Name extends ListEndpointName>(
     viewAllRoute: page?.nextCursor ? viewAllRoute : undefined,
     query: { ...result, data: page?.data.map(getSummary) },
   }
+}
+
+/** Returns the heading and the buttons of the section that shows `list`, or null if that section is hidden. */
+export const useRelatedSection = (
+  list: RelatedListModel,
+): { title: string; description?: string; actions: Action[] } | null => {
+  const { t } = useTranslation()
+  const { title, description, emptyHint, actions = [], viewAllRoute, query } = list
+  return emptyHint || query.data?.length || query.errorMessage
+    ? {
+        title,
+        description,
+        actions: viewAllRoute ? [...actions, { label: t('common.viewAll'), route: viewAllRoute }] : actions,
+      }
+    : null
 }

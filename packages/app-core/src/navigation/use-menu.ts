@@ -1,8 +1,6 @@
-import type { Account, Route } from '@rentlark/contract'
-import { useEffect, useRef } from 'react'
-import { useApiQuery } from '../data/use-api-query'
+import type { Route } from '@rentlark/contract'
 import { useTranslation } from '../i18n/use-translation'
-import { useAccount, useRuntime, useSession } from '../runtime/runtime-context'
+import { useAccount } from '../runtime/runtime-context'
 import { useOptionalBusiness } from '../session/business-context'
 import type { IconName } from '../view/icons'
 
@@ -24,8 +22,6 @@ const MENU_ROUTES = {
   client: ['browse', 'bookings', 'invoices', 'documents', 'incidents', 'inspections'],
 } as const
 
-const UNREAD_REFETCH_INTERVAL_MS = 30_000
-
 export interface MenuEntry {
   label: string
   description?: string
@@ -41,21 +37,6 @@ export interface Menu {
   accountEntries: MenuEntry[]
   /** The screens of the user's role, ending with Settings. */
   screenEntries: MenuEntry[]
-}
-
-/** Returns the first screen of a signed-in user: the business that was open last, or else one that they manage. */
-export const getStartRoute = ({ memberships }: Account, activeBusinessId: string | null): Route => {
-  const membership =
-    memberships.find(({ businessId }) => businessId === activeBusinessId) ??
-    memberships.find(({ role }) => role === 'manager') ??
-    memberships[0]
-  return membership ? { name: 'home', businessId: membership.businessId } : { name: 'welcome' }
-}
-
-/** Returns the home of the active business, or else Welcome or Sign-in. */
-export const useStartRoute = (): Route => {
-  const { account, activeBusinessId } = useSession()
-  return account ? getStartRoute(account, activeBusinessId) : { name: 'signIn' }
 }
 
 /** Returns the content of the drawer. */
@@ -91,21 +72,4 @@ export const useMenu = (): Menu => {
     accountEntries: [createEntry('createBusiness'), createEntry('enterInvite')],
     screenEntries: [...roleEntries, createEntry('settings')],
   }
-}
-
-/** Returns the number on the header's notification button. When it rises, a record has changed, so the screen refetches. */
-export const useUnreadNotificationCount = (): number => {
-  const { queryClient } = useRuntime()
-  const count = useApiQuery('countUnreadNotifications', {}, { refetchIntervalMs: UNREAD_REFETCH_INTERVAL_MS }).data
-    ?.unreadCount
-  const previousCount = useRef(count)
-
-  useEffect(() => {
-    if ((count ?? 0) > (previousCount.current ?? Infinity)) {
-      void queryClient.invalidateQueries({}, { cancelRefetch: false })
-    }
-    previousCount.current = count
-  }, [count, queryClient])
-
-  return count ?? 0
 }

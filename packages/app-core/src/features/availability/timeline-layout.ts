@@ -34,6 +34,9 @@ export interface RowLayout {
 export const isInRange = ({ startIndex, endIndex }: IndexRange, index: number): boolean =>
   index >= startIndex && index < endIndex
 
+export const overlapsRange = (first: IndexRange, second: IndexRange): boolean =>
+  first.startIndex < second.endIndex && second.startIndex < first.endIndex
+
 /** Returns the runs of consecutive `elements` that have the same key. */
 export const groupRuns = <Element, Key>(
   elements: readonly Element[],
@@ -69,9 +72,7 @@ export const layOutRow = ({
   for (const occupancy of [...blocks, ...holds, ...returns, ...requests]) {
     const startIndex = countDays(firstDate, occupancy.start)
     const endIndex = countDays(firstDate, extendToOneDay(occupancy).end)
-    const usedLanes = bars
-      .filter((bar) => bar.startIndex < endIndex && startIndex < bar.endIndex)
-      .map((bar) => bar.laneIndex)
+    const usedLanes = bars.filter((bar) => overlapsRange(bar, { startIndex, endIndex })).map((bar) => bar.laneIndex)
     let laneIndex = stockQuantity > 1 ? 1 : 0
     while (usedLanes.includes(laneIndex)) {
       laneIndex++

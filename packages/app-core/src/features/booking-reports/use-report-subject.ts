@@ -71,8 +71,8 @@ export const useReportSubject = (draft: { bookingId: string; itemId?: string | n
         REPORTABLE_STATUSES.indexOf(first.status) - REPORTABLE_STATUSES.indexOf(second.status) ||
         second.number - first.number,
     )
-  const likeliestBookings = bookings.filter((booking) => booking.status === bookings[0]?.status)
-  const defaultId = !isManager && likeliestBookings.length === 1 ? bookings[0]?.id : undefined
+  const topRankedBookings = bookings.filter((booking) => booking.status === bookings[0]?.status)
+  const defaultId = !isManager && topRankedBookings.length === 1 ? bookings[0]?.id : undefined
 
   const describeBooking = (booking: Booking): Option => ({
     value: booking.id,

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { compact, useFormatter, useTranslation, type Action, type AppForm, type Field } from '../..'
+import { compact, createRevealAction, useFormatter, useTranslation, type Action, type AppForm, type Field } from '../..'
 import type { BookingValues } from './booking-values'
 
 const FIRST_HOUR = 6
@@ -24,10 +24,9 @@ export const useTimeFields = ({ values, bindField }: AppForm<BookingValues>): Ti
     setIsRevealed(true)
   }
   if (!isRevealed) {
-    const perform = (): void => setIsRevealed(true)
     return {
       timeFields: [],
-      timeAction: { label: t('orders.times.add'), icon: 'time', perform, isAvailableOffline: true },
+      timeAction: { ...createRevealAction(t('orders.times.add'), () => setIsRevealed(true)), icon: 'time' },
     }
   }
 

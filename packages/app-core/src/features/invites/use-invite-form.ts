@@ -5,6 +5,7 @@ import {
   compact,
   useApi,
   useAppForm,
+  useCopyAction,
   useEditedRecord,
   useFormatter,
   useNavigation,
@@ -48,7 +49,8 @@ export const useInviteForm = (client: Membership | null): InviteFormModel => {
   const { t } = useTranslation()
   const { query, goBack } = useNavigation()
   const { formatInstantDate } = useFormatter()
-  const { createCopyAction, createShareAction } = useInvitePresenter()
+  const createCopyAction = useCopyAction()
+  const { createShareAction } = useInvitePresenter()
   const api = useApi()
   const [invite, setInvite] = useState<Invite | null>(null)
   const role: Role = query.role === 'manager' ? 'manager' : 'client'

@@ -3,6 +3,7 @@ import {
   compact,
   useApi,
   useBusiness,
+  useCopyAction,
   useRuntime,
   useTranslation,
   type Action,
@@ -17,7 +18,6 @@ const STATUS_TONES = { open: 'info', used: 'success', revoked: 'neutral', expire
 
 interface InvitePresenter {
   getSummary: (invite: Invite) => RecordSummary
-  createCopyAction: (label: string, text: string) => Action
   /** Null where the platform has no share sheet. */
   createShareAction: (invite: Invite) => Action | null
   getRowActions: (invite: Invite) => Action[]
@@ -28,7 +28,8 @@ export const isInviteUsable = ({ status, isExpired }: Invite): boolean => status
 export const useInvitePresenter = (): InvitePresenter => {
   const { t } = useTranslation()
   const { business, formatter } = useBusiness()
-  const { copyText, shareText } = useRuntime().platform
+  const { shareText } = useRuntime().platform
+  const createCopyAction = useCopyAction()
   const api = useApi()
 
   const getSummary = (invite: Invite): RecordSummary => {
@@ -46,14 +47,6 @@ export const useInvitePresenter = (): InvitePresenter => {
         invite.membershipId && invite.role === 'client' ? { name: 'client', clientId: invite.membershipId } : undefined,
     }
   }
-
-  const createCopyAction = (label: string, text: string): Action => ({
-    label,
-    icon: 'copy',
-    perform: () => copyText(text),
-    successMessage: t('common.copied'),
-    isAvailableOffline: true,
-  })
 
   const createShareAction = ({ code, shareUrl }: Invite): Action | null =>
     shareText && {
@@ -89,5 +82,5 @@ export const useInvitePresenter = (): InvitePresenter => {
     ])
   }
 
-  return { getSummary, createCopyAction, createShareAction, getRowActions }
+  return { getSummary, createShareAction, getRowActions }
 }

@@ -1,6 +1,6 @@
 import type { Invoice } from '@rentlark/contract'
 import { useState } from 'react'
-import { compact, useBusiness, useRuntime, useTranslation, type Action } from '../..'
+import { compact, useBusiness, useCopyAction, useTranslation, type Action } from '../..'
 import { usePaymentForm } from './use-payment-form'
 
 /** A value that the client types into their bank's app. */
@@ -25,7 +25,7 @@ export interface TransferPayment {
 
 export const useTransferPayment = (invoice: Invoice): TransferPayment => {
   const { t } = useTranslation()
-  const { platform } = useRuntime()
+  const createCopyAction = useCopyAction()
   const { name: businessName, transferInstructions } = useBusiness().business
   const [isOpen, setIsOpen] = useState(false)
   const definePaymentForm = usePaymentForm()
@@ -34,13 +34,7 @@ export const useTransferPayment = (invoice: Invoice): TransferPayment => {
   const createDetail = (label: string, text: string): TransferDetail => ({
     label,
     text,
-    copyAction: {
-      label: t('common.copy'),
-      icon: 'copy',
-      perform: () => platform.copyText(text),
-      successMessage: t('common.copied'),
-      isAvailableOffline: true,
-    },
+    copyAction: createCopyAction(t('common.copy'), text),
   })
 
   const instructions = {

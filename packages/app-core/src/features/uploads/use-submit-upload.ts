@@ -22,13 +22,13 @@ export type SubmitUpload<Kind extends UploadKind> = (
 
 const waitForAttempt = (queue: UploadQueue, entryId: string): Promise<SendResult | null> =>
   new Promise((resolve) => {
-    const finish = (result: SendResult | null): void => {
+    const resolveAttempt = (result: SendResult | null): void => {
       clearTimeout(timer)
       unsubscribe()
       resolve(result)
     }
-    const timer = setTimeout(() => finish(null), FIRST_ATTEMPT_TIMEOUT_MS)
-    const unsubscribe = queue.subscribeToAttempts((entry, result) => entry.id === entryId && finish(result))
+    const timer = setTimeout(() => resolveAttempt(null), FIRST_ATTEMPT_TIMEOUT_MS)
+    const unsubscribe = queue.subscribeToAttempts((entry, result) => entry.id === entryId && resolveAttempt(result))
   })
 
 /** Returns the submit step of a form whose record goes through the upload queue. The new entry replaces `draft`. */
