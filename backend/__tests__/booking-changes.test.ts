@@ -67,6 +67,39 @@ test('runs the overlap check at approval, and keeps the request after a conflict
   expect(await manager.getBooking({ bookingId })).toMatchObject({ ...DATES, pendingChange: { id: changeId } })
 })
 
+describe('quantities', () => {
+  const requestQuantity = (qty: number) => requestChange({ ...DATES, quantities: [{ itemId: business.item.id, qty }] })
+
+  beforeEach(async () => {
+    await manager.updateItem({ itemId: business.item.id, body: { stockQuantity: 3, dailyRate: 9900 } })
+  })
+
+  test('applies a quantity only on approval, at the booked rate and within the stock', async () => {
+    await expect(approveChange(await requestQuantity(4))).rejects.toMatchObject({ code: 'booking_conflict' })
+    const changeId = await requestQuantity(3)
+    expect(await manager.updateBooking({ bookingId, body: { notes: 'Side entrance' } })).toMatchObject({
+      items: [{ qty: 1 }],
+      pendingChange: { quantities: [{ qty: 3 }], subtotal: 45000 },
+    })
+
+    expect(await approveChange(changeId)).toMatchObject({ items: [{ qty: 3 }], subtotal: 45000 })
+    await expect(createConfirmedBooking(business, DATES)).rejects.toMatchObject({ code: 'booking_conflict' })
+  })
+
+  test('discards the request when a manager edits the items', async () => {
+    await requestQuantity(3)
+    const body = { items: [{ itemId: business.item.id, qty: 2 }] }
+
+    expect(await manager.updateBooking({ bookingId, body })).toMatchObject({ pendingChange: null })
+  })
+
+  test('returns stale_change for an item that the booking does not have', async () => {
+    const quantities = [{ itemId: (await createItem(manager)).id, qty: 1 }]
+
+    await expect(requestChange({ quantities })).rejects.toMatchObject({ code: 'stale_change' })
+  })
+})
+
 test('returns stale_change for a change that was replaced or withdrawn', async () => {
   const expectedError = { status: 409, code: 'stale_change' }
   const replacedId = await requestChange()

@@ -37,6 +37,7 @@ test('books the days between two taps on the timeline, up to the next booking', 
 
   await expect(page.getByRole('heading', { name: 'New booking' })).toBeVisible()
   await expect(getText(page, /100\.00/).first()).toBeVisible()
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toHaveCount(0)
 })
 
 test('leads a client from Browse to a request for free dates', async ({ server, openPage }) => {

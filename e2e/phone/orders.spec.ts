@@ -1,4 +1,4 @@
-import { createItem, createManager } from '@rentlark/dev/testing'
+import { createItem, createManager, createTestBusiness } from '@rentlark/dev/testing'
 import { addDays } from '@rentlark/domain'
 import { createMachineRental } from '../support/machine-rental'
 import { fillDate, getText, selectOption } from '../support/phone-actions'
@@ -10,8 +10,9 @@ test('a walk-in is added, approved and booked for two items in one form', async 
   const { id: itemId } = await createItem(manager)
   await createItem(manager, { name: 'Blanket', category: 'Extras', dailyRate: 100, stockQuantity: 10 })
   const page = await openPage(manager, { name: 'newBooking', query: { itemId } })
-  await page.getByRole('button', { name: 'Add another item' }).click()
-  await selectOption(page, 'Item 2', 'Blanket')
+  await page.getByRole('button', { name: 'Add items' }).click()
+  await page.getByRole('checkbox', { name: 'Blanket, 10 available' }).click()
+  await page.getByRole('button', { name: 'Done' }).click()
   await page.getByRole('textbox', { name: 'Quantity' }).last().fill('12')
   await expect(getText(page, '2 short: 10 of 10 free')).toBeVisible()
   await page.getByRole('textbox', { name: 'Quantity' }).last().fill('8')
@@ -23,6 +24,34 @@ test('a walk-in is added, approved and booked for two items in one form', async 
   expect((await manager.listBookings({})).data).toMatchObject([
     { clientName: 'Walter Walk-in', status: 'confirmed', subtotal: 5800 },
   ])
+})
+
+test('a client collects an order in Browse, makes up a shortage, and asks for another quantity', async ({
+  server,
+  openPage,
+}) => {
+  const { manager, client } = await createTestBusiness(server)
+  for (const name of ['Chair', 'Stool']) {
+    await createItem(manager, { name, category: 'Seating', dailyRate: 100, stockQuantity: name === 'Chair' ? 80 : 200 })
+  }
+  const page = await openPage(client, { name: 'browse', query: { start: '2131-03-01', end: '2131-03-02' } })
+  const getQuantityInput = (name: string) => page.getByRole('group', { name }).getByRole('textbox')
+  for (const name of ['Chair', 'Transit van']) {
+    await page.getByRole('listitem').filter({ hasText: name }).getByRole('button', { name: 'Add to request' }).click()
+  }
+  await page.getByRole('button', { name: 'Request booking' }).click()
+  await getQuantityInput('Chair').fill('100')
+  await page.getByRole('button', { name: 'Keep 80 and add 20 × Stool' }).click()
+  await page.getByRole('button', { name: 'Send request' }).click()
+  await expect(page.getByRole('region', { name: 'Rental' })).toContainText(/80 × Chair.*20 × Stool.*Transit van/)
+
+  await page.getByRole('button', { name: 'Request a change' }).click()
+  await getQuantityInput('Stool').fill('35')
+  await page.getByRole('button', { name: 'Send request' }).click()
+
+  await expect(page.getByRole('region', { name: 'Requested change' })).toContainText(
+    /20 × Stool.*35 × Stool.*\+\$15\.00/,
+  )
 })
 
 test('a machine is swapped during its rental and blocked for repair', async ({ server, openPage }) => {

@@ -2,7 +2,10 @@ import { createConfirmedBooking, createTestBusiness } from '@rentlark/dev/testin
 import { getText, selectOption } from '../support/phone-actions'
 import { expect, test } from '../support/phone-test'
 
-test('a manager sets a weekly rate and a tax rate, and adds a toll to a booking', async ({ server, openPage }) => {
+test('a manager sets a weekly rate and a tax rate, and adds a cleaning charge to a booking', async ({
+  server,
+  openPage,
+}) => {
   const business = await createTestBusiness(server)
   const { manager, item } = business
   await manager.createTaxRate({ body: { name: 'VAT', percent: 20 } })
@@ -19,10 +22,10 @@ test('a manager sets a weekly rate and a tax rate, and adds a toll to a booking'
   const price = page.getByRole('region', { name: 'Price', exact: true })
   await expect(price).toContainText('1 week + 2 days')
   await page.getByRole('button', { name: 'Add charge' }).click()
-  await selectOption(page, 'Type', 'Toll')
+  await selectOption(page, 'Type', 'Cleaning')
   await page.getByRole('textbox', { name: 'Amount' }).fill('12.50')
   await page.getByRole('button', { name: 'Save' }).click()
 
-  await expect(page.getByRole('region', { name: 'Charges' })).toContainText('Toll$12.50')
+  await expect(page.getByRole('region', { name: 'Charges' })).toContainText('Cleaning$12.50')
   await expect(price).toContainText('Subtotal$300.00Charges$12.50VAT 20%on $300.00$60.00Total$372.50')
 })

@@ -2,7 +2,7 @@ import { createTaxedRental } from '@rentlark/dev/testing'
 import { expectAccessible, fillDate, selectOption } from '../support/web-actions'
 import { expect, test } from '../support/web-test'
 
-test('an extension and a toll are billed as the difference, which the deposit settles', async ({
+test('an extension and a cleaning charge are billed as the difference, which the deposit settles', async ({
   server,
   openPage,
 }) => {
@@ -33,7 +33,7 @@ test('an extension and a toll are billed as the difference, which the deposit se
   await fillDate(page, 'End', '2131-03-13')
   await page.getByRole('button', { name: 'Save', exact: true }).click()
   await page.getByRole('button', { name: 'Add charge' }).click()
-  await selectOption(dialog, 'Type', 'Toll')
+  await selectOption(dialog, 'Type', 'Cleaning')
   await dialog.getByRole('textbox', { name: 'Amount' }).fill('15')
   await dialog.getByRole('button', { name: 'Save' }).click()
   await expectRows('Invoiced $360.00', 'Paid $360.00', 'Not yet invoiced $138.00', 'Deposit held $300.00')
@@ -42,7 +42,12 @@ test('an extension and a toll are billed as the difference, which the deposit se
   await page.getByRole('button', { name: 'Issue' }).click()
   await dialog.getByRole('button', { name: 'Issue' }).click()
   await expect(page.getByRole('heading', { name: 'Invoice INV-0002' })).toBeVisible()
-  await expectRows(/less \$300\.00 already invoiced \$100\.00$/, /^Toll.* \$15\.00$/, 'VAT 20% $23.00', 'Total $138.00')
+  await expectRows(
+    /less \$300\.00 already invoiced \$100\.00$/,
+    /^Cleaning.* \$15\.00$/,
+    'VAT 20% $23.00',
+    'Total $138.00',
+  )
 
   await bookingLink.click()
   await submitAmount('Apply', '138.00')

@@ -43,7 +43,7 @@ test('a tax rate, a season and a weekly rate give a client the same price in Bro
     'VAT 20%$54.00',
     'Total$324.00',
   ])
-  await expect(clientPage.getByRole('button', { name: /discount/ })).toHaveCount(0)
+  await expect(clientPage.getByRole('button', { name: 'Discount' })).toHaveCount(0)
 })
 
 test('a manager agrees a price, gives a discount, and charges for an incident', async ({ server, openPage }) => {
@@ -57,7 +57,8 @@ test('a manager agrees a price, gives a discount, and charges for an incident', 
   const dialog = page.getByRole('dialog')
   const priceRows = page.getByRole('region', { name: 'Price', exact: true }).getByRole('row')
 
-  await page.getByRole('button', { name: 'Special price, discount or recurring billing' }).click()
+  await page.getByRole('button', { name: 'Discount' }).click()
+  await page.getByRole('button', { name: 'Agreed price' }).click()
   await page.getByLabel('Agreed price').fill('120')
   await selectOption(page, 'Discount type', 'Fixed amount')
   await page.getByLabel('Discount (optional)').fill('15.50')

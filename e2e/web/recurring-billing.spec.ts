@@ -23,7 +23,7 @@ test('a flat that is let monthly is invoiced once per period, and an early end m
   const invoices = page.getByRole('region', { name: /^Invoices/ }).getByRole('listitem')
   const dialog = page.getByRole('dialog')
 
-  await page.getByRole('button', { name: 'Special price, discount or recurring billing' }).click()
+  await page.getByRole('button', { name: 'Recurring billing' }).click()
   await page.getByText('Monthly', { exact: true }).click()
   await expect(page.getByText('12 months × $1,200.00')).toBeVisible()
   await expect(page.getByRole('region', { name: 'Billing schedule' })).toContainText(/12 invoices.*\$1,200\.00 each/)

@@ -86,9 +86,10 @@ const VALUE_FORMATTERS: Record<
   lines: formatLine,
   number: (value: number, { formatter }) => formatter.formatNumber(value),
   pendingChange: (change: PendingChange, context) =>
-    [context.formatter.formatDateRange(change), ...change.services.map((line) => formatLine(line, context))].join(
-      ' · ',
-    ),
+    [
+      context.formatter.formatDateRange(change),
+      ...[...(change.quantities ?? []), ...change.services].map((line) => formatLine(line, context)),
+    ].join(' · '),
   percent: (percent: number, { formatter }) => formatter.formatPercent(percent),
   reference: (id: string, { event }) => event.referenceNames[id] ?? '',
   rejection: ({ reason }: { reason: string }) => reason,

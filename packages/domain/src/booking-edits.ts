@@ -6,6 +6,8 @@ import { calculateSubtotal, type BookingTerms } from './pricing'
 /** The dates, the complete service list and the subtotal that a booking would have after approval. */
 export interface ChangeRequest extends Pick<BookingTerms, 'start' | 'end' | 'services'> {
   id: string
+  /** The item lines whose quantity changes, if any does. */
+  quantities?: Line[]
   subtotal: number
   requestedAt: number
 }
@@ -73,9 +75,27 @@ export const assertClientReplaceable = ({ status }: BookingState, hasInvoice: bo
   }
 }
 
+/** Returns the lines of `items` that `requests` give another quantity, or undefined if there are none. */
+export const listQuantityChanges = (
+  items: (Line & { itemId: string; name: string })[],
+  requests: { itemId: string; qty: number }[] = [],
+): (Line & { name: string })[] | undefined => {
+  const changes = requests.flatMap(({ itemId, qty }) => {
+    const line = items.find((item) => item.itemId === itemId)
+    if (!line) {
+      throw new RuleError('stale_change', `quantities names itemId ${itemId}, which the booking does not have`)
+    }
+    return line.qty === qty ? [] : { id: line.id, name: line.name, qty }
+  })
+  return changes.length > 0 ? changes : undefined
+}
+
+export const applyQuantities = <Item extends Line>(items: Item[], quantities: Line[] = []): Item[] =>
+  items.map((item) => ({ ...item, qty: (quantities.find(({ id }) => id === item.id) ?? item).qty }))
+
 /**
- * Returns the pending change after a manager's edit. An edit of the client, dates or services discards it, because
- * its approval would undo the edit. Any other edit keeps it, at the price of the new items.
+ * Returns the pending change after a manager's edit. An edit of the client, or of anything that the change sets,
+ * discards it, because its approval would undo the edit. Any other edit keeps it, at the price of the new items.
  */
 export const rebasePendingChange = <Change extends ChangeRequest>(
   booking: EditedBooking<Change>,
@@ -85,8 +105,13 @@ export const rebasePendingChange = <Change extends ChangeRequest>(
   const isKept =
     booking.clientId === edit.clientId &&
     areRangesEqual(booking, edit) &&
-    areLinesEqual(booking.services, edit.services)
-  return change && isKept ? { ...change, subtotal: calculateSubtotal({ ...edit, ...change }) } : null
+    areLinesEqual(booking.services, edit.services) &&
+    (!change?.quantities || areLinesEqual(booking.items, edit.items))
+  if (!change || !isKept) {
+    return null
+  }
+  const items = applyQuantities(edit.items, change.quantities)
+  return { ...change, subtotal: calculateSubtotal({ ...edit, ...change, items }) }
 }
 
 /** Returns the pending change. Throws `stale_change` if there is none, or if it is not `changeId`. */

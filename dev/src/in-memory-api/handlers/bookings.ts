@@ -1,5 +1,6 @@
 import { ApiError, type Booking } from '@rentlark/contract'
 import {
+  applyQuantities,
   assertBookingOpen,
   BOOKING_TRANSITIONS,
   calculateDeposit,
@@ -11,6 +12,7 @@ import {
   isBookingOverdue,
   listDocumentWarnings,
   listFreeQuantities,
+  listQuantityChanges,
   listUnavailableItems,
   rebasePendingChange,
   requirePendingChange,
@@ -177,22 +179,25 @@ export const bookingHandlers: Handlers = {
     saveBooking(context, bookingId, (booking) => {
       assertBookingOpen(booking)
       assertNoIssues(findPastDateIssues(body, context.today, booking))
+      const quantities = listQuantityChanges(booking.items, body.quantities)
       const { start, end, services, subtotal } = reviseTerms(context, booking, {
         ...body,
         ...resolveLines(context, body, booking),
+        items: applyQuantities(booking.items, quantities),
       })
       return {
-        pendingChange: { id: createId(), start, end, services, subtotal, requestedAt: context.now },
+        pendingChange: { id: createId(), start, end, services, quantities, subtotal, requestedAt: context.now },
         changeRejection: null,
       }
     }),
   withdrawBookingChange: (context, { bookingId }) =>
     saveBooking(context, bookingId, (booking) => requirePendingChange(booking) && NO_CHANGE_REQUEST),
   approveBookingChange: (context, { bookingId, body }) =>
-    saveBooking(context, bookingId, (booking) => ({
-      ...reviseTerms(context, booking, requirePendingChange(booking, body.changeId)),
-      ...NO_CHANGE_REQUEST,
-    })),
+    saveBooking(context, bookingId, (booking) => {
+      const change = requirePendingChange(booking, body.changeId)
+      const items = applyQuantities(booking.items, change.quantities)
+      return { ...reviseTerms(context, booking, { ...change, items }), ...NO_CHANGE_REQUEST }
+    }),
   rejectBookingChange: (context, { bookingId, body: { changeId, reason = '' } }) =>
     saveBooking(
       context,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { ActionBar } from '../ActionBar'
 
 /** Shows `hint` until days are selected. */
-export const SelectionBar = ({ prompt, hint }: { prompt: SelectionPrompt | null; hint: string }): ReactNode => (
+export const SelectionBar = ({ prompt, hint }: { prompt: SelectionPrompt | null; hint?: string }): ReactNode => (
   <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 1 }}>
     <div aria-live="polite">
       {prompt && (

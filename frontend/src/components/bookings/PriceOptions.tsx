@@ -1,18 +1,31 @@
 import { Box } from '@mui/material'
 import type { PriceOptionsModel } from '@rentlark/app-core/bookings'
 import type { ReactNode } from 'react'
-import { ActionButton, FormFields, Section } from '@/components'
+import { FormFields, Section } from '@/components'
+import { InlineActions } from './InlineActions'
 import { NoticeList } from './NoticeList'
 
-export const PriceOptions = ({ options }: { options: PriceOptionsModel }): ReactNode =>
-  options.revealAction ? (
-    <Box sx={{ mx: 1, my: -1 }}>
-      <ActionButton action={options.revealAction} variant="text" />
-    </Box>
-  ) : (
-    <Section title={options.title}>
-      <FormFields fields={options.discountFields} columnCount={2} />
-      <FormFields fields={options.billingFields} />
-      <NoticeList notices={options.notices} />
-    </Section>
-  )
+export const PriceOptions = ({
+  options: { discountFields, billingFields, notices, revealActions },
+}: {
+  options: PriceOptionsModel
+}): ReactNode => (
+  <>
+    {discountFields.length > 0 && (
+      <Section>
+        <FormFields fields={discountFields} columnCount={2} />
+      </Section>
+    )}
+    {billingFields.length > 0 && (
+      <Section>
+        <FormFields fields={billingFields} />
+        <NoticeList notices={notices} />
+      </Section>
+    )}
+    {revealActions.length > 0 && (
+      <Box sx={{ mx: 2 }}>
+        <InlineActions actions={revealActions} />
+      </Box>
+    )}
+  </>
+)

@@ -1,10 +1,11 @@
-import { Box } from '@mui/material'
+import { Box, Paper } from '@mui/material'
 import { useBrowse } from '@rentlark/app-core/availability'
 import type { ReactNode } from 'react'
 import { FilterLayout, Page, QueryView, Section, ShowMoreButton } from '@/components'
 import { ItemCard } from '@/components/availability/ItemCard'
 import { NoItemsState } from '@/components/availability/NoItemsState'
 import { RangeInputs } from '@/components/availability/RangeInputs'
+import { SelectionBar } from '@/components/availability/SelectionBar'
 
 const Browse = (): ReactNode => {
   const browse = useBrowse()
@@ -43,6 +44,11 @@ const Browse = (): ReactNode => {
           }
         </QueryView>
         <ShowMoreButton query={query} />
+        {browse.prompt && (
+          <Paper elevation={8} sx={{ position: 'sticky', bottom: 16, p: 2 }}>
+            <SelectionBar prompt={browse.prompt} />
+          </Paper>
+        )}
       </FilterLayout>
     </Page>
   )

@@ -2,9 +2,10 @@ import { areItemRowsEqual, type ItemRowModel, type ItemRowsModel } from '@rentla
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { FormField, IconButton } from '..'
+import { Caption, FormField, IconButton, SearchInput } from '..'
 import { createStylesHook } from '../../config/theme'
 import { InlineActions } from './InlineActions'
+import { ItemChooser } from './ItemChooser'
 
 const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
   const { itemField, name, availability, quantityField, priceField, removal } = row
@@ -27,9 +28,11 @@ const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
             {availabilityText}
           </View>
         )}
-        <View style={styles.quantity}>
-          <FormField field={quantityField} />
-        </View>
+        {quantityField && (
+          <View style={styles.quantity}>
+            <FormField field={quantityField} />
+          </View>
+        )}
         {removal && (
           <View style={styles.removal}>
             <IconButton icon="delete" label={removal.label} onPress={removal.removeRow} />
@@ -44,12 +47,19 @@ const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
 
 const ItemRow = memo(Row, areItemRowsEqual)
 
-export const ItemRows = ({ items: { rows, addAction } }: { items: ItemRowsModel }): ReactNode => (
+export const ItemRows = ({
+  items: { rows, search, showMoreAction, selection },
+}: {
+  items: ItemRowsModel
+}): ReactNode => (
   <>
+    {search && <SearchInput value={search.text} onChange={search.setText} />}
     {rows.map((row) => (
       <ItemRow key={row.key} row={row} />
     ))}
-    <InlineActions actions={[addAction]} />
+    <Caption>{search?.resultText}</Caption>
+    <InlineActions actions={[showMoreAction]} />
+    {selection && <ItemChooser selection={selection} />}
   </>
 )
 

@@ -1,14 +1,16 @@
 import type { PriceOptionsModel } from '@rentlark/app-core/bookings'
 import type { ReactNode } from 'react'
-import { ActionButton, FormFields, Section } from '..'
+import { FormFields } from '..'
+import { InlineActions } from './InlineActions'
 import { NoticeList } from './NoticeList'
 
-export const PriceOptions = ({ options }: { options: PriceOptionsModel }): ReactNode =>
-  options.revealAction ? (
-    <ActionButton action={options.revealAction} variant="text" />
-  ) : (
-    <Section title={options.title}>
-      <FormFields fields={[...options.discountFields, ...options.billingFields]} />
+export const PriceOptions = ({ options }: { options: PriceOptionsModel }): ReactNode => {
+  const fields = [...options.discountFields, ...options.billingFields]
+  return (
+    <>
+      {fields.length > 0 && <FormFields fields={fields} />}
       <NoticeList notices={options.notices} />
-    </Section>
+      <InlineActions actions={options.revealActions} />
+    </>
   )
+}

@@ -1,13 +1,17 @@
 import { useBrowse } from '@rentlark/app-core/availability'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EmptyState, FilterBar, NoMatchesState, PagedList, Screen } from '../../components'
 import { ItemCard } from '../../components/availability/ItemCard'
 import { RangeInputs } from '../../components/availability/RangeInputs'
-import { GUTTER } from '../../config/theme'
+import { SelectionBar } from '../../components/availability/SelectionBar'
+import { createStylesHook, GUTTER } from '../../config/theme'
 
 export const BrowseScreen = (): ReactNode => {
   const browse = useBrowse()
+  const { bottom } = useSafeAreaInsets()
+  const styles = useStyles()
   return (
     <Screen title={browse.title} layout="fill">
       <FilterBar model={browse} />
@@ -25,8 +29,22 @@ export const BrowseScreen = (): ReactNode => {
           )
         }
       />
+      {browse.prompt && (
+        <View style={[styles.footer, { paddingBottom: bottom + 8 }]}>
+          <SelectionBar prompt={browse.prompt} />
+        </View>
+      )}
     </Screen>
   )
 }
 
-const styles = StyleSheet.create({ list: { gap: GUTTER, padding: GUTTER } })
+const useStyles = createStylesHook((palette) => ({
+  list: { gap: GUTTER, padding: GUTTER },
+  footer: {
+    paddingTop: 8,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+}))

@@ -9,6 +9,8 @@ export interface OptionSource {
   key: string
   /** Says what to do when the source has no options at all. */
   emptyHint?: string
+  /** What the search results depend on besides the text, such as a form's dates. */
+  searchScope?: object
   searchOptions: (api: BusinessApi, search: string) => Promise<Option[]>
   /** Returns the option of a preset value. */
   loadOption: (api: BusinessApi, value: string) => Promise<Option>

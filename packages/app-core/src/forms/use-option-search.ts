@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { useQueries, useQuery } from '@tanstack/react-query'
 import { useApi } from '../data/use-api'
 import { TRANSIENT_QUERY_OPTIONS, useQueryModel, type QueryModel } from '../data/use-api-query'
 import { useDebouncedValue } from '../data/use-debounced-value'
@@ -11,12 +11,13 @@ import type { OptionSource } from './field'
 export const useOptionSearch = (source: OptionSource, searchText: string, isEnabled = true): QueryModel<Option[]> => {
   const api = useApi()
   const search = useDebouncedValue(searchText.trim())
+  const { searchScope = null } = source
   return useQueryModel(
     useQuery<Option[]>({
-      queryKey: [useBusiness().business.id, 'options', source.key, search],
+      queryKey: [useBusiness().business.id, 'options', source.key, search, searchScope],
       queryFn: () => source.searchOptions(api, search),
       enabled: isEnabled,
-      ...(search && TRANSIENT_QUERY_OPTIONS),
+      ...((search || searchScope) && TRANSIENT_QUERY_OPTIONS),
     }),
   )
 }
@@ -39,9 +40,18 @@ export const useSelectedOption = (source: OptionSource, value: string): Option |
   return data ?? null
 }
 
-/** Returns a function that finds an option which a picker has shown as its value, without a request. */
-export const useCachedOption = (source: OptionSource): ((value: string) => Option | undefined) => {
-  const { queryClient } = useRuntime()
+/** Returns the labels of those `values` that have loaded. A save does not refetch them, because they can be many. */
+export const useOptionLabels = (source: OptionSource, values: string[]): Map<string, string> => {
+  const api = useApi()
   const businessId = useBusiness().business.id
-  return (value) => queryClient.getQueryData([businessId, 'option', source.key, value])
+  const results = useQueries({
+    queries: values.map((value) => ({
+      queryKey: [businessId, 'optionLabel', source.key, value],
+      queryFn: () => source.loadOption(api, value),
+      ...TRANSIENT_QUERY_OPTIONS,
+      placeholderData: undefined,
+      staleTime: 'static' as const,
+    })),
+  })
+  return new Map(results.flatMap(({ data }) => (data ? [[data.value, data.label]] : [])))
 }

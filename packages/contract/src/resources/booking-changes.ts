@@ -1,11 +1,20 @@
+import { LIMITS } from '@rentlark/domain'
 import * as z from 'zod'
 import { CLIENTS, MANAGERS, type EndpointGroup } from '../endpoint'
-import { createTextSchema, dateOrderCheck, idSchema } from '../fields'
+import { createTextSchema, createUniqueCheck, dateOrderCheck, idSchema, quantitySchema } from '../fields'
 import { BOOKING_PATH, bookingFieldsSchema, bookingResponses } from './bookings'
 
 /** `services` is the complete list; without it, the services stay as they are. */
 export const changeRequestSchema = bookingFieldsSchema
   .pick({ start: true, end: true, services: true })
+  .extend({
+    /** New quantities of items that the booking has. */
+    quantities: z
+      .array(z.object({ itemId: idSchema, qty: quantitySchema }))
+      .max(LIMITS.bookingItemCount)
+      .check(createUniqueCheck(({ itemId }) => itemId))
+      .optional(),
+  })
   .check(dateOrderCheck)
 
 export const changeDecisionSchema = z.object({ changeId: idSchema, reason: createTextSchema(0, 1000).optional() })

@@ -78,6 +78,8 @@ const pendingChangeSchema = z.object({
   start: z.string(),
   end: z.string(),
   services: z.array(bookingServiceSchema),
+  /** The item lines whose quantity changes, if any does. */
+  quantities: z.array(bookingItemSchema.pick({ id: true, name: true, qty: true })).optional(),
   subtotal: z.number(),
   requestedAt: z.number(),
 })

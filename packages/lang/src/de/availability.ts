@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'Freie Tage ansehen',
   viewDetails: 'Details ansehen',
   browseEmptyHint: '{{businessName}} hat noch keine Mietobjekte eingestellt.',
+  selectItem: 'Zur Anfrage hinzufügen',
+  deselectItem: 'Aus der Anfrage entfernen',
+  selectedCount: { one: '{{count}} Mietobjekt gewählt', other: '{{count}} Mietobjekte gewählt' },
 }

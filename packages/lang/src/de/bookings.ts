@@ -39,8 +39,7 @@ export const bookings = {
   form: {
     editTitle: 'Buchung #{{number}} bearbeiten',
     numberedItem: 'Mietobjekt {{number}}',
-    addItem: 'Weiteres Mietobjekt',
-    duplicateItem: 'Dieses Mietobjekt ist schon in der Buchung. Erhöhen Sie stattdessen die Menge.',
+    addItem: 'Mietobjekte hinzufügen',
     notesHint: { manager: 'Der Kunde kann sie lesen.', client: 'Alles, was {{businessName}} wissen sollte.' },
     internalNotes: 'Interne Notizen',
     internalNotesHint: 'Nur Manager können sie lesen.',
@@ -102,12 +101,13 @@ export const bookings = {
     fixMessage: 'Der Preis wird neu berechnet, und {{clientName}} wird benachrichtigt.',
     unavailableTitle: 'Nicht buchbar',
     unavailable: { maintenance: '{{name}} ist in Wartung.', retired: '{{name}} wird nicht mehr angeboten.' },
+    reduceQuantity: 'Auf {{available}} verringern',
+    splitQuantity: '{{available}} behalten, dazu {{missing}} × {{name}}',
   },
   change: {
     request: 'Änderung anfragen',
-    description:
-      'Wählen Sie einen neuen Zeitraum oder Zusatzleistungen. Ihre Buchung bleibt unverändert, bis {{businessName}} zustimmt.',
-    unchanged: 'Ändern Sie zuerst den Zeitraum oder die Zusatzleistungen.',
+    description: 'Ihre Buchung bleibt, wie sie ist, bis {{businessName}} der Änderung zustimmt.',
+    unchanged: 'Nehmen Sie zuerst eine Änderung vor.',
     title: 'Angefragte Änderung',
     requestedAt: 'Angefragt am {{time}}',
     current: 'Bisher',

@@ -6,6 +6,7 @@ export const orders = {
     shortCount: '{{missing}} zu wenig: {{available}} von {{stock}} frei',
     showAll: 'Alle {{count}} Mietobjekte anzeigen',
     morePriceLines: '{{count}} weitere Mietobjekte',
+    shownCount: '{{shown}} von {{total}} Mietobjekten angezeigt',
   },
   moreConflicts: {
     one: 'Bei {{count}} weiteren Mietobjekt ist nicht genug frei',

@@ -67,8 +67,6 @@ export const pricing = {
     deleted: 'Saison gelöscht',
   },
   options: {
-    title: 'Rabatt und Abrechnung',
-    reveal: 'Preis, Rabatt und Abrechnung',
     override: { once: 'Vereinbarter Preis', week: 'Preis pro Woche', month: 'Preis pro Monat' },
     overrideHint: {
       once: 'Je Stück, für die ganze Mietdauer. Leer lassen für den Listenpreis.',
@@ -82,6 +80,7 @@ export const pricing = {
       'Neue Preise, Rabatte, Mietobjekte und Leistungen gelten ab Mietbeginn. Um die Miete ab einem späteren Datum zu ändern, beenden Sie diese Buchung dann und legen Sie eine neue an.',
     fixedPriceTitle: 'Der vereinbarte Preis ändert sich nicht mit dem Zeitraum',
     fixedPriceHint: 'Er wurde für {{before}} vereinbart und würde nun für {{after}} gelten.',
+    names: { discount: 'Rabatt', billing: 'Regelmäßige Abrechnung', override: 'Vereinbarter Preis' },
   },
   billing: {
     period: 'Abrechnung',

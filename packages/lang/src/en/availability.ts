@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'See free dates',
   viewDetails: 'See details',
   browseEmptyHint: '{{businessName}} has not listed anything to rent yet.',
+  selectItem: 'Add to request',
+  deselectItem: 'Remove from request',
+  selectedCount: { one: '{{count}} item chosen', other: '{{count}} items chosen' },
 }

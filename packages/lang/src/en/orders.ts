@@ -6,6 +6,7 @@ export const orders = {
     shortCount: '{{missing}} short: {{available}} of {{stock}} free',
     showAll: 'Show all {{count}} items',
     morePriceLines: '{{count}} more items',
+    shownCount: 'Showing {{shown}} of {{total}} items',
   },
   moreConflicts: { one: '{{count}} more item is short', other: '{{count}} more items are short' },
   times: { add: 'Add times', pickup: 'Pickup time', return: 'Return time' },

@@ -66,8 +66,6 @@ export const pricing = {
     deleted: 'Season deleted',
   },
   options: {
-    title: 'Discount and billing',
-    reveal: 'Special price, discount or recurring billing',
     override: { once: 'Agreed price', week: 'Price per week', month: 'Price per month' },
     overrideHint: {
       once: 'Per unit, for the whole rental. Leave empty to use the rates.',
@@ -81,6 +79,7 @@ export const pricing = {
       'A new price, discount, item or service counts from the start date. To change the rent from a later date, end this booking then and add a new one.',
     fixedPriceTitle: 'The agreed price does not follow the new dates',
     fixedPriceHint: 'It was agreed for {{before}}, and would now cover {{after}}.',
+    names: { discount: 'Discount', billing: 'Recurring billing', override: 'Agreed price' },
   },
   billing: {
     period: 'Billing',

@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'Ver fechas libres',
   viewDetails: 'Ver detalles',
   browseEmptyHint: '{{businessName}} aún no ha publicado nada para alquilar.',
+  selectItem: 'Añadir a la solicitud',
+  deselectItem: 'Quitar de la solicitud',
+  selectedCount: { one: '{{count}} artículo elegido', other: '{{count}} artículos elegidos' },
 }

@@ -6,6 +6,7 @@ export const orders = {
     shortCount: 'Unidades que faltan: {{missing}}. Libres: {{available}} de {{stock}}',
     showAll: 'Mostrar los {{count}} artículos',
     morePriceLines: '{{count}} artículos más',
+    shownCount: 'Artículos mostrados: {{shown}} de {{total}}',
   },
   moreConflicts: { one: 'Falta stock de {{count}} artículo más', other: 'Falta stock de {{count}} artículos más' },
   times: { add: 'Añadir horas', pickup: 'Hora de entrega', return: 'Hora de devolución' },

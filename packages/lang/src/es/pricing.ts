@@ -67,8 +67,6 @@ export const pricing = {
     deleted: 'Temporada eliminada',
   },
   options: {
-    title: 'Descuento y facturación',
-    reveal: 'Precio especial, descuento o facturación periódica',
     override: { once: 'Precio acordado', week: 'Precio por semana', month: 'Precio por mes' },
     overrideHint: {
       once: 'Por unidad, para todo el alquiler. Déjelo en blanco para usar las tarifas.',
@@ -82,6 +80,7 @@ export const pricing = {
       'Un nuevo precio, descuento, artículo o servicio cuenta desde la fecha de inicio. Para cambiar el alquiler desde una fecha posterior, termine esta reserva en esa fecha y cree otra.',
     fixedPriceTitle: 'El precio acordado no cambia con las nuevas fechas',
     fixedPriceHint: 'Se acordó para {{before}} y ahora cubriría {{after}}.',
+    names: { discount: 'Descuento', billing: 'Facturación periódica', override: 'Precio acordado' },
   },
   billing: {
     period: 'Facturación',

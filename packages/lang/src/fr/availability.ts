@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'Voir les dates libres',
   viewDetails: 'Voir les détails',
   browseEmptyHint: '{{businessName}} ne propose encore rien à la location.',
+  selectItem: 'Ajouter à la demande',
+  deselectItem: 'Retirer de la demande',
+  selectedCount: { one: '{{count}} bien choisi', other: '{{count}} biens choisis' },
 }

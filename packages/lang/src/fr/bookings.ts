@@ -39,8 +39,7 @@ export const bookings = {
   form: {
     editTitle: 'Modifier la réservation n° {{number}}',
     numberedItem: 'Bien {{number}}',
-    addItem: 'Ajouter un autre bien',
-    duplicateItem: 'Ce bien figure déjà dans la réservation. Augmentez plutôt sa quantité.',
+    addItem: 'Ajouter des biens',
     notesHint: { manager: 'Visibles par le client.', client: 'Toute information utile pour {{businessName}}.' },
     internalNotes: 'Notes internes',
     internalNotesHint: 'Visibles uniquement par les gestionnaires.',
@@ -100,12 +99,13 @@ export const bookings = {
     fixMessage: 'Le prix est recalculé et {{clientName}} reçoit une notification.',
     unavailableTitle: 'Réservation impossible',
     unavailable: { maintenance: '{{name}} est en maintenance.', retired: '{{name}} n’est plus au catalogue.' },
+    reduceQuantity: 'Réduire à {{available}}',
+    splitQuantity: 'En garder {{available}} et ajouter {{missing}} × {{name}}',
   },
   change: {
     request: 'Demander une modification',
-    description:
-      'Choisissez d’autres dates ou services. Votre réservation reste inchangée jusqu’à la validation par {{businessName}}.',
-    unchanged: 'Modifiez d’abord les dates ou les services.',
+    description: 'Votre réservation reste inchangée tant que {{businessName}} n’a pas approuvé la modification.',
+    unchanged: 'Faites d’abord une modification.',
     title: 'Modification demandée',
     requestedAt: 'Demandée le {{time}}',
     current: 'Actuellement',

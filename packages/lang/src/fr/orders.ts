@@ -6,6 +6,7 @@ export const orders = {
     shortCount: 'Il en manque {{missing}}. Libre : {{available}} sur {{stock}}',
     showAll: 'Afficher les {{count}} biens',
     morePriceLines: '{{count}} autres biens',
+    shownCount: 'Biens affichés : {{shown}} sur {{total}}',
   },
   moreConflicts: {
     one: 'Stock insuffisant pour {{count}} autre bien',

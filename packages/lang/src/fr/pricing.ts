@@ -67,8 +67,6 @@ export const pricing = {
     deleted: 'Saison supprimée',
   },
   options: {
-    title: 'Remise et facturation',
-    reveal: 'Prix spécial, remise ou facturation récurrente',
     override: { once: 'Prix convenu', week: 'Prix par semaine', month: 'Prix par mois' },
     overrideHint: {
       once: 'Par unité, pour toute la location. Laissez vide pour appliquer les tarifs.',
@@ -82,6 +80,7 @@ export const pricing = {
       'Tout changement de prix, de remise, de bien ou de service vaut dès la date de début. Pour changer le loyer plus tard, terminez cette réservation à la date voulue et créez-en une nouvelle.',
     fixedPriceTitle: 'Le prix convenu ne suit pas les nouvelles dates',
     fixedPriceHint: 'Il a été convenu pour {{before}} et couvrirait désormais {{after}}.',
+    names: { discount: 'Remise', billing: 'Facturation récurrente', override: 'Prix convenu' },
   },
   billing: {
     period: 'Facturation',

@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'Vedi date libere',
   viewDetails: 'Vedi dettagli',
   browseEmptyHint: '{{businessName}} non ha ancora pubblicato nulla da noleggiare.',
+  selectItem: 'Aggiungi alla richiesta',
+  deselectItem: 'Rimuovi dalla richiesta',
+  selectedCount: { one: '{{count}} bene scelto', other: '{{count}} beni scelti' },
 }

@@ -6,6 +6,7 @@ export const orders = {
     shortCount: 'Unità mancanti: {{missing}} (libere: {{available}} su {{stock}})',
     showAll: 'Mostra tutti i beni ({{count}})',
     morePriceLines: 'Altri {{count}} beni',
+    shownCount: 'Beni mostrati: {{shown}} su {{total}}',
   },
   moreConflicts: { one: '{{count}} altro bene non è sufficiente', other: 'Altri {{count}} beni non sono sufficienti' },
   times: { add: 'Aggiungi orari', pickup: 'Ora del ritiro', return: 'Ora della riconsegna' },

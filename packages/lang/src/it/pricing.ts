@@ -67,8 +67,6 @@ export const pricing = {
     deleted: 'Stagione eliminata',
   },
   options: {
-    title: 'Sconto e fatturazione',
-    reveal: 'Prezzo speciale, sconto o fatturazione ricorrente',
     override: { once: 'Prezzo concordato', week: 'Prezzo a settimana', month: 'Prezzo al mese' },
     overrideHint: {
       once: 'Per unità, per l’intero noleggio. Lasci vuoto per usare le tariffe.',
@@ -82,6 +80,7 @@ export const pricing = {
       'Un nuovo prezzo, sconto, bene o servizio vale dalla data di inizio. Per cambiare il canone da una data successiva, termini la prenotazione in quella data e ne crei una nuova.',
     fixedPriceTitle: 'Il prezzo concordato non cambia con le nuove date',
     fixedPriceHint: 'È stato concordato per {{before}} e ora coprirebbe {{after}}.',
+    names: { discount: 'Sconto', billing: 'Fatturazione ricorrente', override: 'Prezzo concordato' },
   },
   billing: {
     period: 'Fatturazione',

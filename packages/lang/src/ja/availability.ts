@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: '空き日を見る',
   viewDetails: '詳細を見る',
   browseEmptyHint: '{{businessName}}はまだ物件を掲載していません。',
+  selectItem: '申請に追加',
+  deselectItem: '申請から外す',
+  selectedCount: { other: '{{count}}件を選択中' },
 }

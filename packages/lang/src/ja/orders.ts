@@ -6,6 +6,7 @@ export const orders = {
     shortCount: '{{missing}}点不足（{{stock}}点中{{available}}点が空き）',
     showAll: '{{count}}件をすべて表示',
     morePriceLines: 'ほか{{count}}件',
+    shownCount: '{{total}}件中{{shown}}件を表示',
   },
   moreConflicts: { other: 'ほかに{{count}}件の物件が不足しています' },
   times: { add: '時刻を追加', pickup: '貸出時刻', return: '返却時刻' },

@@ -62,8 +62,6 @@ export const pricing = {
     deleted: 'シーズンを削除しました',
   },
   options: {
-    title: '割引と請求',
-    reveal: '特別料金、割引、定期請求',
     override: { once: '合意した料金', week: '1週間あたりの料金', month: '1か月あたりの料金' },
     overrideHint: {
       once: '1点あたりの全期間分の料金です。通常料金を使う場合は空欄にしてください。',
@@ -77,6 +75,7 @@ export const pricing = {
       '新しい料金、割引、物件、オプションは開始日から適用されます。途中から料金を変える場合は、その日でこの予約を終了し、新しい予約を作成してください。',
     fixedPriceTitle: '合意した料金は日程を変えても変わりません',
     fixedPriceHint: '{{before}}分として合意した料金が、{{after}}分に適用されます。',
+    names: { discount: '割引', billing: '定期請求', override: '合意した料金' },
   },
   billing: {
     period: '請求方法',

@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: 'Ver datas livres',
   viewDetails: 'Ver detalhes',
   browseEmptyHint: '{{businessName}} ainda não tem itens para alugar.',
+  selectItem: 'Adicionar à solicitação',
+  deselectItem: 'Remover da solicitação',
+  selectedCount: { one: '{{count}} item escolhido', other: '{{count}} itens escolhidos' },
 }

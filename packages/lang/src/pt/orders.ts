@@ -6,6 +6,7 @@ export const orders = {
     shortCount: 'Unidades em falta: {{missing}}. Livres: {{available}} de {{stock}}',
     showAll: 'Mostrar os {{count}} itens',
     morePriceLines: 'Mais {{count}} itens',
+    shownCount: 'Mostrando {{shown}} de {{total}} itens',
   },
   moreConflicts: { one: 'Falta estoque de mais {{count}} item', other: 'Falta estoque de mais {{count}} itens' },
   times: { add: 'Adicionar horários', pickup: 'Horário de retirada', return: 'Horário de devolução' },

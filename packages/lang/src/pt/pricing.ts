@@ -67,8 +67,6 @@ export const pricing = {
     deleted: 'Temporada excluída',
   },
   options: {
-    title: 'Desconto e faturamento',
-    reveal: 'Preço especial, desconto ou faturamento recorrente',
     override: { once: 'Preço combinado', week: 'Preço por semana', month: 'Preço por mês' },
     overrideHint: {
       once: 'Por unidade, para toda a locação. Deixe em branco para usar as tarifas.',
@@ -82,6 +80,7 @@ export const pricing = {
       'Um novo preço, desconto, item ou serviço vale desde a data de início. Para mudar o aluguel a partir de uma data posterior, encerre esta reserva nessa data e crie outra.',
     fixedPriceTitle: 'O preço combinado não muda com as novas datas',
     fixedPriceHint: 'Ele foi combinado para {{before}} e agora cobriria {{after}}.',
+    names: { discount: 'Desconto', billing: 'Faturamento recorrente', override: 'Preço combinado' },
   },
   billing: {
     period: 'Faturamento',

@@ -27,4 +27,7 @@ export const availability = {
   viewFreeDates: '查看空闲日期',
   viewDetails: '查看详情',
   browseEmptyHint: '{{businessName}}尚未上架任何租赁物。',
+  selectItem: '加入申请',
+  deselectItem: '从申请中移除',
+  selectedCount: { other: '已选 {{count}} 项' },
 }

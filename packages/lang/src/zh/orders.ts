@@ -6,6 +6,7 @@ export const orders = {
     shortCount: '缺 {{missing}} 件：共 {{stock}} 件，空闲 {{available}} 件',
     showAll: '显示全部 {{count}} 项',
     morePriceLines: '另有 {{count}} 项',
+    shownCount: '共 {{total}} 项，显示 {{shown}} 项',
   },
   moreConflicts: { other: '另有 {{count}} 项数量不足' },
   times: { add: '添加时间', pickup: '交付时间', return: '归还时间' },

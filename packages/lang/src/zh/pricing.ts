@@ -61,8 +61,6 @@ export const pricing = {
     deleted: '季节价已删除',
   },
   options: {
-    title: '折扣与计费',
-    reveal: '特价、折扣或周期计费',
     override: { once: '约定价格', week: '每周价格', month: '每月价格' },
     overrideHint: {
       once: '每件在整个租期的价格。留空则按标准租金计算。',
@@ -76,6 +74,7 @@ export const pricing = {
       '新的价格、折扣、租赁物或服务均从开始日期起算。如需从之后的某天调整租金，请在该日结束此预订并新建一个。',
     fixedPriceTitle: '约定价格不会随新日期变化',
     fixedPriceHint: '该价格原按 {{before}}约定，现在将涵盖 {{after}}。',
+    names: { discount: '折扣', billing: '周期计费', override: '约定价格' },
   },
   billing: {
     period: '计费方式',

@@ -3,6 +3,7 @@ import { addDays, LIMITS } from '@rentlark/domain'
 import {
   useBusiness,
   useFilters,
+  useNavigation,
   usePagedQuery,
   useTranslation,
   type Action,
@@ -13,6 +14,8 @@ import {
 import { CATEGORY_SOURCE, useItemLabels } from '../items'
 import { useItemPrices } from '../pricing'
 import { groupRuns, type IndexRange } from './timeline-layout'
+import type { SelectionPrompt } from './use-day-selection'
+import { useRequestSelection } from './use-request-selection'
 import { useRouteRange, type RangeInput } from './use-route-range'
 
 const MAX_LISTED_RUN_COUNT = 2
@@ -37,6 +40,8 @@ export interface BrowseModel extends FilterModel {
   emptyHint: string
   dateInputs: RangeInput[]
   query: PagedQueryModel<BrowseCard>
+  /** The items that are collected for one request. */
+  prompt: SelectionPrompt | null
 }
 
 /** The route's `start` and `end` are those of the booking to request. */
@@ -60,6 +65,8 @@ export const useBrowse = (): BrowseModel => {
     { isTransient: !isDefault },
   )
   const { describeTotal } = useItemPrices()
+  const { prompt, getItemAction } = useRequestSelection({ start, end })
+  const { itemIds } = useNavigation().query
 
   const describeDays = ({ days }: ItemAvailability): BrowseCard['partialAvailability'] => {
     const runs = groupRuns(days, ({ availableQuantity }) => availableQuantity > 0)
@@ -95,7 +102,7 @@ export const useBrowse = (): BrowseModel => {
   const createCard = (item: ItemAvailability): BrowseCard => {
     const { itemId } = item
     const isBookable = item.bookableQuantity > 0
-    const route: Route = { name: 'item', itemId, query: { start, end } }
+    const route: Route = { name: 'item', itemId, query: { start, end, itemIds } }
     return {
       key: itemId,
       title: item.name,
@@ -107,7 +114,7 @@ export const useBrowse = (): BrowseModel => {
       partialAvailability: describeDays(item),
       route,
       action: isBookable
-        ? { label: t('bookings.add.client'), route: { name: 'newBooking', query: { itemId, start, end } } }
+        ? getItemAction(item)
         : { label: t(item.status === 'available' ? 'availability.viewFreeDates' : 'availability.viewDetails'), route },
     }
   }
@@ -117,6 +124,7 @@ export const useBrowse = (): BrowseModel => {
     title: t('navigation.browse'),
     emptyHint: t('availability.browseEmptyHint', { businessName: business.name }),
     dateInputs,
+    prompt,
     query: { ...query, data: query.data?.map(createCard) },
   }
 }

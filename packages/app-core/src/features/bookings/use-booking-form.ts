@@ -29,7 +29,7 @@ import { createBookingValues, pickEditedFields, type BookingValues } from './boo
 import { addPriceOptions, parsePricedTerms } from './price-option-values'
 import { getBookingRoute } from './use-booking-presenter'
 import { useBookingTemplate } from './use-booking-template'
-import { useConflictNotices, type ConflictFixes } from './use-conflict-notices'
+import { useConflictNotices } from './use-conflict-notices'
 import { useDateFields } from './use-date-fields'
 import { useItemRows, type ItemRowsModel } from './use-item-rows'
 import { useObstacleNotices } from './use-obstacle-notices'
@@ -67,7 +67,8 @@ export const useEditedBooking = (): QueryModel<BookingDetail | null> => {
 const usePresetValues = (template: Booking | null): BookingValues => {
   const { business, membership, isManager } = useBusiness()
   const { query } = useNavigation()
-  const items = [{ itemId: query.itemId ?? '', qty: '1' }]
+  const itemIds = new Set(compact([...(query.itemIds?.split(',') ?? []), query.itemId]))
+  const items = (itemIds.size > 0 ? [...itemIds] : ['']).map((itemId) => ({ itemId, qty: '1' }))
   if (template) {
     return { ...createBookingValues(template), ...(template.items.length === 0 && { items }) }
   }
@@ -137,13 +138,6 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
       },
     },
     toInput,
-    validate: ({ items }) =>
-      Object.fromEntries(
-        items.map(({ itemId }, index) => [
-          `items.${index}.itemId`,
-          itemId && items.findIndex((item) => item.itemId === itemId) < index && t('bookings.form.duplicateItem'),
-        ]),
-      ),
     submit: async (body, { intent }) => {
       if (booking) {
         await api.updateBooking({ bookingId: booking.id, body: pickEditedFields(body, toInput(initialValues)) })
@@ -178,25 +172,18 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
     booking?.subtotal,
   )
 
-  const replaceItem: ConflictFixes['replaceItem'] = (itemId, replacementId) => ({
-    perform: () =>
-      methods.getValues('items').forEach((item, index) => {
-        if (item.itemId === itemId) {
-          methods.setValue(`items.${index}.itemId`, replacementId, { shouldDirty: true })
-        }
-      }),
-  })
   const needsEligibility = !booking || !isStartFixed(booking) || isExtension(booking, values)
   // Until the next screen opens, the quote reports the new booking as a conflict.
   const currentQuote = isCreated ? undefined : quote
   const items = useItemRows(form, {
-    bookedItems: source?.items,
+    booking,
+    template,
     freeQuantities: currentQuote?.freeQuantities,
     getPriceField,
   })
   const obstacleNotices = useObstacleNotices({ ...currentQuote, eligibility: null }, values.clientId, {
     moveDates,
-    replaceItem,
+    reviseItem: (revision) => ({ perform: () => items.reviseItem(revision) }),
   })
   const walkIn = useWalkIn(values.clientId, needsEligibility ? currentQuote?.eligibility : null, (clientId) =>
     methods.setValue('clientId', clientId, { shouldDirty: true, shouldValidate: true }),

@@ -1,5 +1,12 @@
 import type { BookingDetail, EndpointInput } from '@rentlark/contract'
-import { areTermsEqual, countDays, isBookingClosed, isStartFixed, type RenewalFailure } from '@rentlark/domain'
+import {
+  applyItemRevision,
+  areTermsEqual,
+  countDays,
+  isBookingClosed,
+  isStartFixed,
+  type RenewalFailure,
+} from '@rentlark/domain'
 import { compact, useApi, useApiQuery, useBusiness, useTranslation, type Action, type Notice } from '../..'
 import type { BookingRefusal } from './use-booking-actions'
 import { useObstacleNotices } from './use-obstacle-notices'
@@ -41,13 +48,7 @@ export const useBookingNotices = (booking: BookingDetail, refusal: BookingRefusa
     booking.clientId,
     {
       moveDates: createFix,
-      replaceItem: (replacedId, replacementId) =>
-        createFix({
-          items: booking.items.map(({ itemId, qty }) => ({
-            itemId: itemId === replacedId ? replacementId : itemId,
-            qty,
-          })),
-        }),
+      reviseItem: (revision) => createFix({ items: applyItemRevision(booking.items, revision) }),
     },
   )
 

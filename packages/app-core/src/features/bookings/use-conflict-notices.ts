@@ -1,5 +1,5 @@
 import type { BookingConflict, ItemBlock, Occupancy } from '@rentlark/contract'
-import { addDays, getLaterDate, type DateRange } from '@rentlark/domain'
+import { addDays, getLaterDate, type DateRange, type ItemRevision } from '@rentlark/domain'
 import { compact, useFormatter, useTranslation, type Action, type Notice } from '../..'
 
 const MAX_DETAILED_COUNT = 3
@@ -7,7 +7,9 @@ const MAX_DETAILED_COUNT = 3
 /** Each function returns the behaviour of a button that resolves a conflict. */
 export interface ConflictFixes {
   moveDates?: (range: DateRange) => Omit<Action, 'label'>
-  replaceItem?: (itemId: string, replacementId: string) => Omit<Action, 'label'>
+  reviseItem?: (revision: ItemRevision) => Omit<Action, 'label'>
+  /** Limits `reviseItem` to replacing all units, or to lowering the quantity. */
+  revisionKind?: 'replacement' | 'reduction'
   /** Offers to swap the item on each booking that holds it. */
   offersSwap?: boolean
 }
@@ -16,7 +18,7 @@ export interface ConflictFixes {
 export const useConflictNotices = (
   conflicts: BookingConflict[],
   isRefused: boolean | undefined,
-  { moveDates, replaceItem, offersSwap }: ConflictFixes,
+  { moveDates, reviseItem, revisionKind, offersSwap }: ConflictFixes,
 ): Notice[] => {
   const { t } = useTranslation()
   const { formatDateRange, formatNumber } = useFormatter()
@@ -47,22 +49,32 @@ export const useConflictNotices = (
     describeUnits(block),
   ]
 
-  const listFixes = ({ itemId, nextFreeRange, alternatives, bookings = [], blocks = [] }: BookingConflict): Action[] =>
+  const listRevisions = ({ itemId, requestedQuantity, availableQuantity, alternatives }: BookingConflict): Action[] => {
+    const createFix = (label: string, keptQuantity: number, replacementId?: string): Action | undefined =>
+      reviseItem && { label, ...reviseItem({ itemId, keptQuantity, replacementId }) }
+    const canKeepUnits = availableQuantity > 0 && revisionKind !== 'replacement'
+    const available = formatNumber(availableQuantity)
+    const missing = formatNumber(requestedQuantity - availableQuantity)
+    return compact([
+      canKeepUnits && createFix(t('bookings.conflict.reduceQuantity', { available }), availableQuantity),
+      ...(revisionKind === 'reduction' ? [] : alternatives).flatMap((alternative, index) => {
+        const name = compact([alternative.name, alternative.identifier]).join(' · ')
+        const splitLabel = t('bookings.conflict.splitQuantity', { available, missing, name })
+        return [
+          canKeepUnits && index === 0 && createFix(splitLabel, availableQuantity, alternative.itemId),
+          createFix(t('bookings.conflict.replaceItem', { name }), 0, alternative.itemId),
+        ]
+      }),
+    ])
+  }
+
+  const listOtherFixes = ({ itemId, nextFreeRange, bookings = [], blocks = [] }: BookingConflict): Action[] =>
     compact<Action>([
       nextFreeRange &&
         moveDates && {
           label: t('bookings.conflict.moveDates', { dates: formatDateRange(nextFreeRange) }),
           ...moveDates(nextFreeRange),
         },
-      ...alternatives.map(
-        (alternative) =>
-          replaceItem && {
-            label: t('bookings.conflict.replaceItem', {
-              name: compact([alternative.name, alternative.identifier]).join(' · '),
-            }),
-            ...replaceItem(itemId, alternative.itemId),
-          },
-      ),
       ...bookings.map(({ bookingId, bookingNumber: number }): Action =>
         offersSwap
           ? { label: t('orders.swap.onBooking', { number }), route: { name: 'swapItem', bookingId, query: { itemId } } }
@@ -88,7 +100,7 @@ export const useConflictNotices = (
         shortfall,
         ...[...bookings.map(describeBooking), ...blocks.map(describeBlock)].map((parts) => compact(parts).join(' · ')),
       ]),
-      actions: listFixes(conflict),
+      actions: [...listRevisions(conflict), ...listOtherFixes(conflict)],
     }
   }
 

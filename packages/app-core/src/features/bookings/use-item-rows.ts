@@ -1,49 +1,56 @@
-import type { BookingItem, BookingQuote } from '@rentlark/contract'
-import { LIMITS } from '@rentlark/domain'
+import { quantitySchema, type Booking, type BookingQuote } from '@rentlark/contract'
+import { applyItemRevision, LIMITS, type ItemRevision } from '@rentlark/domain'
 import { useEffect, useRef } from 'react'
 import { useFieldArray } from 'react-hook-form'
 import {
-  useCachedOption,
-  useFormatter,
+  compact,
+  useBusiness,
   useInputParsers,
+  useOptionLabels,
+  useRuntime,
   useTranslation,
-  type Action,
   type AppForm,
   type Field,
 } from '../..'
-import { useItemSource } from '../items'
-import type { BookingValues } from './booking-values'
+import { parseTerms, type BookingValues } from './booking-values'
 import { useBookingPresenter } from './use-booking-presenter'
+import { useBookableItemSource, type ItemSelection } from './use-item-choices'
+import { useRowWindow, type RowWindow } from './use-row-window'
 
 export interface ItemRowModel {
   key: string
-  /** Null for a row that shows `name` in place of a picker. */
+  /** The picker of a booking's only item. Each of several rows shows `name`. */
   itemField: Field | null
   name: string
   /** How many units are free for the dates. */
   availability: { text: string; isShort: boolean } | null
-  quantityField: Field
+  /** Null in a business of single items. */
+  quantityField: Field | null
   priceField: Field | null
   /** Null for the only row. */
   removal: { label: string; removeRow: () => void } | null
 }
 
-export interface ItemRowsModel {
+export interface ItemRowsModel extends RowWindow {
   rows: ItemRowModel[]
-  addAction: Action
+  /** Null if only the quantities can change. */
+  selection: ItemSelection | null
+  reviseItem: (revision: ItemRevision) => void
 }
 
-interface ItemRowSources {
-  /** The items that the form started with, whose names are known. */
-  bookedItems: BookingItem[] | undefined
+interface ItemRowOptions {
+  booking: Booking | null
+  /** The booking that a new one is copied from. */
+  template?: Booking | null
   freeQuantities: BookingQuote['freeQuantities'] | undefined
-  getPriceField: (index: number) => Field | null
+  isSelectionFixed?: boolean
+  getPriceField?: (index: number) => Field | null
 }
 
 const serializeRow = (row: ItemRowModel): string =>
   JSON.stringify(row, (key, value: unknown) => (key === 'control' ? undefined : value))
 
-/** For `memo`, so that typing renders one row of a long order. A row's functions depend only on its field names. */
+/** For `memo`, so that typing renders one row of a long order. A row's function depends only on its item. */
 export const areItemRowsEqual = (previous: { row: ItemRowModel }, next: { row: ItemRowModel }): boolean =>
   serializeRow(previous.row) === serializeRow(next.row)
 
@@ -62,70 +69,105 @@ const usePriceReset = ({ methods, values }: AppForm<BookingValues>, rows: { id: 
   }, [methods, rows, values])
 }
 
-export const useItemRows = (
-  form: AppForm<BookingValues>,
-  { bookedItems = [], freeQuantities = [], getPriceField }: ItemRowSources,
-): ItemRowsModel => {
+const useRowAvailability = (
+  freeQuantities: BookingQuote['freeQuantities'] = [],
+): ((itemId: string, qty: number | undefined) => ItemRowModel['availability']) => {
   const { t } = useTranslation()
-  const { formatNumber } = useFormatter()
-  const { parseNumber } = useInputParsers()
-  const { describeLine } = useBookingPresenter()
-  const source = useItemSource()
-  const getCachedOption = useCachedOption(source)
-  const { methods, values, bindField } = form
-  const { fields, append, remove } = useFieldArray({ control: methods.control, name: 'items' })
-  usePriceReset(form, fields)
-  const hasSeveralRows = fields.length > 1
-  const bookedNames = new Map(bookedItems.map((line) => [line.itemId, describeLine({ ...line, qty: 1 })]))
-  const freeQuantitiesById = new Map(freeQuantities.map((entry) => [entry.itemId, entry]))
-  const itemIds = values.items.map(({ itemId }) => itemId)
-  const quantityLabel = t('common.quantity')
-
-  const describeAvailability = (itemId: string, qty: string): ItemRowModel['availability'] => {
-    const { availableQuantity, stockQuantity = 1 } = freeQuantitiesById.get(itemId) ?? {}
+  const { formatNumber } = useBusiness().formatter
+  return (itemId, qty = 0) => {
+    const { availableQuantity, stockQuantity = 1 } = freeQuantities.find((entry) => entry.itemId === itemId) ?? {}
     if (availableQuantity === undefined) {
       return null
     }
-    const missingQuantity = (parseNumber(qty) ?? 0) - availableQuantity
-    const isShort = missingQuantity > 0
+    const isShort = qty > availableQuantity
     const text =
-      stockQuantity === 1 && parseNumber(qty) === 1
+      stockQuantity === 1 && qty === 1
         ? t(isShort ? 'orders.rows.notFree' : 'orders.rows.free')
         : t(isShort ? 'orders.rows.shortCount' : 'orders.rows.freeCount', {
-            missing: formatNumber(missingQuantity),
+            missing: formatNumber(qty - availableQuantity),
             available: formatNumber(availableQuantity),
             stock: formatNumber(stockQuantity),
           })
     return { text, isShort }
   }
+}
 
-  const createRow = ({ id: key }: { id: string }, index: number): ItemRowModel => {
-    const { itemId = '', qty = '' } = values.items[index] ?? {}
-    // A picker loads its item, so only the last row and those that need correcting have one.
-    const isSettled = index < fields.length - 1 && itemIds.indexOf(itemId) === index
-    const itemName = isSettled ? (bookedNames.get(itemId) ?? getCachedOption(itemId)?.label) : undefined
-    const name =
-      itemName ?? (hasSeveralRows ? t('bookings.form.numberedItem', { number: index + 1 }) : t('common.item'))
-    return {
-      key,
-      name,
-      itemField: itemName ? null : bindField(`items.${index}.itemId`, { type: 'picker', label: name, source }),
-      availability: describeAvailability(itemId, qty),
-      quantityField: bindField(`items.${index}.qty`, { type: 'integer', label: quantityLabel }),
-      priceField: getPriceField(index),
-      removal: hasSeveralRows ? { label: t('common.removeNamed', { name }), removeRow: () => remove(index) } : null,
+export const useItemRows = (
+  form: AppForm<BookingValues>,
+  { booking, template, freeQuantities, isSelectionFixed, getPriceField }: ItemRowOptions,
+): ItemRowsModel => {
+  const { t } = useTranslation()
+  const { business } = useBusiness()
+  const { platform } = useRuntime()
+  const parsers = useInputParsers()
+  const { describeLine } = useBookingPresenter()
+  const describeAvailability = useRowAvailability(freeQuantities)
+  const { methods, values, bindField } = form
+  const { fields, append, remove, replace } = useFieldArray({ control: methods.control, name: 'items' })
+  usePriceReset(form, fields)
+  // The watched values follow a change of `fields` one render late.
+  const items = methods.getValues('items')
+  const itemIds = compact(items.map(({ itemId }) => itemId))
+  const scope = { start: values.start, end: values.end, ownItemIds: booking?.items.map(({ itemId }) => itemId) ?? [] }
+  const source = useBookableItemSource(scope)
+  const bookedItems = (booking ?? template)?.items ?? []
+  const bookedNames = new Map(bookedItems.map((line) => [line.itemId, describeLine({ ...line, qty: 1 })]))
+  const hasPicker = fields.length === 1 && !isSelectionFixed
+  const addedNames = useOptionLabels(source, hasPicker ? [] : itemIds.filter((itemId) => !bookedNames.has(itemId)))
+  const hasQuantities = business.hasStockedItems || bookedItems.some(({ qty }) => qty > 1)
+
+  const { visibleRows, ...rowWindow } = useRowWindow(
+    fields.map(({ id: key }, index) => {
+      const { itemId = '', qty: quantityText = '' } = items[index] ?? {}
+      const qty = parsers.parseNumber(quantityText)
+      const isPinned = !bookedNames.has(itemId) || !quantitySchema.safeParse(qty).success
+      return { key, index, itemId, qty, isPinned, name: bookedNames.get(itemId) ?? addedNames.get(itemId) ?? '…' }
+    }),
+  )
+
+  const toggleItem = (itemId: string): void => {
+    const rows = methods.getValues('items')
+    const index = rows.findIndex((row) => row.itemId === itemId)
+    const newRow = { itemId: index < 0 ? itemId : '', qty: '1', priceOverride: '' }
+    if (rows.every((row) => row.itemId === itemId || !row.itemId)) {
+      replace([newRow])
+    } else if (index >= 0) {
+      remove(index)
+    } else if (rows.length < LIMITS.bookingItemCount) {
+      append(newRow, { shouldFocus: false })
+    } else {
+      platform.showToast({ tone: 'danger', message: t('validation.too_many', { limit: LIMITS.bookingItemCount }) })
     }
   }
 
+  const reviseItem = (revision: ItemRevision): void => {
+    const overrides = new Map(items.map(({ itemId, priceOverride }) => [itemId, priceOverride]))
+    replace(
+      applyItemRevision(parseTerms(values, parsers).items, revision).map(({ itemId, qty }) => ({
+        itemId,
+        qty: String(qty || ''),
+        priceOverride: overrides.get(itemId) ?? '',
+      })),
+    )
+  }
+
   return {
-    rows: fields.map(createRow),
-    addAction: {
-      label: t('bookings.form.addItem'),
-      icon: 'add',
-      disabledReason:
-        fields.length < LIMITS.bookingItemCount ? null : t('validation.too_many', { limit: LIMITS.bookingItemCount }),
-      perform: () => append({ itemId: '', qty: '1', priceOverride: '' }),
-      isAvailableOffline: true,
-    },
+    ...rowWindow,
+    rows: visibleRows.map(({ key, index, itemId, qty, name }) => ({
+      key,
+      name,
+      itemField: hasPicker ? bindField('items.0.itemId', { type: 'picker', label: t('common.item'), source }) : null,
+      availability: describeAvailability(itemId, qty),
+      quantityField: hasQuantities
+        ? bindField(`items.${index}.qty`, { type: 'integer', label: t('common.quantity') })
+        : null,
+      priceField: getPriceField?.(index) ?? null,
+      removal:
+        hasPicker || isSelectionFixed
+          ? null
+          : { label: t('common.removeNamed', { name }), removeRow: () => toggleItem(itemId) },
+    })),
+    selection: isSelectionFixed ? null : { title: t('bookings.form.addItem'), scope, itemIds, toggleItem },
+    reviseItem,
   }
 }

@@ -1,5 +1,5 @@
 import { changeDecisionSchema, type BookingDetail, type PendingChange } from '@rentlark/contract'
-import { areLinesEqual, areRangesEqual, isExtension, isStartFixed } from '@rentlark/domain'
+import { applyQuantities, areLinesEqual, areRangesEqual, isExtension, isStartFixed } from '@rentlark/domain'
 import {
   compact,
   defineForm,
@@ -30,7 +30,7 @@ export interface PendingChangeModel {
   actions: Action[]
 }
 
-type ComparedTerms = Pick<PendingChange, 'start' | 'end' | 'services' | 'subtotal'>
+type ComparedTerms = Pick<BookingDetail, 'start' | 'end' | 'items' | 'services' | 'subtotal'>
 
 export const usePendingChange = (booking: BookingDetail, change: PendingChange): PendingChangeModel => {
   const { t } = useTranslation()
@@ -39,8 +39,10 @@ export const usePendingChange = (booking: BookingDetail, change: PendingChange):
   const { getDifferenceRow } = usePricePresenter()
   const api = useApi()
   const bookingId = booking.id
-  const { id: changeId, start, end } = change
-  const quote = useApiQuery('quoteBooking', { body: { bookingId, start, end } }, { isTransient: true }).data
+  const { id: changeId, start, end, quantities } = change
+  const items = applyQuantities(booking.items, quantities)
+  const quoteRequest = { bookingId, start, end, items: items.map(({ itemId, qty }) => ({ itemId, qty })) }
+  const quote = useApiQuery('quoteBooking', { body: quoteRequest }, { isTransient: true }).data
   // Before the start, the booking's own notices already name what the client lacks.
   const eligibility = isStartFixed(booking) && isExtension(booking, change) ? booking.eligibility : null
   const notices = useObstacleNotices({ conflicts: quote?.conflicts, eligibility }, booking.clientId)
@@ -50,6 +52,10 @@ export const usePendingChange = (booking: BookingDetail, change: PendingChange):
       !areRangesEqual(booking, change) && {
         label: t('common.dates'),
         lines: [formatter.formatDateRange(terms), describeLength(terms)],
+      },
+      quantities && {
+        label: t('common.quantity'),
+        lines: terms.items.filter((item) => quantities.some(({ id }) => id === item.id)).map(describeLine),
       },
       !areLinesEqual(booking.services, change.services) && {
         label: t('navigation.services'),
@@ -102,7 +108,7 @@ export const usePendingChange = (booking: BookingDetail, change: PendingChange):
     description: t('bookings.change.requestedAt', { time: formatter.formatDateTime(change.requestedAt) }),
     columns: [
       { title: t('bookings.change.current'), fields: listChangedFields(booking) },
-      { title: t('bookings.change.requested'), fields: listChangedFields(change) },
+      { title: t('bookings.change.requested'), fields: listChangedFields({ ...change, items }) },
     ],
     differenceRow: { ...getDifferenceRow(change.subtotal - booking.subtotal), isTotal: true },
     notices,

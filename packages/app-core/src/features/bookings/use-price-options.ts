@@ -10,13 +10,21 @@ import {
   type IsoDate,
 } from '@rentlark/domain'
 import { useState } from 'react'
-import { compact, useBusiness, useTranslation, type Action, type AppForm, type Field, type Notice } from '../..'
+import {
+  compact,
+  createRevealAction,
+  useBusiness,
+  useTranslation,
+  type Action,
+  type AppForm,
+  type Field,
+  type Notice,
+} from '../..'
 import type { BookingValues } from './booking-values'
 
-/** A manager's discount and billing fields. Until they are revealed, there is only `revealAction`. */
+/** A manager's discount and billing fields. Each option that is still hidden has one of `revealActions`. */
 export interface PriceOptionsModel {
-  title: string
-  revealAction: Action | null
+  revealActions: Action[]
   discountFields: Field[]
   billingFields: Field[]
   notices: Notice[]
@@ -28,9 +36,16 @@ interface PriceOptions {
   getPriceField: (index: number) => Field | null
 }
 
-const hasPriceOptions = ({ billingPeriod = 'once', discount, billedThrough, items }: BookingValues): boolean =>
-  isRecurring({ billingPeriod }) ||
-  [discount?.value, billedThrough, ...items.map(({ priceOverride }) => priceOverride)].some(Boolean)
+const OPTION_NAMES = ['discount', 'override', 'billing'] as const
+
+type OptionName = (typeof OPTION_NAMES)[number]
+
+const listUsedOptions = ({ billingPeriod = 'once', discount, billedThrough, items }: BookingValues): OptionName[] =>
+  compact<OptionName>([
+    Boolean(discount?.value) && 'discount',
+    items.some(({ priceOverride }) => priceOverride) && 'override',
+    (isRecurring({ billingPeriod }) || Boolean(billedThrough)) && 'billing',
+  ])
 
 /** Returns how many periods the recurring job would invoice at once. */
 const countDuePeriods = (
@@ -55,26 +70,15 @@ export const usePriceOptions = (
 ): PriceOptions => {
   const { t } = useTranslation()
   const { business, isManager } = useBusiness()
-  const [isRevealed, setIsRevealed] = useState(false)
-  const title = t('pricing.options.title')
+  const [revealedNames, setRevealedNames] = useState<OptionName[]>([])
 
   if (!isManager || (booking && isBookingClosed(booking))) {
     return { priceOptions: null, getPriceField: () => null }
   }
-  if (!isRevealed && hasPriceOptions(values)) {
-    setIsRevealed(true)
-  }
-  if (!isRevealed) {
-    const revealAction: Action = {
-      label: t('pricing.options.reveal'),
-      icon: 'add',
-      perform: () => setIsRevealed(true),
-      isAvailableOffline: true,
-    }
-    return {
-      priceOptions: { title, revealAction, discountFields: [], billingFields: [], notices: [] },
-      getPriceField: () => null,
-    }
+  const isHidden = (name: OptionName): boolean => !revealedNames.includes(name)
+  const newlyUsedNames = listUsedOptions(values).filter(isHidden)
+  if (newlyUsedNames.length > 0) {
+    setRevealedNames([...revealedNames, ...newlyUsedNames])
   }
 
   const { billingPeriod = 'once', discount } = values
@@ -85,47 +89,54 @@ export const usePriceOptions = (
 
   return {
     getPriceField: (index) =>
-      bindField(`items.${index}.priceOverride`, {
-        type: 'amount',
-        label: t(`pricing.options.override.${billingPeriod}`),
-        hint: index === 0 ? t(`pricing.options.overrideHint.${billingPeriod}`) : undefined,
-      }),
+      isHidden('override')
+        ? null
+        : bindField(`items.${index}.priceOverride`, {
+            type: 'amount',
+            label: t(`pricing.options.override.${billingPeriod}`),
+            hint: index === 0 ? t(`pricing.options.overrideHint.${billingPeriod}`) : undefined,
+          }),
     priceOptions: {
-      title,
-      revealAction: null,
-      discountFields: [
-        bindField('discount.value', {
-          ...(discount?.type === 'amount' ? { type: 'amount' } : { type: 'decimal', unit: '%' }),
-          label: t('pricing.lines.discount'),
-          isOptional: true,
-        }),
-        bindField('discount.type', {
-          type: 'select',
-          label: t('pricing.options.discountType'),
-          options: DISCOUNT_TYPES.map((value) => ({ value, label: t(`pricing.options.discountTypes.${value}`) })),
-        }),
-      ],
-      billingFields: compact([
-        bindField('billingPeriod', {
-          type: 'choice',
-          label: t('pricing.billing.period'),
-          hint: hasPeriods ? t('pricing.billing.recurringHint') : undefined,
-          options: BILLING_PERIODS.map((value) => ({ value, label: t(`pricing.billing.periods.${value}`) })),
-        }),
-        hasPeriods &&
-          bindField('autoRenew', {
-            type: 'switch',
-            label: t('pricing.billing.autoRenew'),
-            hint: t('pricing.billing.autoRenewHint'),
-          }),
-        (duePeriodCount > 0 || hasBilledThrough) &&
-          bindField('billedThrough', {
-            type: 'date',
-            label: t('pricing.billing.billedThrough'),
-            hint: t('pricing.billing.billedThroughHint'),
-            isOptional: true,
-          }),
-      ]),
+      revealActions: OPTION_NAMES.filter(isHidden).map((name) =>
+        createRevealAction(t(`pricing.options.names.${name}`), () => setRevealedNames([...revealedNames, name])),
+      ),
+      discountFields: isHidden('discount')
+        ? []
+        : [
+            bindField('discount.value', {
+              ...(discount?.type === 'amount' ? { type: 'amount' } : { type: 'decimal', unit: '%' }),
+              label: t('pricing.lines.discount'),
+              isOptional: true,
+            }),
+            bindField('discount.type', {
+              type: 'select',
+              label: t('pricing.options.discountType'),
+              options: DISCOUNT_TYPES.map((value) => ({ value, label: t(`pricing.options.discountTypes.${value}`) })),
+            }),
+          ],
+      billingFields: isHidden('billing')
+        ? []
+        : compact([
+            bindField('billingPeriod', {
+              type: 'choice',
+              label: t('pricing.billing.period'),
+              hint: hasPeriods ? t('pricing.billing.recurringHint') : undefined,
+              options: BILLING_PERIODS.map((value) => ({ value, label: t(`pricing.billing.periods.${value}`) })),
+            }),
+            hasPeriods &&
+              bindField('autoRenew', {
+                type: 'switch',
+                label: t('pricing.billing.autoRenew'),
+                hint: t('pricing.billing.autoRenewHint'),
+              }),
+            (duePeriodCount > 0 || hasBilledThrough) &&
+              bindField('billedThrough', {
+                type: 'date',
+                label: t('pricing.billing.billedThrough'),
+                hint: t('pricing.billing.billedThroughHint'),
+                isOptional: true,
+              }),
+          ]),
       notices: compact<Notice>([
         duePeriodCount > 0 && {
           tone: 'warning',

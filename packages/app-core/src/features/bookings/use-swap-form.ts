@@ -94,7 +94,10 @@ export const useSwapForm = (booking: Booking): ReservationFormModel => {
   return {
     ...form,
     ...useRefusalNotices(form, {
-      replaceItem: (_, itemId) => ({ perform: () => form.methods.setValue('replacementItemId', itemId) }),
+      reviseItem: ({ replacementId = '' }) => ({
+        perform: () => form.methods.setValue('replacementItemId', replacementId),
+      }),
+      revisionKind: 'replacement',
     }),
   }
 }

@@ -76,7 +76,7 @@ const useItemDeletion = ({ id: itemId, name }: Item): { action: Action; notice: 
 export const useItemDetail = (item: Item, recordActions: Action[]): ItemDetailModel => {
   const { t } = useTranslation()
   const { isManager, formatter } = useBusiness()
-  const { start, end } = useNavigation().query
+  const { start, end, itemIds } = useNavigation().query
   const { getIdentifier, listBadges } = useItemLabels()
   const attributes = useAttributeFields(item.attrs)
   const usageTerms = describeUsageTerms(item, { t, formatter })
@@ -95,7 +95,7 @@ export const useItemDetail = (item: Item, recordActions: Action[]): ItemDetailMo
       label: t(isManager ? 'bookings.add.manager' : 'bookings.add.client'),
       icon: 'add',
       variant: 'primary',
-      route: { name: 'newBooking', query: { itemId: item.id, start, end } },
+      route: { name: 'newBooking', query: { itemId: item.id, itemIds, start, end } },
       disabledReason: item.status === 'available' ? null : t('items.notBookable'),
     },
     isManager && { label: t('common.edit'), icon: 'edit', route: { name: 'editItem', itemId: item.id } },
