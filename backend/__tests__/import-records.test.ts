@@ -38,6 +38,21 @@ describe('items', () => {
     ])
   })
 
+  test('needs no daily rate beside another rate, and keeps a stored one', async () => {
+    const manager = await createManager(server)
+    await importFile(manager, 'items', 'Product,Group,Qty owned,Hire price\nChair,Seating,200,4.50')
+
+    await importFile(manager, 'items', 'Product,Group,Price per event\nChair,Seating,6\nMarquee,Tents,950')
+
+    expect(await listItems(manager)).toMatchObject([
+      { name: 'Marquee', dailyRate: 0, flatRate: 95_000 },
+      { name: 'Chair', dailyRate: 450, flatRate: 600, stockQuantity: 200 },
+    ])
+    await expect(importFile(manager, 'items', 'Name,Category,Flat rate\nStage,Staging,')).rejects.toMatchObject({
+      details: { issues: [{ row: 2, path: 'dailyRate', code: 'required' }] },
+    })
+  })
+
   test('imports a workbook', async () => {
     const manager = await createManager(server)
 

@@ -28,6 +28,37 @@ const setUpBooking = async () => {
   return { ...business, booking, reportIncident }
 }
 
+test('writes off lost units with their charge, unless another booking needs them', async () => {
+  const business = await createTestBusiness(server)
+  const { manager, client } = business
+  const { id: itemId } = await createItem(manager, { name: 'Glass', stockQuantity: 60 })
+  const { id: bookingId } = await createConfirmedBooking(business, { items: [{ itemId, qty: 59 }] })
+  await createConfirmedBooking(business, { items: [{ itemId, qty: 55 }], start: '2131-06-01', end: '2131-06-02' })
+  const reportLoss = (qty: number, reducesStock = true, reporter = manager) =>
+    reporter.createIncident({
+      body: {
+        bookingId,
+        type: 'damage',
+        occurredAt: OCCURRED_AT,
+        description: 'Broken glasses',
+        charge: { label: 'Glasses', amount: qty * 350 },
+        loss: { qty, reducesStock },
+      },
+    })
+  await expect(reportLoss(5)).rejects.toMatchObject({ code: 'invalid_transition' })
+  await manager.startBooking({ bookingId })
+
+  await expect(reportLoss(5, true, client)).rejects.toMatchObject({ status: 403 })
+  await expect(reportLoss(60, false)).rejects.toMatchObject({ details: { issues: [{ path: 'loss.qty', limit: 59 }] } })
+  await expect(reportLoss(6)).rejects.toMatchObject({ details: { issues: [{ code: 'below_reserved', limit: 55 }] } })
+  expect(await reportLoss(5)).toMatchObject({ status: 'closed', itemId })
+  await reportLoss(1, false)
+
+  expect(await manager.getItem({ itemId })).toMatchObject({ stockQuantity: 55 })
+  expect(await manager.getBooking({ bookingId })).toMatchObject({ chargeTotal: 2100 })
+  expect(await manager.completeBooking({ bookingId })).toMatchObject({ status: 'completed' })
+})
+
 test('creates an open incident with its names and photos, and notifies the manager', async () => {
   const { manager, client, item, booking, reportIncident } = await setUpBooking()
   const imageKeys = [await uploadTestImage(client), await uploadTestImage(client)]

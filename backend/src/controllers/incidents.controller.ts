@@ -20,6 +20,7 @@ import {
 } from '../services/booking-reports.service'
 import { lockBooking } from '../services/bookings.service'
 import { insertCharge } from '../services/charges.service'
+import { writeOffUnits } from '../services/items.service'
 import { enqueueNotification } from '../services/notifications.service'
 
 const INCIDENT_SOURCE = {
@@ -78,15 +79,15 @@ export const listIncidents: Handler<'listIncidents'> = async (context, { query }
     order: resolveOrder(query.sort, { occurredAt: [incidents.occurredAt, incidents.id] }),
   })
 
-export const createIncident: Handler<'createIncident'> = async (context, { body: { charge, ...body } }) => {
-  if (charge && context.membership.role === 'client') {
-    throw new ApiError('forbidden', 'role client may not set charge')
+export const createIncident: Handler<'createIncident'> = async (context, { body: { charge, loss, ...body } }) => {
+  if ((charge || loss) && context.membership.role === 'client') {
+    throw new ApiError('forbidden', 'role client may not set charge or loss')
   }
   const subject = await resolveReportSubject(context, body)
   const row = getSingleRow(
     await context.db
       .insert(incidents)
-      .values({ ...body, ...subject })
+      .values({ ...body, ...subject, status: loss ? 'closed' : 'open' })
       .returning(),
   )
   const incident = { ...subject, ...row }
@@ -97,6 +98,9 @@ export const createIncident: Handler<'createIncident'> = async (context, { body:
       kind: 'damage',
       incidentId: incident.id,
     })
+  }
+  if (loss) {
+    await writeOffUnits(context, await lockBooking(context, body.bookingId), { ...loss, itemId: incident.itemId })
   }
   await enqueueNotification(context, {
     recipient: 'managers',

@@ -1,4 +1,4 @@
-import { idSchema, itemInputSchema, listImportFields } from '@rentlark/contract'
+import { idSchema, itemInputSchema, listImportFields, OTHER_RATE_KEYS } from '@rentlark/contract'
 import { ADDONS, mergeAttributes } from '@rentlark/domain'
 import * as z from 'zod'
 import type { BusinessContext } from '../context'
@@ -38,7 +38,9 @@ const itemRowSchema = itemInputSchema.omit({ imageKeys: true }).extend({
   data: z.object({ id: idSchema, attrs: itemInputSchema.shape.attrs }).optional(),
 })
 
-type ItemInput = z.output<typeof itemRowSchema>
+const otherRateRowSchema = itemRowSchema.partial({ dailyRate: true })
+
+type ItemInput = z.output<typeof otherRateRowSchema>
 
 const validateRows = (
   { business }: BusinessContext,
@@ -62,7 +64,8 @@ const validateRows = (
         message: 'no tax rate has this name or percentage',
       })
     }
-    const input = issues.validateRow(row, itemRowSchema, { ...values, attrs, taxRateId })
+    const schema = OTHER_RATE_KEYS.some((key) => key in values) ? otherRateRowSchema : itemRowSchema
+    const input = issues.validateRow(row, schema, { ...values, attrs, taxRateId })
     return input ? { row, input } : []
   })
 }
@@ -138,7 +141,13 @@ export const planItems: Planner = async (context, table) => {
     const attributeIssues = findAttributeIssues(addon, storedAttrs, attrs)
     attributeIssues.forEach((issue) => issues.add(entry.row, issue))
     if (!item) {
-      newItems.push({ ...fields, attrs, id: exportedItems.allocateId(data?.id), businessId: business.id })
+      newItems.push({
+        ...fields,
+        dailyRate: fields.dailyRate ?? 0,
+        attrs,
+        id: exportedItems.allocateId(data?.id),
+        businessId: business.id,
+      })
     } else if (attributeIssues.length === 0) {
       const changes = diffFields(item, { ...fields, ...resolveAttributes(context, attributeUpdate, item) })
       if (changes) {

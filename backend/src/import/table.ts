@@ -70,7 +70,7 @@ const convertColumn = (table: ImportTable, field: ImportField, reader: CellReade
   const columnIndex = table.columnIndexes.get(field.key)
   const defaultCell = readTextCell(options.defaults?.[field.key] ?? '')
   if (columnIndex === undefined && defaultCell === undefined) {
-    if (field.isRequired) {
+    if (field.isRequired && !field.alternativeKeys?.some((key) => table.columnIndexes.has(key))) {
       table.issues.add(table.header, {
         path: field.key,
         code: 'required',

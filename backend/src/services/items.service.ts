@@ -5,6 +5,7 @@ import {
   listInvalidAttributes,
   mergeAttributes,
   type Addon,
+  type BookingStatus,
   type ItemAttributes,
   type ReservedItem,
 } from '@rentlark/domain'
@@ -17,7 +18,7 @@ import { prepareSelect } from '../db/rows'
 import { createFieldError, createValidationError, getSingleRow, requireRow } from '../errors'
 import { bookingItems, bookings } from '../models/bookings.model'
 import { items, type ItemRow } from '../models/items.model'
-import type { AuditSubject } from './audit.service'
+import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { matchOpenBookings } from './booking-conditions.service'
 import { loadReservedItems } from './item-usage.service'
 
@@ -78,14 +79,48 @@ export const findStockIssues = ({ today }: BusinessContext, item: ReservedItem):
     : []
 }
 
-/** Throws `item_in_use` if the locked item's new `stockQuantity` is below what is reserved. */
-export const assertStockCoversReservations = async (context: BusinessContext, item: ItemRow): Promise<void> => {
+/** Throws `item_in_use` if the locked item's new `stockQuantity` is below what is reserved, `ignoredBookingId` aside. */
+export const assertStockCoversReservations = async (
+  context: BusinessContext,
+  item: ItemRow,
+  ignoredBookingId?: string,
+): Promise<void> => {
   const { reservations } = getSingleRow(
     await loadReservedItems(context, eq(items.id, item.id), { start: context.today }),
   )
-  const issues = findStockIssues(context, { ...item, reservations })
+  const issues = findStockIssues(context, {
+    ...item,
+    reservations: reservations.filter(({ holderId }) => holderId !== ignoredBookingId),
+  })
   if (issues[0]) {
     throw new ApiError('item_in_use', issues[0].message, { issues })
+  }
+}
+
+/** Checks that a locked booking handed out `qty` units of the item, and with `reducesStock`, removes them from its stock. */
+export const writeOffUnits = async (
+  context: BusinessContext,
+  booking: { id: string; status: BookingStatus; items: { itemId: string; qty: number }[] },
+  { itemId, qty, reducesStock }: { itemId: string | null; qty: number; reducesStock: boolean },
+): Promise<void> => {
+  if (booking.status !== 'active' && booking.status !== 'completed') {
+    throw new ApiError('invalid_transition', `loss cannot be recorded for a booking in status ${booking.status}`)
+  }
+  const line = booking.items.find((candidate) => candidate.itemId === itemId)
+  if (!line) {
+    throw createFieldError('itemId', 'required', 'loss requires the itemId of a line of the booking')
+  }
+  const item = reducesStock ? await lockItem(context, line.itemId) : null
+  // An item keeps at least 1 unit.
+  const maxQuantity = Math.min(line.qty, item ? item.stockQuantity - 1 : Infinity)
+  if (qty > maxQuantity) {
+    throw createFieldError('loss.qty', 'too_large', `loss.qty ${qty} exceeds ${maxQuantity}`, maxQuantity)
+  }
+  if (item) {
+    const update = { stockQuantity: item.stockQuantity - qty }
+    await assertStockCoversReservations(context, { ...item, ...update }, booking.id)
+    await context.db.update(items).set(update).where(eq(items.id, item.id))
+    await recordAuditEvent(context, { ...describeItem(item), action: 'updated', changes: diffFields(item, update) })
   }
 }
 

@@ -23,6 +23,8 @@ export interface ImportField {
   labelKey?: string
   type: ImportFieldType
   isRequired?: boolean
+  /** Fields of which any one makes a required field optional. */
+  alternativeKeys?: string[]
   /** Whether the import merges the column into another field, so that exports and templates omit it. */
   isImportOnly?: boolean
   /** The values of a choice or a boolean, and the translation scope of their names. */
@@ -33,10 +35,12 @@ export interface ImportField {
 
 const BOOLEAN_CHOICES = { values: ['true', 'false'], scope: 'addons.options' }
 
+export const OTHER_RATE_KEYS = ['weeklyRate', 'monthlyRate', 'flatRate']
+
 const ITEM_FIELDS: ImportField[] = [
   { key: 'name', type: 'text', isRequired: true },
   { key: 'category', type: 'text', isRequired: true },
-  { key: 'dailyRate', type: 'amount', isRequired: true },
+  { key: 'dailyRate', type: 'amount', isRequired: true, alternativeKeys: OTHER_RATE_KEYS },
   { key: 'code', type: 'text' },
   { key: 'deposit', type: 'amount' },
   { key: 'stockQuantity', type: 'integer' },

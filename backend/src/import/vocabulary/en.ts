@@ -17,15 +17,16 @@ export const en: Synonyms = {
       name: `${ITEM_NAME}, title, description, model`,
       category:
         'item category, product category, product group, group, item type, vehicle type, equipment type, property type, type, class',
-      dailyRate: `${DAILY_RATE}, rental rate, rental price, rate, price`,
+      dailyRate: `${DAILY_RATE}, rental rate, rental price, hire rate, hire price, hire charge, rate, price`,
       code: `${ITEM_CODE}, inventory number, barcode, reference, ref, id`,
       deposit: DEPOSIT,
-      stockQuantity: 'qty, stock, units, units in stock, in stock, count',
+      stockQuantity:
+        'qty, stock, units, units in stock, in stock, stock qty, qty in stock, qty owned, quantity owned, qty on hand, on hand, count',
       status: 'item status, state, availability',
       weeklyRate: 'week rate, rate per week, price per week, weekly price, price week, rate week, per week, weekly',
       monthlyRate:
         'month rate, rate per month, price per month, monthly price, monthly rent, price month, rate month, per month, monthly',
-      flatRate: 'flat price, flat fee, fixed price',
+      flatRate: 'flat price, flat fee, fixed price, price per event, price per hire, event rate',
       taxRate: 'vat rate, tax %, vat %',
       bufferDays: 'buffer, turnaround days',
       description: 'details',
@@ -55,7 +56,7 @@ export const en: Synonyms = {
       houseNumber: 'house no',
       taxId: 'vat id, vat number, vat no, tax number',
       firstName: 'given name, forename',
-      postcode: 'postal code, zip, zip code, po postal code',
+      postcode: 'postal code, zip, zip code, eircode, po postal code',
       city: 'town, po city',
     },
     bookings: {

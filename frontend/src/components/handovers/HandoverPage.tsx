@@ -22,6 +22,11 @@ const InspectionStep = ({ flow }: { flow: HandoverFlow }): ReactNode => {
   return (
     <FormView form={form} secondaryActions={form.secondaryActions}>
       {form.subjectName && <Typography variant="h2">{form.subjectName}</Typography>}
+      {form.countList && (
+        <Section title={form.countList.title} actions={form.countList.actions}>
+          <AmountList rows={form.countList.rows} />
+        </Section>
+      )}
       <InspectionFields form={form} />
     </FormView>
   )

@@ -1,6 +1,6 @@
 import ArrowIcon from '@mui/icons-material/ArrowForwardOutlined'
 import UnusedIcon from '@mui/icons-material/BlockOutlined'
-import { Avatar, Box, TextField, Typography } from '@mui/material'
+import { Avatar, Box, Checkbox, FormControlLabel, TextField, Typography } from '@mui/material'
 import { useTranslation } from '@rentlark/app-core'
 import { useColumnStep, type ColumnStepModel, type ImportDraft, type ImportWizard } from '@rentlark/app-core/imports'
 import type { ReactNode } from 'react'
@@ -53,7 +53,10 @@ const ColumnRow = ({ letter, header, samples, isUsed, control }: ColumnStepModel
 
 export const ColumnStep = ({ wizard, draft }: { wizard: ImportWizard; draft: ImportDraft }): ReactNode => {
   const { t } = useTranslation()
-  const { fileSummary, sourceControl, columns, defaultControls, continueAction } = useColumnStep(wizard, draft)
+  const { fileSummary, sourceControl, columns, defaultControls, approvalControl, continueAction } = useColumnStep(
+    wizard,
+    draft,
+  )
 
   const aside = (
     <>
@@ -62,6 +65,19 @@ export const ColumnStep = ({ wizard, draft }: { wizard: ImportWizard; draft: Imp
           {defaultControls.map(({ key, onChange, ...control }) => (
             <TextField key={key} {...control} onChange={(event) => onChange(event.target.value)} />
           ))}
+        </Section>
+      )}
+      {approvalControl && (
+        <Section>
+          <FormControlLabel
+            label={approvalControl.label}
+            control={
+              <Checkbox
+                checked={approvalControl.isChecked}
+                onChange={(_event, isChecked) => approvalControl.onChange(isChecked)}
+              />
+            }
+          />
         </Section>
       )}
       <Section title={draft.file.name} description={fileSummary} isFlush={!sourceControl}>

@@ -48,6 +48,11 @@ const InspectionStep = ({ flow }: StepProps): ReactNode => {
           {form.subjectName}
         </Text>
       )}
+      {form.countList && (
+        <Section title={form.countList.title} actions={form.countList.actions}>
+          <AmountList rows={form.countList.rows} />
+        </Section>
+      )}
       <InspectionFields form={form} />
     </FormScreen>
   )

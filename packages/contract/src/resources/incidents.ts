@@ -1,7 +1,7 @@
 import { INCIDENT_STATUSES, INCIDENT_TYPES } from '@rentlark/domain'
 import * as z from 'zod'
 import { BUSINESS_PATH, MANAGERS, MEMBERS, type EndpointGroup } from '../endpoint'
-import { createTextSchema, instantSchema, notesSchema } from '../fields'
+import { createTextSchema, instantSchema, notesSchema, quantitySchema } from '../fields'
 import { createFilterSchema, createPageSchema, createSortSchema } from '../lists'
 import { bookingReportInputSchema, bookingReportQuerySchema, bookingReportSchema } from './booking-report'
 import { chargeInputSchema } from './charges'
@@ -23,6 +23,8 @@ export const incidentInputSchema = bookingReportInputSchema.extend({
   description: createTextSchema(10, 2000),
   /** Managers only: adds a damage charge to the booking. */
   charge: chargeInputSchema.pick({ label: true, amount: true }).optional(),
+  /** Managers only: `qty` units of `itemId` did not come back. The incident is stored as closed. */
+  loss: z.object({ qty: quantitySchema, reducesStock: z.boolean() }).optional(),
 })
 
 export const incidentUpdateSchema = z.object({ status: z.enum(INCIDENT_STATUSES), resolution: notesSchema }).partial()

@@ -162,4 +162,11 @@ export const handovers = {
     title: 'Kein Endstand für {{name}}',
     hint: 'Es wurde ausgetauscht. Die Mehrnutzung wird erst mit einem Zählerstand berechnet.',
   },
+  loss: {
+    title: 'Fehlmenge oder Bruch',
+    unitPrice: 'Betrag pro Stück',
+    reducesStock: 'Vom Bestand abziehen',
+    reducesStockHint: 'Abwählen, wenn Sie sie vor der nächsten Miete ersetzen.',
+    label: 'Fehlmenge oder Bruch: {{qty}} × {{name}}',
+  },
 }

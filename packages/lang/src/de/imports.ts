@@ -49,6 +49,7 @@ export const imports = {
     missingHint: 'Wählen Sie dafür je eine Spalte oder geben Sie einen Wert für alle Zeilen ein.',
     defaultValue: '{{field}} für alle Zeilen',
     stillMissing: 'Es fehlt noch: {{fields}}',
+    approveClients: 'Diese Kunden ohne Registrierung freigeben',
   },
   preview: {
     ready: 'Bereit zum Import',

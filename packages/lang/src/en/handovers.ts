@@ -149,4 +149,11 @@ export const handovers = {
     title: 'No final reading of {{name}}',
     hint: 'It was swapped out. Its extra use is only charged once you record a reading.',
   },
+  loss: {
+    title: 'Missing or broken pieces',
+    unitPrice: 'Charge per piece',
+    reducesStock: 'Remove them from the stock',
+    reducesStockHint: 'Untick this if you replace them before they are needed again.',
+    label: 'Missing or broken: {{qty}} × {{name}}',
+  },
 }

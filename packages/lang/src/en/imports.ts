@@ -48,6 +48,7 @@ export const imports = {
     missingHint: 'Choose a column for each of these, or enter one value for all rows.',
     defaultValue: '{{field}} for all rows',
     stillMissing: 'Still missing: {{fields}}',
+    approveClients: 'Approve these clients, so that they need no onboarding',
   },
   preview: {
     ready: 'Ready to import',

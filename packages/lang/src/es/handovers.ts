@@ -153,4 +153,11 @@ export const handovers = {
     title: 'Falta la lectura final de {{name}}',
     hint: 'Fue sustituido. Su uso adicional solo se cobra cuando registre una lectura.',
   },
+  loss: {
+    title: 'Piezas que faltan o rotas',
+    unitPrice: 'Cargo por pieza',
+    reducesStock: 'Quitarlas del stock',
+    reducesStockHint: 'Desmárquelo si las repone antes del próximo alquiler.',
+    label: 'Falta o rotura: {{qty}} × {{name}}',
+  },
 }

@@ -49,6 +49,7 @@ export const imports = {
     missingHint: 'Elija una columna para cada uno de estos campos o introduzca un valor para todas las filas.',
     defaultValue: '{{field}} para todas las filas',
     stillMissing: 'Aún falta: {{fields}}',
+    approveClients: 'Aprobar a estos clientes, sin que completen el alta',
   },
   preview: {
     ready: 'Listo para importar',

@@ -156,4 +156,11 @@ export const handovers = {
     title: 'Aucun relevé final pour {{name}}',
     hint: 'Ce bien a été remplacé. Son dépassement n’est facturé qu’après un relevé.',
   },
+  loss: {
+    title: 'Pièces manquantes ou cassées',
+    unitPrice: 'Montant par pièce',
+    reducesStock: 'Les retirer du stock',
+    reducesStockHint: 'Décochez si vous les remplacez avant la prochaine location.',
+    label: 'Manque ou casse : {{qty}} × {{name}}',
+  },
 }

@@ -49,6 +49,7 @@ export const imports = {
     missingHint: 'Choisissez une colonne pour chacun de ces champs, ou saisissez une valeur pour toutes les lignes.',
     defaultValue: '{{field}} pour toutes les lignes',
     stillMissing: 'Il manque encore : {{fields}}',
+    approveClients: 'Approuver ces clients, sans dossier à remplir',
   },
   preview: {
     ready: 'Prêt à importer',

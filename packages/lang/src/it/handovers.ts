@@ -156,4 +156,11 @@ export const handovers = {
     title: 'Manca la lettura finale di {{name}}',
     hint: 'È stato sostituito. L’utilizzo extra viene addebitato solo dopo una lettura.',
   },
+  loss: {
+    title: 'Pezzi mancanti o rotti',
+    unitPrice: 'Addebito per pezzo',
+    reducesStock: 'Togli dalle scorte',
+    reducesStockHint: 'Deselezioni se li sostituisce prima del prossimo noleggio.',
+    label: 'Mancanti o rotti: {{qty}} × {{name}}',
+  },
 }

@@ -49,6 +49,7 @@ export const imports = {
     missingHint: 'Scelga una colonna per ciascuno o inserisca un valore per tutte le righe.',
     defaultValue: '{{field}} per tutte le righe',
     stillMissing: 'Ancora da indicare: {{fields}}',
+    approveClients: 'Approva questi clienti, senza registrazione',
   },
   preview: {
     ready: 'Pronto per l’importazione',

@@ -143,4 +143,11 @@ export const handovers = {
     title: '{{name}}の最終メーター値がありません',
     hint: '交換済みの物件です。メーター値を記録すると超過分を請求できます。',
   },
+  loss: {
+    title: '紛失・破損品',
+    unitPrice: '1点あたりの請求額',
+    reducesStock: '在庫から差し引く',
+    reducesStockHint: '次の貸出までに補充する場合は、チェックを外してください。',
+    label: '紛失・破損：{{name}} × {{qty}}',
+  },
 }

@@ -48,6 +48,7 @@ export const imports = {
     missingHint: 'それぞれ列を選択するか、全行に共通の値を入力してください。',
     defaultValue: '全行共通の{{field}}',
     stillMissing: '未設定：{{fields}}',
+    approveClients: 'これらの顧客を登録手続きなしで承認する',
   },
   preview: {
     ready: 'インポートの準備ができました',

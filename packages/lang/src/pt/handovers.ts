@@ -153,4 +153,11 @@ export const handovers = {
     title: 'Falta a leitura final de {{name}}',
     hint: 'O item foi trocado. O uso excedente só é cobrado depois de registrada uma leitura.',
   },
+  loss: {
+    title: 'Peças faltando ou quebradas',
+    unitPrice: 'Cobrança por peça',
+    reducesStock: 'Retirar do estoque',
+    reducesStockHint: 'Desmarque se for repor as peças antes da próxima locação.',
+    label: 'Falta ou quebra: {{qty}} × {{name}}',
+  },
 }

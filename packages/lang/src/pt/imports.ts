@@ -48,6 +48,7 @@ export const imports = {
     missingHint: 'Escolha uma coluna para cada um destes campos ou informe um valor para todas as linhas.',
     defaultValue: '{{field}} para todas as linhas',
     stillMissing: 'Ainda falta: {{fields}}',
+    approveClients: 'Aprovar estes clientes, sem exigir o cadastro',
   },
   preview: {
     ready: 'Pronto para importar',

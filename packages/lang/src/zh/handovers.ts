@@ -133,4 +133,11 @@ export const handovers = {
     action: '立即检查',
   },
   swap: { title: '{{name}}缺少最终读数', hint: '该租赁物已被换下。记录读数后才能收取超额使用费。' },
+  loss: {
+    title: '缺失或破损件',
+    unitPrice: '每件赔偿金额',
+    reducesStock: '从库存中扣除',
+    reducesStockHint: '如果会在下次出租前补齐，请取消勾选。',
+    label: '缺失或破损：{{name}} × {{qty}}',
+  },
 }

@@ -46,6 +46,7 @@ export const imports = {
     missingHint: '请为每项选择一列，或输入一个适用于所有行的值。',
     defaultValue: '所有行的{{field}}',
     stillMissing: '仍缺少：{{fields}}',
+    approveClients: '直接批准这些客户，无需登记',
   },
   preview: {
     ready: '可以导入',

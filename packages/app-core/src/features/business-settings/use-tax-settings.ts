@@ -17,7 +17,7 @@ import { useSectionForm } from './use-section-form'
 export const useTaxRateList = (): RelatedListModel => {
   const { t } = useTranslation()
   const {
-    business: { defaultTaxRateId },
+    business: { defaultTaxRateId, pricesIncludeTax },
     formatter,
   } = useBusiness()
   const api = useApi()
@@ -31,17 +31,21 @@ export const useTaxRateList = (): RelatedListModel => {
         name: rate?.name ?? '',
         percent: formatter.formatNumberInput(rate?.percent),
         isDefault: !rate && !defaultTaxRateId,
+        pricesIncludeTax,
       },
       fields: {
         name: { type: 'text', label: t('common.name'), hint: t('pricing.tax.nameHint') },
         percent: { type: 'decimal', label: t('pricing.percent'), unit: '%' },
         isDefault: !rate && { type: 'checkbox', label: t('pricing.tax.useAsDefault') },
+        pricesIncludeTax: !rate && !defaultTaxRateId && { type: 'checkbox', label: t('pricing.tax.pricesIncludeTax') },
       },
       toInput: ({ name, percent }, { parseNumber }) => ({ name, percent: parseNumber(percent) }),
       submit: async (body, { values }) => {
         const { id } = await (rate ? api.updateTaxRate({ taxRateId: rate.id, body }) : api.createTaxRate({ body }))
-        if (values.isDefault) {
-          await api.updateBusiness({ body: { defaultTaxRateId: id } })
+        if (values.isDefault || values.pricesIncludeTax !== pricesIncludeTax) {
+          await api.updateBusiness({
+            body: { defaultTaxRateId: values.isDefault ? id : undefined, pricesIncludeTax: values.pricesIncludeTax },
+          })
         }
       },
       successMessage: t('pricing.tax.saved'),

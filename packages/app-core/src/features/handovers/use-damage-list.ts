@@ -5,6 +5,7 @@ import { compact, defineForm, useApi, useBusiness, useTranslation, type RelatedL
 import { useBookingPresenter } from '../bookings'
 import { useRelatedIncidents } from '../incidents'
 import type { HandoverState, HandoverSubject } from './use-handover'
+import { useLossAction } from './use-loss-action'
 
 /** The booking's incidents, with the action that records damage and its charge from the return inspection's findings. */
 export const useDamageList = ({ booking, subjects, createList }: HandoverState): RelatedListModel => {
@@ -13,6 +14,7 @@ export const useDamageList = ({ booking, subjects, createList }: HandoverState):
   const { describeLine } = useBookingPresenter()
   const api = useApi()
   const incidents = useRelatedIncidents({ bookingId: booking.id })
+  const lossAction = useLossAction(booking)
   // A constant time lets a repeated submit keep its idempotency key.
   const [occurredAt] = useState(Date.now)
 
@@ -71,6 +73,6 @@ export const useDamageList = ({ booking, subjects, createList }: HandoverState):
     title: t('handovers.damage.title'),
     emptyHint: compact([t('handovers.damage.none'), findings]).join(t('common.separators.sentence')),
     viewAllRoute: incidents.viewAllRoute,
-    actions: [{ label: t('handovers.damage.record'), icon: 'incidents', form }],
+    actions: [...compact([lossAction]), { label: t('handovers.damage.record'), icon: 'incidents', form }],
   })
 }

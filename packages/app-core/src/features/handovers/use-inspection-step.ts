@@ -1,4 +1,5 @@
-import { useTranslation, type Action, type RelatedRecord } from '../..'
+import { useFormatter, useTranslation, type Action, type AmountRow, type RelatedRecord } from '../..'
+import { useBookingPresenter, useItemFolding } from '../bookings'
 import { useInspectionForm, type InspectionForm } from '../inspections'
 import type { HandoverFlow, StepSummary } from './use-handover-flow'
 import { useHandoverPresenter } from './use-handover-presenter'
@@ -6,6 +7,8 @@ import { useHandoverPresenter } from './use-handover-presenter'
 export interface HandoverInspectionForm extends InspectionForm {
   /** Null if the booking takes only one inspection. */
   subjectName: string | null
+  /** The units that the inspection covers. Null for one unit. */
+  countList: { title: string; rows: AmountRow[]; actions: Action[] } | null
   secondaryActions: Action[]
 }
 
@@ -22,8 +25,20 @@ export const useHandoverInspectionForm = (flow: HandoverFlow): HandoverInspectio
     pickup: kind === 'return' ? subject.pickup : null,
     onSaved: () => flow.openStep(isLast ? 'next' : 'inspection'),
   })
+  const { formatNumber } = useFormatter()
+  const { describeLine } = useBookingPresenter()
+  const lines = booking.items.filter(({ itemId }) =>
+    subject.itemId ? itemId === subject.itemId : subjects.every((other) => other.itemId !== itemId),
+  )
+  const { maxItemCount, actions } = useItemFolding(lines.length)
+  const rows = lines
+    .slice(0, maxItemCount)
+    .map((line) => ({ label: describeLine({ ...line, qty: 1 }), amount: formatNumber(line.qty) }))
+
   return {
     ...form,
+    countList:
+      lines.length > 1 || lines.some(({ qty }) => qty > 1) ? { title: t('navigation.items'), rows, actions } : null,
     title: flow.title,
     description: flow.subtitle,
     subjectName: subjects.length > 1 ? describeSubject(subject) : null,

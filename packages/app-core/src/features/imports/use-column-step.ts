@@ -30,6 +30,8 @@ export interface ColumnStepModel {
   columns: { letter: string; header: string; samples: string; isUsed: boolean; control: SelectControl }[]
   /** One per required field that has no column. */
   defaultControls: (TextControl & { key: string })[]
+  /** For a file of clients with no onboarding column. */
+  approvalControl: { label: string; isChecked: boolean; onChange: (isChecked: boolean) => void } | null
   continueAction: Action
 }
 
@@ -39,8 +41,13 @@ export const useColumnStep = ({ resource, checkFile, openStep }: ImportWizard, d
   const fields = useImportFields(resource)
   const { file, options, preview } = draft
   const mapping = options.mapping ?? Object.fromEntries(preview.columns.map(({ letter, field }) => [letter, field]))
-  const missingFields = fields.filter(({ key, isRequired }) => isRequired && !Object.values(mapping).includes(key))
-  const defaults = Object.fromEntries(missingFields.map(({ key }) => [key, options.defaults?.[key] ?? '']))
+  const isMapped = (key: string): boolean => Object.values(mapping).includes(key)
+  const missingFields = fields.filter(
+    ({ key, isRequired, alternativeKeys = [] }) => isRequired && ![key, ...alternativeKeys].some(isMapped),
+  )
+  const offersApproval = resource === 'clients' && !isMapped('onboarding')
+  const defaultKeys = [...missingFields.map(({ key }) => key), ...(offersApproval ? ['onboarding'] : [])]
+  const defaults = Object.fromEntries(defaultKeys.map((key) => [key, options.defaults?.[key] ?? '']))
   const emptyLabels = missingFields.filter(({ key }) => !defaults[key]?.trim()).map(({ label }) => label)
 
   const updateOptions = (update: ImportOptions): void =>
@@ -101,6 +108,14 @@ export const useColumnStep = ({ resource, checkFile, openStep }: ImportWizard, d
       value: defaults[key] ?? '',
       onChange: (value) => updateOptions({ defaults: { ...defaults, [key]: value } }),
     })),
+    approvalControl: offersApproval
+      ? {
+          label: t('imports.columns.approveClients'),
+          isChecked: Boolean(defaults.onboarding),
+          onChange: (isChecked) =>
+            updateOptions({ defaults: { ...defaults, onboarding: isChecked ? 'approved' : '' } }),
+        }
+      : null,
     continueAction: {
       label: t('common.continue'),
       variant: 'primary',

@@ -1,7 +1,9 @@
 import type { ImportResource } from '@rentlark/contract'
-import { LIMITS } from '@rentlark/domain'
-import { useDownloadAction, useFormatter, useTranslation, type Action } from '../..'
+import { ADDONS, LIMITS } from '@rentlark/domain'
+import { useBusiness, useDownloadAction, useTranslation, type Action } from '../..'
 import { useImportFields } from './use-import-fields'
+
+const METER_FIELD_KEYS = ['dailyAllowance', 'usagePrice']
 
 export interface FileGuide {
   limits: string
@@ -13,9 +15,13 @@ export interface FileGuide {
 
 export const useFileGuide = (resource: ImportResource): FileGuide => {
   const { t } = useTranslation()
-  const { formatNumber } = useFormatter()
+  const {
+    business,
+    formatter: { formatNumber },
+  } = useBusiness()
   const createDownloadAction = useDownloadAction()
-  const fields = useImportFields(resource)
+  const { meterKey } = ADDONS[business.industryAddon]
+  const fields = useImportFields(resource).filter(({ key }) => meterKey !== null || !METER_FIELD_KEYS.includes(key))
   return {
     limits: t('imports.file.limits', {
       megabytes: LIMITS.importBytes / 2 ** 20,

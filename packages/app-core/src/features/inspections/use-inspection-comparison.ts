@@ -64,7 +64,10 @@ export const useComparisonPresenter = (): CompareInspection => {
     const count = after.checklist.length - changes.length
     return {
       title,
-      sides: [before, after].map(describeSide),
+      sides: [before, after].map((inspection) => ({
+        ...describeSide(inspection),
+        ...(before.photoCount + after.photoCount === 0 && { photoHint: null }),
+      })),
       rows: compact<InspectionComparison['rows'][number]>([
         (before.reading ?? after.reading) !== null && {
           label: meterLabel,

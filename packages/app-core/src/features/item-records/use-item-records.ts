@@ -42,14 +42,16 @@ const useItemBookings = (
     ...presentation,
     query,
     viewAllRoute: { name: 'bookings', query },
-    getSummary: (booking) => ({
-      ...getSummary(booking),
-      lines: [`#${booking.number} · ${formatter.formatDateRange(booking)}`],
-      ...(booking.items.every((line) => line.itemId !== itemId) && {
-        badges: [{ label: t('itemRecords.swappedOut'), tone: 'neutral' }],
-      }),
-      actions: listActions?.(booking.id),
-    }),
+    getSummary: (booking) => {
+      const qty = booking.items.find((line) => line.itemId === itemId)?.qty ?? 0
+      return {
+        ...getSummary(booking),
+        lines: [`#${booking.number} · ${formatter.formatDateRange(booking)}`],
+        ...(qty === 0 && { badges: [{ label: t('itemRecords.swappedOut'), tone: 'neutral' }] }),
+        ...(qty > 1 && { trailingText: `${formatter.formatNumber(qty)}×` }),
+        actions: listActions?.(booking.id),
+      }
+    },
   })
 }
 
