@@ -36,6 +36,8 @@ test('collects a deposit, pays an invoice from it and refunds the rest', async (
   expect((await client.listPayments({ query: {} })).data).toMatchObject([
     { method: 'deposit', amount: 18_000, status: 'succeeded' },
   ])
+  expect((await server.takeMail(client.user.email, /Deposit received/)).text).toContain('$300.00')
+  expect((await server.takeMail(client.user.email, /Deposit refunded/)).text).toContain('$120.00')
   expect(await client.getInvoice({ invoiceId })).toMatchObject({ status: 'paid', balance: 0 })
 })
 

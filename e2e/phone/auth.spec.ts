@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { createManager, createTestEmail, signInUser } from '@rentlark/dev/testing'
+import { confirmFirstBooking } from '../support/first-booking'
 import { getText, openDrawerEntry, restartApp, selectOption } from '../support/phone-actions'
 import { expect, test } from '../support/phone-test'
 import { requestEmailCode, signInWithEmailCode, submitEmailCode, takeEmailCode } from '../support/web-sign-in'
@@ -98,6 +99,8 @@ test('acceptance check 1: a new business opens the dashboard with zero counts an
     timeZone: 'Europe/Zurich',
     industryAddon: 'vehicles',
   })
+
+  await confirmFirstBooking(page)
 })
 
 test('acceptance check 2: an invite code makes an invited client, who sees onboarding', async ({

@@ -9,7 +9,7 @@ test('an overdue service warns at Confirm, and leaves Compliance once it is reco
   await createBooking(business)
   const page = await openPage(business.manager, { name: 'item', itemId: business.itemId })
   const dialog = page.getByRole('dialog')
-  await page.getByRole('button', { name: 'Add service' }).click()
+  await page.getByRole('button', { name: 'Add service interval' }).click()
   await dialog.getByRole('textbox', { name: 'Interval (Odometer)' }).fill('10000')
   await dialog.getByRole('textbox', { name: 'Next due at' }).fill('50000')
   await dialog.getByRole('button', { name: 'Save' }).click()

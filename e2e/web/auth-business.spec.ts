@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { createManager, createTestEmail, signInUser } from '@rentlark/dev/testing'
+import { confirmFirstBooking } from '../support/first-booking'
 import { expectAccessible } from '../support/web-actions'
 import { signInWithEmailCode } from '../support/web-sign-in'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
@@ -25,6 +26,7 @@ test('acceptance check 1: a new business opens its dashboard with zero counts an
   await expect(page.getByLabel('Business name')).toHaveAccessibleDescription('Use at least 2 characters.')
   await expectAccessible(page)
   await page.getByLabel('Business name').fill('Alpine Vans')
+  await page.getByLabel('Your name').fill('Olga Owner')
   await page.getByRole('combobox', { name: 'Currency' }).fill('swiss')
   await page.getByRole('option', { name: 'CHF' }).click()
   await page.getByRole('combobox', { name: 'Time zone' }).fill('munich')
@@ -44,6 +46,9 @@ test('acceptance check 1: a new business opens its dashboard with zero counts an
     timeZone: 'Europe/Berlin',
     industryAddon: 'vehicles',
   })
+  expect((await user.getAccount()).user.displayName).toBe('Olga Owner')
+
+  await confirmFirstBooking(page)
 })
 
 test('acceptance check 2: an invite code makes a second account an invited client', async ({ server, openPage }) => {

@@ -58,7 +58,7 @@ test('a new user goes from Create business to a paid invoice, through the screen
     await fillDate(managerPage, 'Start date', '2131-03-01')
     await fillDate(managerPage, 'End date', '2131-03-04')
     await selectOption(managerPage, 'Item', 'Cargo bike')
-    await clickButton(managerPage, 'Save')
+    await clickButton(managerPage, 'Save as request')
     await clickButton(managerPage, 'Confirm')
     await expect(managerPage.locator('[aria-current="step"]')).toContainText('Confirmed')
     await clickButton(managerPage, 'Create invoice')

@@ -11,6 +11,8 @@ export const NOTIFICATION_TYPES = [
   'booking_changed',
   'booking_cancelled',
   'booking_signed',
+  'booking_deposit_collected',
+  'booking_deposit_refunded',
   'booking_renewal_conflict',
   'booking_renewal_ineligible',
   'booking_renewal_limit',

@@ -146,5 +146,14 @@ export const notifications = {
       title: 'Rechnung {{invoiceNumber}} storniert',
       message: 'Diese Rechnung gilt nicht mehr. Bitte bezahlen Sie sie nicht.',
     },
+    booking_deposit_collected: {
+      title: 'Kaution für Buchung #{{bookingNumber}} erhalten',
+      message:
+        'Dieser Betrag ist als Kaution hinterlegt. Was nicht für Ihre Rechnungen gebraucht wird, erhalten Sie zurück.',
+    },
+    booking_deposit_refunded: {
+      title: 'Kaution für Buchung #{{bookingNumber}} erstattet',
+      message: 'Dieser Betrag Ihrer Kaution wurde erstattet. Per Karte oder Überweisung kann das einige Tage dauern.',
+    },
   },
 }

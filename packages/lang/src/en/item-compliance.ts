@@ -24,8 +24,8 @@ export const itemCompliance = {
     renewed: 'Certificate renewed',
   },
   service: {
-    add: 'Add service',
-    edit: 'Edit service',
+    add: 'Add service interval',
+    edit: 'Edit service interval',
     description: 'With two intervals, the service is due when the first has passed.',
     nameHint: 'For example, oil change.',
     intervalMonths: 'Interval in months',

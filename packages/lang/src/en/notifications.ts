@@ -136,5 +136,14 @@ export const notifications = {
       title: 'Invoice {{invoiceNumber}} voided',
       message: 'This invoice no longer applies. Please do not pay it.',
     },
+    booking_deposit_collected: {
+      title: 'Deposit received for booking #{{bookingNumber}}',
+      message: 'This amount is held as your deposit. What is not needed for your invoices is paid back.',
+    },
+    booking_deposit_refunded: {
+      title: 'Deposit refunded for booking #{{bookingNumber}}',
+      message:
+        'This amount of your deposit has been paid back. By card or bank transfer, it can take a few days to arrive.',
+    },
   },
 }

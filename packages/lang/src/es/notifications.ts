@@ -137,5 +137,14 @@ export const notifications = {
       title: 'Factura {{invoiceNumber}} anulada',
       message: 'Esta factura ya no es válida. No la pague.',
     },
+    booking_deposit_collected: {
+      title: 'Fianza recibida para la reserva n.º {{bookingNumber}}',
+      message: 'Este importe queda como fianza. Lo que no se necesite para sus facturas se le devolverá.',
+    },
+    booking_deposit_refunded: {
+      title: 'Fianza devuelta de la reserva n.º {{bookingNumber}}',
+      message:
+        'Se ha devuelto este importe de su fianza. Por tarjeta o transferencia, puede tardar unos días en llegar.',
+    },
   },
 }

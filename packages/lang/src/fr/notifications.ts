@@ -147,5 +147,15 @@ export const notifications = {
       title: 'Facture {{invoiceNumber}} annulée',
       message: 'Cette facture n’est plus valable. Merci de ne pas la régler.',
     },
+    booking_deposit_collected: {
+      title: 'Caution reçue pour la réservation n° {{bookingNumber}}',
+      message:
+        'Ce montant est conservé à titre de caution. Ce qui ne sert pas à régler vos factures vous est restitué.',
+    },
+    booking_deposit_refunded: {
+      title: 'Caution restituée pour la réservation n° {{bookingNumber}}',
+      message:
+        'Ce montant de votre caution a été restitué. Par carte ou par virement, il peut mettre quelques jours à arriver.',
+    },
   },
 }

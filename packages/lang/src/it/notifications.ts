@@ -146,5 +146,13 @@ export const notifications = {
       title: 'Fattura {{invoiceNumber}} annullata',
       message: 'Questa fattura non è più valida. Non deve pagarla.',
     },
+    booking_deposit_collected: {
+      title: 'Cauzione ricevuta per la prenotazione n. {{bookingNumber}}',
+      message: 'Questo importo è trattenuto come cauzione. Ciò che non serve per le sue fatture le sarà restituito.',
+    },
+    booking_deposit_refunded: {
+      title: 'Cauzione restituita per la prenotazione n. {{bookingNumber}}',
+      message: 'Questo importo della cauzione è stato restituito. Con carta o bonifico possono servire alcuni giorni.',
+    },
   },
 }

@@ -135,5 +135,13 @@ export const notifications = {
       title: '請求書{{invoiceNumber}}は無効になりました',
       message: 'この請求書は無効です。お支払いにならないようお願いします。',
     },
+    booking_deposit_collected: {
+      title: '予約 #{{bookingNumber}}の保証金をお預かりしました',
+      message: 'この金額を保証金としてお預かりします。請求に充当しなかった分は返金します。',
+    },
+    booking_deposit_refunded: {
+      title: '予約 #{{bookingNumber}}の保証金を返金しました',
+      message: '保証金のうちこの金額を返金しました。カードや振込の場合、着金まで数日かかることがあります。',
+    },
   },
 }

@@ -139,5 +139,14 @@ export const notifications = {
       title: 'Fatura {{invoiceNumber}} anulada',
       message: 'Esta fatura não é mais válida. Não a pague.',
     },
+    booking_deposit_collected: {
+      title: 'Caução recebida para a reserva nº {{bookingNumber}}',
+      message: 'Este valor fica retido como caução. O que não for usado nas suas faturas será devolvido.',
+    },
+    booking_deposit_refunded: {
+      title: 'Caução devolvida da reserva nº {{bookingNumber}}',
+      message:
+        'Este valor da sua caução foi devolvido. Por cartão ou transferência, pode levar alguns dias para chegar.',
+    },
   },
 }

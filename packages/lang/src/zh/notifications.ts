@@ -89,5 +89,13 @@ export const notifications = {
     incident_replied: { title: '您的异常事件报告有回复', message: '您的报告已有回复。' },
     incident_closed: { title: '异常事件已结案', message: '报告已处理并结案。' },
     invoice_voided: { title: '账单 {{invoiceNumber}} 已作废', message: '此账单已失效，请勿付款。' },
+    booking_deposit_collected: {
+      title: '已收到预订 #{{bookingNumber}} 的押金',
+      message: '此金额作为您的押金保管，未用于支付账单的部分将退还。',
+    },
+    booking_deposit_refunded: {
+      title: '预订 #{{bookingNumber}} 的押金已退还',
+      message: '此金额的押金已退还。通过银行卡或转账退款可能需要几天到账。',
+    },
   },
 }

@@ -51,12 +51,15 @@ export const useBookingActions = (): BookingActions => {
     },
   })
 
+  const describeBookedEnd = ({ number, end }: Booking): string =>
+    t('bookings.actions.earlyReturnMessage', { number, date: formatDate(end) })
+
   const defineEarlyReturnForm = (booking: Booking, shortenedEnd: string): AnyFormDefinition => {
     const describePeriod = (terms: Booking): string =>
       `${describeLength(terms)} · ${formatAmount(calculateSubtotal(terms))}`
     return defineForm({
       title: t('bookings.actions.earlyReturnTitle'),
-      description: t('bookings.actions.earlyReturnMessage', { number: booking.number, date: formatDate(booking.end) }),
+      description: describeBookedEnd(booking),
       submitLabel: t('bookings.actions.complete'),
       schema: bookingCompletionSchema,
       initialValues: { end: booking.end },
@@ -93,8 +96,14 @@ export const useBookingActions = (): BookingActions => {
   const getCompleteAction = (booking: Booking): Action => {
     const action = createAction(booking, 'complete')
     const shortenedEnd = getShortenedEnd(booking, business.today)
-    if (shortenedEnd) {
+    if (shortenedEnd && calculateSubtotal({ ...booking, end: shortenedEnd }) !== booking.subtotal) {
       return { label: action.label, icon: action.icon, form: defineEarlyReturnForm(booking, shortenedEnd) }
+    }
+    if (shortenedEnd) {
+      return {
+        ...action,
+        confirmation: { title: t('bookings.actions.earlyReturnTitle'), message: describeBookedEnd(booking) },
+      }
     }
     return {
       ...action,

@@ -1,5 +1,4 @@
 import {
-  ApiError,
   bookingCreationSchema,
   dateSchema,
   type Booking,
@@ -7,10 +6,11 @@ import {
   type EndpointInput,
 } from '@rentlark/contract'
 import { addDays, getLaterDate, isBookingClosed, isExtension, isStartFixed } from '@rentlark/domain'
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import {
   compact,
   useApi,
+  useApiQuery,
   useAppForm,
   useBusiness,
   useEditedRecord,
@@ -18,23 +18,26 @@ import {
   useNavigation,
   useTranslation,
   type Action,
-  type AppForm,
   type Field,
   type FormModel,
   type Notice,
   type QueryModel,
 } from '../..'
 import { CLIENT_SOURCE } from '../clients'
+import { createAgreedPriceNotice } from './agreed-price-notice'
 import { createBookingValues, pickEditedFields, type BookingValues } from './booking-values'
 import { addPriceOptions, parsePricedTerms } from './price-option-values'
 import { getBookingRoute } from './use-booking-presenter'
 import { useBookingTemplate } from './use-booking-template'
 import { useConflictNotices } from './use-conflict-notices'
 import { useDateFields } from './use-date-fields'
+import { useDefaultEnd } from './use-default-end'
+import { useFirstItemNotice } from './use-first-item-notice'
 import { useItemRows, type ItemRowsModel } from './use-item-rows'
 import { useObstacleNotices } from './use-obstacle-notices'
 import { usePriceOptions, type PriceOptionsModel } from './use-price-options'
 import { useQuote, type PriceModel } from './use-quote'
+import { useCurrentRefusal } from './use-refusal-notices'
 import { useServiceChoices, type ServiceChoicesModel } from './use-service-choices'
 import { useTimeFields, type TimeFieldsModel } from './use-time-fields'
 import { useWalkIn } from './use-walk-in'
@@ -84,17 +87,6 @@ const usePresetValues = (template: Booking | null): BookingValues => {
     notes: '',
     internalNotes: '',
   }
-}
-
-/** Keeps `end` one day after `start` until the user chooses an end. */
-const useDefaultEnd = ({ values: { start }, methods }: AppForm<BookingValues>, isEnabled: boolean): void => {
-  const defaultEnd = useRef(methods.getValues('end'))
-  useEffect(() => {
-    if (isEnabled && dateSchema.safeParse(start).success && methods.getValues('end') === defaultEnd.current) {
-      defaultEnd.current = addDays(start, 1)
-      methods.setValue('end', defaultEnd.current, { shouldDirty: true })
-    }
-  }, [isEnabled, methods, start])
 }
 
 /** Edits `booking`, or creates one if it is null. A client's new booking is a request. */
@@ -154,7 +146,8 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   })
 
   const { values, methods, bindField } = form
-  useDefaultEnd(form, !booking && !query.end && !query.duplicateOf)
+  const hasChosenEnd = booking || query.end || query.duplicateOf
+  useDefaultEnd(values, hasChosenEnd ? null : (end) => methods.setValue('end', end, { shouldDirty: true }))
   const { priceOptions, getPriceField } = usePriceOptions(form, booking)
   const times = useTimeFields(form)
   const services = useServiceChoices(form, source?.services ?? [])
@@ -185,23 +178,33 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
     moveDates,
     reviseItem: (revision) => ({ perform: () => items.reviseItem(revision) }),
   })
-  const walkIn = useWalkIn(values.clientId, needsEligibility ? currentQuote?.eligibility : null, (clientId) =>
+  const hasItem = values.items.some(({ itemId }) => itemId)
+  const firstItemNotice = useFirstItemNotice(isManager && !hasItem, (itemId) =>
+    methods.setValue('items.0.itemId', itemId, { shouldDirty: true, shouldValidate: true }),
+  )
+  // There is no quote until an item is chosen.
+  const client = useApiQuery(
+    'getMembership',
+    values.clientId && !hasItem ? { membershipId: values.clientId } : null,
+  ).data
+  const eligibility = (hasItem ? currentQuote : client)?.eligibility
+  const walkIn = useWalkIn(values.clientId, needsEligibility ? eligibility : null, (clientId) =>
     methods.setValue('clientId', clientId, { shouldDirty: true, shouldValidate: true }),
   )
-  const refusedConflicts = form.submitError instanceof ApiError ? form.submitError.details?.conflicts : undefined
-  const [refusal] = useConflictNotices(refusedConflicts ?? [], true, {})
+  const { details, errorMessage } = useCurrentRefusal(form, eligibility?.isEligible)
+  const [refusal] = useConflictNotices(details?.conflicts ?? [], true, {})
   const isClientFixed = booking !== null && (booking.status !== 'requested' || booking.billedAmount > 0)
 
   return {
     ...form,
     // The notices of a long order are far from its submit button.
-    errorMessage: refusal ? compact([refusal.title, refusal.lines?.[0]]).join('. ') : form.errorMessage,
+    errorMessage: refusal ? compact([refusal.title, refusal.lines?.[0]]).join('. ') : errorMessage,
     clientField:
       isManager && !isClosed
         ? bindField('clientId', {
             type: 'picker',
             label: t('common.client'),
-            source: CLIENT_SOURCE,
+            source: { ...CLIENT_SOURCE, emptyHint: t('orders.walkIn.noClients') },
             isDisabled: isClientFixed,
             hint: isClientFixed ? t('errors.reasons.client_fixed') : undefined,
           })
@@ -213,7 +216,9 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
     notices: compact<Notice>([
       templateNotice,
       ...obstacleNotices,
+      firstItemNotice,
       walkIn.notice,
+      booking && createAgreedPriceNotice(t, booking, terms),
       booking?.pendingChange && {
         tone: 'info',
         title: t('bookings.change.supersedeTitle'),
@@ -223,6 +228,8 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
     services: isClosed ? null : services,
     priceOptions,
     price: booking?.status === 'cancelled' ? null : price,
-    secondaryActions: canConfirm ? [{ label: t('common.save'), perform: () => form.submit(SAVE_ONLY_INTENT) }] : [],
+    secondaryActions: canConfirm
+      ? [{ label: t('bookings.form.saveAsRequest'), perform: () => form.submit(SAVE_ONLY_INTENT) }]
+      : [],
   }
 }

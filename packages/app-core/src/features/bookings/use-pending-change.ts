@@ -11,6 +11,7 @@ import {
   type AmountRow,
   type Notice,
 } from '../..'
+import { createAgreedPriceNotice } from './agreed-price-notice'
 import { useBookingPresenter } from './use-booking-presenter'
 import { useObstacleNotices } from './use-obstacle-notices'
 import { usePricePresenter } from './use-price-presenter'
@@ -110,8 +111,12 @@ export const usePendingChange = (booking: BookingDetail, change: PendingChange):
       { title: t('bookings.change.current'), fields: listChangedFields(booking) },
       { title: t('bookings.change.requested'), fields: listChangedFields({ ...change, items }) },
     ],
-    differenceRow: { ...getDifferenceRow(change.subtotal - booking.subtotal), isTotal: true },
-    notices,
+    differenceRow: {
+      ...getDifferenceRow(change.subtotal - booking.subtotal),
+      description: booking.taxes.length > 0 && !booking.pricesIncludeTax ? t('pricing.tax.beforeTax') : undefined,
+      isTotal: true,
+    },
+    notices: compact([...notices, isManager && createAgreedPriceNotice(t, booking, { start, end, items })]),
     actions: isManager ? managerActions : clientActions,
   }
 }

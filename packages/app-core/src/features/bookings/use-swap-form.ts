@@ -7,12 +7,15 @@ import { useRefusalNotices, type ReservationFormModel } from './use-refusal-noti
 
 /** Returns the source of the items that have a line's quantity free over `range`, those of its category first. */
 const useReplacementSource = (booking: Booking, { start, end }: DateRange): ((line: BookingItem) => OptionSource) => {
+  const { t } = useTranslation()
+  const { formatDateRange } = useBusiness().formatter
   const { loadOption } = useItemSource()
   const { getIdentifier } = useItemLabels()
   const range = { start, end: getEarlierDate(end, addDays(start, LIMITS.availabilityDayCount)) }
 
   return (line) => ({
     key: `replacements:${line.id}`,
+    emptyHint: t('orders.swap.noReplacement', { dates: formatDateRange({ start, end }) }),
     loadOption,
     searchOptions: async (api, search) => {
       const query = { ...range, search, availableOnly: true }

@@ -11,7 +11,7 @@ import {
   type Action,
   type QueryModel,
 } from '../..'
-import { useRefusalNotices, type ReservationFormModel } from '../bookings'
+import { useDefaultEnd, useRefusalNotices, type ReservationFormModel } from '../bookings'
 import { useItemSource } from '../items'
 import { useBlockActions } from './use-block-actions'
 
@@ -65,6 +65,10 @@ export const useItemBlockForm = (block: ItemBlock | null): ReservationFormModel 
     successMessage: t('itemBlocks.saved'),
   })
 
+  useDefaultEnd(
+    form.values,
+    block || query.end ? null : (end) => form.methods.setValue('end', end, { shouldDirty: true }),
+  )
   const { itemId, qty } = form.values
   const { stockQuantity = 1 } = useApiQuery('getItem', itemId ? { itemId } : null).data ?? {}
   return {
