@@ -164,7 +164,7 @@ test('binds every endpoint to exactly one route', () => {
   expect(ENDPOINT_NAMES.filter((name) => countRoutes(name) !== 1)).toEqual([])
 })
 
-test.each(ENDPOINT_NAMES)('%s serves only its rightful callers', async (name) => {
+test.each(ENDPOINT_NAMES)('%s serves only its authorized callers', async (name) => {
   const { access, roles } = getSample(name)
   expect(ENDPOINTS[name].access).toEqual(access)
 

@@ -7,6 +7,7 @@ import {
   type TestBusiness,
   type TestMember,
 } from '@rentlark/dev/testing'
+import type { BookingAction } from '@rentlark/domain'
 import { listNotificationTypes } from './support/notifications'
 import { setUpServer } from './support/server'
 
@@ -160,7 +161,7 @@ describe("a manager's edit", () => {
   })
 })
 
-test.each([[['cancel']], [['start', 'complete']]] as const)(
+test.each<[BookingAction[]]>([[['cancel']], [['start', 'complete']]])(
   '%p discards the request and allows no other',
   async (actions) => {
     await requestChange()

@@ -1,12 +1,12 @@
 import { describe, expect, test } from '@jest/globals'
-import { createBooking, createTestBusiness, waitUntil } from '@rentlark/dev/testing'
+import { createBooking, createTestBusiness, waitUntil, type TestBusiness } from '@rentlark/dev/testing'
 import { sql } from 'drizzle-orm'
 import { runTransaction } from '../src/db/transaction'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
 
-const waitForBlockedCount = (blockedCount) =>
+const waitForBlockedCount = (blockedCount: number) =>
   waitUntil(`${blockedCount} blocked transactions`, async () => {
     const { rowCount } = await server
       .createContext()
@@ -15,7 +15,7 @@ const waitForBlockedCount = (blockedCount) =>
   })
 
 /** Starts the second request while the first is suspended at its audit event. Returns their error codes, or `ok`. */
-const runOverlapping = async (...requests) => {
+const runOverlapping = async (...requests: (() => Promise<unknown>)[]) => {
   const results = await runTransaction(server.createContext(), async ({ db }) => {
     await db.execute(sql`lock table audit_events in share mode`)
     const pendingResults = []
@@ -33,7 +33,7 @@ const runOverlapping = async (...requests) => {
   return Promise.all(results)
 }
 
-describe.each([
+describe.each<[string, (business: TestBusiness) => Promise<unknown>, string, boolean]>([
   [
     'the client is archived',
     ({ manager, client }) => manager.deleteMembership({ membershipId: client.membershipId }),
@@ -66,7 +66,7 @@ describe.each([
   })
 })
 
-describe.each([
+describe.each<[string, (business: TestBusiness, body: { name: string }) => Promise<unknown>]>([
   ['client', ({ manager, client }, body) => manager.updateMembership({ membershipId: client.membershipId, body })],
   ['item', ({ manager, item }, body) => manager.updateItem({ itemId: item.id, body })],
 ])('a booking that is created while its %s is renamed', (_, rename) => {

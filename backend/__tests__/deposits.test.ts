@@ -41,11 +41,11 @@ test('collects a deposit, pays an invoice from it and refunds the rest', async (
   expect(await client.getInvoice({ invoiceId })).toMatchObject({ status: 'paid', balance: 0 })
 })
 
-test.each([
+test.each<[DepositTransactionInput['kind'], number, number, number]>([
   ['apply', 10_000, 10_001, 10_000],
   ['apply', 30_000, 18_001, 18_000],
   ['refund', 10_000, 10_001, 10_000],
-] as const)('refuses to %s from a deposit of %i an amount of %i', async (kind, depositBalance, amount, balance) => {
+])('refuses to %s from a deposit of %i an amount of %i', async (kind, depositBalance, amount, balance) => {
   const { manager, bookingId, recordTransaction } = await createDeposit(depositBalance)
 
   await expect(recordTransaction({ kind, amount })).rejects.toMatchObject({

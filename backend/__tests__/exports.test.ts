@@ -175,11 +175,11 @@ const copyRecords = async (source: TestMember, target: TestMember) => [
   await importFile(target, 'bookings', await source.exportBookings()),
 ]
 
-test.each([
+test.each<[string, 'de' | 'en']>([
   ['USD', 'en'],
   ['BHD', 'de'],
   ['JPY', 'en'],
-] as const)(
+])(
   'imports an export in %s and %s into a new business unchanged',
   async (currency, language) => {
     const fields = { currency, industryAddon: 'vehicles' } as const

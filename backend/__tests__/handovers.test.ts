@@ -79,12 +79,12 @@ describe('agreements', () => {
   })
 
   test('a signature accepts its version of the terms, unless the client has accepted a later one', async () => {
-    const { manager, client, sign } = await startRental()
+    const { manager, client, signAgreement } = await startRental()
     const signedAt = Date.parse('2031-03-01T09:45:00Z')
     await manager.updateBusiness({ body: { terms: 'No pets.' } })
 
-    await sign({ termsVersion: 3, signedAt })
-    await sign({ termsVersion: 2 })
+    await signAgreement({ termsVersion: 3, signedAt })
+    await signAgreement({ termsVersion: 2 })
 
     expect(await manager.getAcceptedTerms({ membershipId: client.membershipId })).toEqual({
       version: 3,

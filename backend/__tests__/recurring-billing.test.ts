@@ -157,7 +157,9 @@ test('bills the other bookings when one fails, and that one on a later run', asy
   await runJob('2131-01-31T09:00:00Z', { ...context, logger })
   await context.db.execute(sql`alter table invoices drop constraint injected_failure`)
 
-  expect(loggedErrors).toMatchObject([['recurring billing failed', { bookingId: failing.bookingId }]])
+  expect(loggedErrors).toEqual([
+    ['recurring billing failed', expect.objectContaining({ bookingId: failing.bookingId })],
+  ])
   expect(await healthy.listInvoices()).toHaveLength(1)
   await runJob('2131-01-31T09:01:00Z')
   expect(await failing.listInvoices()).toEqual([['2131-01-25', 120_000]])

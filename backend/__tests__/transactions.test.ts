@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { createItem, createManager } from '@rentlark/dev/testing'
 import { sql } from 'drizzle-orm'
+import type { Database } from '../src/db/database'
 import { getDatabaseError } from '../src/db/errors'
 import { awaitPipeline, deferStatement, runTransaction } from '../src/db/transaction'
 import { updateItemRow } from '../src/services/items.service'
@@ -9,7 +10,7 @@ import { setUpServer } from './support/server'
 const server = setUpServer()
 
 /** Renames a new item and then calls `run`, in one transaction. Returns the error and the stored name. */
-const renameItemThen = async (run) => {
+const renameItemThen = async (run: (db: Database, itemId: string) => Promise<unknown>) => {
   const manager = await createManager(server)
   const { id } = await createItem(manager, { name: 'Original' })
   const error = await runTransaction(server.createContext(), async ({ db }) => {

@@ -1,10 +1,17 @@
 import { expect, test } from '@jest/globals'
 import fc from 'fast-check'
-import { calculateUnbilledAmount, sumAmounts, summarizeBilling, type BillableLine, type BilledDocument } from '../src'
+import {
+  calculateUnbilledAmount,
+  sumAmounts,
+  summarizeBilling,
+  type BillableLine,
+  type BilledDocument,
+  type TaxSplit,
+} from '../src'
 
 type Amounts = Record<string, number>
 
-const createLines = (amounts: Amounts) =>
+const createLines = (amounts: Amounts): (BillableLine & TaxSplit)[] =>
   Object.entries(amounts).map(([sourceKey, amount]) => ({
     sourceKey,
     qty: 1,
@@ -70,7 +77,7 @@ test('bills each part exactly once over any sequence of edits, documents and voi
 
   fc.assert(
     fc.property(fc.array(step), (steps) => {
-      let documents: BilledDocument<BillableLine>[] = []
+      let documents: BilledDocument<BillableLine & TaxSplit>[] = []
       for (const { due, voidedIndex } of steps) {
         documents = documents.filter((_, index) => index !== voidedIndex)
         documents.push(calculateUnbilledAmount(createBooking(due), documents))

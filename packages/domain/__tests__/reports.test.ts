@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals'
 import { calculateUtilization, getTaxKey, parseTaxKey, resolveReportPeriod, splitRangeByMonth } from '../src'
 
-test.each([
+test.each<[Parameters<typeof resolveReportPeriod>[0], string, string, string]>([
   ['this_month', '2028-02-29', '2028-02-01', '2028-02-29'],
   ['last_month', '2028-03-31', '2028-02-01', '2028-02-29'],
   ['this_quarter', '2028-06-30', '2028-04-01', '2028-06-30'],
@@ -9,7 +9,7 @@ test.each([
   ['this_year', '2028-12-31', '2028-01-01', '2028-12-31'],
   ['last_year', '2028-05-31', '2027-01-01', '2027-12-31'],
   ['last_12_months', '2028-01-31', '2027-02-01', '2028-01-31'],
-] as const)('resolves %s on %s', (period, today, from, to) => {
+])('resolves %s on %s', (period, today, from, to) => {
   expect(resolveReportPeriod(period, today)).toEqual({ from, to })
 })
 
