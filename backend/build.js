@@ -8,7 +8,7 @@ const BUNDLED_LIBRARIES = ['drizzle-orm', 'jose', 'libphonenumber-js', 'openid-c
 
 await rm('dist', { recursive: true, force: true })
 await build({
-  entryPoints: ['src/index.ts', 'src/import-worker.ts'],
+  entryPoints: ['src/index.ts', 'src/server-thread.ts', 'src/import-worker.ts', 'src/render-worker.ts'],
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -7,6 +7,7 @@ import {
   extractPdfText,
 } from '@rentlark/dev/testing'
 import { LANGUAGE_DEFINITIONS, LANGUAGES, type Language } from '@rentlark/lang'
+import { getFormatter } from '../src/formatters'
 import { splitIntoRuns } from '../src/pdf/layout/fonts'
 import { createFile } from './support/imports'
 import { setUpServer } from './support/server'
@@ -48,6 +49,18 @@ test.each([
     expect(content.includes(fontName)).toBe(true)
   },
 )
+
+test.each([
+  ['en', 'USD', 'Mar 5, 2131 $12,345.67'],
+  ['en', 'GBP', '5 Mar 2131 £12,345.67'],
+  ['en', 'EUR', '5 Mar 2131 €12,345.67'],
+  ['es', 'MXN', '5 mar 2131 $12,345.67'],
+  ['de', 'GBP', '5. März 2131 12.345,67\u00A0£'],
+] as const)("formats %s in the variant of %s's country", (language, currency, expected) => {
+  const { formatDate, formatAmount } = getFormatter(currency, language)
+
+  expect(`${formatDate('2131-03-05')} ${formatAmount(1_234_567)}`).toBe(expected)
+})
 
 test.each(LANGUAGES)('has a PDF glyph for each character of the %s messages', async (language) => {
   const characters = new Set(JSON.stringify(await LANGUAGE_DEFINITIONS[language].messageLoaders.all()))

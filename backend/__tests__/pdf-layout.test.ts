@@ -3,16 +3,19 @@ import { extractPdfPages } from '@rentlark/dev/testing'
 import { createAmountFormatter, CURRENCY_CODES } from '@rentlark/domain'
 import { LANGUAGES } from '@rentlark/lang'
 import { getDocumentProxy } from 'unpdf'
-import { renderPdf, type Block } from '../src/pdf'
+import { getBusinessLocale } from '../src/formatters'
+import type { Block } from '../src/pdf'
 import { splitIntoRuns } from '../src/pdf/layout/fonts'
+import { renderPages } from '../src/pdf/layout/pages'
+import { isParagraphRightToLeft, prepareShaping, reorderLine } from '../src/pdf/layout/scripts'
 
 const A4_RIGHT_MARGIN = 545.28
 
-const renderBlocks = async (...blocks: Block[]) =>
-  (await renderPdf({ title: 'Test', language: 'en', pageSize: 'A4', createdAt: 0, footer: '', blocks })).content
+const renderBlocks = (...blocks: Block[]) =>
+  renderPages({ title: 'Test', language: 'en', pageSize: 'A4', createdAt: 0, footer: '', blocks })
 
 /** Returns the extent of each text run on the first page, without the page number. */
-const listRuns = async (content: Buffer) => {
+const listRuns = async (content: Uint8Array) => {
   const page = await (await getDocumentProxy(new Uint8Array(content))).getPage(1)
   return (await page.getTextContent()).items
     .flatMap((item) =>
@@ -31,9 +34,35 @@ test('prints Latin, Cyrillic, Chinese and Japanese as text, whatever an earlier 
   }
 })
 
+test.each([
+  ['محمد عبد', 'IBMPlexSansArabic', ['عبد', 'محمد']],
+  ['דוד לוי', 'NotoSansHebrew', ['לוי', 'דוד']],
+  ['김 민준', 'NotoSansKR', ['김', '민준']],
+  ['สมชาย', 'NotoSansThai', ['สมชาย']],
+])('prints %s in %s alone, from left to right as %j', async (text, expectedFont, expectedWords) => {
+  const content = await renderBlocks({ type: 'paragraph', text })
+
+  const fonts = Buffer.from(content)
+    .toString('latin1')
+    .match(/(?<=\/FontName \/[A-Z]{6}\+)\w+/g)
+  expect(await extractPdfPages(content)).toEqual([`${expectedWords.join(' ')} Page 1 of 1`])
+  expect(new Set(fonts)).toEqual(new Set([expectedFont, 'NotoSans']))
+})
+
+test.each([
+  ['רחוב הרצל 12 (ב)', ['(', 'ב', ') 12 ', 'הרצל', ' ', 'רחוב']],
+  ['Signed by محمد علي today', ['Signed by ', 'علي', ' ', 'محمد', ' today']],
+  ['كرسي · 3 days', ['كرسي', ' · 3 days']],
+  ['B-12/शर्मा', ['B-12/', 'शर्मा']],
+])('shapes %s from left to right as %j', (line, expected) => {
+  const runs = splitIntoRuns(reorderLine(line, isParagraphRightToLeft(line))).flatMap(prepareShaping)
+
+  expect(runs.map(({ text }) => text)).toEqual(expected)
+})
+
 test('has a glyph for every character of every currency, and for a narrow no-break space', () => {
   const amounts = LANGUAGES.flatMap((language) =>
-    CURRENCY_CODES.map((code) => createAmountFormatter(code, language)(-123_456)),
+    CURRENCY_CODES.map((code) => createAmountFormatter(code, getBusinessLocale(code, language))(-123_456)),
   )
 
   expect(

@@ -2,7 +2,6 @@ import type { ApiKeyScope } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import type { Config } from './config/settings'
 import type { Database } from './db/database'
-import type { ImportWorkers } from './import/task'
 import type { JobQueue } from './jobs/job-queue'
 import type { Mailer } from './mail/mailer'
 import type { RateLimiter } from './middlewares/rate-limits'
@@ -11,6 +10,7 @@ import type { MembershipRow } from './models/memberships.model'
 import type { UserRow } from './models/users.model'
 import type { CardProcessor } from './payment/card-processor'
 import type { Logger } from './setup/logger'
+import type { Workers } from './workers'
 
 /** The dependencies of one request or one job run. */
 export interface Context {
@@ -23,7 +23,7 @@ export interface Context {
   jobQueue: JobQueue
   mailer: Mailer
   rateLimiter: RateLimiter
-  importWorkers: ImportWorkers
+  workers: Workers
   cardProcessor: CardProcessor | null
   /** Set if the caller is an API key, which acts as the manager who created it. */
   apiKey?: { id: string; businessId: string; scope: ApiKeyScope }

@@ -15,6 +15,9 @@ export const createValidationError = (allIssues: FieldIssue[]): ApiError => {
 export const createFieldError = (path: string, code: FieldIssueCode, message: string, limit?: number): ApiError =>
   createValidationError([{ path, code, message, limit }])
 
+export const createSizeError = (limit: number): ApiError =>
+  new ApiError('payload_too_large', `request body exceeds the limit of ${limit} bytes`, { limit })
+
 /** Returns the first of `rows`, or throws 404. `description` names the record, such as "itemId 7f3c…". */
 export const requireRow = <Row>([row]: Row[], description: string): Row => {
   if (row === undefined) {

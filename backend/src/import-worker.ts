@@ -3,7 +3,7 @@ import type { MemberContext } from './context'
 import { createPool, getDatabase } from './db/database'
 import { isInfrastructureFailure, unwrapQueryError } from './db/errors'
 import { checkImport, runImport } from './import/run-import'
-import type { ImportTask, ImportTaskResults } from './import/task'
+import type { ImportFunctions, ImportTask } from './import/task'
 import { createLogger } from './setup/logger'
 
 // The entry point of the processes that run imports.
@@ -30,8 +30,8 @@ const runWithContext = async <Result>(
   }
 }
 
-export const checkFile = (task: ImportTask): Promise<ImportTaskResults['checkFile']> =>
+export const checkFile: ImportFunctions['checkFile'] = (task) =>
   runWithContext(task, (context) => checkImport(context, task.source))
 
-export const importFile = (task: ImportTask): Promise<ImportTaskResults['importFile']> =>
+export const importFile: ImportFunctions['importFile'] = (task) =>
   runWithContext(task, (context) => runImport(context, task.source, task.idempotentRequest))

@@ -3,7 +3,6 @@ import { createApp } from './app'
 import type { Config } from './config/settings'
 import type { Context } from './context'
 import { createPool, getDatabase } from './db/database'
-import { createImportWorkers } from './import/workers'
 import { createBoss, createJobQueue, type JobQueue } from './jobs/job-queue'
 import { startQueues, startWorkers } from './jobs/workers'
 import { createMailer } from './mail/mailer'
@@ -14,6 +13,7 @@ import type { Logger } from './setup/logger'
 import { prepareMediaDirectory } from './setup/media-directory'
 import { installMessageClasses } from './setup/message-classes'
 import { migrateDatabase } from './setup/migrate'
+import { createWorkers } from './workers'
 
 const MAIN_POOL_SIZE = 10
 const AUXILIARY_POOL_SIZE = 3
@@ -46,13 +46,13 @@ export const startServer = async (
   const auxiliaryPool = createPool(config.databaseUrl, AUXILIARY_POOL_SIZE, logger)
   const boss = createBoss(auxiliaryPool, logger)
   const mailer = createMailer(config)
-  const importWorkers = createImportWorkers()
+  const workers = createWorkers()
   const dependencies = {
     config,
     logger,
     mailer,
     cardProcessor,
-    importWorkers,
+    workers,
     db: getDatabase(mainPool),
     jobQueue: jobQueue ?? createJobQueue(boss),
     rateLimiter: createRateLimiter(auxiliaryPool),
@@ -62,8 +62,9 @@ export const startServer = async (
 
   const stop = async (): Promise<void> => {
     await httpServer?.stop()
-    await importWorkers.stop()
+    await workers.imports.stop()
     await boss.stop()
+    await workers.rendering.stop()
     mailer.close()
     await Promise.all([mainPool.end(), auxiliaryPool.end()])
   }

@@ -1,11 +1,9 @@
 import { Readable } from 'node:stream'
-import { setImmediate } from 'node:timers/promises'
 import { buildRoutePath } from '@rentlark/contract'
 import { getOccupiedRange, isBookingOverdue, type Formatter } from '@rentlark/domain'
 import { loadTranslator, type Language, type Translate } from '@rentlark/lang'
 import {
   escape,
-  foldLines,
   ICalCalendar,
   ICalEvent,
   ICalEventStatus,
@@ -14,10 +12,10 @@ import {
 } from 'ical-generator'
 import type { BusinessContext } from '../context'
 import { getFormatter } from '../formatters'
-import type { BookingItemLine, BookingRecord } from '../services/bookings.service'
+import { generateFeedBatches, loadFeedBookingIds, type FeedBooking, type FeedLine } from './feed-bookings'
+import { foldLines } from './fold-lines'
 
 const REFRESH_INTERVAL_SECONDS = 3600
-const EVENTS_PER_CHUNK = 20
 const CALENDAR_END = 'END:VCALENDAR'
 
 interface Feed {
@@ -39,14 +37,14 @@ const replaceControlCharacters = (text: string): string =>
 const joinTexts = (texts: (string | false | null)[], separator: string): string =>
   replaceControlCharacters(texts.filter(Boolean).join(separator))
 
-const describeLine = ({ name, identifier, qty }: BookingItemLine): string =>
+const describeLine = ({ name, identifier, qty }: FeedLine): string =>
   joinTexts([qty > 1 && `${qty} ×`, name, identifier && `(${identifier})`], ' ')
 
 const describeBooking = (
-  { config, feed, now, today, t, formatter }: EventContext,
-  booking: BookingRecord,
+  { config, business, feed, now, today, t, formatter }: EventContext,
+  booking: FeedBooking,
 ): ICalEventData => {
-  const { id, businessId, number, status, clientName, items } = booking
+  const { id, number, status, clientName, items } = booking
   const isRequested = status === 'requested'
   const isOverdue = isBookingOverdue(booking, today)
   const statusName = t(isOverdue ? 'bookings.overdue' : `bookings.statuses.${status}`)
@@ -55,7 +53,7 @@ const describeBooking = (
     [mainLine ? describeLine(mainLine) : null, items.length > 1 && `+${items.length - 1}`],
     ' ',
   )
-  const url = config.publicUrl + buildRoutePath({ name: 'booking', businessId, bookingId: id })
+  const url = config.publicUrl + buildRoutePath({ name: 'booking', businessId: business.id, bookingId: id })
   return {
     id,
     stamp: new Date(now),
@@ -82,7 +80,7 @@ const describeBooking = (
   }
 }
 
-const generateChunks = async function* (context: EventContext, bookings: BookingRecord[]): AsyncGenerator<string> {
+const generateChunks = async function* (context: EventContext, bookingIds: string[]): AsyncGenerator<string> {
   const calendar = new ICalCalendar({
     // ical-generator escapes the text of events, but not the calendar's name.
     name: escape(replaceControlCharacters(context.feed.name), false),
@@ -90,24 +88,16 @@ const generateChunks = async function* (context: EventContext, bookings: Booking
     ttl: REFRESH_INTERVAL_SECONDS,
   })
   yield calendar.toString().slice(0, -CALENDAR_END.length)
-  for (let index = 0; index < bookings.length; index += EVENTS_PER_CHUNK) {
-    const events = bookings
-      .slice(index, index + EVENTS_PER_CHUNK)
-      .map((booking) => new ICalEvent(describeBooking(context, booking), calendar))
-    yield foldLines(events.join(''))
-    // Line folding is slow, so other requests run between the chunks.
-    await setImmediate()
+  for await (const bookings of generateFeedBatches(context, bookingIds)) {
+    yield foldLines(bookings.map((booking) => new ICalEvent(describeBooking(context, booking), calendar)).join(''))
   }
   yield `${CALENDAR_END}\r\n`
 }
 
 /** Returns an iCalendar document with one all-day event per booking. */
-export const renderCalendar = async (
-  context: BusinessContext,
-  feed: Feed,
-  bookings: BookingRecord[],
-): Promise<Readable> => {
+export const renderCalendar = async (context: BusinessContext, feed: Feed): Promise<Readable> => {
   const { t } = await loadTranslator(feed.language)
   const formatter = getFormatter(context.business.currency, feed.language)
-  return Readable.from(generateChunks({ ...context, feed, t, formatter }, bookings))
+  const bookingIds = await loadFeedBookingIds(context, feed.itemId)
+  return Readable.from(generateChunks({ ...context, feed, t, formatter }, bookingIds), { objectMode: false })
 }

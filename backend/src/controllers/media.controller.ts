@@ -28,11 +28,9 @@ const selectReadableMedia = prepareSelect('select_readable_media', {
   ],
 })
 
-export const uploadMedia: StagedHandler<'uploadMedia'> = async (
-  { db, config, business, membership, now },
-  { file },
-) => {
-  const files = await processImage(file.content)
+export const uploadMedia: StagedHandler<'uploadMedia'> = async (context, { file }) => {
+  const { db, config, business, membership, now } = context
+  const files = await processImage(context, file.path)
   // The row commits before the files are written, so that the cleanup job finds every file, whatever fails next.
   const { key } = getSingleRow(
     await db

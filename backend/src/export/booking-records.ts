@@ -1,8 +1,10 @@
 import type { Booking, BookingItem } from '@rentlark/contract'
 import { isBookingClosed, isItemBookable, type LineTax } from '@rentlark/domain'
-import { and, eq, exists, ne } from 'drizzle-orm'
+import { and, eq, exists, ne, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
+import { statementBuilder } from '../db/database'
+import { prepareSelect } from '../db/rows'
 import { buildOwnReference, formatServices, type BookingData } from '../import/bookings/booking-data'
 import { items, type ItemRow } from '../models/items.model'
 import { memberships } from '../models/memberships.model'
@@ -21,22 +23,44 @@ interface BookedClient {
 const indexById = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
   new Map(rows.map((row) => [row.id, row]))
 
-const loadItems = ({ db }: BusinessContext, itemIds: string[]): Promise<BookedItem[]> => {
-  const { id, name, code, category, status, archivedAt } = items
-  return db.select({ id, name, code, category, status, archivedAt }).from(items).where(matchIds(id, itemIds))
-}
+const selectItems = prepareSelect('select_exported_items', {
+  table: items,
+  columns: {
+    id: items.id,
+    name: items.name,
+    code: items.code,
+    category: items.category,
+    status: items.status,
+    archivedAt: items.archivedAt,
+  },
+  where: [matchIds(items.id, sql.placeholder('itemIds'))],
+})
 
-const loadClients = ({ db }: BusinessContext, clientIds: string[]): Promise<BookedClient[]> => {
-  const { id, businessId, email, archivedAt } = memberships
-  const other = alias(memberships, 'other')
-  const hasSharedEmail = exists(
-    db
-      .select({ id: other.id })
-      .from(other)
-      .where(and(eq(other.businessId, businessId), eq(other.email, email), ne(other.id, id))),
-  ).mapWith(Boolean)
-  return db.select({ id, email, archivedAt, hasSharedEmail }).from(memberships).where(matchIds(id, clientIds))
-}
+const other = alias(memberships, 'other')
+
+const HAS_SHARED_EMAIL = sql<boolean>`${exists(
+  statementBuilder
+    .select({ id: other.id })
+    .from(other)
+    .where(
+      and(
+        eq(other.businessId, memberships.businessId),
+        eq(other.email, memberships.email),
+        ne(other.id, memberships.id),
+      ),
+    ),
+)}`
+
+const selectClients = prepareSelect('select_exported_clients', {
+  table: memberships,
+  columns: {
+    id: memberships.id,
+    email: memberships.email,
+    archivedAt: memberships.archivedAt,
+    hasSharedEmail: HAS_SHARED_EMAIL,
+  },
+  where: [matchIds(memberships.id, sql.placeholder('clientIds'))],
+})
 
 // An undefined value leaves its key out of the JSON text, which keeps a large export within the import's size limit.
 
@@ -82,25 +106,29 @@ const buildLineData = (booking: Booking, line: BookingItem, item: BookedItem | u
 }
 
 /** Returns one record per booked item. Only a booking's first record has the subtotal, so that the column adds up. */
-export const listBookingRecords = async (context: BusinessContext, bookings: Booking[]): Promise<CsvRecord[]> => {
-  const itemsById = indexById(
-    await loadItems(
-      context,
-      bookings.flatMap((booking) => booking.items.map(({ itemId }) => itemId)),
-    ),
-  )
-  const clientsById = indexById(
-    await loadClients(
-      context,
-      bookings.map(({ clientId }) => clientId),
-    ),
-  )
+export const listBookingRecords = async ({ db }: BusinessContext, bookings: Booking[]): Promise<CsvRecord[]> => {
+  const [bookedItems, bookedClients] = await Promise.all([
+    selectItems(db, { itemIds: bookings.flatMap((booking) => booking.items.map(({ itemId }) => itemId)) }),
+    selectClients(db, { clientIds: bookings.map(({ clientId }) => clientId) }),
+  ])
+  const itemsById = indexById(bookedItems)
+  const clientsById = indexById(bookedClients)
   return bookings.flatMap((booking) => {
     const client = clientsById.get(booking.clientId)
     return booking.items.map((line, index) => {
       const item = itemsById.get(line.itemId)
       return {
-        ...booking,
+        number: booking.number,
+        start: booking.start,
+        end: booking.end,
+        status: booking.status,
+        billingPeriod: booking.billingPeriod,
+        billedThrough: booking.billedThrough,
+        autoRenew: booking.autoRenew,
+        pickupTime: booking.pickupTime,
+        returnTime: booking.returnTime,
+        notes: booking.notes,
+        internalNotes: booking.internalNotes,
         reference: booking.reference ?? buildOwnReference(booking),
         client: booking.clientName,
         clientEmail: client?.email,
@@ -113,7 +141,7 @@ export const listBookingRecords = async (context: BusinessContext, bookings: Boo
         deposit: line.deposit,
         services: formatServices(booking.services),
         subtotal: index === 0 ? booking.subtotal : null,
-        data: { ...buildBookingData(booking, client), ...buildLineData(booking, line, item) },
+        data: Object.assign(buildBookingData(booking, client), buildLineData(booking, line, item)),
       }
     })
   })

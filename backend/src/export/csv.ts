@@ -9,12 +9,13 @@ import { addFormulaGuard } from './formula-guard'
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff'
 const LINE_END = '\r\n'
-const PAGE_SIZE = 500
+// The rows of a larger page outlive the young generation, which costs both time and memory.
+const PAGE_SIZE = 250
 
 /** `getLabel` replaces the header that `key` gives. */
 export type CsvColumn = ImportField & { getLabel?: (t: Translate) => string }
 
-/** The values of one line by column key, in the types of the API. */
+/** The values of one line by column key, in the types of the API. Spreading a wide record into one is slow. */
 export type CsvRecord = Record<string, unknown>
 
 export interface CsvSource {

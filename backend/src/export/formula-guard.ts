@@ -3,6 +3,6 @@ const FORMULA_START = /^(?='*[=+\-@\t\r])/
 const GUARD = /^'(?='*[=+\-@\t\r])/
 
 /** Adds the apostrophe that keeps a spreadsheet program from running `text` as a formula. */
-export const addFormulaGuard = (text: string): string => text.replace(FORMULA_START, "'")
+export const addFormulaGuard = (text: string): string => (FORMULA_START.test(text) ? `'${text}` : text)
 
 export const removeFormulaGuard = (text: string): string => text.replace(GUARD, '')

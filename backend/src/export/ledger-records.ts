@@ -50,11 +50,22 @@ export const loadInvoiceColumns = async (
 }
 
 export const buildInvoiceRecord = (invoice: Invoice): CsvRecord => ({
-  ...invoice,
+  number: invoice.number,
+  kind: invoice.kind,
+  status: invoice.status,
+  issueDate: invoice.issueDate,
+  dueDate: invoice.dueDate,
+  client: invoice.clientName,
+  bookingNumber: invoice.bookingNumber,
+  netTotal: invoice.netTotal,
+  taxTotal: invoice.taxTotal,
+  total: invoice.total,
+  credited: invoice.credited,
+  paid: invoice.paid,
+  balance: invoice.balance,
   ...Object.fromEntries(invoice.taxes.flatMap((tax) => TAX_PARTS.map((part) => [part + getTaxKey(tax), tax[part]]))),
   // A credit note is stored as paid, because nothing is due on it.
   ...(invoice.kind === 'credit_note' && { status: 'issued', dueDate: null }),
-  client: invoice.clientName,
 })
 
 export const PAYMENT_COLUMNS: CsvColumn[] = [
@@ -75,9 +86,19 @@ export const PAYMENT_COLUMNS: CsvColumn[] = [
 
 /** A reversed payment has a second row that cancels it on the same date. */
 export const listPaymentRecords = (payment: Payment): CsvRecord[] => {
-  const record = { ...payment, kind: 'payment', date: payment.paymentDate, client: payment.clientName }
-  return payment.status === 'reversed'
-    ? [record, { ...record, kind: 'reversal', amount: -payment.amount, reference: payment.reversalReason }]
+  const {
+    paymentDate: date,
+    status,
+    amount,
+    method,
+    invoiceNumber,
+    clientName: client,
+    reference,
+    providerRef,
+  } = payment
+  const record = { date, kind: 'payment', status, amount, method, invoiceNumber, client, reference, providerRef }
+  return status === 'reversed'
+    ? [record, { ...record, kind: 'reversal', amount: -amount, reference: payment.reversalReason }]
     : [record]
 }
 

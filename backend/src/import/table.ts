@@ -1,3 +1,4 @@
+import fs from 'node:fs/promises'
 import {
   listImportFields,
   type ColumnFormat,
@@ -118,13 +119,13 @@ const reportExtraCells = ({ header, rows, issues }: ImportTable): void => {
 
 export const readTable = async (
   context: BusinessContext,
-  { resource, content, options }: ImportSource,
+  { resource, filePath, options }: ImportSource,
 ): Promise<ImportTable> => {
   const fields = listImportFields(resource, context.business.industryAddon)
   const vocabulary = await loadVocabulary(resource)
   const mapColumns = createColumnMapper(fields, vocabulary)
   const sheet = await readFile(
-    Buffer.from(content),
+    await fs.readFile(filePath),
     options,
     context.business.timeZone,
     (cells) => mapColumns(cells).columnIndexes.size,

@@ -5,8 +5,7 @@ import type { MembershipRow } from '../models/memberships.model'
 
 export interface ImportSource {
   resource: ImportResource
-  /** A Buffer arrives in the worker process as a plain Uint8Array. */
-  content: Uint8Array
+  filePath: string
   options: ImportOptions
 }
 
@@ -25,14 +24,8 @@ export interface ImportTask {
   idempotentRequest?: Record<'userId' | 'key' | 'requestHash', string>
 }
 
-/** The result of each function that import-worker.ts exports. */
-export interface ImportTaskResults {
-  checkFile: ImportPreview
-  importFile: ImportResult
-}
-
-/** Runs imports in child processes, so that they use neither the event loop, the memory nor the connections of the server. */
-export interface ImportWorkers {
-  runTask: <Name extends keyof ImportTaskResults>(name: Name, task: ImportTask) => Promise<ImportTaskResults[Name]>
-  stop: () => Promise<void>
+/** The functions that import-worker.ts exports. */
+export interface ImportFunctions {
+  checkFile: (task: ImportTask) => Promise<ImportPreview>
+  importFile: (task: ImportTask) => Promise<ImportResult>
 }

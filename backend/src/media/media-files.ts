@@ -6,7 +6,7 @@ const IMAGE_SIZES = ['full', 'thumbnail'] as const
 
 type ImageSize = (typeof IMAGE_SIZES)[number]
 
-export type ImageFiles = Record<ImageSize, Buffer>
+export type ImageFiles = Record<ImageSize, Uint8Array>
 
 /** The first two characters of `key` name a subdirectory, which keeps directories small. */
 const buildFilePath = (mediaDirectory: string, key: string, size: ImageSize): string =>

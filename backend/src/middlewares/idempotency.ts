@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { createReadStream } from 'node:fs'
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Context, UserContext } from '../context'
 import { statementBuilder } from '../db/database'
@@ -47,12 +48,12 @@ const updateResponse = prepareQuery(
 )
 
 /** Each API key has idempotency keys of its own, because two programs can choose the same one. */
-export const identifyRequest = (
+export const identifyRequest = async (
   { user, apiKey }: UserContext,
   key: string,
   endpointName: string,
   { file, ...input }: RequestInput,
-): IdempotentRequest => {
+): Promise<IdempotentRequest> => {
   if (key.length > MAX_KEY_LENGTH) {
     throw createFieldError(
       IDEMPOTENCY_HEADER,
@@ -61,9 +62,12 @@ export const identifyRequest = (
       MAX_KEY_LENGTH,
     )
   }
-  const hash = createHash('sha256')
-    .update(JSON.stringify([endpointName, input]))
-    .update(file?.content ?? '')
+  const hash = createHash('sha256').update(JSON.stringify([endpointName, input]))
+  if (file) {
+    for await (const chunk of createReadStream(file.path)) {
+      hash.update(chunk)
+    }
+  }
   return { userId: user.id, key: apiKey ? `${apiKey.id}:${key}` : key, requestHash: hash.digest('base64url') }
 }
 

@@ -2,14 +2,9 @@ import { promisify } from 'node:util'
 import { ApiError, idSchema, validateInput, type Endpoint } from '@rentlark/contract'
 import { LIMITS } from '@rentlark/domain'
 import express, { type Request, type Response } from 'express'
-import multer from 'multer'
 import type * as z from 'zod'
-import { createFieldError, createValidationError } from '../errors'
-
-export interface UploadedFile {
-  name: string
-  content: Buffer
-}
+import { createSizeError, createValidationError } from '../errors'
+import { readUpload, type UploadedFile } from './uploads'
 
 export interface RequestInput {
   params: Record<string, string>
@@ -19,9 +14,6 @@ export interface RequestInput {
 }
 
 const parseJsonBody = promisify(express.json({ limit: LIMITS.jsonBodyBytes }))
-
-const createSizeError = (limit: number): ApiError =>
-  new ApiError('payload_too_large', `request body exceeds the limit of ${limit} bytes`, { limit })
 
 /** Returns `input` as validated by `schema`, or throws 422. */
 export const parseInput = <Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> => {
@@ -50,25 +42,6 @@ const readJsonBody = async (request: Request, response: Response): Promise<unkno
       : new ApiError('malformed_request', 'request body is not a JSON object in UTF-8')
   })
   return request.body ?? {}
-}
-
-const readUpload = async (request: Request, response: Response, maxBytes: number): Promise<UploadedFile> => {
-  if (!request.is('multipart')) {
-    throw new ApiError('unsupported_media_type', 'Content-Type must be multipart/form-data')
-  }
-  const parser = multer({
-    defParamCharset: 'utf8',
-    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 100_000 },
-  })
-  await promisify(parser.single('file'))(request, response).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'LIMIT_FILE_SIZE'
-      ? createSizeError(maxBytes)
-      : new ApiError('malformed_request', `multipart body with one field "file" is unreadable: ${error.message}`)
-  })
-  if (!request.file) {
-    throw createFieldError('file', 'required', 'multipart field is missing')
-  }
-  return { name: request.file.originalname, content: request.file.buffer }
 }
 
 /** Reads and validates the parts of `request` that `endpoint` declares. */

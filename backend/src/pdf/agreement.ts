@@ -12,9 +12,10 @@ import { eq } from 'drizzle-orm'
 import { buildTextSection, getPageSize, renderPdf, type Block, type PdfFile } from '.'
 import type { BusinessContext } from '../context'
 import { getSingleRow } from '../errors'
+import { getBusinessLocale } from '../formatters'
 import { memberships } from '../models/memberships.model'
 import { loadTermsText } from '../services/businesses.service'
-import { describeParty, listDetails, loadLogo } from './business-content'
+import { describeParty, loadLogo } from './business-content'
 
 interface SignedAgreement extends Agreement {
   bookingNumber: number
@@ -46,18 +47,18 @@ export const renderAgreementPdf = async (
   wording: AgreementWording & Translator,
 ): Promise<PdfFile> => {
   const { business } = context
-  const { t, language, formatter } = wording
-  const { bookingNumber: number, signedAt, termsVersion, start, end } = agreement
+  const { t, language } = wording
+  const { bookingNumber: number, signedAt, termsVersion } = agreement
   const client = getSingleRow(await context.db.select().from(memberships).where(eq(memberships.id, agreement.clientId)))
   const { rentalRows, priceRows, totalRows, conditions } = describeAgreement(agreement.content, wording)
-  const time = new Intl.DateTimeFormat(language, {
+  const time = new Intl.DateTimeFormat(getBusinessLocale(business.currency, language), {
     dateStyle: 'medium',
     timeStyle: 'long',
     timeZone: business.timeZone,
   }).format(signedAt)
   const title = t('handovers.agreement.numberedTitle', { number })
 
-  return renderPdf({
+  return renderPdf(context, {
     title,
     language,
     pageSize: getPageSize(business.currency),
@@ -66,14 +67,10 @@ export const renderAgreementPdf = async (
     blocks: [
       {
         type: 'header',
-        title: t('handovers.agreement.title'),
+        title,
         businessName: business.name,
         logo: await loadLogo(context, business.logoKey),
-        details: listDetails(
-          [t('common.booking'), `#${number}`],
-          [t('bookings.start'), formatter.formatDate(start)],
-          [t('bookings.end'), formatter.formatDate(end)],
-        ),
+        details: [],
       },
       {
         type: 'parties',

@@ -25,7 +25,7 @@ export type TableCell = string | { text: string; secondaryText?: string | null }
 
 /** One part of a document. All text is translated and formatted. */
 export type Block =
-  | { type: 'header'; title: string; businessName: string; logo: Buffer | null; details: LabelledValue[] }
+  | { type: 'header'; title: string; businessName: string; logo: Uint8Array | null; details: LabelledValue[] }
   | { type: 'parties'; parties: Party[] }
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string; isSecondary?: boolean }
@@ -48,6 +48,17 @@ export interface DocumentDefinition extends PdfMetadata {
   footer: string
   watermark?: string
   blocks: Block[]
+}
+
+export interface Label {
+  url: string
+  title: string
+  subtitle: string
+  footnote: string
+}
+
+export interface LabelSheetsDefinition extends PdfMetadata {
+  labels: Label[]
 }
 
 export interface PdfFile {

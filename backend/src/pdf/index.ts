@@ -1,4 +1,6 @@
-import type { Block, DocumentDefinition, PageSize, PdfFile } from './definition'
+import { buildFileName } from '@rentlark/contract'
+import type { Context } from '../context'
+import type { Block, DocumentDefinition, LabelSheetsDefinition, PageSize, PdfFile, PdfMetadata } from './definition'
 
 export type * from './definition'
 
@@ -15,6 +17,13 @@ export const buildTextSection = (heading: string, text: string): Block[] =>
       ]
     : []
 
-/** pdfkit and the fonts load with the first document, so a server that renders none does not hold them. */
-export const renderPdf = async (definition: DocumentDefinition): Promise<PdfFile> =>
-  (await import('./layout/pages')).renderPages(definition)
+const createPdfFile = ({ title }: PdfMetadata, content: Uint8Array): PdfFile => ({
+  fileName: buildFileName(title, 'application/pdf'),
+  content: Buffer.from(content),
+})
+
+export const renderPdf = async ({ workers }: Context, definition: DocumentDefinition): Promise<PdfFile> =>
+  createPdfFile(definition, await workers.rendering.runTask('renderPages', definition))
+
+export const renderLabelPdf = async ({ workers }: Context, definition: LabelSheetsDefinition): Promise<PdfFile> =>
+  createPdfFile(definition, await workers.rendering.runTask('renderLabelSheets', definition))

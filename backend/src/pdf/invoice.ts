@@ -54,7 +54,7 @@ export const renderInvoice = async (
     t('common.labeledValue', { label: t('invoices.title', { number }), value: formatter.formatAmount(amount) }),
   )
 
-  return renderPdf({
+  return renderPdf(context, {
     title,
     language,
     pageSize: getPageSize(context.business.currency),

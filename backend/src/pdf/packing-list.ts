@@ -24,7 +24,7 @@ export const renderPackingList = async (
   const formatAppointment = (date: IsoDate, time: string | null): string =>
     [formatter.formatDate(date), time && formatter.formatTime(time)].filter(Boolean).join(t('common.separators.clause'))
 
-  return renderPdf({
+  return renderPdf(context, {
     title,
     language,
     pageSize: getPageSize(business.currency),

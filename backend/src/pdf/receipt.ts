@@ -24,7 +24,7 @@ export const renderReceipt = async (
     .map(({ label, value }) => t('common.labeledValue', { label, value }))
     .join('\n')
 
-  return renderPdf({
+  return renderPdf(context, {
     title,
     language,
     pageSize: getPageSize(context.business.currency),

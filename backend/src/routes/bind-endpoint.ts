@@ -43,7 +43,7 @@ const acceptCall = async <Name extends EndpointName>(
     endpoint,
     context: context as HandlerContext<Name>,
     input: { ...input, http: { request, response } } as HandlerInput<Name>,
-    idempotentRequest: key ? identifyRequest(context as MemberContext, key, name, input) : undefined,
+    idempotentRequest: key ? await identifyRequest(context as MemberContext, key, name, input) : undefined,
     serialize: (result) => serializeResult(endpoint, membership?.role, result),
   }
 }

@@ -3,7 +3,7 @@ import type { EndpointInput, EndpointName, EndpointOutput, EndpointParams, Endpo
 import type { Request, Response } from 'express'
 import type { Context, MemberContext, UserContext } from '../context'
 import type { IdempotentRequest } from '../middlewares/idempotency'
-import type { UploadedFile } from '../middlewares/request-input'
+import type { UploadedFile } from '../middlewares/uploads'
 
 /** The result of an endpoint that declares `download`. */
 export interface Download {

@@ -13,6 +13,8 @@ export interface Replica {
   /** What the process has printed so far. */
   getOutput: () => string
   getResidentBytes: () => Promise<number>
+  /** The child processes that run imports, and render PDFs and images. */
+  listWorkers: () => Promise<{ pid: number; residentBytes: number }[]>
   /** Resolves to the exit code, which is null after a fatal signal. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>
 }
@@ -69,6 +71,13 @@ export const startReplica = async ({
     url,
     stop,
     getOutput: () => output,
+    listWorkers: async () => {
+      const { stdout } = await promisify(execFile)('ps', ['-A', '-o', 'ppid=,pid=,rss='])
+      return stdout.split('\n').flatMap((line) => {
+        const [parentPid, pid = 0, kilobytes = 0] = line.trim().split(/ +/).map(Number)
+        return parentPid === child.pid ? { pid, residentBytes: 1024 * kilobytes } : []
+      })
+    },
     getResidentBytes: async () =>
       1024 * Number((await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)])).stdout),
   }

@@ -1,7 +1,16 @@
 import type { Block } from '../definition'
-import { addMarginTop, decorateBox, drawRule, keepTogether, layOutColumns, type Box, type Frame } from './boxes'
+import {
+  addMarginTop,
+  decorateBox,
+  drawLines,
+  drawRule,
+  keepTogether,
+  layOutColumns,
+  type Box,
+  type Frame,
+} from './boxes'
 import { layOutTable } from './table'
-import { drawText, measureText, wrapText, type StyledText } from './text'
+import { measureText, wrapText, type StyledText } from './text'
 import { COLORS, STYLES } from './theme'
 
 type LayOutBlock<Type extends Block['type']> = (frame: Frame, block: Extract<Block, { type: Type }>) => Box[]
@@ -39,13 +48,17 @@ const layOutHeader: LayOutBlock<'header'> = (frame, { title, businessName, logo,
   ]).map((box) =>
     logo
       ? decorateBox({ ...box, height: Math.max(box.height, logoHeight) }, (top) =>
-          document.image(logo, brandLeft, top, { fit: LOGO_BOX, align: 'right' }),
+          document.image(Buffer.from(logo), brandLeft, top, { fit: LOGO_BOX, align: 'right' }),
         )
       : box,
   )
+  const detailWidth = (width + GRID_GAP) / DETAIL_COLUMN_COUNT - GRID_GAP
+  // A date range that needs two lines breaks at its dash, not inside a date.
+  const breakRange = (text: string): string =>
+    measureText(document, { text, style: STYLES.body }) > detailWidth ? text.replace(' – ', ' –\n') : text
   const cells = details.map(({ label, value }) => [
     { text: label, style: STYLES.caption },
-    { text: value, style: STYLES.body },
+    { text: breakRange(value), style: STYLES.body },
   ])
   const detailBoxes = Array.from({ length: Math.ceil(cells.length / DETAIL_COLUMN_COUNT) }, (_, index) =>
     addMarginTop(
@@ -75,7 +88,8 @@ const layOutParties: LayOutBlock<'parties'> = (frame, { parties }) =>
 const layOutParagraph: LayOutBlock<'paragraph'> = ({ document, left, width }, { text, isSecondary }) =>
   wrapText(document, { text, style: isSecondary ? STYLES.caption : STYLES.body }, width).map((line, index, lines) => ({
     height: line.style.lineHeight,
-    draw: (top) => drawText(document, line, left, top),
+    draw: (top) =>
+      drawLines(document, { left, width, align: line.isRightToLeft ? 'right' : undefined, texts: [line] }, top),
     keepsWithNext: lines.length > 1 && (index === 0 || index === lines.length - 2),
   }))
 

@@ -1,15 +1,14 @@
 import { buffer } from 'node:stream/consumers'
-import { buildFileName } from '@rentlark/contract'
 import PDFDocument from 'pdfkit'
-import type { PdfFile, PdfMetadata } from '../definition'
+import type { PdfMetadata } from '../definition'
 
 export type PdfDocument = PDFKit.PDFDocument
 
-/** Returns the file of a document, whose pages `drawPages` adds. */
+/** Returns the bytes of a document, whose pages `drawPages` adds. */
 export const renderDocument = async (
   { title, language, pageSize, createdAt }: PdfMetadata,
   drawPages: (document: PdfDocument) => Promise<void>,
-): Promise<PdfFile> => {
+): Promise<Uint8Array> => {
   const document = new PDFDocument({
     size: pageSize,
     margin: 0,
@@ -22,5 +21,5 @@ export const renderDocument = async (
   })
   await drawPages(document)
   document.end()
-  return { fileName: buildFileName(title, 'application/pdf'), content: await buffer(document) }
+  return buffer(document)
 }

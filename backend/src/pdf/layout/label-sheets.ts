@@ -1,17 +1,10 @@
 import { setImmediate } from 'node:timers/promises'
 import QRCode from 'qrcode'
-import type { PageSize, PdfFile, PdfMetadata } from '../definition'
+import type { Label, LabelSheetsDefinition, PageSize } from '../definition'
 import { drawLines, sumLineHeights } from './boxes'
 import { renderDocument, type PdfDocument } from './document'
 import { wrapText, type StyledText } from './text'
 import { COLORS, type TextStyle } from './theme'
-
-export interface Label {
-  url: string
-  title: string
-  subtitle: string
-  footnote: string
-}
 
 /** Lengths are in points. The labels are centred on the page, with no gap between rows. */
 interface SheetFormat {
@@ -89,7 +82,7 @@ const drawLabel = (
   )
 }
 
-export const renderLabelSheets = (metadata: PdfMetadata, labels: Label[]): Promise<PdfFile> =>
+export const renderLabelSheets = ({ labels, ...metadata }: LabelSheetsDefinition): Promise<Uint8Array> =>
   renderDocument(metadata, async (document) => {
     const format = SHEET_FORMATS[metadata.pageSize]
     const { rowCount, width, height, columnGap } = format
@@ -101,7 +94,7 @@ export const renderLabelSheets = (metadata: PdfMetadata, labels: Label[]): Promi
       }
       const left = (document.page.width + columnGap) / 2 + (column - COLUMN_COUNT / 2) * (width + columnGap)
       drawLabel(document, label, format, left, document.page.height / 2 + (row - rowCount / 2) * height)
-      // Encoding takes milliseconds per code, so other requests run in between.
+      // Encoding takes milliseconds per code, so other tasks run in between.
       await setImmediate()
     }
   })

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises'
 import { loadTranslator } from '@rentlark/lang'
-import type { DocumentDefinition, PdfFile } from '../definition'
+import type { DocumentDefinition } from '../definition'
 import { layOutBlocks } from './blocks'
 import { layOutColumns, type Box, type Frame } from './boxes'
 import { renderDocument, type PdfDocument } from './document'
@@ -64,7 +64,7 @@ const drawFooter = ({ document, left, width }: Frame, footer: string, pageNumber
     { left, width, align: 'right', texts: [{ text: pageNumber, style: STYLES.caption }] },
   ])[0]?.draw(document.page.height - MARGIN)
 
-export const renderPages = async (definition: DocumentDefinition): Promise<PdfFile> => {
+export const renderPages = async (definition: DocumentDefinition): Promise<Uint8Array> => {
   const { language, blocks, footer, watermark } = definition
   const { t } = await loadTranslator(language)
   return renderDocument(definition, async (document) => {
@@ -73,7 +73,7 @@ export const renderPages = async (definition: DocumentDefinition): Promise<PdfFi
     const pages = paginateBoxes(layOutBlocks(frame, blocks), height - 2 * MARGIN - FOOTER_HEIGHT)
     for (const [index, page] of pages.entries()) {
       if (index > 0) {
-        // Lets other requests run during a long document.
+        // Lets other tasks run during a long document.
         await setImmediate()
         document.addPage()
       }
