@@ -127,6 +127,23 @@ test('filters by issue, review and kind, and keeps the time of the first review'
   expect(await listKinds({ reviewed: false })).toEqual([])
 })
 
+test('finds inspections and incidents by the current name of their client', async () => {
+  const { manager, submitInspection } = await setUpBooking()
+  const { bookingId, clientId } = await submitInspection({})
+  await manager.createIncident({
+    body: { bookingId, type: 'damage', occurredAt: CAPTURED_AT, description: 'Scratch on the door' },
+  })
+  const countMatches = async (search: string) =>
+    [await manager.listInspections({ query: { search } }), await manager.listIncidents({ query: { search } })].map(
+      ({ data }) => data.length,
+    )
+
+  await manager.updateMembership({ membershipId: clientId, body: { name: 'Rita Renamed' } })
+
+  expect(await countMatches('rita')).toEqual([1, 1])
+  expect(await countMatches('carl')).toEqual([0, 0])
+})
+
 test('hides an inspection from another client', async () => {
   const { manager, submitInspection } = await setUpBooking()
   const otherClient = await createClient(server, manager)

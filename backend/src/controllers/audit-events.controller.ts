@@ -4,7 +4,8 @@ import { and, arrayContains, eq, getTableColumns, inArray, or, sql, type SQL } f
 import { alias } from 'drizzle-orm/pg-core'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
-import { bypassSortIndex, fetchPage } from '../db/pagination'
+import { bypassSortIndex } from '../db/pagination'
+import { fetchSearchPage } from '../db/search-pages'
 import { auditEvents } from '../models/audit.model'
 import { taxRates } from '../models/businesses.model'
 import { apiKeys } from '../models/credentials.model'
@@ -40,7 +41,7 @@ const loadReferenceNames = async (context: BusinessContext, ids: string[]): Prom
 
 export const listAuditEvents: Handler<'listAuditEvents'> = async (context, { query }) => {
   const { recordId, from, to } = query
-  const page = await fetchPage(context.db, query, {
+  const page = await fetchSearchPage(context.db, query, {
     table: auditEvents,
     columns: {
       ...getTableColumns(auditEvents),
@@ -62,8 +63,8 @@ export const listAuditEvents: Handler<'listAuditEvents'> = async (context, { que
       recordId ? or(eq(auditEvents.recordId, recordId), arrayContains(auditEvents.parentIds, [recordId])) : undefined,
       from ? sql`${auditEvents.at} >= ${selectStartOfDay(context, from)}` : undefined,
       to ? sql`${auditEvents.at} < ${selectStartOfDay(context, addDays(to, 1))}` : undefined,
-      matchSearch(auditEvents.searchText, query.search),
     ],
+    searchCondition: matchSearch(auditEvents.searchText, query.search),
     order: recordId ? bypassSortIndex(EVENT_ORDER) : EVENT_ORDER,
   })
   const names = await loadReferenceNames(

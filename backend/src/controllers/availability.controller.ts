@@ -12,13 +12,15 @@ import { and, eq, isNull, ne, type SQL } from 'drizzle-orm'
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { encodeCursor, fetchPage, planNameSearchOrder, type PageSource } from '../db/pagination'
+import { encodeCursor, fetchPage, type PageSource } from '../db/pagination'
 import { fetchRows } from '../db/rows'
+import { planNameSearchOrder } from '../db/search-pages'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { requireRow } from '../errors'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
 import {
+  ITEM_ORDER,
   matchBookableCandidates,
   matchReservationPeriod,
   selectReservations,
@@ -27,7 +29,6 @@ import {
 import { loadTimelineHolders } from '../services/occupancies.service'
 import { ITEM_PRICE_COLUMNS } from '../services/pricing-rules.service'
 
-const ITEM_ORDER = { keys: [items.name, items.id], isDescending: false }
 const BATCH_GROWTH_FACTOR = 3
 
 const ITEM_COLUMNS = {

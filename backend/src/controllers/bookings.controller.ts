@@ -10,7 +10,7 @@ import {
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchFilter, matchFlag, matchScope } from '../db/conditions'
-import { planNumberSearchOrder, resolveOrder } from '../db/pagination'
+import { bypassSortIndex, resolveOrder } from '../db/pagination'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { awaitPipeline } from '../db/transaction'
 import { createFieldError } from '../errors'
@@ -58,9 +58,9 @@ export const listBookings: Handler<'listBookings'> = async (context, { query }) 
       matchFlag(HAS_DEPOSIT, query.depositHeld),
       matchInspectionState(context, query.inspection),
       period.condition,
-      matchIdentifierSearch(bookings.searchText, query.search),
     ],
-    order: planNumberSearchOrder(query.search, period.order),
+    searchCondition: matchIdentifierSearch(bookings.searchText, query.search),
+    order: query.due ? bypassSortIndex(order) : period.order,
   })
   return { ...page, data: page.data.map((booking) => presentBooking(context, booking)) }
 }

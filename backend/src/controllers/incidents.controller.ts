@@ -1,18 +1,17 @@
 import { ApiError, type Incident, type NotificationParams } from '@rentlark/contract'
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
+import { getTableColumns, or } from 'drizzle-orm'
 import type { MemberContext } from '../context'
-import { matchFilter, matchRecord, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
-import { fetchRows, hasRow } from '../db/rows'
+import { matchFilter, matchRecord, matchSearch } from '../db/conditions'
+import { resolveOrder } from '../db/pagination'
+import { fetchRows } from '../db/rows'
+import { fetchSearchPage } from '../db/search-pages'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow, requireRow } from '../errors'
-import { bookings } from '../models/bookings.model'
 import { incidents } from '../models/incidents.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
 import {
   describeReport,
-  listReportJoins,
   matchReportFilters,
   registerReport,
   resolveReportSubject,
@@ -26,7 +25,6 @@ import { enqueueNotification } from '../services/notifications.service'
 const INCIDENT_SOURCE = {
   table: incidents,
   columns: { ...getTableColumns(incidents), ...selectReportNames(incidents) },
-  joins: listReportJoins(incidents),
 }
 
 const loadIncident = async (context: MemberContext, incidentId: string): Promise<Incident> =>
@@ -34,26 +32,6 @@ const loadIncident = async (context: MemberContext, incidentId: string): Promise
     await fetchRows(context.db, { ...INCIDENT_SOURCE, where: [matchRecord(context, incidents, incidentId)] }),
     `incidentId ${incidentId}`,
   )
-
-/** Matches the description or the booking. Unlike OR across two tables, a union can use both trigram indexes. */
-const resolveIncidentSearch = async (context: MemberContext, search: string): Promise<SQL | undefined> => {
-  const { db } = context
-  const descriptionCondition = and(matchScope(context, incidents), matchSearch(incidents.searchText, search))
-  const bookingCondition = and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, search))
-  const matchingIds = db
-    .select({ id: incidents.id })
-    .from(incidents)
-    .where(descriptionCondition)
-    .unionAll(
-      db
-        .select({ id: incidents.id })
-        .from(incidents)
-        .innerJoin(bookings, eq(bookings.id, incidents.bookingId))
-        .where(bookingCondition),
-    )
-  // The union reads every match, and the plain condition only those of the page.
-  return (await hasRow(db, incidents, descriptionCondition)) ? inArray(incidents.id, matchingIds) : bookingCondition
-}
 
 const buildNotificationParams = ({
   bookingNumber,
@@ -67,15 +45,18 @@ const buildNotificationParams = ({
   reason: resolution || undefined,
 })
 
-export const listIncidents: Handler<'listIncidents'> = async (context, { query }) =>
-  fetchPage(context.db, query, {
+export const listIncidents: Handler<'listIncidents'> = (context, { query }) =>
+  fetchSearchPage(context.db, query, {
     ...INCIDENT_SOURCE,
     where: [
       ...matchReportFilters(context, incidents, query),
       matchFilter(incidents.status, query.status),
       matchFilter(incidents.type, query.type),
-      query.search ? await resolveIncidentSearch(context, query.search) : undefined,
     ],
+    searchCondition: or(
+      matchSearch(incidents.searchText, query.search),
+      matchIdentifierSearch(incidents.bookingSearchText, query.search),
+    ),
     order: resolveOrder(query.sort, { occurredAt: [incidents.occurredAt, incidents.id] }),
   })
 

@@ -2,14 +2,14 @@ import type { Inspection } from '@rentlark/contract'
 import { applyMeterReading, getMeterValue } from '@rentlark/domain'
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm'
 import type { MemberContext } from '../context'
-import { matchFilter, matchRecord, matchScope } from '../db/conditions'
-import { fetchPage, resolveOrder } from '../db/pagination'
+import { matchFilter, matchRecord } from '../db/conditions'
+import { resolveOrder } from '../db/pagination'
 import { prepareInsert } from '../db/row-writes'
 import { fetchRows, prepareSelect } from '../db/rows'
+import { fetchSearchPage } from '../db/search-pages'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { deferStatement } from '../db/transaction'
 import { createFieldError, getSingleRow, requireRow } from '../errors'
-import { bookings } from '../models/bookings.model'
 import { inspections } from '../models/inspections.model'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
@@ -63,7 +63,7 @@ const updateMeter = async (
 }
 
 export const listInspections: Handler<'listInspections'> = (context, { query }) =>
-  fetchPage(context.db, query, {
+  fetchSearchPage(context.db, query, {
     ...INSPECTION_SOURCE,
     where: [
       ...matchReportFilters(context, inspections, query),
@@ -71,10 +71,8 @@ export const listInspections: Handler<'listInspections'> = (context, { query }) 
       matchFilter(inspections.hasIssue, query.hasIssue),
       query.hasReading === undefined ? undefined : (query.hasReading ? isNotNull : isNull)(inspections.reading),
       query.reviewed === undefined ? undefined : (query.reviewed ? isNotNull : isNull)(inspections.reviewedAt),
-      query.search
-        ? and(matchScope(context, bookings), matchIdentifierSearch(bookings.searchText, query.search))
-        : undefined,
     ],
+    searchCondition: matchIdentifierSearch(inspections.bookingSearchText, query.search),
     order: resolveOrder(query.sort, { at: [inspections.at, inspections.id] }),
   })
 

@@ -3,7 +3,8 @@ import { assertVoidable, getNextStatus, INVOICE_TRANSITIONS } from '@rentlark/do
 import { eq, getTableColumns } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchDateRange, matchFilter, matchFlag } from '../db/conditions'
-import { fetchPage, planNumberSearchOrder, resolveOrder } from '../db/pagination'
+import { resolveOrder } from '../db/pagination'
+import { fetchSearchPage } from '../db/search-pages'
 import { matchIdentifierSearch } from '../db/search-spellings'
 import { getSingleRow } from '../errors'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
@@ -40,7 +41,7 @@ const presentCurrentInvoice = async (context: BusinessContext, invoice: InvoiceR
   presentInvoice(context, getSingleRow(await recomputeDrafts(context, [invoice])))
 
 export const listInvoices: Handler<'listInvoices'> = async (context, { query }) => {
-  const page = await fetchPage(context.db, query, {
+  const page = await fetchSearchPage(context.db, query, {
     table: invoices,
     columns: getTableColumns(invoices),
     where: [
@@ -49,20 +50,17 @@ export const listInvoices: Handler<'listInvoices'> = async (context, { query }) 
       matchFilter(invoices.status, query.status),
       matchFilter(invoices.clientId, query.clientId),
       matchFilter(invoices.bookingId, query.bookingId),
-      matchIdentifierSearch(invoices.searchText, query.search),
       matchDateRange(invoices.issueDate, query),
       matchFlag(matchOverdueInvoices(context), query.overdue),
       matchReceivableAges(context, query.age),
       matchFlag(HAS_REFUND_DUE, query.refundDue),
     ],
-    order: planNumberSearchOrder(
-      query.search,
-      resolveOrder(query.sort, {
-        createdAt: [invoices.createdAt, invoices.id],
-        dueDate: [invoices.dueDate, invoices.id],
-        total: [invoices.total, invoices.id],
-      }),
-    ),
+    searchCondition: matchIdentifierSearch(invoices.searchText, query.search),
+    order: resolveOrder(query.sort, {
+      createdAt: [invoices.createdAt, invoices.id],
+      dueDate: [invoices.dueDate, invoices.id],
+      total: [invoices.total, invoices.id],
+    }),
   })
   return { ...page, data: (await recomputeDrafts(context, page.data)).map((row) => presentInvoice(context, row)) }
 }

@@ -2,7 +2,8 @@ import { ApiError } from '@rentlark/contract'
 import { adjustInvoice, assertPayable, assertReportedPayment, assertReversible } from '@rentlark/domain'
 import { getTableColumns } from 'drizzle-orm'
 import { matchDateRange, matchFilter, matchScope, matchSearch } from '../db/conditions'
-import { fetchPage, planNumberSearchOrder, resolveOrder } from '../db/pagination'
+import { resolveOrder } from '../db/pagination'
+import { fetchSearchPage } from '../db/search-pages'
 import { payments } from '../models/payments.model'
 import type { Handler } from '../routes/handler'
 import { loadBooking } from '../services/bookings.service'
@@ -21,7 +22,7 @@ import {
 import { assertNoPendingRefund } from '../services/refunds.service'
 
 export const listPayments: Handler<'listPayments'> = (context, { query }) =>
-  fetchPage(context.db, query, {
+  fetchSearchPage(context.db, query, {
     table: payments,
     columns: getTableColumns(payments),
     where: [
@@ -31,12 +32,9 @@ export const listPayments: Handler<'listPayments'> = (context, { query }) =>
       matchFilter(payments.method, query.method),
       matchFilter(payments.status, query.status),
       matchDateRange(payments.paymentDate, query),
-      matchSearch(payments.searchText, query.search),
     ],
-    order: planNumberSearchOrder(
-      query.search,
-      resolveOrder(query.sort, { at: [payments.at, payments.id], amount: [payments.amount, payments.id] }),
-    ),
+    searchCondition: matchSearch(payments.searchText, query.search),
+    order: resolveOrder(query.sort, { at: [payments.at, payments.id], amount: [payments.amount, payments.id] }),
   })
 
 export const getPayment: Handler<'getPayment'> = (context, { params }) => loadPayment(context, params.paymentId)

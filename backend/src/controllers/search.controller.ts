@@ -1,9 +1,12 @@
 import type { SearchGroup, SearchResults } from '@rentlark/contract'
 import { formatInvoiceNumber } from '@rentlark/domain'
-import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core'
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
-import { planNumberSearchOrder, TRIGRAM_LENGTH } from '../db/pagination'
+import { fetchRows, getRecordColumns } from '../db/rows'
+import { fetchSearchPage, TRIGRAM_LENGTH, type SearchSource } from '../db/search-pages'
 import { compactIdentifier, matchIdentifierSearch, matchPhoneSearch } from '../db/search-spellings'
 import { bookings } from '../models/bookings.model'
 import { invoices, type InvoiceRow } from '../models/invoices.model'
@@ -26,68 +29,86 @@ const createGroup = <Row extends { id: string }>(exactRows: Row[], rows: Row[]):
   return { data: data.slice(0, GROUP_SIZE), hasExactMatch: exactRows.length > 0, hasMore: data.length > GROUP_SIZE }
 }
 
+/** The trigram index holds the first two letters of each word, so it serves this for a search of any length. */
+const matchWordStart = (searchText: SQLWrapper, search: string): SQL => sql`(
+  ${searchText} like substr(build_search_pattern(${search}), 2)
+  or ${searchText} like build_search_pattern(' ' || ${search})
+  or ${searchText} like build_search_pattern(chr(31) || ${search})
+)`
+
 /** 0 where `search` is a whole field of `searchText`, 1 where it starts a word, and otherwise 2. */
-const selectRank = (searchText: SQLWrapper, search: string): SQL.Aliased<number> => {
-  const matchField = (spelling: string): SQL =>
-    sql`chr(31) || ${searchText} || chr(31) like build_search_pattern(chr(31) || ${spelling} || chr(31))`
-  return sql<number>`case
-    when ${matchField(search)} or ${matchField(compactIdentifier(search))} then 0
-    when ' ' || replace(${searchText}, chr(31), ' ') like build_search_pattern(' ' || ${search}) then 1
-    else 2 end`.as('rank')
+const selectRank = (searchText: SQLWrapper, search: string): SQL<number> => {
+  const fieldMatches = [...new Set([search, compactIdentifier(search)])].map(
+    (spelling) => sql`chr(31) || ${searchText} || chr(31) like build_search_pattern(chr(31) || ${spelling} || chr(31))`,
+  )
+  return sql`case when ${or(...fieldMatches)} then 0 when ${matchWordStart(searchText, search)} then 1 else 2 end`
 }
 
-const createRankedGroup = <Row extends { id: string; rank: number }>(rows: Row[]): SearchGroup<Row> =>
-  createGroup(
+/** A short text is inside so many words that those matches are read only if too few words start with it. */
+const fetchRankedGroup = async <Columns extends SelectedFieldsFlat>(
+  { db }: BusinessContext,
+  search: string,
+  {
+    table,
+    columns,
+    where,
+    searchCondition,
+  }: Omit<SearchSource<Columns>, 'order'> & { table: typeof items | typeof memberships },
+): Promise<SearchGroup<SelectResultFields<Columns>>> => {
+  type RankedRow = SelectResultFields<Columns> & { id: string; rank: number }
+  const fetchBestRows = (condition: SQL | undefined): Promise<RankedRow[]> =>
+    fetchRows<SelectedFieldsFlat>(
+      db,
+      {
+        table,
+        columns: { ...columns, id: table.id, rank: selectRank(table.searchText, search) },
+        where: [...where, condition],
+      },
+      sql`order by rank, ${table.name}, ${table.id} limit ${GROUP_SIZE + 1}`,
+    ) as Promise<RankedRow[]>
+  const wordStartRows =
+    search.length < TRIGRAM_LENGTH ? await fetchBestRows(matchWordStart(table.searchText, search)) : []
+  const rows = wordStartRows.length > GROUP_SIZE ? wordStartRows : await fetchBestRows(searchCondition)
+  return createGroup(
     rows.filter(({ rank }) => rank === 0),
     rows,
   )
+}
 
-const searchClients: GroupSearch<'clients'> = async (context, search) => {
+const searchClients: GroupSearch<'clients'> = (context, search) => {
   const { id, name, email, phone, role, archivedAt, searchText } = memberships
-  const rank = selectRank(searchText, search)
-  return createRankedGroup(
-    await context.db
-      .select({ id, name, email, phone, rank })
-      .from(memberships)
-      .where(
-        and(
-          matchScope(context, memberships),
-          eq(role, 'client'),
-          isNull(archivedAt),
-          matchPhoneSearch(searchText, search),
-        ),
-      )
-      .orderBy(rank, name, id)
-      .limit(GROUP_SIZE + 1),
-  )
+  return fetchRankedGroup(context, search, {
+    table: memberships,
+    columns: { id, name, email, phone },
+    where: [matchScope(context, memberships), eq(role, 'client'), isNull(archivedAt)],
+    searchCondition: matchPhoneSearch(searchText, search),
+  })
 }
 
-const searchItems: GroupSearch<'items'> = async (context, search) => {
-  const rank = selectRank(items.searchText, search)
-  return createRankedGroup(
-    await context.db
-      .select({ ...getTableColumns(items), rank })
-      .from(items)
-      .where(and(matchScope(context, items), isNull(items.archivedAt), matchIdentifierSearch(items.searchText, search)))
-      .orderBy(rank, items.name, items.id)
-      .limit(GROUP_SIZE + 1),
-  )
-}
+const searchItems: GroupSearch<'items'> = (context, search) =>
+  fetchRankedGroup(context, search, {
+    table: items,
+    columns: getRecordColumns(items),
+    where: [matchScope(context, items), isNull(items.archivedAt)],
+    searchCondition: matchIdentifierSearch(items.searchText, search),
+  })
 
 // Bookings and invoices are too many to rank. Their newest matches follow a lookup by number, unless the text is too
 // short for the trigram index.
 
 const searchBookings: GroupSearch<'bookings'> = async (context, search) => {
-  const fetchBookings = async (condition: SQL | undefined): Promise<BookingRecord[]> => {
+  const fetchBookings = async (condition: SQL | undefined, searchCondition?: SQL): Promise<BookingRecord[]> => {
     const where = [matchScope(context, bookings), condition]
-    const order = planNumberSearchOrder(search, { keys: [bookings.number], isDescending: true })
-    return (await fetchBookingPage(context, { limit: GROUP_SIZE + 1 }, { where, order })).data
+    const order = { keys: [bookings.number], isDescending: true }
+    return (await fetchBookingPage(context, { limit: GROUP_SIZE + 1, search }, { where, order, searchCondition })).data
   }
   const number = /^#?\s*(\d{1,9})$/.exec(search)?.[1]
   const group = createGroup(
     ...(await Promise.all([
       number ? fetchBookings(eq(bookings.number, Number(number))) : [],
-      search.length < TRIGRAM_LENGTH ? [] : fetchBookings(matchIdentifierSearch(bookings.searchText, search)),
+      search.length < TRIGRAM_LENGTH
+        ? []
+        : fetchBookings(undefined, matchIdentifierSearch(bookings.searchText, search)),
     ])),
   )
   return { ...group, data: group.data.map((booking) => presentBooking(context, booking)) }
@@ -95,19 +116,24 @@ const searchBookings: GroupSearch<'bookings'> = async (context, search) => {
 
 const searchInvoices: GroupSearch<'invoices'> = async (context, search) => {
   const { invoicePrefix, creditNotePrefix } = context.business
-  const fetchInvoices = (condition: SQL): Promise<InvoiceRow[]> =>
-    context.db
-      .select()
-      .from(invoices)
-      .where(and(matchScope(context, invoices), matchIdentifierSearch(invoices.searchText, search), condition))
-      .orderBy(desc(invoices.createdAt), desc(invoices.id))
-      .limit(GROUP_SIZE + 1)
+  const fetchInvoices = async (condition: SQL | undefined, searchCondition?: SQL): Promise<InvoiceRow[]> => {
+    const source = {
+      table: invoices,
+      columns: getTableColumns(invoices),
+      where: [matchScope(context, invoices), condition],
+      order: { keys: [invoices.createdAt, invoices.id], isDescending: true },
+      searchCondition,
+    }
+    return (await fetchSearchPage(context.db, { limit: GROUP_SIZE + 1, search }, source)).data
+  }
+  const textCondition = matchIdentifierSearch(invoices.searchText, search)
   const counter = /\d+$/.exec(search)?.[0]
   const paddedNumbers = [invoicePrefix, creditNotePrefix].map((prefix) => formatInvoiceNumber(prefix, Number(counter)))
+  const numberCondition = inArray(invoices.number, [search, search.toUpperCase(), ...paddedNumbers])
   const group = createGroup(
     ...(await Promise.all([
-      counter ? fetchInvoices(inArray(invoices.number, [search, search.toUpperCase(), ...paddedNumbers])) : [],
-      search.length < TRIGRAM_LENGTH ? [] : fetchInvoices(eq(invoices.kind, 'invoice')),
+      counter ? fetchInvoices(and(numberCondition, textCondition)) : [],
+      search.length < TRIGRAM_LENGTH ? [] : fetchInvoices(eq(invoices.kind, 'invoice'), textCondition),
     ])),
   )
   const currentInvoices = await recomputeDrafts(context, group.data)

@@ -14,6 +14,10 @@ const SESSION_SETTINGS = [
   'DateStyle=ISO',
   // JIT compilation takes longer than any of the queries.
   'jit=off',
+  // The default assumes a rotating disk, and prefers a table scan to a search index.
+  'random_page_cost=1.5',
+  // The joins of a year's report then fit in memory.
+  'work_mem=16MB',
   // Each search reads the whole pending list of its index, and the write that fills the list has to merge it.
   'gin_pending_list_limit=128kB',
 ]

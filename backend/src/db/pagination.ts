@@ -38,15 +38,8 @@ export const bypassSortIndex = (order: PageOrder): PageOrder => ({
   keys: order.keys.map((key) => sql`coalesce(${key}, ${key})`),
 })
 
-export const TRIGRAM_LENGTH = 3
-
-/** The order of a list that is searched and sorted by name, where the names that start with `search` are adjacent. */
-export const planNameSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
-  search && search.length >= TRIGRAM_LENGTH ? bypassSortIndex(order) : order
-
-/** The order of a list of numbered records, where those that match a part such as "#204" or "INV-103" are adjacent. */
-export const planNumberSearchOrder = (search: string | undefined, order: PageOrder): PageOrder =>
-  search && /[#\d-]\d{3}/.test(search) ? bypassSortIndex(order) : order
+export const buildOrderClause = ({ keys, isDescending }: PageOrder): SQL =>
+  sql`order by ${sql.join(keys.map(isDescending ? desc : asc), sql`, `)}`
 
 // PostgreSQL's text cannot hold NUL, so it separates the key values unambiguously.
 const CURSOR_SEPARATOR = '\0'
@@ -54,7 +47,10 @@ const CURSOR_SEPARATOR = '\0'
 export const createCursorError = (): Error =>
   createFieldError('cursor', 'invalid', 'cursor is not a nextCursor of this list and sort order')
 
-const matchRowsAfter = (cursor: string, { keys, isDescending }: PageOrder): SQL => {
+export const matchRowsAfter = (cursor: string | undefined, { keys, isDescending }: PageOrder): SQL | undefined => {
+  if (!cursor) {
+    return undefined
+  }
   const values = Buffer.from(cursor, 'base64url').toString().split(CURSOR_SEPARATOR)
   if (values.length !== keys.length) {
     throw createCursorError()
@@ -73,7 +69,6 @@ export const fetchPage = async <Columns extends SelectedFieldsFlat>(
   { table, columns, joins, where, order }: PageSource<Columns>,
 ): Promise<Page<SelectResultFields<Columns>>> => {
   const cursorColumns = Object.fromEntries(order.keys.map((key, index) => [`cursorValue${index}`, sql`(${key})::text`]))
-  const sortKeys = sql.join(order.keys.map(order.isDescending ? desc : asc), sql`, `)
 
   const [rows, countRows] = await Promise.all([
     fetchRows<SelectedFieldsFlat>(
@@ -82,9 +77,9 @@ export const fetchPage = async <Columns extends SelectedFieldsFlat>(
         table,
         joins,
         columns: { ...columns, ...cursorColumns },
-        where: cursor ? [...where, matchRowsAfter(cursor, order)] : where,
+        where: [...where, matchRowsAfter(cursor, order)],
       },
-      sql`order by ${sortKeys} limit ${limit + 1}`,
+      sql`${buildOrderClause(order)} limit ${limit + 1}`,
     ),
     includeTotal ? fetchRows(db, { table, joins, where, columns: { totalCount: count() } }) : undefined,
   ]).catch((error: unknown) => {

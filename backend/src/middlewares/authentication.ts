@@ -27,19 +27,23 @@ const CALLER_COLUMNS = {
   business: buildJsonObject(getTableColumns(businesses)),
 }
 
+// The limit forces an index lookup. Most clients have no account, which makes the planner underestimate a merge join.
+const CURRENT_MEMBERSHIP = sql`lateral (
+  select * from ${memberships}
+  where ${and(
+    eq(memberships.userId, sessions.userId),
+    eq(memberships.businessId, sql.placeholder('businessId')),
+    isNull(memberships.archivedAt),
+  )}
+  limit 1
+) as ${memberships}`
+
 const selectSessionCaller = prepareSelect('select_session_caller', {
   table: sessions,
   columns: CALLER_COLUMNS,
   joins: [
     [users, eq(users.id, sessions.userId)],
-    [
-      memberships,
-      and(
-        eq(memberships.userId, sessions.userId),
-        eq(memberships.businessId, sql.placeholder('businessId')),
-        isNull(memberships.archivedAt),
-      ),
-    ],
+    [CURRENT_MEMBERSHIP, sql`true`],
     [businesses, eq(businesses.id, memberships.businessId)],
   ],
   where: [eq(sessions.id, sql.placeholder('sessionId'))],

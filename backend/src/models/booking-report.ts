@@ -1,7 +1,7 @@
-import { index, uuid, type ExtraConfigColumn, type PgTableExtraConfigValue } from 'drizzle-orm/pg-core'
+import { index, text, uuid, type ExtraConfigColumn, type PgTableExtraConfigValue } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings.model'
 import { referenceInBusiness } from './business-scope'
-import { idColumn, instant } from './columns'
+import { createSearchIndexes, idColumn, instant } from './columns'
 import { items } from './items.model'
 import { memberships } from './memberships.model'
 
@@ -16,6 +16,8 @@ export const bookingReportColumns = {
   reporterId: uuid().notNull(),
   imageKeys: uuid().array().notNull(),
   createdAt: instant().notNull(),
+  /** A copy of the booking's `searchText`, which triggers keep current. */
+  bookingSearchText: text().notNull().default(''),
 }
 
 /** Returns the foreign keys of `bookingReportColumns`, and an index for each filter in the order of `sortColumn`. */
@@ -28,5 +30,6 @@ export const defineBookingReportKeys = (
   referenceInBusiness(table.businessId, table.itemId, items),
   referenceInBusiness(table.businessId, table.reporterId, memberships),
   index().on(table.bookingId),
+  ...createSearchIndexes({ businessId: table.businessId, searchText: table.bookingSearchText }, 'booking_search'),
   ...[table.businessId, table.clientId, table.itemId].map((column) => index().on(column, sortColumn, table.id)),
 ]

@@ -109,6 +109,9 @@ export const bookings = pgTable(
     index('bookings_start_index').on(table.businessId, table.start, buildTimeKey(sql`pickup_time`), table.number),
     index('bookings_end_index').on(table.businessId, table.end, buildTimeKey(sql`return_time`), table.number),
     index().on(table.businessId, table.subtotal, table.number),
+    index('bookings_request_index')
+      .on(table.businessId, table.end, table.start, table.id)
+      .where(sql`${table.status} = 'requested'`),
     index('bookings_pickup_index')
       .on(table.businessId, table.start, table.number)
       .where(sql`${table.status} = 'confirmed'`),
@@ -177,7 +180,7 @@ export const bookingItems = pgTable(
     referenceInBusiness(table.businessId, table.bookingId, bookings),
     referenceInBusiness(table.businessId, table.itemId, items),
     index().on(table.bookingId),
-    index().on(table.itemId),
+    index().on(table.itemId, table.bookingId),
     check(
       'booking_items_amounts_check',
       sql`${table.qty} > 0 and least(${table.dailyRate}, ${table.priceOverride}, ${table.deposit}) >= 0`,

@@ -48,12 +48,12 @@ export const buildSearchText = (...expressions: string[]): SQL =>
 export const matchNonAsciiText = (text: SQLWrapper): SQL => sql`${text} ~ '[^[:ascii:]]'`
 
 /** The indexes that serve `matchSearch`. */
-export const createSearchIndexes = ({
-  businessId,
-  searchText,
-}: Record<'businessId' | 'searchText', ExtraConfigColumn>): IndexBuilder[] => [
+export const createSearchIndexes = (
+  { businessId, searchText }: Record<'businessId' | 'searchText', ExtraConfigColumn>,
+  name = 'search',
+): IndexBuilder[] => [
   index().using('gin', searchText.op('gin_trgm_ops')),
-  index(`${getTableName(searchText.table)}_non_ascii_search_index`)
+  index(`${getTableName(searchText.table)}_non_ascii_${name}_index`)
     .on(businessId)
     .where(matchNonAsciiText(searchText)),
 ]

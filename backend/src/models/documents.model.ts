@@ -1,12 +1,13 @@
 import type { DocumentStatus } from '@rentlark/domain'
-import { sql } from 'drizzle-orm'
+import { sql, type SQL } from 'drizzle-orm'
 import { boolean, date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { referenceInBusiness } from './business-scope'
 import { buildSearchText, createSearchIndexes, idColumn, instant } from './columns'
 import { memberships } from './memberships.model'
 
-/** The search text of a column named `type`, in which `driving_licence` is also "driving licence". */
-export const DOCUMENT_TYPE_SEARCH_TEXT = buildSearchText('type', "replace(type, '_', ' ')")
+/** The `searchText` of a document of `type`, in which `driving_licence` is also "driving licence". */
+export const buildTypeSearchText = (type: string): SQL =>
+  sql`normalize_search_text(${type} || chr(31) || replace(${type}, '_', ' '))`
 
 export const documents = pgTable(
   'documents',
@@ -31,7 +32,7 @@ export const documents = pgTable(
     remindedAt: instant(),
     /** Set some time after a renewal is approved. It only keeps years of old documents out of the expiry index. */
     isRenewed: boolean().notNull().default(false),
-    searchText: text().notNull().generatedAlwaysAs(DOCUMENT_TYPE_SEARCH_TEXT),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('type', "replace(type, '_', ' ')")),
   },
   (table) => [
     referenceInBusiness(table.businessId, table.clientId, memberships),

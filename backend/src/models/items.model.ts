@@ -67,6 +67,12 @@ export const items = pgTable(
     index().on(table.businessId, table.name, table.id),
     index().on(table.businessId, table.category, table.name, table.id),
     index().on(table.businessId, table.dailyRate, table.id),
+    index('items_stocked_index')
+      .on(table.businessId)
+      .where(sql`${table.stockQuantity} > 1`),
+    index('items_deposit_index')
+      .on(table.businessId)
+      .where(sql`${table.deposit} > 0`),
     ...createSearchIndexes(table),
     check(
       'items_amounts_check',

@@ -1,9 +1,9 @@
 import type { BookingReport, BookingReportQuery } from '@rentlark/contract'
 import { eq, sql, type SQL } from 'drizzle-orm'
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { MemberContext } from '../context'
 import { identifyRecord, matchFilter, matchIdentifiedRecord, matchScope } from '../db/conditions'
-import { prepareSelect } from '../db/rows'
+import { precompile, prepareSelect } from '../db/rows'
 import { createFieldError, requireRow } from '../errors'
 import { bookings } from '../models/bookings.model'
 import type { incidents } from '../models/incidents.model'
@@ -20,19 +20,19 @@ type ReportTable = typeof incidents | typeof inspections
 type ReportType = 'incident' | 'inspection'
 
 const selectName = <Name>(table: typeof items | typeof memberships, id: PgColumn): SQL<Name> =>
-  sql`(select ${table.name} from ${table} where ${eq(table.id, id)})`
+  precompile(sql<Name>`(select ${table.name} from ${table} where ${eq(table.id, id)})`)
 
-/** Needs `listReportJoins`. Joins in place of the subqueries would take longer to plan than to execute. */
+/** Joins in place of the subqueries would take longer to plan than to execute. */
 export const selectReportNames = (
   table: ReportTable,
 ): { [Field in 'bookingNumber' | 'clientName' | 'reporterName' | 'itemName']: SQL<BookingReport[Field]> } => ({
-  bookingNumber: sql`${bookings.number}`,
+  bookingNumber: precompile(
+    sql<number>`(select ${bookings.number} from ${bookings} where ${eq(bookings.id, table.bookingId)})`,
+  ),
   clientName: selectName(memberships, table.clientId),
   reporterName: selectName(memberships, table.reporterId),
   itemName: selectName(items, table.itemId),
 })
-
-export const listReportJoins = (table: ReportTable): [PgTable, SQL][] => [[bookings, eq(bookings.id, table.bookingId)]]
 
 export const matchReportFilters = (
   context: MemberContext,

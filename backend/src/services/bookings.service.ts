@@ -4,9 +4,9 @@ import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm
 import type { BusinessContext } from '../context'
 import { selectRowArray } from '../db/aggregates'
 import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
-import { fetchPage, type PageSource } from '../db/pagination'
 import { prepareUpdate } from '../db/row-writes'
 import { buildSelect, precompile, prepareSelect } from '../db/rows'
+import { fetchSearchPage, type SearchSource } from '../db/search-pages'
 import { deferStatement } from '../db/transaction'
 import { getSingleRow, requireRow } from '../errors'
 import { bookingSwaps } from '../models/booking-swaps.model'
@@ -92,10 +92,10 @@ const selectBookings = prepareSelect('select_bookings', {
 export const fetchBookingPage = async (
   { db }: BusinessContext,
   query: ListQuery,
-  selection: Pick<PageSource<never>, 'where' | 'order'>,
+  selection: Pick<SearchSource<never>, 'where' | 'order' | 'searchCondition'>,
 ): Promise<Page<BookingRecord>> => {
   const source = { ...selection, table: bookings }
-  const page = await fetchPage(db, query, { ...source, columns: { id: bookings.id, version: ROW_VERSION } })
+  const page = await fetchSearchPage(db, query, { ...source, columns: { id: bookings.id, version: ROW_VERSION } })
   const bookingIds = page.data.map(({ id }) => id)
   const records = bookingIds.length > 0 ? await selectBookings(db, { bookingIds }) : []
   const recordsById = new Map(records.map((record) => [record.id, record]))
@@ -105,7 +105,7 @@ export const fetchBookingPage = async (
   })
   return data.length === bookingIds.length
     ? { ...page, data }
-    : fetchPage(db, query, { ...source, columns: BOOKING_RECORD_COLUMNS })
+    : fetchSearchPage(db, query, { ...source, columns: BOOKING_RECORD_COLUMNS })
 }
 
 /** Returns a booking that the caller may read, or throws 404. */

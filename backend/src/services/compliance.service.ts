@@ -13,7 +13,7 @@ import type { BusinessContext } from '../context'
 import { matchFilter, matchScope, matchSearch } from '../db/conditions'
 import { fetchPage } from '../db/pagination'
 import { matchPhoneSearch } from '../db/search-spellings'
-import { DOCUMENT_TYPE_SEARCH_TEXT, documents } from '../models/documents.model'
+import { buildTypeSearchText, documents } from '../models/documents.model'
 import { memberships } from '../models/memberships.model'
 import { matchDocumentType, matchLatestApprovedDocuments, resolveDocumentSearch } from './documents.service'
 
@@ -81,14 +81,14 @@ export const fetchExpiryIssues = async (
 
 /** Selects the clients who have no approved document of `type`. */
 const selectClientsWithout = (context: BusinessContext, query: ComplianceQuery, type: string): SQL => {
-  const typeSearchText = sql`(select ${DOCUMENT_TYPE_SEARCH_TEXT} from (values (${type}::text)) required (type))`
   const approvedDocuments = sql`
     select from ${documents}
     where ${and(matchScope(context, documents), matchDocumentType(type), eq(documents.clientId, memberships.id))}
       and ${documents.status} = 'approved'`
   const condition = and(
     ...matchClients(context, query),
-    or(matchPhoneSearch(memberships.searchText, query.search), matchSearch(typeSearchText, query.search)),
+    // The planner evaluates the second condition, so the first can use its index.
+    or(matchPhoneSearch(memberships.searchText, query.search), matchSearch(buildTypeSearchText(type), query.search)),
     sql`not exists (${approvedDocuments})`,
   )
   // Without OFFSET 0, PostgreSQL looks up one client after another in name order, which is slow when few are missing.

@@ -3,13 +3,12 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { bookings } from '../models/bookings.model'
 import { inspections } from '../models/inspections.model'
-import { listReportJoins, selectReportNames } from './booking-reports.service'
+import { selectReportNames } from './booking-reports.service'
 import { getLocalDate } from './time-zones.service'
 
 export const INSPECTION_SOURCE = {
   table: inspections,
   columns: { ...getTableColumns(inspections), ...selectReportNames(inspections) },
-  joins: listReportJoins(inspections),
 }
 
 /** The expression of `bookings_inspection_index`. */

@@ -1,5 +1,6 @@
 import { ADDON_NAMES, ADDONS } from '@rentlark/domain'
 import { eq, sql } from 'drizzle-orm'
+import { precompile } from '../db/rows'
 import { businesses } from '../models/businesses.model'
 import { items } from '../models/items.model'
 
@@ -12,4 +13,4 @@ const IDENTIFIER_ATTRIBUTE = sql<string | null>`${items.attrs} ->> (
 )`
 
 /** `getItemIdentifier` of an `items` row. It looks up the add-on, so a prepared statement needs no parameter for it. */
-export const ITEM_IDENTIFIER = sql<string | null>`coalesce(${IDENTIFIER_ATTRIBUTE}, ${items.code})`
+export const ITEM_IDENTIFIER = precompile(sql<string | null>`coalesce(${IDENTIFIER_ATTRIBUTE}, ${items.code})`)

@@ -3,6 +3,7 @@ import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizz
 import type { BusinessContext } from '../context'
 import { selectRowArray } from '../db/aggregates'
 import { matchScope } from '../db/conditions'
+import { buildOrderClause, type PageOrder } from '../db/pagination'
 import { buildSelect, fetchRows, precompile } from '../db/rows'
 import { items } from '../models/items.model'
 import { reservations } from '../models/reservations.model'
@@ -12,6 +13,8 @@ interface UsagePeriod {
   start: IsoDate | Placeholder
   end?: IsoDate | Placeholder
 }
+
+export const ITEM_ORDER: PageOrder = { keys: [items.name, items.id], isDescending: false }
 
 /** The columns of a `ReservedItem`, except `reservations`. */
 export const STOCK_COLUMNS = {
@@ -77,5 +80,5 @@ export const loadReservedItems = (
       columns: { ...STOCK_COLUMNS, reservations: selectReservations(matchReservationPeriod(period)) },
       where: [matchScope(context, items), condition],
     },
-    sql`order by ${items.name}, ${items.id}`,
+    buildOrderClause(ITEM_ORDER),
   )

@@ -3,31 +3,50 @@ import {
   createAlternativeFinder,
   getPlannedRange,
   listItemConflicts,
+  MAX_ALTERNATIVE_COUNT,
+  type ItemConflict,
   type ReservableBooking,
   type ReservedItem,
 } from '@rentlark/domain'
-import { and, inArray, isNull } from 'drizzle-orm'
+import { inArray, isNull } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
 import { matchScope } from '../db/conditions'
+import { fetchPage } from '../db/pagination'
 import { items } from '../models/items.model'
 import { ITEM_IDENTIFIER } from './item-identifiers.service'
-import { loadReservedItems } from './item-usage.service'
+import { ITEM_ORDER, matchReservationPeriod, selectReservations, STOCK_COLUMNS } from './item-usage.service'
 import { loadHolders } from './occupancies.service'
 
-/** Returns the items of `categories`, each with what distinguishes it from others of its name. */
-const loadCandidates = async (
+const FIRST_BATCH_SIZE = 20
+const BATCH_GROWTH_FACTOR = 4
+
+/** Reads growing batches of the conflicts' categories, until each conflict has its alternatives or no item is left. */
+const loadAlternativeFinder = async (
   context: BusinessContext,
   booking: ReservableBooking,
-  categories: string[],
-): Promise<(ReservedItem & { identifier: string | null })[]> => {
-  const condition = and(inArray(items.category, categories), isNull(items.archivedAt))
-  const candidates = await loadReservedItems(context, condition, { start: getPlannedRange(booking).start })
-  const rows = await context.db
-    .select({ id: items.id, identifier: ITEM_IDENTIFIER })
-    .from(items)
-    .where(and(matchScope(context, items), condition))
-  const identifiers = new Map(rows.map(({ id, identifier }) => [id, identifier]))
-  return candidates.map((item) => ({ ...item, identifier: identifiers.get(item.id) ?? null }))
+  conflicts: ItemConflict[],
+): Promise<ReturnType<typeof createAlternativeFinder>> => {
+  const source = {
+    table: items,
+    columns: {
+      ...STOCK_COLUMNS,
+      identifier: ITEM_IDENTIFIER,
+      reservations: selectReservations(matchReservationPeriod({ start: getPlannedRange(booking).start })),
+    },
+    where: [
+      matchScope(context, items),
+      inArray(items.category, [...new Set(conflicts.map(({ category }) => category))]),
+      isNull(items.archivedAt),
+    ],
+    order: ITEM_ORDER,
+  }
+  for (let limit = FIRST_BATCH_SIZE * conflicts.length; ; limit *= BATCH_GROWTH_FACTOR) {
+    const { data, nextCursor } = await fetchPage(context.db, { limit }, source)
+    const listAlternatives = createAlternativeFinder(booking, data, context.today)
+    if (!nextCursor || conflicts.every((conflict) => listAlternatives(conflict).length === MAX_ALTERNATIVE_COUNT)) {
+      return listAlternatives
+    }
+  }
 }
 
 /** Returns the conflicts of `booking` with the ways to proceed. Runs no query if there is no conflict. */
@@ -40,9 +59,8 @@ export const describeConflicts = async (
   if (conflicts.length === 0) {
     return []
   }
-  const categories = [...new Set(conflicts.map(({ category }) => category))]
-  const candidates = booking.status === 'blocked' ? [] : await loadCandidates(context, booking, categories)
-  const listAlternatives = createAlternativeFinder(booking, candidates, context.today)
+  const listAlternatives =
+    booking.status === 'blocked' ? undefined : await loadAlternativeFinder(context, booking, conflicts)
   const holders = conflicts.flatMap((conflict) => conflict.holders)
   const describeHolders = context.membership?.role === 'client' ? undefined : await loadHolders(context, holders)
 
@@ -55,7 +73,7 @@ export const describeConflicts = async (
     requestedQuantity: conflict.requestedQuantity,
     availableQuantity: conflict.availableQuantity,
     nextFreeRange: conflict.nextFreeRange,
-    alternatives: listAlternatives(conflict),
+    alternatives: listAlternatives?.(conflict) ?? [],
     ...describeHolders?.(conflict.holders),
   }))
 }

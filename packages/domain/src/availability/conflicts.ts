@@ -13,7 +13,7 @@ import {
 } from './reservations'
 import { countActiveUnits, countBookableUnits, findNextFreeRange, listUsageSegments, type ItemStock } from './usage'
 
-const MAX_ALTERNATIVE_COUNT = 3
+export const MAX_ALTERNATIVE_COUNT = 3
 const MAX_HOLDER_COUNT = 5
 
 export interface BookableItem {
