@@ -1,6 +1,7 @@
 import { DEMO_BUSINESSES, loadDemoData, type DemoBusiness } from '@rentlark/dev/demo'
 import {
   createClient,
+  createDocument,
   createManager,
   loadMember,
   signInUser,
@@ -11,7 +12,7 @@ import {
 import { LONG_BUSINESS } from './long-business'
 import { findRecordIds, type RecordIds } from './records'
 
-/** `guest` is signed out, `newUser` has no business, and `applicant` is a client who has not begun onboarding. */
+/** `guest` is signed out, `newUser` has no business, and `applicant` is a client who has yet to submit onboarding. */
 export const VIEWERS = ['guest', 'newUser', 'applicant', 'client', 'manager'] as const
 
 export type Viewer = (typeof VIEWERS)[number]
@@ -75,19 +76,32 @@ const loadBusiness = async (server: TestServer, definition: DemoBusiness): Promi
   return { manager, client: await signInMember(definition.clients.regular.email) }
 }
 
+/** Adds a client to the business of `member`, with enough done that each onboarding step opens. */
+const createApplicant = async (server: TestServer, member: TestMember): Promise<TestMember> => {
+  const applicant = await createClient(server, member, { name: 'Casey Novak', onboarding: 'in_progress' })
+  await applicant.updateMembership({
+    membershipId: applicant.membershipId,
+    body: { legalName: 'Casey Novak', dateOfBirth: '1990-04-12', address: '12 Quay Street, Bristol' },
+  })
+  for (const type of applicant.business.requiredDocTypes) {
+    await createDocument(applicant, { type })
+  }
+  return applicant
+}
+
 /** Creates the business of a data state on `server`, and signs each viewer in. Load a state once per server. */
 export const loadDataState = async (server: TestServer, name: DataStateName): Promise<DataState> => {
   const definition = BUSINESSES[name]
   const { manager, client } = await (definition ? loadBusiness(server, definition) : createEmptyBusinesses(server))
   return {
     name,
+    records: await findRecordIds(manager, client),
     users: {
       guest: null,
       newUser: await signInUser(server, { displayName: 'Robin Newman' }),
-      applicant: await createClient(server, client, { name: 'Casey Novak', onboarding: 'in_progress' }),
+      applicant: await createApplicant(server, client),
       client,
       manager,
     },
-    records: await findRecordIds(manager, client),
   }
 }

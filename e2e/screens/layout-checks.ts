@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test'
 
 // The `find` functions run in the browser, so each is self-contained and declares no function of its own.
 
-const MIN_TARGET_SIZE = 44
-
-const findSidewaysScroll = (): string[] => {
+export const findSidewaysScroll = (): string[] => {
   const { scrollWidth, clientWidth } = document.documentElement
   return scrollWidth > clientWidth ? [`sideways scroll: ${scrollWidth - clientWidth} px`] : []
 }
@@ -41,13 +39,18 @@ const findClippedText = (): string[] => {
   return findings
 }
 
-/** Finds controls under `minSize` in either direction. Links within text are exempt, as in WCAG. */
-const findSmallTargets = (minSize: number): string[] => {
+/** Finds controls under 44 px for touch, or WCAG's 24 px for a mouse. Links within text are exempt, as in WCAG. */
+const findSmallTargets = (): string[] => {
+  const minSize = matchMedia('(pointer: coarse)').matches ? 44 : 24
   const roles = ['button', 'link', 'tab', 'menuitem', 'option', 'radio', 'checkbox', 'switch']
   const selector = ['a[href]', 'button', 'input', ...roles.map((role) => `[role="${role}"]`)].join()
   return [...document.querySelectorAll<HTMLElement>(selector)].flatMap((control) => {
     const target = control.closest('label, .MuiInputBase-root, .MuiPickersInputBase-root') ?? control
-    const { width, height } = target.getBoundingClientRect()
+    const box = target.getBoundingClientRect()
+    // A pseudo-element can extend a target.
+    const extension = getComputedStyle(target, '::before')
+    const width = Math.max(box.width, parseFloat(extension.width) || 0)
+    const height = Math.max(box.height, parseFloat(extension.height) || 0)
     const isExempt =
       width <= 1 ||
       !control.checkVisibility({ visibilityProperty: true }) ||
@@ -80,7 +83,7 @@ export const listLayoutFindings = async (page: Page): Promise<string[]> => {
   const findings = await Promise.all([
     page.evaluate(findSidewaysScroll),
     page.evaluate(findClippedText),
-    page.evaluate(findSmallTargets, MIN_TARGET_SIZE),
+    page.evaluate(findSmallTargets),
     page.evaluate(findRawValues),
   ])
   return [...new Set(findings.flat())]

@@ -11,6 +11,7 @@ import type { CaptureOptions } from './options'
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../.data/screenshots', import.meta.url))
 const DEFAULT_WIDTHS: Record<AppName, number[]> = { web: [360, 1440], phone: [390] }
+const MAX_TOUCH_WIDTH = 1024
 const MIN_HEIGHT = 740
 const MAX_HEIGHT = 4000
 
@@ -42,12 +43,16 @@ const captureBatch = async (
     viewport: { width: widths[0]!, height: MIN_HEIGHT },
   })
   const driver = createScreenDriver(page, app)
+  const devTools = await page.context().newCDPSession(page)
   const browserErrors: string[] = []
   collectBrowserErrors(page.context(), browserErrors)
 
   for (const { name, path } of screens) {
     await driver.openPath(path!)
     for (const width of widths) {
+      await devTools.send('Emulation.setTouchEmulationEnabled', {
+        enabled: app === 'phone' || width <= MAX_TOUCH_WIDTH,
+      })
       await driver.setViewport({ width, height: MIN_HEIGHT })
       const findings = [...(await listLayoutFindings(page)), ...browserErrors.splice(0)]
       const height = Math.min(MIN_HEIGHT + (await page.evaluate(measureHiddenHeight, app)), MAX_HEIGHT)

@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright'
 import { expect, type Locator, type Page } from '@playwright/test'
 import type { TestServer } from '@rentlark/dev/testing'
 import type { IsoDate } from '@rentlark/domain'
+import { findSidewaysScroll } from '../screens/layout-checks'
 
 const getPage = (scope: Page | Locator): Page => ('page' in scope ? scope.page() : scope)
 
@@ -43,11 +44,18 @@ export const waitForServiceWorker = (page: Page): Promise<void> =>
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
     .toBe('activated')
 
-/** Checks the page against WCAG 2.2 AA, and for sideways scroll. */
-export const expectAccessible = async (page: Page): Promise<void> => {
+/** Describes each violation of WCAG 2.2 AA, and of the axe rules that have one of `extraTags`. */
+export const listAxeViolations = async (page: Page, extraTags: string[] = []): Promise<string[]> => {
   const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // The default mode opens a second page to merge the results of frames, which the app does not have.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', ...extraTags])
     .analyze()
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([])
-  expect(await page.evaluate(() => document.documentElement.scrollWidth - document.documentElement.clientWidth)).toBe(0)
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
+}
+
+/** Checks a dialog or a special state with axe, and for sideways scroll. screens.spec.ts checks every page. */
+export const expectAccessible = async (page: Page): Promise<void> => {
+  expect([...(await listAxeViolations(page)), ...(await page.evaluate(findSidewaysScroll))]).toEqual([])
 }

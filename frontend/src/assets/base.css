@@ -2,6 +2,12 @@
   --fontFamily: system-ui, -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif;
 }
 
+/* Breaks Japanese lines between phrases, not inside a word. */
+:root:lang(ja) {
+  line-break: strict;
+  word-break: auto-phrase;
+}
+
 body {
   margin: 0;
   background: var(--background);

@@ -2,29 +2,29 @@ import { Box, Typography, type ButtonProps } from '@mui/material'
 import { getDisabledReason, useOfflineReason, type Action } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { ActionButton } from './ActionButton'
-import { ActionMenu } from './ActionMenu'
 
 interface ActionBarProps extends Pick<ButtonProps, 'variant'> {
   actions: Action[]
-  /** Rare actions, in a "More actions" menu. */
-  menuActions?: Action[]
+  /** Makes the buttons fill their rows on a narrow page. */
+  isStretched?: boolean
 }
 
 /** A row of buttons that wraps. A reason that disables several of them is shown once. */
-export const ActionBar = ({ actions, menuActions = [], variant }: ActionBarProps): ReactNode => {
+export const ActionBar = ({ actions, variant, isStretched }: ActionBarProps): ReactNode => {
   const offlineReason = useOfflineReason()
   const reasons = new Set(actions.flatMap((action) => getDisabledReason(action, offlineReason) ?? []))
-  if (actions.length + menuActions.length === 0) {
+  if (actions.length === 0) {
     return null
   }
 
   return (
     <Box sx={{ displayPrint: 'none' }}>
-      <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>
+      <Box
+        sx={{ display: 'flex', flexWrap: 'wrap', gap: 1, '& > *': { flexGrow: { xs: isStretched ? 1 : 0, sm: 0 } } }}
+      >
         {actions.map((action) => (
           <ActionButton key={action.label} action={action} variant={variant} isReasonHidden />
         ))}
-        <ActionMenu actions={menuActions} />
       </Box>
       {[...reasons].map((reason) => (
         <Typography key={reason} component="p" variant="caption" color="textSecondary" sx={{ mt: 0.5, maxWidth: 420 }}>

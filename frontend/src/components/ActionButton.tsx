@@ -44,6 +44,7 @@ export const ActionButton = ({
           id={reasonId}
           variant="caption"
           color="textSecondary"
+          sx={{ px: variant === 'text' ? 1 : 0 }}
           hidden={isReasonHidden}
           aria-label={isReasonHidden ? disabledReason : undefined}
         >

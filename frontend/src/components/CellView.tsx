@@ -11,7 +11,7 @@ export const CellView = ({ cell: { text, secondaryText, route, badges, imageKey 
     {imageKey !== undefined && <MediaImage imageKey={imageKey} width={40} />}
     <Box sx={{ minWidth: 0, whiteSpace: 'pre-line' }}>
       {text && (
-        <div>
+        <div className="text">
           {route ? (
             <RouteLink route={route} sx={{ fontWeight: 600 }}>
               {text}

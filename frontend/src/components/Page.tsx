@@ -6,9 +6,16 @@ import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
 import { useDocumentTitle } from '@/hooks/use-document-title'
 import { ActionBar } from './ActionBar'
+import { ActionMenu } from './ActionMenu'
 import { StatusChips } from './StatusChip'
 
 const MAX_WIDTHS = { narrow: 680, medium: 1160, wide: 1600 }
+
+const HEADING_STYLE = { display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 2, rowGap: 1.5 }
+/** In spacing units. */
+const MENU_WIDTH = 6.5
+// The menu button stays in the corner when the other buttons wrap below the title.
+const MENU_STYLE = { position: 'relative', pr: MENU_WIDTH, '& > button': { position: 'absolute', top: 0, right: 0 } }
 
 export interface PageProps {
   title: string
@@ -28,18 +35,19 @@ export const Page = ({
   subtitle,
   badges,
   actions = [],
-  menuActions,
+  menuActions = [],
   backRoute,
   width = 'medium',
   children,
 }: PageProps): ReactNode => {
   const { t } = useTranslation()
   const { goBack } = useNavigation()
+  const hasMenu = menuActions.length > 0
   useDocumentTitle(title)
 
   return (
     <Stack sx={{ gap: 2, maxWidth: MAX_WIDTHS[width], mx: 'auto' }}>
-      <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 2, rowGap: 1.5 }}>
+      <Box sx={[HEADING_STYLE, hasMenu && MENU_STYLE]}>
         <Box
           sx={{
             display: 'flex',
@@ -71,7 +79,7 @@ export const Page = ({
                 py: 0.75,
               }}
             >
-              <Typography variant="h1" sx={{ minWidth: 0 }}>
+              <Typography variant="h1" sx={{ minWidth: 0, hyphens: 'auto', hyphenateLimitChars: '14' }}>
                 {title}
               </Typography>
               <StatusChips badges={badges} />
@@ -83,7 +91,14 @@ export const Page = ({
             )}
           </Box>
         </Box>
-        <ActionBar actions={actions} menuActions={menuActions} />
+        {actions.length > 1 ? (
+          <Box sx={{ flex: { xs: '1 1 100vw', sm: 'initial' }, mr: { xs: hasMenu ? -MENU_WIDTH : 0, sm: 0 } }}>
+            <ActionBar actions={actions} isStretched />
+          </Box>
+        ) : (
+          <ActionBar actions={actions} />
+        )}
+        <ActionMenu actions={menuActions} />
       </Box>
       {children}
     </Stack>

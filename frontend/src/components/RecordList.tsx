@@ -13,6 +13,29 @@ type ListedRecord = RelatedRecord & { menuActions?: Action[] }
 // The title's link covers the row, and the row's buttons lie above it.
 const ROW_LINK_STYLE = { '&::after': { content: '""', position: 'absolute', inset: 0 } }
 
+// A wide row has its badges and its amount at the end; a narrow row has the badges below the text.
+const SUMMARY_STYLE = {
+  display: 'grid',
+  gridTemplate: '"title trailing" "lines lines" "badges badges" / minmax(0, 1fr) auto',
+  '@container (width < 600px)': {
+    '.longAmounts &': { gridTemplateAreas: '"title title" "lines lines" "badges trailing"', alignItems: 'baseline' },
+  },
+  '& .title, & .trailing': { fontSize: '0.9375rem', fontWeight: 600 },
+  '& .trailing': { pl: 1.5, textAlign: 'end', whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' },
+  '& .badges': { mt: 0.75 },
+  '@container (min-width: 600px)': {
+    gridTemplate: '"title badges trailing" "lines badges trailing" / minmax(0, 1fr) fit-content(45%) auto',
+    alignItems: 'center',
+    '& .trailing': { minWidth: 96 },
+    '& .badges': { mt: 0, pl: 1.5, '& > span': { justifyContent: 'flex-end' } },
+  },
+}
+
+const MAX_SHORT_AMOUNT_LENGTH = 12
+
+/** Such an amount would leave the title of a narrow row too little width, so it goes below the text. */
+const hasLongAmount = ({ trailingText }: ListedRecord): boolean => (trailingText?.length ?? 0) > MAX_SHORT_AMOUNT_LENGTH
+
 const RecordRow = ({ record }: { record: ListedRecord }): ReactNode => {
   const { title, lines = [], trailingText, badges = [], imageKey, route, actions = [], menuActions = [] } = record
   return (
@@ -35,30 +58,30 @@ const RecordRow = ({ record }: { record: ListedRecord }): ReactNode => {
       <Box
         sx={{ display: 'flex', flex: 1, flexWrap: 'wrap', alignItems: 'center', columnGap: 2, rowGap: 1, minWidth: 0 }}
       >
-        <Box sx={{ flex: '1 1 170px', minWidth: 0 }}>
-          <Box
-            sx={{ display: 'flex', justifyContent: 'space-between', gap: 1.5, fontSize: '0.9375rem', fontWeight: 600 }}
-          >
-            <Box sx={{ minWidth: 0 }}>
-              {route ? (
-                <RouteLink route={route} color="inherit" underline="none" sx={ROW_LINK_STYLE}>
-                  {title}
-                </RouteLink>
-              ) : (
-                title
-              )}
-            </Box>
-            {trailingText && (
-              <Box sx={{ whiteSpace: 'nowrap', fontVariantNumeric: 'tabular-nums' }}>{trailingText}</Box>
+        <Box sx={{ ...SUMMARY_STYLE, flex: `1 1 ${trailingText && actions.length > 1 ? 400 : 170}px`, minWidth: 0 }}>
+          <Box className="title" sx={{ gridArea: 'title' }}>
+            {route ? (
+              <RouteLink route={route} color="inherit" underline="none" sx={ROW_LINK_STYLE}>
+                {title}
+              </RouteLink>
+            ) : (
+              title
             )}
           </Box>
-          {lines.map((line, index) => (
-            <Typography key={index} variant="body2" color="textSecondary">
-              {line}
-            </Typography>
-          ))}
+          {trailingText && (
+            <Box className="trailing" sx={{ gridArea: 'trailing' }}>
+              {trailingText}
+            </Box>
+          )}
+          <Box sx={{ gridArea: 'lines' }}>
+            {lines.map((line, index) => (
+              <Typography key={index} variant="body2" color="textSecondary">
+                {line}
+              </Typography>
+            ))}
+          </Box>
           {badges.length > 0 && (
-            <Box sx={{ mt: 0.75 }}>
+            <Box className="badges" sx={{ gridArea: 'badges' }}>
               <StatusChips badges={badges} />
             </Box>
           )}
@@ -75,7 +98,11 @@ const RecordRow = ({ record }: { record: ListedRecord }): ReactNode => {
 
 /** One row per record, for a flush `Section`. */
 export const RecordList = ({ records }: { records: ListedRecord[] }): ReactNode => (
-  <Box component="ul" sx={{ m: 0, p: 0, listStyle: 'none' }}>
+  <Box
+    component="ul"
+    className={records.some(hasLongAmount) ? 'longAmounts' : undefined}
+    sx={{ m: 0, p: 0, listStyle: 'none', containerType: 'inline-size' }}
+  >
     {records.map((record) => (
       <RecordRow key={record.key} record={record} />
     ))}

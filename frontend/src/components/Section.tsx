@@ -20,18 +20,20 @@ export const Section = ({ title, description, actions = [], isFlush, children }:
       component="section"
       variant="outlined"
       aria-labelledby={title && titleId}
-      sx={{ minWidth: 0, overflow: 'clip' }}
+      // Takes the focus when the focused control inside it is removed.
+      tabIndex={title ? -1 : undefined}
+      sx={{ minWidth: 0, overflow: 'clip', outline: 0 }}
     >
       {title && (
         <Box sx={{ px: 2, pt: 0.75, pb: description ? 1.5 : 0.75 }}>
-          <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 2, mr: -1 }}>
-            <Typography id={titleId} variant="h2" sx={{ minWidth: 0, py: 1.375 }}>
+          <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'space-between', mx: -1 }}>
+            <Typography id={titleId} variant="h2" sx={{ minWidth: 0, px: 1, py: 1.375 }}>
               {title}
             </Typography>
             <ActionBar actions={actions} variant="text" />
           </Box>
           {description && (
-            <Typography variant="body2" color="textSecondary">
+            <Typography variant="body2" color="textSecondary" sx={{ whiteSpace: 'pre-line' }}>
               {description}
             </Typography>
           )}

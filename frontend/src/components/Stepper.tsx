@@ -5,9 +5,11 @@ interface StepperProps {
   steps: string[]
   /** `steps.length` marks every step as completed. */
   activeIndex: number
+  /** Earlier steps that were left undone. */
+  skippedIndexes?: number[]
 }
 
-export const Stepper = ({ steps, activeIndex }: StepperProps): ReactNode => (
+export const Stepper = ({ steps, activeIndex, skippedIndexes = [] }: StepperProps): ReactNode => (
   <MuiStepper
     activeStep={activeIndex}
     alternativeLabel
@@ -21,6 +23,7 @@ export const Stepper = ({ steps, activeIndex }: StepperProps): ReactNode => (
     {steps.map((label, index) => (
       <Step
         key={label}
+        completed={index < activeIndex && !skippedIndexes.includes(index)}
         aria-current={index === activeIndex ? 'step' : undefined}
         sx={{ minWidth: 0, px: 0.25, overflowWrap: 'normal' }}
       >

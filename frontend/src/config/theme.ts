@@ -35,14 +35,23 @@ const createPalette = ({ tones, ...colors }: Palette): PaletteOptions => ({
   tones,
 })
 
+const TOUCH_TARGET = { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE }
 const ACCENT_PROPS = { defaultProps: { color: 'secondary' } } as const
 const FOCUS_OUTLINE = { outline: '2px solid var(--mui-palette-secondary-main)', outlineOffset: 2 }
 const INSET_FOCUS_OUTLINE = { '&.Mui-focusVisible': { outlineOffset: -2 } }
 const POPUP_SURFACE = { border: '1px solid var(--mui-palette-divider)', boxShadow: '0 8px 24px rgb(0 0 0 / 14%)' }
+// A disabled field shows a fixed value and says why it is fixed, so its text keeps its contrast.
+const FIELD_TEXT = { styleOverrides: { root: { '&.Mui-disabled': { color: 'var(--mui-palette-text-secondary)' } } } }
 const OUTLINED_INPUT = {
   styleOverrides: {
-    root: { backgroundColor: 'var(--mui-palette-background-paper)' },
-    input: { '&::placeholder': { opacity: 0.7 } },
+    root: {
+      backgroundColor: 'var(--mui-palette-background-paper)',
+      '&.Mui-disabled': { backgroundColor: 'var(--mui-palette-background-variant)' },
+    },
+    input: {
+      '&::placeholder': { opacity: 0.7 },
+      '&.Mui-disabled': { WebkitTextFillColor: 'var(--mui-palette-text-secondary)' },
+    },
     notchedOutline: { borderColor: 'var(--mui-palette-outline)' },
   },
 }
@@ -50,8 +59,8 @@ const OUTLINED_INPUT = {
 export const theme = createTheme({
   cssVariables: true,
   colorSchemes: { light: { palette: createPalette(PALETTES.light) }, dark: { palette: createPalette(PALETTES.dark) } },
-  motion: { reducedMotion: 'system' },
   shape: { borderRadius: 8 },
+  motion: { reducedMotion: 'system' },
   typography: {
     fontFamily: 'var(--fontFamily)',
     h1: { fontSize: '1.5rem', fontWeight: 600, lineHeight: 1.25, letterSpacing: '-0.01em' },
@@ -62,10 +71,8 @@ export const theme = createTheme({
     button: { textTransform: 'none', fontWeight: 600, lineHeight: 1.3 },
   },
   components: {
-    // The hint of a disabled field says why it is disabled, so it keeps its contrast.
-    MuiFormHelperText: {
-      styleOverrides: { root: { '&.Mui-disabled': { color: 'var(--mui-palette-text-secondary)' } } },
-    },
+    MuiFormHelperText: FIELD_TEXT,
+    MuiFormLabel: FIELD_TEXT,
     MuiCssBaseline: {
       styleOverrides: {
         html: { scrollPaddingTop: HEADER_HEIGHT * 2 },
@@ -82,10 +89,13 @@ export const theme = createTheme({
     MuiButtonBase: { styleOverrides: { root: { '&.Mui-focusVisible': FOCUS_OUTLINE } } },
     MuiButton: {
       defaultProps: { disableElevation: true, disableFocusRipple: true },
-      styleOverrides: { root: { minHeight: TOUCH_TARGET_SIZE } },
+      styleOverrides: { root: { minHeight: TOUCH_TARGET_SIZE }, text: { textAlign: 'start' } },
     },
-    MuiIconButton: { styleOverrides: { sizeMedium: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE } } },
+    MuiIconButton: { styleOverrides: { sizeMedium: TOUCH_TARGET } },
     MuiListItemButton: { styleOverrides: { root: { minHeight: TOUCH_TARGET_SIZE, ...INSET_FOCUS_OUTLINE } } },
+    MuiTab: { styleOverrides: { root: INSET_FOCUS_OUTLINE } },
+    MuiTabScrollButton: { styleOverrides: { root: { width: TOUCH_TARGET_SIZE, '&.Mui-disabled': { opacity: 0.3 } } } },
+    MuiCardActionArea: { styleOverrides: { root: INSET_FOCUS_OUTLINE } },
     MuiMenuItem: {
       styleOverrides: {
         root: { '&&': { minHeight: TOUCH_TARGET_SIZE }, whiteSpace: 'normal', ...INSET_FOCUS_OUTLINE },
@@ -95,6 +105,8 @@ export const theme = createTheme({
     MuiPopover: { styleOverrides: { paper: POPUP_SURFACE } },
     MuiAutocomplete: {
       styleOverrides: {
+        // The value can use the space of the Clear button while that is hidden.
+        inputRoot: { '&&&:not(.Mui-focused, :hover, :has(.MuiChip-root))': { paddingRight: 36 } },
         paper: POPUP_SURFACE,
         popupIndicator: { width: 28 },
         clearIndicator: { width: 28 },
@@ -103,6 +115,24 @@ export const theme = createTheme({
     MuiLink: { defaultProps: { color: 'secondary', underline: 'hover' } },
     MuiOutlinedInput: OUTLINED_INPUT,
     MuiPickersOutlinedInput: OUTLINED_INPUT,
+    MuiDateCalendar: {
+      styleOverrides: {
+        root: {
+          '&& button.Mui-selected': {
+            backgroundColor: 'var(--mui-palette-secondary-main)',
+            color: 'var(--mui-palette-secondary-contrastText)',
+          },
+          '@media (pointer: coarse)': {
+            height: 'auto',
+            maxHeight: 'none',
+            '& :is(.MuiPickerDay-root, .MuiDayCalendar-weekDayLabel)': { ...TOUCH_TARGET, margin: 0 },
+            '& .MuiPickersCalendarHeader-switchViewButton': TOUCH_TARGET,
+            '& .MuiDayCalendar-weekContainer': { margin: 0 },
+            '& .MuiDayCalendar-slideTransition': { minHeight: 6 * TOUCH_TARGET_SIZE },
+          },
+        },
+      },
+    },
     MuiFormControl: ACCENT_PROPS,
     MuiTextField: ACCENT_PROPS,
     MuiCheckbox: ACCENT_PROPS,

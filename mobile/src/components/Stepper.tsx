@@ -9,9 +9,11 @@ interface StepperProps {
   steps: string[]
   /** The steps before this index are complete. */
   activeIndex: number
+  /** Earlier steps that were left undone. */
+  skippedIndexes?: number[]
 }
 
-export const Stepper = ({ steps, activeIndex }: StepperProps): ReactNode => {
+export const Stepper = ({ steps, activeIndex, skippedIndexes = [] }: StepperProps): ReactNode => {
   const { t } = useTranslation()
   const { onAccent } = usePalette()
   const styles = useStyles()
@@ -27,8 +29,8 @@ export const Stepper = ({ steps, activeIndex }: StepperProps): ReactNode => {
         <View key={label} style={styles.step}>
           <View style={styles.track}>
             <View style={[styles.line, index <= activeIndex && styles.reached, index === 0 && styles.hidden]} />
-            <View style={[styles.marker, index <= activeIndex && styles.reached]}>
-              {index < activeIndex ? (
+            <View style={[styles.marker, index <= activeIndex && !skippedIndexes.includes(index) && styles.reached]}>
+              {index < activeIndex && !skippedIndexes.includes(index) ? (
                 <Icon name="check" size={16} color={onAccent} />
               ) : (
                 <Text

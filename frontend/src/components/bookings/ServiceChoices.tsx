@@ -10,7 +10,7 @@ export const ServiceChoices = ({
   services: ServiceChoicesModel
 }): ReactNode => (
   <Section title={title}>
-    <Box sx={{ display: 'grid', gap: 2, mt: -1 }}>
+    <Box sx={{ display: 'flex', flexDirection: 'column', gap: 2, mt: -1 }}>
       {choices.map(({ key, label, description, quantityField, toggleSelection }) => (
         <Box key={key} sx={{ display: 'flex', alignItems: 'center' }}>
           <FormControlLabel

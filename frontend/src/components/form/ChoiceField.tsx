@@ -11,11 +11,15 @@ import type { Field } from '@rentlark/app-core'
 import { useId, type ReactNode } from 'react'
 import { useInputProps } from './use-input-props'
 
-/** Radio buttons: in a row, or in a column if they have descriptions. */
+const MAX_ROW_OPTION_COUNT = 5
+const GRID_STYLE = { display: 'grid', gridTemplateColumns: 'repeat(auto-fill, minmax(136px, 1fr))' }
+
+/** Radio buttons: in a row, in a grid if they are many, or in a column if they have descriptions. */
 export const ChoiceField = ({ field }: { field: Field<'select' | 'choice'> }): ReactNode => {
   const { label, value, onChange, helperText, error, disabled, inputRef } = useInputProps(field)
   const labelId = useId()
   const helperId = useId()
+  const isRow = field.options.every((option) => !option.description)
 
   return (
     <FormControl fullWidth error={error} disabled={disabled}>
@@ -25,10 +29,10 @@ export const ChoiceField = ({ field }: { field: Field<'select' | 'choice'> }): R
       <RadioGroup
         aria-labelledby={labelId}
         aria-describedby={helperText && helperId}
-        row={field.options.every((option) => !option.description)}
+        row={isRow}
         value={value}
         onChange={(_event, selectedValue) => onChange(selectedValue)}
-        sx={{ gap: 1 }}
+        sx={[{ gap: 1 }, isRow && field.options.length > MAX_ROW_OPTION_COUNT && GRID_STYLE]}
       >
         {field.options.map((option, index) => (
           <FormControlLabel

@@ -48,8 +48,8 @@ const SummaryStep = ({ flow, useSummary }: { flow: HandoverFlow; useSummary: Use
       {lists.map((list) => (
         <RelatedList key={list.title} list={list} />
       ))}
-      <Box sx={{ alignSelf: 'flex-end', textAlign: 'end', '& > div > div': { justifyContent: 'flex-end' } }}>
-        <ActionBar actions={actions} />
+      <Box sx={{ alignSelf: { sm: 'flex-end' }, textAlign: 'end', '& > div > div': { justifyContent: 'flex-end' } }}>
+        <ActionBar actions={actions} isStretched />
       </Box>
     </>
   )

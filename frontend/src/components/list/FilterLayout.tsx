@@ -26,7 +26,7 @@ export const FilterLayout = ({ model, extraControls, children }: FilterLayoutPro
   const title = t('common.filters')
 
   const controls = (
-    <Stack sx={{ gap: 2, p: 2, overflowY: 'auto' }}>
+    <Stack sx={{ gap: 2, p: 2, overflowY: 'auto', '& > label + label': { mt: -2 } }}>
       {extraControls}
       {model.filters.map((filter) => (
         <FilterControl key={filter.name} filter={filter} />

@@ -60,7 +60,9 @@ export const GridHeader = <Row,>({ list }: { list: ListModel<Row> }): ReactNode 
         })}
         {getRowActions && (
           <TableCell tabIndex={-1} style={{ width: ACTIONS_COLUMN_WIDTH }}>
-            <div style={{ overflow: 'hidden', whiteSpace: 'nowrap', opacity: 0 }}>{t('common.actions')}</div>
+            <div style={{ width: ACTIONS_COLUMN_WIDTH / 2, overflow: 'hidden', whiteSpace: 'nowrap', opacity: 0 }}>
+              {t('common.actions')}
+            </div>
           </TableCell>
         )}
       </TableRow>

@@ -1,5 +1,5 @@
-import { Skeleton, Table, TableBody, TableCell, TableRow } from '@mui/material'
-import { useNavigation, type ListModel, type RecordSummary } from '@rentlark/app-core'
+import { Skeleton, Table, TableBody, TableCell, TableContainer, TableRow } from '@mui/material'
+import { useNavigation, type Cell, type ListModel, type RecordSummary } from '@rentlark/app-core'
 import type { MouseEvent, ReactNode } from 'react'
 import { ActionMenu } from '../ActionMenu'
 import { CellView } from '../CellView'
@@ -10,10 +10,14 @@ import { GridPager } from './GridPager'
 import { useGridPage } from './use-grid-page'
 
 const SKELETON_ROW_COUNT = 4
+const MAX_SHORT_TEXT_LENGTH = 16
+const LONG_WORD_PATTERN = /\S{33}/
 
 const GRID_STYLE = {
-  tableLayout: 'fixed',
-  '& :is(td, th)': { borderColor: 'divider', overflowWrap: 'anywhere' },
+  '& :is(td, th)': { borderColor: 'divider' },
+  '& td span': { whiteSpace: 'nowrap' },
+  '& td.short .text': { whiteSpace: 'nowrap' },
+  '& td.long': { minWidth: 120, overflowWrap: 'anywhere' },
   '& td': { height: 56, px: 1.5, py: 0.75 },
   '& td.MuiTableCell-alignRight > div': { justifyContent: 'flex-end', fontVariantNumeric: 'tabular-nums' },
   '& td.MuiTableCell-paddingNone': { p: 0 },
@@ -23,6 +27,14 @@ const GRID_STYLE = {
     outline: '2px solid var(--mui-palette-secondary-main)',
     outlineOffset: -2,
   },
+}
+
+/** A short text, such as a date, stays on one line. Only a word that could widen the table is broken. */
+const classifyCell = ({ text, secondaryText }: Cell): 'short' | 'long' | undefined => {
+  if (LONG_WORD_PATTERN.test([text, secondaryText].join(' '))) {
+    return 'long'
+  }
+  return (text?.length ?? 0) <= MAX_SHORT_TEXT_LENGTH ? 'short' : undefined
 }
 
 const SkeletonRows = ({ columnCount }: { columnCount: number }): ReactNode =>
@@ -53,11 +65,14 @@ export const ListGrid = <Row,>({ list }: { list: ListModel<Row> }): ReactNode =>
     const summary = list.getSummary(row)
     return (
       <TableRow key={summary.key} hover={Boolean(summary.route)} onClick={(event) => handleRowClick(summary, event)}>
-        {columns.map(({ key, getCell, isNumeric }) => (
-          <TableCell key={key} align={isNumeric ? 'right' : 'left'} tabIndex={-1}>
-            <CellView cell={getCell(row)} />
-          </TableCell>
-        ))}
+        {columns.map(({ key, getCell, isNumeric }) => {
+          const cell = getCell(row)
+          return (
+            <TableCell key={key} className={classifyCell(cell)} align={isNumeric ? 'right' : 'left'} tabIndex={-1}>
+              <CellView cell={cell} />
+            </TableCell>
+          )
+        })}
         {getRowActions && (
           <TableCell align="center" padding="none" tabIndex={-1}>
             <ActionMenu actions={getRowActions(row)} recordName={summary.title} />
@@ -69,16 +84,18 @@ export const ListGrid = <Row,>({ list }: { list: ListModel<Row> }): ReactNode =>
 
   return (
     <Section isFlush>
-      <Table role="grid" aria-label={list.title} aria-busy={isLoading} onKeyDown={handleGridKeyDown} sx={GRID_STYLE}>
-        <GridHeader list={list} />
-        <TableBody>
-          {isLoading ? (
-            <SkeletonRows columnCount={columns.length + (getRowActions ? 1 : 0)} />
-          ) : (
-            page.rows.map(renderRow)
-          )}
-        </TableBody>
-      </Table>
+      <TableContainer>
+        <Table role="grid" aria-label={list.title} aria-busy={isLoading} onKeyDown={handleGridKeyDown} sx={GRID_STYLE}>
+          <GridHeader list={list} />
+          <TableBody>
+            {isLoading ? (
+              <SkeletonRows columnCount={columns.length + (getRowActions ? 1 : 0)} />
+            ) : (
+              page.rows.map(renderRow)
+            )}
+          </TableBody>
+        </Table>
+      </TableContainer>
       <GridPager page={page} query={list.query} />
     </Section>
   )

@@ -63,7 +63,7 @@ const Tile = ({ tile: { image, label, remove } }: { tile: ImageTile }): ReactNod
           display: 'block',
           width: '100%',
           aspectRatio: 1,
-          objectFit: 'cover',
+          objectFit: 'contain',
           borderRadius: 1,
           bgcolor: 'background.variant',
         }}

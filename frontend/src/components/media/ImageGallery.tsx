@@ -6,7 +6,7 @@ import { MediaImage } from '../MediaImage'
 const ImageViewer = lazy(async () => ({ default: (await import('./ImageViewer')).ImageViewer }))
 
 const GRID_COLUMNS = {
-  small: { xs: 'repeat(2, 1fr)', sm: 'repeat(auto-fill, minmax(160px, 1fr))' },
+  small: { xs: 'repeat(2, 1fr)', sm: 'repeat(auto-fill, minmax(200px, 1fr))' },
   column: 'minmax(0, 1fr)',
   large: 'repeat(auto-fit, minmax(min(320px, 100%), 1fr))',
 }

@@ -41,10 +41,13 @@ export const ReportChart = ({ chart: { layout, unit, seriesLabels }, rows }: Rep
     valueFormatter: (index: number) => labels[index] ?? '',
     categoryGapRatio: !isHorizontal && rows.length < 4 ? 0.6 : 0.35,
   } as const
+  const values = rows.flatMap(({ points }) => points.map(({ value }) => value))
   const valueAxis = {
     ...AXIS_STYLE,
+    // Otherwise one small refund would extend the axis by a whole step below 0.
+    min: Math.min(0, ...values),
     // Without a value, the chart would centre its axis on 0.
-    max: rows.some(({ points }) => points.some(({ value }) => value !== 0)) ? undefined : 100,
+    max: values.some((value) => value !== 0) ? undefined : 100,
     tickNumber: isNarrow && isHorizontal ? 2 : 4,
     valueFormatter: (value: number) =>
       unit === 'amount' ? tickFormat.format(value / 10 ** getCurrencyDigits(currency)) : formatValue(value),

@@ -31,7 +31,7 @@ const TABLE_STYLE = {
     lineHeight: 1.4,
     overflowWrap: 'normal',
   },
-  '& tbody th': { minWidth: 76 },
+  '& tbody th': { minWidth: 76, overflowWrap: 'anywhere' },
   '& :is(tbody, tfoot) :is(th, td)': { color: 'text.primary', fontSize: { xs: '0.8125rem', sm: '0.875rem' } },
   '& tfoot :is(th, td)': { fontWeight: 600, borderBottom: 0 },
   // A link covers its cell, which makes it a large target.

@@ -5,6 +5,7 @@ import { useNavigation, useTranslation } from '@rentlark/app-core'
 import { useRecordSearch } from '@rentlark/app-core/search'
 import { MAX_SEARCH_LENGTH } from '@rentlark/contract'
 import { useEffect, useEffectEvent, useRef, type KeyboardEvent, type ReactNode } from 'react'
+import { TOUCH_TARGET_SIZE } from '@/config/theme'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { EmptyState } from '../EmptyState'
 import { QueryView } from '../QueryView'
@@ -102,7 +103,11 @@ export const SearchDialog = ({ onClose }: { onClose: () => void }): ReactNode =>
               maxLength: MAX_SEARCH_LENGTH,
               enterKeyHint: 'go',
             }}
-            sx={{ '& input::placeholder': { opacity: 0.7 }, '& input': { textOverflow: 'ellipsis' } }}
+            sx={{
+              minHeight: TOUCH_TARGET_SIZE,
+              '& input::placeholder': { opacity: 0.7 },
+              '& input': { textOverflow: 'ellipsis' },
+            }}
           />
         </Box>
         <IconButton aria-label={t('common.close')} onClick={onClose}>
@@ -122,7 +127,7 @@ export const SearchDialog = ({ onClose }: { onClose: () => void }): ReactNode =>
               sx={{ position: 'relative', m: 0, p: 1, pt: 0, overflowY: 'auto' }}
             >
               {groups.map(({ name, title }) => (
-                <Box key={name} component="li" role="group" aria-label={title} sx={{ listStyle: 'none' }}>
+                <Box key={name} component="li" role="presentation" sx={{ listStyle: 'none' }}>
                   <Typography
                     aria-hidden
                     component="div"
@@ -132,7 +137,7 @@ export const SearchDialog = ({ onClose }: { onClose: () => void }): ReactNode =>
                   >
                     {title}
                   </Typography>
-                  <Box component="ul" role="presentation" sx={{ p: 0 }}>
+                  <Box component="ul" role="group" aria-label={title} sx={{ p: 0 }}>
                     {entries.map((option, index) => {
                       const { key, ...optionProps } = getOptionProps({ option, index })
                       return option.groupName === name && <SearchOption key={key} entry={option} {...optionProps} />

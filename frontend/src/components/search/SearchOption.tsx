@@ -43,7 +43,7 @@ export const SearchOption = ({
     <Box sx={{ display: 'flex', flexShrink: 0, justifyContent: 'center', width: 24, color: 'text.secondary' }}>
       {!entry.isViewAll && <Icon name={entry.groupName} fontSize="small" />}
     </Box>
-    <Box sx={{ flex: 1, minWidth: 0 }}>
+    <Box sx={{ flex: 1, minWidth: 0, overflowWrap: 'anywhere' }}>
       <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', columnGap: 1 }}>
         <Box sx={{ minWidth: 0, fontWeight: 600, color: entry.isViewAll ? 'secondary.main' : undefined }}>
           {entry.title}

@@ -1,8 +1,9 @@
 import { Box, Button, LinearProgress } from '@mui/material'
 import { BusinessContext, useBusinessScope, useTranslation } from '@rentlark/app-core'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { Outlet, useLocation, useParams } from 'react-router'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
+import { useMainFocus } from '@/hooks/use-main-focus'
 import { useCurrentBusinessId } from '@/hooks/use-route-path'
 import { useServiceWorker } from '@/hooks/use-service-worker'
 import { useUnsavedChangesPrompt } from '@/hooks/use-unsaved-changes'
@@ -20,20 +21,12 @@ export const AppShell = (): ReactNode => {
   const scope = useBusinessScope(useCurrentBusinessId())
   const isDrawerPermanent = !useIsNarrow('lg')
   const [isDrawerOpen, setIsDrawerOpen] = useState(false)
-  const mainRef = useRef<HTMLElement>(null)
-  const focusedPathname = useRef(pathname)
+  const mainRef = useMainFocus()
   useUnsavedChangesPrompt()
   const isUpdating = useServiceWorker()
 
   // A toast is often first needed when the network has just failed.
   useEffect(() => void import('./toasts').catch(() => undefined), [])
-
-  useEffect(() => {
-    if (pathname !== focusedPathname.current && !mainRef.current?.contains(document.activeElement)) {
-      mainRef.current?.focus({ preventScroll: true })
-    }
-    focusedPathname.current = pathname
-  }, [pathname])
 
   // The key keeps one record's state from carrying over to the next.
   const page = isUpdating ? <LinearProgress aria-label={t('common.loading')} /> : <Outlet key={pathname} />

@@ -35,7 +35,10 @@ const ConfirmationDialog = ({ confirmation, close }: CloseProps & { confirmation
           </DialogContentText>
         </DialogContent>
       )}
-      <DialogActions disableSpacing sx={{ flexWrap: 'wrap', gap: 1, px: 3, pb: 2.5 }}>
+      <DialogActions
+        disableSpacing
+        sx={{ flexWrap: 'wrap', gap: 1, px: 3, pb: 2.5, '& > *': { flexGrow: { xs: 1, sm: 0 } } }}
+      >
         <Button variant="outlined" onClick={() => close(false)}>
           {cancelLabel}
         </Button>

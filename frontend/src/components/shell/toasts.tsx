@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client'
 import { Slide, toast, ToastContainer } from 'react-toastify'
 
 const TOAST_OPTIONS = {
-  success: { type: 'success', role: 'status', autoClose: 3000, style: { pointerEvents: 'none' } },
+  success: { type: 'success', role: 'status', autoClose: 3000, pauseOnHover: false, style: { pointerEvents: 'none' } },
   danger: { type: 'error', role: 'alert', autoClose: 8000, style: { pointerEvents: 'auto' } },
 } as const
 
@@ -15,6 +15,9 @@ const CONTAINER_STYLE = {
   '--toastify-icon-color-error': PALETTES.dark.tones.danger.text,
   '--toastify-font-family': 'inherit',
   '--toastify-toast-min-height': '52px',
+  // A short message then stays clear of a form's last button.
+  '--toastify-toast-width': 'auto',
+  maxWidth: 480,
 } as CSSProperties
 
 let container: HTMLElement | undefined

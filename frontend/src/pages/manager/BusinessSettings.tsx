@@ -76,7 +76,8 @@ const BusinessSettings = (): ReactNode => {
           onChange={(_event, section: string) => updateQuery({ section })}
           orientation={isNarrow ? 'horizontal' : 'vertical'}
           variant="scrollable"
-          scrollButtons={false}
+          scrollButtons={isNarrow && 'auto'}
+          allowScrollButtonsMobile
           textColor="secondary"
           indicatorColor="secondary"
           sx={{ [isNarrow ? 'borderBottom' : 'borderRight']: 1, borderColor: 'divider' }}

@@ -35,7 +35,7 @@ const ClientDetail = ({ client }: { client: MembershipDetail }): ReactNode => {
     <Page {...heading} backRoute={{ name: 'clients' }}>
       <NoticeView notice={notice} />
       <Columns
-        isEven
+        layout="wideAside"
         aside={lists.map((list) => (
           <RelatedList key={list.title} list={list} />
         ))}

@@ -37,7 +37,7 @@ const Settings = (): ReactNode => {
 
   return (
     <Page title={title} actions={[signOutAction]}>
-      <Columns isEven aside={aside}>
+      <Columns layout="even" aside={aside}>
         <FormSection form={profileForm} />
         <Section title={preferencesForm.title} description={preferencesForm.description}>
           <FormFields fields={preferencesForm.fields} />

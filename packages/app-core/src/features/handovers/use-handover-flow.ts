@@ -44,7 +44,7 @@ export interface HandoverFlow extends HandoverState {
   title: string
   subtitle: string
   bookingRoute: Route
-  stepper: { steps: string[]; activeIndex: number } | null
+  stepper: { steps: string[]; activeIndex: number; skippedIndexes: number[] } | null
   notices: Notice[]
   /** Start or Complete. */
   statusAction: Action | null
@@ -65,6 +65,16 @@ const listSteps = (kind: HandoverKind, { booking }: HandoverState): HandoverStep
   kind === 'pickup'
     ? compact<HandoverStep>(['inspection', booking.deposit > 0 && 'deposit', 'signature', 'start'])
     : ['inspection', 'charges', 'complete', 'settlement']
+
+/** Whether the record that `step` saves is missing. */
+const isStepUndone = (
+  kind: HandoverKind,
+  step: HandoverStep,
+  { booking, subjects, agreements }: HandoverState,
+): boolean =>
+  (step === 'inspection' && !subjects.some((subject) => subject[kind])) ||
+  (step === 'deposit' && booking.depositBalance === 0) ||
+  (step === 'signature' && agreements.length === 0)
 
 /** Returns the step at which a flow resumes. */
 const findOpenStep = (
@@ -154,6 +164,9 @@ export const useHandoverFlow = (kind: HandoverKind, state: HandoverState): Hando
       ? {
           steps: allSteps.map((name) => t(`handovers.steps.${name}`)),
           activeIndex: allSteps.indexOf(step) + (step === 'start' && booking.status === finalStatus ? 1 : 0),
+          skippedIndexes: allSteps
+            .slice(0, allSteps.indexOf(step))
+            .flatMap((name, index) => (isStepUndone(kind, name, state) ? [index] : [])),
         }
       : null,
     notices: compact([...obstacleNotices, uploadNotice?.tone === 'danger' && uploadNotice]),
