@@ -8,7 +8,9 @@ const createPlatformProject = (platform) => ({
   testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/__tests__/release/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/hermes-globals.ts'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-mocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-mocks.ts', '<rootDir>/__tests__/support/console-guard.ts'],
+  // A real timer, such as that of a list or a debounce, would update the app between two steps, outside `act`.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ),

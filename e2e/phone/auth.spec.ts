@@ -73,6 +73,20 @@ test('returns to Sign-in after a 401, and deletes the token and the cache', asyn
   await expect.poll(listPrivateKeys).toEqual([])
 })
 
+test('returns to the same form, with its text, after a 401 and a new sign-in', async ({ server, openPage }) => {
+  const manager = await createManager(server)
+  const page = await openPage(manager, { name: 'newClient' })
+  const nameInput = page.getByRole('textbox', { name: 'Name', exact: true })
+  await nameInput.fill('Nina Newcomer')
+
+  await manager.deleteSession()
+  await page.getByRole('button', { name: 'Save' }).click()
+  await expect(page.getByRole('alert')).toContainText('What you typed is kept')
+  await signInWithEmailCode(page, server, manager.user.email)
+
+  await expect(nameInput).toHaveValue('Nina Newcomer')
+})
+
 test('acceptance check 1: a new business opens the dashboard with zero counts and hints', async ({
   server,
   openPage,

@@ -19,6 +19,8 @@ test('a client resumes onboarding after a restart, and adds the licence while of
   const manager = await createManager(server, { industryAddon: 'vehicles' })
   const client = await createClient(server, manager, { onboarding: 'invited' })
   const page = await openPage(client, { name: 'onboarding' })
+  // The document list is never cached.
+  await page.route('**/documents?*', (route) => route.fulfill({ status: 503 }))
 
   await submitProfile(page)
   await expect(page.getByRole('heading', { name: 'Your documents' })).toBeVisible()
@@ -32,6 +34,7 @@ test('a client resumes onboarding after a restart, and adds the licence while of
   await addPhotos(page)
   await tapButton(page, 'Upload')
   await expect(getText(page, 'Waiting for connection')).toBeVisible()
+  await page.unroute('**/documents?*')
   await page.context().setOffline(false)
   await expect(getText(page, 'Awaiting review')).toBeVisible()
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 import { createTestBusiness, createTestImage } from '@rentlark/dev/testing'
+import sharp from 'sharp'
 import { getText, openDrawerEntry, restartApp } from '../support/phone-actions'
 import { expect, test } from '../support/phone-test'
 import { addPhotos, choosePhotos } from '../support/photos'
@@ -109,6 +110,24 @@ test('a manager takes a photo, crops another, pages through both, and closes the
   await closeIncident(page, 'Repaired in the workshop.')
   expect(await listIncidentPhotos(manager)).toEqual([['640x480', '150x200']])
   expect([...deviceKinds]).toEqual(['video'])
+})
+
+test('puts a transparent picture on white', async ({ server, openPage }) => {
+  const { manager, bookingId } = await createVehicleBooking(server)
+  const page = await openPage(manager, { name: 'newIncident', query: { bookingId } })
+  const redTopHalf = Buffer.from('<svg width="63" height="64"><rect width="63" height="32" fill="red"/></svg>')
+
+  await choosePhotos(page, [await sharp(redTopHalf).png().toBuffer()])
+  await page.getByRole('button', { name: 'Use photo' }).click()
+  await sendDamageReport(page)
+
+  await expect.poll(() => listIncidentPhotos(manager)).toEqual([['63x64']])
+  const key = (await manager.listIncidents()).data[0]!.imageKeys[0]!
+  const pixels = await sharp(await manager.getMedia({ key }))
+    .raw()
+    .toBuffer()
+  const cornerChannels = [...pixels.subarray(0, 3), ...pixels.subarray(-3)].map((value) => Math.round(value / 255))
+  expect(cornerChannels).toEqual([1, 0, 0, 1, 1, 1])
 })
 
 test('a client’s inspection updates the meter', async ({ server, openPage }) => {

@@ -1,4 +1,5 @@
 import { expect, type Page, type Request, type ViewportSize } from '@playwright/test'
+import { ROUTE_PATHS } from '@rentlark/contract'
 import type { AppName } from './catalogue'
 
 const SETTLE_TIMEOUT_MS = 60_000
@@ -8,7 +9,7 @@ export const COLOR_SCHEMES = ['light', 'dark'] as const
 export type ColorScheme = (typeof COLOR_SCHEMES)[number]
 
 export interface ScreenDriver {
-  /** Opens `path`, and waits until its content has loaded. The web app is loaded only once. */
+  /** Opens `path`, and waits until its content has loaded. The app is loaded only once. */
   openPath: (path: string) => Promise<void>
   setViewport: (viewport: ViewportSize) => Promise<void>
   setColorScheme: (colorScheme: ColorScheme) => Promise<void>
@@ -44,16 +45,24 @@ export const createScreenDriver = (page: Page, app: AppName): ScreenDriver => {
       .toBe(true)
   }
 
+  const changeLocation = (path: string): Promise<void> =>
+    page.evaluate((url) => {
+      history.replaceState(history.state, '', url)
+      dispatchEvent(new PopStateEvent('popstate'))
+    }, path)
+
   return {
     waitUntilSettled,
     openPath: async (path) => {
-      if (app === 'web' && page.url().startsWith('http')) {
-        await page.evaluate((url) => {
-          history.replaceState(history.state, '', url)
-          dispatchEvent(new PopStateEvent('popstate'))
-        }, path)
-      } else {
+      if (!page.url().startsWith('http') || (app === 'phone' && path.startsWith(ROUTE_PATHS.signIn))) {
         await page.goto(path)
+      } else if (app === 'phone') {
+        // Welcome starts a new stack, which unmounts the earlier screens.
+        await changeLocation(ROUTE_PATHS.welcome)
+        await page.evaluate(measureLoadedDocument)
+        await changeLocation(path)
+      } else {
+        await changeLocation(path)
       }
       await waitUntilSettled()
     },

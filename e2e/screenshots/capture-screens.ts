@@ -5,6 +5,7 @@ import { listScreens, type AppName, type Screen } from '../screens/catalogue'
 import { VIEWERS, type DataState } from '../screens/data-states'
 import { listLayoutFindings } from '../screens/layout-checks'
 import { createScreenDriver } from '../screens/screen-driver'
+import { simulateFontScale } from '../screens/text-scale'
 import { collectBrowserErrors } from '../support/browser-errors'
 import type { CaptureEnvironment } from './environment'
 import type { CaptureOptions } from './options'
@@ -42,6 +43,9 @@ const captureBatch = async (
     locale: language,
     viewport: { width: widths[0]!, height: MIN_HEIGHT },
   })
+  if (app === 'phone' && options.fontScale) {
+    await simulateFontScale(page, options.fontScale)
+  }
   const driver = createScreenDriver(page, app)
   const devTools = await page.context().newCDPSession(page)
   const browserErrors: string[] = []

@@ -9,6 +9,8 @@ export interface CaptureOptions {
   apps: AppName[]
   /** The default depends on the app. */
   widths?: number[]
+  /** The system's text size, for the phone app. */
+  fontScale?: number
   colorSchemes: ColorScheme[]
   languages: Language[]
   dataStates: DataStateName[]
@@ -31,6 +33,7 @@ export const parseCaptureOptions = (args: string[]): CaptureOptions | null => {
       screen: { type: 'string', default: '.' },
       app: { type: 'string', default: APP_NAMES.join() },
       width: { type: 'string' },
+      'font-scale': { type: 'string' },
       scheme: { type: 'string', default: 'light' },
       language: { type: 'string', default: 'en' },
       data: { type: 'string', default: 'demo' },
@@ -42,6 +45,7 @@ export const parseCaptureOptions = (args: string[]): CaptureOptions | null => {
         namePattern: new RegExp(values.screen, 'i'),
         apps: parseChoices('app', values.app, APP_NAMES),
         widths: values.width?.split(',').map(Number),
+        fontScale: values['font-scale'] ? Number(values['font-scale']) : undefined,
         colorSchemes: parseChoices('scheme', values.scheme, COLOR_SCHEMES),
         languages: parseChoices('language', values.language, LANGUAGES),
         dataStates: parseChoices('data', values.data, DATA_STATE_NAMES),

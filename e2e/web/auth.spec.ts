@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 import { createManager, createTestEmail } from '@rentlark/dev/testing'
+import { addPhotos } from '../support/photos'
+import { createVehicleBooking, listIncidentPhotos } from '../support/reports'
 import { expectAccessible } from '../support/web-actions'
 import { requestEmailCode, signInWithEmailCode, submitEmailCode, takeEmailCode } from '../support/web-sign-in'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
@@ -111,4 +113,21 @@ test('returns to Sign-in after a 401, and then to the page that was open', async
 
   await signInWithEmailCode(page, server, manager.user.email)
   await expect(page.getByRole('searchbox')).toHaveValue('seat')
+})
+
+test('keeps the text and the photo of a form across a 401 and a provider sign-in', async ({ server, openPage }) => {
+  const { manager, bookingId } = await createVehicleBooking(server)
+  const page = await openPage(manager, { name: 'newIncident', query: { bookingId } })
+  const description = page.getByRole('textbox', { name: 'What happened?' })
+  await description.fill('Dent in the rear door')
+  await addPhotos(page)
+
+  await manager.deleteSession()
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  await expect(page.getByRole('alert')).toContainText('What you typed is kept')
+  await signInWithProvider(page, manager.user.email)
+
+  await expect(description).toHaveValue('Dent in the rear door')
+  await page.getByRole('button', { name: 'Send report' }).click()
+  await expect.poll(() => listIncidentPhotos(manager)).toEqual([['320x240']])
 })

@@ -9,6 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import * as z from 'zod'
 import { FormScreen, Screen, Sheet } from '../src/components'
 import { SCREENS } from '../src/navigation/screens'
+import { takeConsoleMessages } from './support/console-guard'
 import { pressButton } from './support/press-button'
 import { createToken, renderApp } from './support/render-app'
 import { createScriptedApi } from './support/scripted-api'
@@ -182,7 +183,6 @@ test('goes offline when NetInfo reports no connection, but not while the state i
 })
 
 test('contains a rendering error to its screen, and recovers on Retry', async () => {
-  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined)
   const FailingScreen = jest.fn<() => React.ReactNode>(() => {
     throw new Error('render failed')
   })
@@ -199,7 +199,7 @@ test('contains a rendering error to its screen, and recovers on Retry', async ()
   await pressButton('Retry')
 
   expect(screen.getByRole('heading', { name: 'Test' })).toBeOnTheScreen()
-  logError.mockRestore()
+  expect(takeConsoleMessages()).toEqual([expect.stringContaining('render failed')])
 })
 
 if (Platform.OS === 'android') {

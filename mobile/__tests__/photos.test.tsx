@@ -4,18 +4,25 @@ import { Camera } from 'expo-camera'
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
 import type * as React from 'react'
 import { Linking } from 'react-native'
-import { encodeImage } from '../src/device/image-encoding'
+import { encodeImage, flattenImage } from '../src/device/image-encoding'
 import { nativeImageStore } from '../src/device/image-store'
 import { pressButton } from './support/press-button'
 import { createToken, renderApp } from './support/render-app'
 import { createScriptedApi } from './support/scripted-api'
+
+/** Two pixels: transparent black, and opaque red. */
+const TRANSPARENT_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAIAAAABCAYAAAD0In+KAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEUlEQVQImWNgYGBg+M/A8B8ABQQB/9Wdh1IAAAAASUVORK5CYII='
+const OPAQUE_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADUlEQVQImWNgYGD4DwABBAEAfbLI3wAAAABJRU5ErkJggg=='
+const SAVED_IMAGE = { uri: 'file:///cache/encoded.jpg', width: 2000, height: 1500, base64: OPAQUE_PNG }
 
 const mockFileUris = new Set<string>()
 const mockPaths = { document: 'file:///documents' }
 const mockImage = {
   width: 4000,
   height: 3000,
-  saveAsync: jest.fn(async (_options: object) => ({ uri: 'file:///cache/encoded.jpg' })),
+  saveAsync: jest.fn(async (_options: object) => SAVED_IMAGE),
   release: jest.fn(),
 }
 const mockContext = {
@@ -129,6 +136,17 @@ test('rotates, crops, limits a picture to 2000 px, and releases the native bitma
   expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 })
   expect(image.file).toEqual({ uri: 'file:///cache/encoded.jpg', name: 'photo.jpg', type: 'image/jpeg' })
   expect([mockImage.release.mock.calls.length, mockContext.release.mock.calls.length]).toEqual([2, 1])
+})
+
+test('puts a transparent picture on white, and leaves an opaque one unchanged', async () => {
+  const transparentImage = { ...SAVED_IMAGE, base64: TRANSPARENT_PNG }
+  mockImage.saveAsync.mockResolvedValueOnce(transparentImage).mockResolvedValueOnce(transparentImage)
+
+  const [prefix, base64] = (await flattenImage('file:///cache/logo.png')).split(',')
+
+  expect(prefix).toBe('data:image/bmp;base64')
+  expect([...Buffer.from(base64!, 'base64').subarray(54)]).toEqual([255, 255, 255, 0, 0, 255, 0, 0])
+  expect(await flattenImage('file:///cache/screenshot.png')).toBe('file:///cache/screenshot.png')
 })
 
 test('finds a stored image after an update has moved the document directory', async () => {

@@ -21,4 +21,9 @@ export const BROWSER_STAND_INS: Partial<AppDependencies> = {
     prompt('Share sheet', text)
   },
   DatePicker: BrowserDatePicker,
+  subscribeToLinks: (listener) => {
+    const reportLocation = (): void => listener(location.href)
+    addEventListener('popstate', reportLocation)
+    return () => removeEventListener('popstate', reportLocation)
+  },
 }

@@ -1,6 +1,5 @@
 import { jest } from '@jest/globals'
 import { buildRoutePath, type Route } from '@rentlark/contract'
-import { notifyManager, timeoutManager } from '@tanstack/react-query'
 import { act, configure, render, screen } from '@testing-library/react-native'
 import { setItemAsync } from 'expo-secure-store'
 import { Linking } from 'react-native'
@@ -9,17 +8,8 @@ import { getTokenKey } from '../../src/config/storage-keys'
 
 export const SERVER_URL = 'https://rentals.example.test'
 
-configure({ asyncUtilTimeout: 60_000 })
-
-// A background query can finish between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify))
-// The query cache's expiry timers run for days, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
-  clearTimeout,
-  clearInterval,
-})
+// In the time of the fake timers.
+configure({ asyncUtilTimeout: 20_000 })
 
 /** Returns an unsigned JWT, which is enough for the app: it reads only the expiry. */
 export const createToken = (claims: { exp?: number; sub?: string } = {}): string =>

@@ -4,22 +4,30 @@ import { View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { createStylesHook, GUTTER } from '../config/theme'
 import { Caption } from './Caption'
+import { useTextLayout } from './use-text-layout'
+
+/** A label up to this length stays on one line. If the amount does not fit beside it, the amount moves below. */
+const MAX_SHORT_LABEL_LENGTH = 18
+const MIN_LONG_LABEL_WIDTH = 140
 
 export const AmountList = ({ rows }: { rows: AmountRow[] }): ReactNode => {
   const styles = useStyles()
+  const longLabelStyle = useTextLayout().getColumnStyle(MIN_LONG_LABEL_WIDTH)
   return (
     <View role="list" style={styles.list}>
       {rows.map(({ label, description, amount, isTotal }, index) => {
         const variant = isTotal ? 'titleMedium' : 'bodyMedium'
         return (
-          <View key={index} role="listitem" accessible style={[styles.row, isTotal && index > 0 && styles.total]}>
-            <View style={styles.texts}>
-              <Text variant={variant}>{label}</Text>
-              <Caption>{description}</Caption>
+          <View key={index} role="listitem" accessible style={isTotal && index > 0 && styles.total}>
+            <View style={styles.row}>
+              <View style={label.length > MAX_SHORT_LABEL_LENGTH ? longLabelStyle : styles.shortLabel}>
+                <Text variant={variant}>{label}</Text>
+              </View>
+              <Text variant={variant} style={styles.amount}>
+                {amount}
+              </Text>
             </View>
-            <Text variant={variant} style={styles.amount}>
-              {amount}
-            </Text>
+            <Caption>{description}</Caption>
           </View>
         )
       })}
@@ -29,8 +37,14 @@ export const AmountList = ({ rows }: { rows: AmountRow[] }): ReactNode => {
 
 const useStyles = createStylesHook((palette) => ({
   list: { gap: 10 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: GUTTER },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: GUTTER,
+  },
   total: { paddingTop: 10, borderTopWidth: 1, borderColor: palette.border },
-  texts: { flex: 1 },
-  amount: { maxWidth: '60%', fontVariant: ['tabular-nums'], textAlign: 'right' },
+  shortLabel: { flexGrow: 1, maxWidth: '100%' },
+  amount: { maxWidth: '100%', fontVariant: ['tabular-nums'], textAlign: 'right' },
 }))

@@ -55,7 +55,7 @@ export const Button = ({
         ) : (
           icon && <Icon name={icon} size={20} color={text} />
         )}
-        <Text variant="labelLarge" style={[styles.label, { color: text }]}>
+        <Text variant="labelLarge" style={[styles.label, { color: text, textAlign: icon ? 'auto' : 'center' }]}>
           {label}
         </Text>
       </View>
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0 },
 })

@@ -7,17 +7,22 @@ import { Caption } from './Caption'
 import { Icon } from './Icon'
 import { MediaImage } from './MediaImage'
 import { StatusChips } from './StatusChip'
+import { useTextLayout } from './use-text-layout'
+
+/** A longer value gets the whole width, below its label. */
+const MAX_COLUMN_TEXT_LENGTH = 60
 
 const DetailRowView = ({ row }: { row: DetailRow }): ReactNode => {
   const { label, text, secondaryText, route, badges = [], imageKey } = row
   const { navigate } = useNavigation()
   const styles = useStyles()
+  const isSingleColumn = useTextLayout().isSingleColumn || (text?.length ?? 0) > MAX_COLUMN_TEXT_LENGTH
   const content = (
-    <View style={[styles.row, route && styles.linkRow]}>
-      <Text variant="bodyMedium" style={styles.label}>
+    <View style={isSingleColumn ? styles.column : [styles.row, route && styles.linkRow]}>
+      <Text variant="bodyMedium" style={[styles.label, !isSingleColumn && styles.labelCell]}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={[styles.value, !isSingleColumn && styles.valueCell]}>
         {imageKey !== undefined && <MediaImage imageKey={imageKey} width={40} />}
         <View style={styles.texts}>
           {(Boolean(text) || (badges.length === 0 && !secondaryText)) && (
@@ -52,8 +57,11 @@ export const DetailList = ({ rows }: { rows: DetailRow[] }): ReactNode => (
 const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 8 },
   linkRow: { alignItems: 'center', minHeight: TOUCH_TARGET },
-  label: { flex: 2, minWidth: 0, color: palette.textSecondary },
-  value: { flex: 3, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  column: { gap: 2, paddingVertical: 8 },
+  labelCell: { flex: 2, minWidth: 0 },
+  valueCell: { flex: 3 },
+  label: { color: palette.textSecondary },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1, gap: 2 },
   link: { color: palette.accent },
 }))

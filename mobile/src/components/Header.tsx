@@ -15,15 +15,16 @@ import {
   type Action,
 } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { createStylesHook, usePalette } from '../config/theme'
+import { createStylesHook, MAX_TITLE_SCALE, usePalette } from '../config/theme'
 import { ActionMenu } from './ActionMenu'
 import { IconButton } from './IconButton'
 import { UploadIndicator } from './uploads/UploadIndicator'
 
 const MAX_UNREAD_COUNT = 99
+const MIN_LARGE_TITLE_WIDTH = 360
 
 const NotificationButton = (): ReactNode => {
   const { navigate } = useNavigation()
@@ -67,6 +68,7 @@ export const Header = ({ title, menuActions }: { title: string; menuActions: Act
   const startRoute = useStartRoute()
   const isTopLevel = useIsTopLevel()
   const scope = useOptionalBusiness()
+  const isNarrow = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH
   return (
     <View style={[styles.header, { paddingTop: top + 4 }]}>
       {isTopLevel ? (
@@ -79,7 +81,13 @@ export const Header = ({ title, menuActions }: { title: string; menuActions: Act
       ) : (
         <IconButton icon="arrow-left" label={t('common.back')} color={onHeader} onPress={() => goBack(startRoute)} />
       )}
-      <Text role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       {isTopLevel && scope?.isManager && (

@@ -3,7 +3,7 @@ import type { IconName } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import type { ProviderProps } from 'react-native-paper'
 import { ICONS, type GlyphName } from '../config/icons'
-import { usePalette } from '../config/theme'
+import { MAX_TITLE_SCALE, usePalette } from '../config/theme'
 
 /** One of app-core's icon names, or else the name of a Material Community icon. */
 export type AppIconName = IconName | GlyphName
@@ -18,7 +18,16 @@ interface IconProps {
 export const Icon = ({ name, size = 22, color }: IconProps): ReactNode => {
   const { textSecondary } = usePalette()
   const glyphName = name in ICONS ? ICONS[name as IconName] : (name as GlyphName)
-  return <MaterialCommunityIcons aria-hidden name={glyphName} size={size} color={color ?? textSecondary} />
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      name={glyphName}
+      size={size}
+      color={color ?? textSecondary}
+    />
+  )
 }
 
 export const PAPER_SETTINGS: ProviderProps['settings'] = {

@@ -2,7 +2,7 @@ import { useIsOffline, useTranslation } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { createStylesHook, GUTTER, usePalette } from '../config/theme'
+import { createStylesHook, GUTTER, MAX_TITLE_SCALE, usePalette } from '../config/theme'
 import { Icon } from './Icon'
 
 export const OfflineBanner = (): ReactNode => {
@@ -13,11 +13,11 @@ export const OfflineBanner = (): ReactNode => {
     useIsOffline() && (
       <View role="alert" aria-live="polite" style={styles.banner}>
         <Icon name="cloud-off-outline" size={18} color={tones.warning.text} />
-        <Text variant="titleSmall" style={styles.title}>
-          {t('common.offline.title')}
-        </Text>
-        <Text variant="bodyMedium" style={styles.message}>
-          {t('common.offline.message')}
+        <Text variant="bodyMedium" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.message}>
+          <Text variant="titleSmall" style={styles.title}>
+            {t('common.offline.title')}
+          </Text>
+          {` · ${t('common.offline.message')}`}
         </Text>
       </View>
     )

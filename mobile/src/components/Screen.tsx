@@ -16,7 +16,7 @@ export interface ScreenProps {
   /** The first line of the content. */
   subtitle?: string
   badges?: Badge[]
-  /** Buttons in the footer. */
+  /** Buttons in the footer. The primary one comes last, where a form has its submit button. */
   actions?: Action[]
   /** Entries of the header's menu. */
   menuActions?: Action[]
@@ -26,6 +26,8 @@ export interface ScreenProps {
   layout?: 'scroll' | 'form' | 'fill'
   children: ReactNode
 }
+
+const isPrimary = ({ variant }: Action): boolean => variant === 'primary'
 
 export const Screen = ({
   title,
@@ -55,7 +57,9 @@ export const Screen = ({
               hasFooter && (
                 <>
                   {footer}
-                  <ActionBar actions={actions} />
+                  <ActionBar
+                    actions={[...actions.filter((action) => !isPrimary(action)), ...actions.filter(isPrimary)]}
+                  />
                 </>
               )
             }
@@ -81,5 +85,5 @@ export const Screen = ({
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  subtitle: { flexShrink: 1, color: palette.textSecondary },
+  subtitle: { maxWidth: '100%', color: palette.textSecondary },
 }))

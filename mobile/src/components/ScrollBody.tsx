@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createStylesHook, GUTTER } from '../config/theme'
+import { PinnedFooter } from './PinnedFooter'
 import { ScrollToViewContext, useScrollToView } from './use-scroll-to-view'
 
 /** The space below the focused input's caret, which also holds its hint or error. */
@@ -44,9 +45,9 @@ export const ScrollBody = ({ footer, refreshControl, contentContainerStyle, chil
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={styles.footerContent} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <PinnedFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </PinnedFooter>
         </KeyboardStickyView>
       ) : null}
     </>
@@ -56,6 +57,5 @@ export const ScrollBody = ({ footer, refreshControl, contentContainerStyle, chil
 const useStyles = createStylesHook((palette) => ({
   container: { flexGrow: 1 },
   content: { flexGrow: 1, gap: GUTTER, padding: GUTTER },
-  footer: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
-  footerContent: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  footer: { backgroundColor: palette.surface },
 }))

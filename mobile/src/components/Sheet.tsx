@@ -4,9 +4,10 @@ import { ScrollView, TextInput, View, type ViewStyle } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { createStylesHook, GUTTER } from '../config/theme'
+import { createStylesHook, GUTTER, MAX_TITLE_SCALE } from '../config/theme'
 import { IconButton } from './IconButton'
 import { Overlay } from './Overlay'
+import { PinnedFooter } from './PinnedFooter'
 import { ScrollToViewContext, useScrollToView } from './use-scroll-to-view'
 
 /** The space above the focused input, which holds its label. */
@@ -59,13 +60,19 @@ export const Sheet = ({ title, layout = 'form', footer, onClose, children }: She
         ]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="titleLarge" numberOfLines={3} style={styles.title}>
+          <Text
+            role="heading"
+            variant="titleLarge"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {isFull ? children : <SheetBody style={styles[layout]}>{children}</SheetBody>}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
       </View>
     </Overlay>
   )
@@ -79,5 +86,4 @@ const useStyles = createStylesHook((palette) => ({
   title: { flex: 1, minWidth: 0 },
   form: { gap: GUTTER, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   menu: { paddingHorizontal: 4, paddingBottom: GUTTER },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1, borderColor: palette.border },
 }))

@@ -75,5 +75,5 @@ const useStyles = createStylesHook((palette) => ({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }))

@@ -8,6 +8,8 @@ export const GUTTER = 16
 export const TOUCH_TARGET = 44
 /** The height of a button or an input. */
 export const CONTROL_HEIGHT = 48
+/** Titles and icons scale less than body text, as in both systems' own apps. */
+export const MAX_TITLE_SCALE = 1.4
 
 interface AppTheme extends MD3Theme {
   palette: Palette

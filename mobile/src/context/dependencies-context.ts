@@ -22,6 +22,8 @@ export interface AppDependencies extends Pick<
   /** Holds the session tokens. */
   secureStorage: KeyValueStorage
   DatePicker: ComponentType<DatePickerProps>
+  /** Calls `listener` with each link that reaches the running app. Returns the unsubscribe function. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null)

@@ -1,6 +1,6 @@
 import { createCheckoutGateway, createHttpApi } from '@rentlark/app-core/api'
 import * as SecureStore from 'expo-secure-store'
-import { Share } from 'react-native'
+import { Linking, Share } from 'react-native'
 import type { AppDependencies } from '../context/dependencies-context'
 import { nativeDownloads } from './downloads'
 import { nativeImageStore } from './image-store'
@@ -24,4 +24,8 @@ export const NATIVE_DEPENDENCIES: AppDependencies = {
     await Share.share({ message })
   },
   DatePicker: NativeDatePicker,
+  subscribeToLinks: (listener) => {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url))
+    return () => subscription.remove()
+  },
 }

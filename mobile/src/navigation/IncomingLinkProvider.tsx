@@ -1,6 +1,7 @@
 import { useRequiredContext } from '@rentlark/app-core'
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react'
 import { Linking } from 'react-native'
+import { useDependencies } from '../context/dependencies-context'
 import { parseLink, type Link } from './links'
 
 interface IncomingLink {
@@ -14,6 +15,7 @@ export const useIncomingLink = (): IncomingLink => useRequiredContext(IncomingLi
 
 /** Holds the last link until it is opened, which can be after a sign-in or a change of server. */
 export const IncomingLinkProvider = ({ children }: { children: ReactNode }): ReactNode => {
+  const { subscribeToLinks } = useDependencies()
   const [links, setLinks] = useState<Link[]>([])
 
   useEffect(() => {
@@ -26,9 +28,8 @@ export const IncomingLinkProvider = ({ children }: { children: ReactNode }): Rea
       }
     }
     void Linking.getInitialURL().then(receiveUrl)
-    const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url))
-    return () => subscription.remove()
-  }, [])
+    return subscribeToLinks(receiveUrl)
+  }, [subscribeToLinks])
 
   const value = useMemo(
     () => ({

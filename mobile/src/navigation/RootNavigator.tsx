@@ -4,12 +4,13 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native'
 import { useSession, useStartRoute } from '@rentlark/app-core'
 import { ROUTE_PATHS, type Route, type RouteName } from '@rentlark/contract'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
-import { BackHandler, Platform } from 'react-native'
+import { BackHandler, Platform, useWindowDimensions } from 'react-native'
 import { usePalette } from '../config/theme'
 import { DrawerContent } from './DrawerContent'
 import { RouteHost } from './RouteHost'
@@ -18,6 +19,8 @@ import { createResetAction, createStackEntry, Stack, type StackParamList } from 
 
 const ROUTE_NAMES = Object.keys(ROUTE_PATHS) as RouteName[]
 const DRAWER_WIDTH = 304
+/** The strip beside the open drawer, which closes it. */
+const MIN_BACKDROP_WIDTH = 48
 
 const Drawer = createDrawerNavigator<{ stack: undefined }>()
 
@@ -38,8 +41,16 @@ const StackNavigator = (): ReactNode => {
   )
 }
 
-const SessionNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactNode => {
+interface SessionNavigatorProps {
+  isSignedIn: boolean
+  initialState: NavigationState | undefined
+  onStateChange: (state: NavigationState | undefined) => void
+}
+
+const SessionNavigator = ({ isSignedIn, ...containerProps }: SessionNavigatorProps): ReactNode => {
   const palette = usePalette()
+  const { width, fontScale } = useWindowDimensions()
+  const drawerWidth = Math.min(DRAWER_WIDTH * fontScale, width - MIN_BACKDROP_WIDTH)
   const container = useNavigationContainerRef<StackParamList>()
   const startRoute = useStartRoute()
   const colors = { ...DefaultTheme.colors, background: palette.background, card: palette.surface }
@@ -68,6 +79,7 @@ const SessionNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactNode =>
 
   return (
     <NavigationContainer
+      {...containerProps}
       ref={container}
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
@@ -86,7 +98,7 @@ const SessionNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactNode =>
           screenOptions={({ route }) => ({
             headerShown: false,
             drawerType: 'front',
-            drawerStyle: { width: DRAWER_WIDTH, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+            drawerStyle: { width: drawerWidth, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
             // Elsewhere the same gesture goes back, or scrolls a timeline.
             swipeEnabled: (getFocusedRouteNameFromRoute(route) ?? 'home') === 'home',
           })}
@@ -100,8 +112,24 @@ const SessionNavigator = ({ isSignedIn }: { isSignedIn: boolean }): ReactNode =>
   )
 }
 
-/** Each sign-in and sign-out starts with a new navigation state. */
+/** Each sign-in starts with a new navigation state, unless the user returns to a session that has expired. */
 export const RootNavigator = (): ReactNode => {
-  const { account } = useSession()
-  return <SessionNavigator key={account?.user.id} isSignedIn={account !== null} />
+  const { account, expiry } = useSession()
+  const [statesByUserId] = useState(() => new Map<string, NavigationState | undefined>())
+  const userId = account?.user.id
+
+  useEffect(() => {
+    if (!userId && !expiry) {
+      statesByUserId.clear()
+    }
+  }, [expiry, statesByUserId, userId])
+
+  return (
+    <SessionNavigator
+      key={userId}
+      isSignedIn={userId !== undefined}
+      initialState={userId ? statesByUserId.get(userId) : undefined}
+      onStateChange={(state) => userId && statesByUserId.set(userId, state)}
+    />
+  )
 }

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals'
 import { ApiError, type ErrorCode } from '@rentlark/contract'
 import { NetworkError } from '../src/api'
+import { formatUnreadableEntry } from '../src/uploads/stored-queue'
 import { advanceTime, createUploadEnvironment, createUploadRequest } from './support/upload-environment'
 
 const TWO_PHOTOS = createUploadRequest(['front', 'side'])
@@ -243,15 +244,56 @@ test('reads version 1 of the stored format', async () => {
 })
 
 test.each(['{"version":1,"entr', 'null', '{"version":1}'])(
-  'sends a new entry after the corrupt queue %s',
+  'sends a new entry after the corrupt queue %s, and keeps that text',
   async (text) => {
     const { server, texts, startQueue } = createUploadEnvironment()
     texts.set(STORAGE_KEY, text)
 
     await startQueue().addEntry(TWO_PHOTOS)
     await advanceTime()
+    const restartedQueue = startQueue()
+    await advanceTime()
 
     expect(server.records).toMatchObject(ONE_RECORD_WITH_BOTH_PHOTOS)
+    expect(restartedQueue.store.getState().unreadableEntries).toEqual([text])
+  },
+)
+
+test('keeps an unreadable entry and its images until it is discarded, and sends the others', async () => {
+  const { server, texts, files, startQueue } = createUploadEnvironment()
+  const offlineQueue = startQueue({ isOffline: true })
+  const entryId = await offlineQueue.addEntry(createUploadRequest(['rear']))
+  await offlineQueue.addEntry(TWO_PHOTOS)
+  texts.set(STORAGE_KEY, texts.get(STORAGE_KEY)!.replace('"incident"', '"unknown"'))
+
+  const queue = startQueue()
+  await advanceTime()
+  const { unreadableEntries } = queue.store.getState()
+  expect(server.records).toMatchObject(ONE_RECORD_WITH_BOTH_PHOTOS)
+  expect(unreadableEntries).toMatchObject([{ id: entryId, body: TWO_PHOTOS.body }])
+  expect([...files.keys()]).toEqual([`${entryId}-0.jpg`])
+
+  await queue.discardUnreadableEntry(formatUnreadableEntry(unreadableEntries[0]))
+  expect([texts.size, files.size]).toEqual([0, 0])
+})
+
+test.each(['saveImage', 'deleteImage'] as const)(
+  'deletes the images that a crash in the second call of %s leaves',
+  async (methodName) => {
+    const { texts, files, imageStore, startQueue } = createUploadEnvironment()
+    const originalMethod = imageStore[methodName]
+    jest
+      .spyOn(imageStore, methodName)
+      .mockImplementationOnce(originalMethod)
+      .mockImplementationOnce(() => new Promise(() => undefined))
+    void startQueue().addEntry(TWO_PHOTOS)
+    await advanceTime()
+    expect(files.size).toBe(1)
+
+    startQueue()
+    await advanceTime()
+
+    expect([texts.size, files.size]).toEqual([0, 0])
   },
 )
 

@@ -1,12 +1,12 @@
 /** @jest-environment jsdom */
-import { beforeEach, expect, jest, test } from '@jest/globals'
+import { beforeEach, describe, expect, jest, test } from '@jest/globals'
 import { ApiError, nameSchema, quantitySchema } from '@rentlark/contract'
 import { loadTranslator } from '@rentlark/lang'
 import { act, renderHook } from '@testing-library/react'
 import * as z from 'zod'
 import { RuntimeContext, TranslationContext, useAppForm, useField, type FormDefinition } from '../src'
 import { NetworkError } from '../src/api'
-import { advanceTime, createTestDevice } from './support/test-device'
+import { advanceTime, createSession, createTestDevice } from './support/test-device'
 
 const schema = z.object({ name: nameSchema, quantity: quantitySchema })
 
@@ -16,9 +16,9 @@ const translation = { ...(await loadTranslator('en')), locale: 'en-US' }
 
 beforeEach(() => void jest.useFakeTimers())
 
-const renderForm = async (initialProps: Partial<Definition> = {}) => {
-  const device = createTestDevice()
+const renderForm = async (initialProps: Partial<Definition> = {}, device = createTestDevice(), userId = 'user-1') => {
   const runtime = await device.startApp()
+  await runtime.session.signIn(createSession(userId))
   const save = jest.fn<Definition['submit']>()
   const useTestForm = (overrides: Partial<Definition>) => {
     const form = useAppForm({
@@ -41,8 +41,10 @@ const renderForm = async (initialProps: Partial<Definition> = {}) => {
       </RuntimeContext>
     ),
   })
+  await act(() => advanceTime())
   return {
     ...device,
+    runtime,
     result,
     rerender,
     save,
@@ -151,4 +153,50 @@ test('is disabled while offline, unless it is available offline', async () => {
 
   rerender({ isAvailableOffline: true })
   expect(result.current.form.disabledReason).toBeNull()
+})
+
+describe('after a 401', () => {
+  /** Submits the name "Table" in a session that has expired. */
+  const submitWithExpiredSession = async (definition: Partial<Definition> = {}, { isSaved = false } = {}) => {
+    const device = createTestDevice()
+    const { runtime, save, typeText, submitForm } = await renderForm(definition, device)
+    device.handlers.getAccount = () => Promise.reject(new ApiError('unauthenticated', 'session has expired'))
+    save.mockImplementation(isSaved ? runtime.session.synchronize : runtime.session.refreshAccount)
+    await typeText('name', 'Table')
+    await submitForm()
+    await advanceTime()
+    delete device.handlers.getAccount
+    return device
+  }
+
+  test('restores the edited fields once, and only for the same user', async () => {
+    const device = await submitWithExpiredSession()
+    expect((await renderForm({}, device, 'user-2')).result.current.name.value).toBe('Chair')
+    expect((await renderForm({ title: 'Other form' }, device)).result.current.name.value).toBe('Chair')
+
+    const { result, rerender } = await renderForm({}, device)
+    rerender({ initialValues: { name: 'Chair', quantity: '7' } })
+
+    expect(result.current.form.values).toEqual({ name: 'Table', quantity: '7' })
+    expect(result.current.form.hasUnsavedChanges()).toBe(true)
+    expect([...device.texts.values()].join()).not.toContain('Table')
+  })
+
+  test('deletes the draft at sign-out', async () => {
+    const device = await submitWithExpiredSession()
+
+    const { runtime } = await renderForm({ title: 'Other form' }, device)
+    await act(runtime.session.signOut)
+
+    expect([...device.texts.values()].join()).not.toContain('Table')
+  })
+
+  test.each([
+    ['the server', {}],
+    ['the upload queue', { isAvailableOffline: true }],
+  ])('keeps no draft of input that has reached %s', async (_description, definition) => {
+    const device = await submitWithExpiredSession(definition, { isSaved: true })
+
+    expect((await renderForm({}, device)).result.current.name.value).toBe('Chair')
+  })
 })

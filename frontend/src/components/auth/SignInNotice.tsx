@@ -3,13 +3,13 @@ import type { ReactNode } from 'react'
 import styles from './controls.module.css'
 import { SignInButton } from './SignInButton'
 
-export const SignInNotice = ({ notice: { tone, title, actions } }: { notice: Notice }): ReactNode => (
+export const SignInNotice = ({ notice: { tone, title, lines = [], actions } }: { notice: Notice }): ReactNode => (
   <div
     role="alert"
     className={styles.notice}
     style={{ background: `var(--${tone}-background)`, color: `var(--${tone}-text)` }}
   >
-    <span>{title}</span>
+    <span>{[title, ...lines].join(' ')}</span>
     {actions?.map((action) => (
       <SignInButton key={action.label} action={action} />
     ))}

@@ -9,6 +9,8 @@ import { PeriodControls } from './PeriodControls'
 
 // Just under a seventh, so that rounding never wraps a week.
 const COLUMN_PERCENT = 14.28
+/** Seven columns limit how far their text can scale. */
+const CELL_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 }
 
 export const ItemCalendar = ({ item, selection }: { item: Item; selection: DaySelectionModel }): ReactNode => {
   const calendar = useItemCalendar(item, selection)
@@ -19,7 +21,7 @@ export const ItemCalendar = ({ item, selection }: { item: Item; selection: DaySe
         <PeriodControls period={calendar.period} />
         <View style={styles.grid}>
           {calendar.weekdays.map((weekday) => (
-            <Text key={weekday} aria-hidden variant="bodySmall" style={styles.weekday}>
+            <Text key={weekday} {...CELL_TEXT_PROPS} aria-hidden variant="bodySmall" style={styles.weekday}>
               {weekday}
             </Text>
           ))}
@@ -40,6 +42,7 @@ export const ItemCalendar = ({ item, selection }: { item: Item; selection: DaySe
               onPress={() => calendar.pressDay(day.date)}
             >
               <Text
+                {...CELL_TEXT_PROPS}
                 variant={day.isFree ? 'titleSmall' : 'bodyMedium'}
                 style={[
                   !day.isFree && styles.disabledText,
@@ -51,8 +54,8 @@ export const ItemCalendar = ({ item, selection }: { item: Item; selection: DaySe
               </Text>
               {day.text !== null && (
                 <Text
+                  {...CELL_TEXT_PROPS}
                   variant="labelSmall"
-                  numberOfLines={1}
                   style={day.isSelected ? styles.selectedText : styles.count}
                 >
                   {day.text}

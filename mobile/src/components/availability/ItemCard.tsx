@@ -3,20 +3,22 @@ import type { BrowseCard } from '@rentlark/app-core/availability'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
-import { ActionButton, Caption, MediaImage, StatusChip } from '..'
+import { ActionButton, Caption, MediaImage, StatusChip, useTextLayout } from '..'
 import { createStylesHook, RADIUS } from '../../config/theme'
 
 const IMAGE_WIDTH = 112
+const MIN_TEXT_WIDTH = 130
 
 export const ItemCard = ({ card }: { card: BrowseCard }): ReactNode => {
   const { navigate } = useNavigation()
   const styles = useStyles()
+  const { getColumnStyle } = useTextLayout()
   return (
     <View role="listitem" style={styles.card}>
       <TouchableRipple role="link" onPress={() => navigate(card.route)}>
         <View style={styles.summary}>
           <MediaImage imageKey={card.imageKey} width={IMAGE_WIDTH} />
-          <View style={styles.text}>
+          <View style={[styles.text, getColumnStyle(MIN_TEXT_WIDTH)]}>
             <View>
               <Text variant="titleMedium" numberOfLines={3}>
                 {card.title}
@@ -61,8 +63,8 @@ const useStyles = createStylesHook((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, padding: 12 },
-  text: { flex: 1, gap: 6 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 12, padding: 12 },
+  text: { gap: 6 },
   badge: { flexDirection: 'row' },
   footer: { gap: 8, padding: 12, paddingTop: 0 },
   runs: { flexDirection: 'row', gap: 2, marginBottom: 4 },

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { Button, IconButton } from '..'
+import { MAX_TITLE_SCALE } from '../../config/theme'
 
 export const PeriodControls = ({
   period: { label, showPrevious, showNext, showToday },
@@ -19,7 +20,7 @@ export const PeriodControls = ({
         isDisabled={!showPrevious}
         onPress={() => showPrevious?.()}
       />
-      <Text variant="titleSmall" aria-live="polite" style={styles.label}>
+      <Text variant="titleSmall" aria-live="polite" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.label}>
         {label}
       </Text>
       <IconButton icon="chevron-right" label={t('availability.next')} onPress={showNext} />

@@ -1,18 +1,21 @@
 import type { RangeInput } from '@rentlark/app-core/availability'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { DateInput, FieldFrame } from '..'
+import { DateInput, FieldFrame, MIN_DATE_INPUT_WIDTH, useTextLayout } from '..'
 
-export const RangeInputs = ({ inputs }: { inputs: RangeInput[] }): ReactNode => (
-  <View style={styles.row}>
-    {inputs.map((input) => (
-      <View key={input.label} style={styles.input}>
-        <FieldFrame label={input.label}>
-          <DateInput {...input} />
-        </FieldFrame>
-      </View>
-    ))}
-  </View>
-)
+export const RangeInputs = ({ inputs }: { inputs: RangeInput[] }): ReactNode => {
+  const { getColumnStyle } = useTextLayout()
+  return (
+    <View style={styles.row}>
+      {inputs.map((input) => (
+        <View key={input.label} style={getColumnStyle(MIN_DATE_INPUT_WIDTH)}>
+          <FieldFrame label={input.label}>
+            <DateInput {...input} />
+          </FieldFrame>
+        </View>
+      ))}
+    </View>
+  )
+}
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, input: { flex: 1 } })
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } })

@@ -2,45 +2,62 @@ import { compact, type Field } from '@rentlark/app-core'
 import type { BookingFormModel, ServiceChoicesModel } from '@rentlark/app-core/bookings'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AmountList, Caption, FormField, FormFields, FormScreen, Section, ToggleRow } from '..'
+import {
+  AmountList,
+  Caption,
+  FormField,
+  FormFields,
+  FormScreen,
+  MIN_DATE_INPUT_WIDTH,
+  Section,
+  ToggleRow,
+  useTextLayout,
+} from '..'
 import { InlineActions } from './InlineActions'
-import { ItemRows } from './ItemRows'
+import { ItemRows, MIN_NAME_WIDTH, QUANTITY_WIDTH } from './ItemRows'
 import { NoticeList } from './NoticeList'
 import { PriceOptions } from './PriceOptions'
 
-const FieldRow = ({ fields }: { fields: Field[] }): ReactNode =>
-  fields.length > 0 && (
-    <View style={styles.row}>
-      {fields.map((field) => (
-        <View key={field.name} style={styles.wideField}>
-          <FormField field={field} />
+const FieldRow = ({ fields }: { fields: Field[] }): ReactNode => {
+  const { getColumnStyle } = useTextLayout()
+  return (
+    fields.length > 0 && (
+      <View style={styles.row}>
+        {fields.map((field) => (
+          <View key={field.name} style={getColumnStyle(MIN_DATE_INPUT_WIDTH)}>
+            <FormField field={field} />
+          </View>
+        ))}
+      </View>
+    )
+  )
+}
+
+const ServiceChoices = ({ services: { title, choices, loadAction } }: { services: ServiceChoicesModel }): ReactNode => {
+  const { getColumnStyle, scaleLength } = useTextLayout()
+  return (
+    <Section title={title} actions={compact([loadAction])}>
+      {choices.map(({ key, label, description, quantityField, toggleSelection }) => (
+        <View key={key} style={[styles.row, styles.centered]}>
+          <View style={getColumnStyle(MIN_NAME_WIDTH)}>
+            <ToggleRow
+              role="checkbox"
+              label={label}
+              description={description}
+              value={quantityField !== null}
+              onChange={toggleSelection}
+            />
+          </View>
+          {quantityField && (
+            <View style={{ width: scaleLength(QUANTITY_WIDTH) }}>
+              <FormField field={quantityField} />
+            </View>
+          )}
         </View>
       ))}
-    </View>
+    </Section>
   )
-
-const ServiceChoices = ({ services: { title, choices, loadAction } }: { services: ServiceChoicesModel }): ReactNode => (
-  <Section title={title} actions={compact([loadAction])}>
-    {choices.map(({ key, label, description, quantityField, toggleSelection }) => (
-      <View key={key} style={[styles.row, styles.centered]}>
-        <View style={styles.wideField}>
-          <ToggleRow
-            role="checkbox"
-            label={label}
-            description={description}
-            value={quantityField !== null}
-            onChange={toggleSelection}
-          />
-        </View>
-        {quantityField && (
-          <View style={styles.quantity}>
-            <FormField field={quantityField} />
-          </View>
-        )}
-      </View>
-    ))}
-  </Section>
-)
+}
 
 /** The total stays in view above the submit buttons. */
 export const BookingFormLayout = ({ form }: { form: BookingFormModel }): ReactNode => {
@@ -81,7 +98,5 @@ export const BookingFormLayout = ({ form }: { form: BookingFormModel }): ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   centered: { alignItems: 'center' },
-  wideField: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  quantity: { width: 80 },
   stale: { opacity: 0.7 },
 })

@@ -2,14 +2,18 @@ import { areItemRowsEqual, type ItemRowModel, type ItemRowsModel } from '@rentla
 import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { Caption, FormField, IconButton, SearchInput } from '..'
+import { Caption, FormField, IconButton, SearchInput, useTextLayout } from '..'
 import { createStylesHook } from '../../config/theme'
 import { InlineActions } from './InlineActions'
 import { ItemChooser } from './ItemChooser'
 
+export const MIN_NAME_WIDTH = 150
+export const QUANTITY_WIDTH = 80
+
 const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
   const { itemField, name, availability, quantityField, priceField, removal } = row
   const styles = useStyles()
+  const { getColumnStyle, scaleLength } = useTextLayout()
   const availabilityText = availability && (
     <Text variant="bodySmall" style={availability.isShort ? styles.short : styles.free}>
       {availability.text}
@@ -19,17 +23,17 @@ const Row = ({ row }: { row: ItemRowModel }): ReactNode => {
     <View {...(!itemField && { role: 'group', 'aria-label': name })} style={styles.group}>
       <View style={styles.row}>
         {itemField ? (
-          <View style={styles.item}>
+          <View style={getColumnStyle(MIN_NAME_WIDTH)}>
             <FormField field={itemField} />
           </View>
         ) : (
-          <View style={[styles.item, styles.settledItem]}>
+          <View style={[getColumnStyle(MIN_NAME_WIDTH), styles.settledItem]}>
             <Text variant="titleSmall">{name}</Text>
             {availabilityText}
           </View>
         )}
         {quantityField && (
-          <View style={styles.quantity}>
+          <View style={{ width: scaleLength(QUANTITY_WIDTH) }}>
             <FormField field={quantityField} />
           </View>
         )}
@@ -66,9 +70,7 @@ export const ItemRows = ({
 const useStyles = createStylesHook((palette) => ({
   group: { gap: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  item: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   settledItem: { justifyContent: 'flex-end', paddingBottom: 6 },
-  quantity: { width: 80 },
   removal: { justifyContent: 'flex-end', marginHorizontal: -8 },
   free: { color: palette.textSecondary },
   short: { fontWeight: '600', color: palette.tones.danger.text },

@@ -3,9 +3,11 @@ import type { BookingDetail, PendingChange } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { AmountList, Section } from '..'
+import { AmountList, Section, useTextLayout } from '..'
 import { RADIUS, usePalette } from '../../config/theme'
 import { NoticeList } from './NoticeList'
+
+const MIN_COLUMN_WIDTH = 135
 
 /** The booking as it is, beside the booking as requested. */
 export const PendingChangeSection = ({
@@ -17,6 +19,7 @@ export const PendingChangeSection = ({
 }): ReactNode => {
   const { columns, differenceRow, notices, ...section } = usePendingChange(booking, change)
   const { surfaceVariant, textSecondary, tones } = usePalette()
+  const columnStyle = useTextLayout().getColumnStyle(MIN_COLUMN_WIDTH)
   return (
     <Section {...section}>
       <View style={styles.columns}>
@@ -24,7 +27,12 @@ export const PendingChangeSection = ({
           const { background, text: color } =
             index === 0 ? { background: surfaceVariant, text: textSecondary } : tones.accent
           return (
-            <View key={title} role="group" aria-label={title} style={[styles.column, { backgroundColor: background }]}>
+            <View
+              key={title}
+              role="group"
+              aria-label={title}
+              style={[styles.column, columnStyle, { backgroundColor: background }]}
+            >
               <Text variant="titleSmall" style={{ color }}>
                 {title}
               </Text>
@@ -47,6 +55,6 @@ export const PendingChangeSection = ({
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 8 },
-  column: { flex: 1, gap: 8, padding: 12, borderRadius: RADIUS },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  column: { gap: 8, padding: 12, borderRadius: RADIUS },
 })

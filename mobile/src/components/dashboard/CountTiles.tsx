@@ -3,15 +3,19 @@ import type { DashboardCount } from '@rentlark/app-core/dashboard'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
-import { Caption, Icon } from '..'
+import { Caption, Icon, useTextLayout } from '..'
 import { createStylesHook, RADIUS, usePalette } from '../../config/theme'
 
-/** Today's two counts share the first row, and the other three share the second. */
+const MIN_WIDE_TILE_WIDTH = 135
+const MIN_TILE_WIDTH = 100
+
+/** Where they fit, today's two counts share the first row, and the other three share the second. */
 export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode => {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
   const { tones } = usePalette()
   const styles = useStyles()
+  const { getColumnStyle } = useTextLayout()
   return (
     <View style={styles.tiles}>
       {counts.map(({ label, value, icon, tone, route }, index) => (
@@ -20,7 +24,11 @@ export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode 
           borderless
           role="link"
           aria-label={t('common.labeledValue', { label, value })}
-          style={[styles.tile, index < 2 && styles.wideTile]}
+          style={[
+            styles.tile,
+            getColumnStyle(index < 2 ? MIN_WIDE_TILE_WIDTH : MIN_TILE_WIDTH),
+            index < 2 && styles.wideTile,
+          ]}
           onPress={() => navigate(route)}
         >
           <View>
@@ -43,15 +51,13 @@ export const CountTiles = ({ counts }: { counts: DashboardCount[] }): ReactNode 
 const useStyles = createStylesHook((palette) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
-    flexGrow: 1,
-    flexBasis: '30%',
     padding: 12,
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  wideTile: { flexBasis: '45%' },
+  wideTile: { minWidth: '45%' },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

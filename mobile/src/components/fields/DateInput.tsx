@@ -5,6 +5,9 @@ import { Keyboard } from 'react-native'
 import { useDependencies, type DatePickerProps } from '../../context/dependencies-context'
 import { PickerButton, type ControlProps } from './FieldFrame'
 
+/** The width at which a date stays on one line. */
+export const MIN_DATE_INPUT_WIDTH = 150
+
 interface DateControlProps extends Omit<ControlProps<Date | null>, 'value'> {
   text: string
   picker: Pick<DatePickerProps, 'mode' | 'initialValue' | 'minimumDate' | 'maximumDate'>

@@ -114,7 +114,7 @@ const useStyles = createStylesHook((palette) => ({
     minHeight: CONTROL_HEIGHT,
     paddingLeft: GUTTER - 1,
     paddingRight: 12,
-    paddingVertical: 4,
+    paddingVertical: 8,
   },
   text: { flex: 1, minWidth: 0 },
   placeholder: { color: palette.textSecondary },

@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native'
 import { usePalette } from '../../config/theme'
 import { Button } from '../Button'
 import { ChipRow, ToggleChip } from '../ToggleChip'
+import { useTextLayout } from '../use-text-layout'
 import { FieldFrame } from './FieldFrame'
 import { TextBox } from './TextBox'
+
+const MIN_INPUT_WIDTH = 150
 
 export const TagsField = ({ field }: { field: Field<'tags'> }): ReactNode => {
   const { t } = useTranslation()
   const { textSecondary } = usePalette()
+  const { getColumnStyle } = useTextLayout()
   const { label, value, errorMessage, setValue, ref } = useField<string[]>(field)
   // Typed text is part of the value at once, so that a submit without a tap on Add does not lose it.
   const [draft, setDraft] = useState({ text: '', tag: '' })
@@ -44,7 +48,7 @@ export const TagsField = ({ field }: { field: Field<'tags'> }): ReactNode => {
         ))}
       </ChipRow>
       <View style={styles.draft}>
-        <View style={styles.input}>
+        <View style={getColumnStyle(MIN_INPUT_WIDTH)}>
           <TextBox
             accessibilityLabel={label}
             placeholder={t('phone.addOwn')}
@@ -61,4 +65,4 @@ export const TagsField = ({ field }: { field: Field<'tags'> }): ReactNode => {
   )
 }
 
-const styles = StyleSheet.create({ draft: { flexDirection: 'row', gap: 8, marginTop: 2 }, input: { flex: 1 } })
+const styles = StyleSheet.create({ draft: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 2 } })

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { Text } from 'react-native-paper'
 import { CONTROL_HEIGHT, createStylesHook, GUTTER, RADIUS, usePalette } from '../../config/theme'
+import { useTextLayout } from '../use-text-layout'
 
 const LINE_HEIGHT = 22
 const VERTICAL_PADDING = 12
@@ -28,6 +29,7 @@ export const TextBox = ({
 }: TextBoxProps): ReactNode => {
   const { accent } = usePalette()
   const styles = useStyles()
+  const { scaleLength } = useTextLayout()
   const [isFocused, setIsFocused] = useState(false)
   const renderAffix = (text: string | undefined): ReactNode =>
     text ? (
@@ -47,7 +49,7 @@ export const TextBox = ({
           styles.input,
           isCode && styles.code,
           rowCount !== undefined && {
-            minHeight: rowCount * LINE_HEIGHT + 2 * VERTICAL_PADDING,
+            minHeight: rowCount * scaleLength(LINE_HEIGHT) + 2 * VERTICAL_PADDING,
             textAlignVertical: 'top',
           },
         ]}

@@ -7,6 +7,10 @@ import { Text, TouchableRipple } from 'react-native-paper'
 import { createStylesHook, GUTTER, RADIUS, TOUCH_TARGET, usePalette } from '../../config/theme'
 import { Caption } from '../Caption'
 import { FieldFrame } from '../fields/FieldFrame'
+import { useTextLayout } from '../use-text-layout'
+
+const MIN_LABEL_WIDTH = 100
+const MIN_SEGMENT_WIDTH = 48
 
 /** One row of a checklist, with a radio button for each result. */
 export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
@@ -14,11 +18,12 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
   const { label, value, errorMessage, setValue, ref } = useField(field)
   const { tones, textSecondary } = usePalette()
   const styles = useStyles()
+  const { getColumnStyle, scaleLength } = useTextLayout()
   return (
     <View style={styles.container}>
       <FieldFrame errorMessage={errorMessage} focusRef={ref}>
         <View style={styles.row}>
-          <View style={styles.label}>
+          <View style={getColumnStyle(MIN_LABEL_WIDTH)}>
             <Text variant="bodyLarge">{label}</Text>
             <Caption>{field.hint}</Caption>
           </View>
@@ -33,7 +38,11 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
                   aria-checked={isSelected}
                   accessibilityHint={label}
                   borderless
-                  style={[styles.segment, isSelected && { borderColor: text, backgroundColor: background }]}
+                  style={[
+                    styles.segment,
+                    { minWidth: scaleLength(MIN_SEGMENT_WIDTH) },
+                    isSelected && { borderColor: text, backgroundColor: background },
+                  ]}
                   onPress={() => setValue(result)}
                 >
                   <Text variant="titleSmall" style={{ color: isSelected ? text : textSecondary }}>
@@ -52,11 +61,15 @@ export const ChecklistField = ({ field }: { field: Field }): ReactNode => {
 const useStyles = createStylesHook((palette) => ({
   container: { paddingHorizontal: GUTTER, paddingVertical: 8, borderTopWidth: 1, borderColor: palette.border },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  label: { flexGrow: 1, flexBasis: 100 },
   // A segment must not grow: on a device, that makes this group as wide as the row, and wraps it below the label.
-  segments: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.surfaceVariant },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    borderRadius: RADIUS,
+    backgroundColor: palette.surfaceVariant,
+  },
   segment: {
-    minWidth: 54,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

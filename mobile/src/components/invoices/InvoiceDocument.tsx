@@ -4,8 +4,10 @@ import type { InvoiceDetail } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { View, type ViewStyle } from 'react-native'
 import { Divider, Text, TouchableRipple } from 'react-native-paper'
-import { AmountList, Caption, Section } from '..'
+import { AmountList, Caption, Section, useTextLayout } from '..'
 import { createStylesHook, RADIUS, TOUCH_TARGET } from '../../config/theme'
+
+const MIN_FACT_WIDTH = 110
 
 interface LabelledValueProps {
   row: DetailRow
@@ -44,6 +46,7 @@ const LabelledValue = ({
 
 export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactNode => {
   const { title, parties, facts, lines, totals } = useInvoiceDocument(invoice)
+  const factStyle = useTextLayout().getColumnStyle(MIN_FACT_WIDTH)
   const styles = useStyles()
 
   return (
@@ -53,7 +56,7 @@ export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactN
       ))}
       <View style={styles.facts}>
         {facts.map((fact) => (
-          <LabelledValue key={fact.label} row={fact} variant="bodyMedium" style={styles.fact} />
+          <LabelledValue key={fact.label} row={fact} variant="bodyMedium" style={factStyle} />
         ))}
       </View>
       <AmountList rows={lines} />
@@ -76,5 +79,4 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS,
     backgroundColor: palette.surfaceVariant,
   },
-  fact: { flexBasis: '45%', flexGrow: 1 },
 }))

@@ -10,7 +10,7 @@ import { useActionPress } from '../use-action-press'
 /** The `bottomSpace` that keeps a list's last row clear of the button. */
 export const FLOATING_ACTION_SPACE = 88
 
-/** A list's primary action, at the bottom right. While it is unavailable, a tap says why. */
+/** A list's first action, at the bottom right. While it is unavailable, a tap says why. */
 export const FloatingAction = ({ action }: { action: Action }): ReactNode => {
   const { bottom } = useSafeAreaInsets()
   const { isPending, disabledReason, run } = useActionPress(action)
@@ -18,7 +18,7 @@ export const FloatingAction = ({ action }: { action: Action }): ReactNode => {
     <Button
       label={action.label}
       icon={action.icon}
-      variant="primary"
+      variant={action.variant}
       isPending={isPending}
       style={[styles.button, { bottom: bottom + GUTTER }]}
       onPress={disabledReason ? () => showToast({ tone: 'danger', message: disabledReason }) : run}

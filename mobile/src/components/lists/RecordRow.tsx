@@ -7,6 +7,9 @@ import { ActionBar } from '../ActionBar'
 import { ActionMenu } from '../ActionMenu'
 import { MediaImage } from '../MediaImage'
 import { StatusChips } from '../StatusChip'
+import { useTextLayout } from '../use-text-layout'
+
+const MIN_TITLE_WIDTH = 140
 
 interface RecordRowProps {
   record: RelatedRecord
@@ -17,12 +20,13 @@ export const RecordRow = ({ record, menuActions = [] }: RecordRowProps): ReactNo
   const { title, lines = [], trailingText, badges = [], imageKey, route, actions = [] } = record
   const { navigate } = useNavigation()
   const styles = useStyles()
+  const { getColumnStyle } = useTextLayout()
   const summary = (
     <View style={[styles.summary, menuActions.length > 0 && styles.beforeMenu]}>
       {imageKey !== undefined && <MediaImage imageKey={imageKey} width={56} />}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text variant="titleMedium" numberOfLines={3} style={styles.grow}>
+          <Text variant="titleMedium" numberOfLines={3} style={getColumnStyle(MIN_TITLE_WIDTH)}>
             {title}
           </Text>
           {trailingText ? (
@@ -79,8 +83,8 @@ const useStyles = createStylesHook((palette) => ({
   },
   beforeMenu: { paddingRight: 0 },
   texts: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  trailing: { maxWidth: '50%', fontVariant: ['tabular-nums'], textAlign: 'right' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 12 },
+  trailing: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   line: { color: palette.textSecondary },
   badges: { marginTop: 4 },
   actions: { paddingHorizontal: GUTTER, paddingBottom: 12 },

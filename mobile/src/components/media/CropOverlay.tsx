@@ -1,7 +1,7 @@
 import { useTranslation } from '@rentlark/app-core'
 import { FULL_CROP, INITIAL_EDIT, rotateEdit, type CropStep, type Size } from '@rentlark/app-core/media'
 import { useEffect, useState, type ReactNode } from 'react'
-import { encodeImage } from '../../device/image-encoding'
+import { encodeImage, flattenImage } from '../../device/image-encoding'
 import { Button, ButtonRow } from '../Button'
 import { Caption } from '../Caption'
 import { LoadingState } from '../EmptyState'
@@ -13,20 +13,23 @@ import { MediaOverlay } from './MediaOverlay'
 type Preview = (Size & { uri: string }) | null
 
 /** Returns the whole picture at `rotationDegrees`: undefined while it renders, and null if it is unreadable. */
-const usePreview = (sourceUri: string, rotationDegrees: number): Preview | undefined => {
+const usePreview = (opaqueUri: Promise<string>, rotationDegrees: number): Preview | undefined => {
   const [previews, setPreviews] = useState<Record<number, Preview>>({})
   useEffect(() => {
     const storePreview = (preview: Preview): void =>
       setPreviews((current) => ({ [rotationDegrees]: preview, ...current }))
-    encodeImage(sourceUri, { rotationDegrees, crop: FULL_CROP }).then(storePreview, () => storePreview(null))
-  }, [rotationDegrees, sourceUri])
+    opaqueUri
+      .then((uri) => encodeImage(uri, { rotationDegrees, crop: FULL_CROP }))
+      .then(storePreview, () => storePreview(null))
+  }, [opaqueUri, rotationDegrees])
   return previews[rotationDegrees]
 }
 
 export const CropOverlay = ({ step }: { step: CropStep<string> }): ReactNode => {
   const { t } = useTranslation()
   const [edit, setEdit] = useState(INITIAL_EDIT)
-  const preview = usePreview(step.source, edit.rotationDegrees)
+  const [opaqueUri] = useState(() => flattenImage(step.source))
+  const preview = usePreview(opaqueUri, edit.rotationDegrees)
   const errorMessage = preview === null ? t('media.unreadable') : step.errorMessage
 
   const footer = (
@@ -49,7 +52,7 @@ export const CropOverlay = ({ step }: { step: CropStep<string> }): ReactNode => 
           variant="primary"
           isDisabled={!preview}
           isPending={step.isSaving}
-          onPress={() => step.acceptImage(() => encodeImage(step.source, edit))}
+          onPress={() => step.acceptImage(async () => encodeImage(await opaqueUri, edit))}
         />
       </ButtonRow>
     </>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text, ThemeProvider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { createStylesHook, GUTTER, THEMES } from '../../config/theme'
+import { createStylesHook, GUTTER, MAX_TITLE_SCALE, THEMES } from '../../config/theme'
 import { IconButton } from '../IconButton'
 import { Overlay } from '../Overlay'
 
@@ -30,7 +30,13 @@ export const MediaOverlay = ({ title, footer, onClose, children }: MediaOverlayP
         >
           <View style={styles.header}>
             <IconButton icon="close" label={t('common.close')} color={THEMES.dark.palette.text} onPress={onClose} />
-            <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.fill}>
+            <Text
+              role="heading"
+              variant="titleLarge"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.fill}
+            >
               {title}
             </Text>
           </View>

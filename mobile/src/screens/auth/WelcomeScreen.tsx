@@ -16,10 +16,10 @@ export const WelcomeScreen = (): ReactNode => {
     <Screen title={t('common.appName')} layout="form">
       <View style={styles.introduction}>
         <Logo size={64} />
-        <Text role="heading" variant="headlineSmall" style={styles.title}>
+        <Text role="heading" variant="headlineSmall" style={styles.centered}>
           {title}
         </Text>
-        <Text variant="bodyLarge" style={styles.description}>
+        <Text variant="bodyLarge" style={[styles.description, styles.centered]}>
           {description}
         </Text>
       </View>
@@ -51,7 +51,7 @@ export const WelcomeScreen = (): ReactNode => {
 
 const useStyles = createStylesHook((palette) => ({
   introduction: { alignItems: 'center', gap: 8, paddingTop: 40, paddingBottom: GUTTER },
-  title: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   description: { color: palette.textSecondary },
   choice: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: GUTTER },
   icon: { padding: 12, borderRadius: 24, backgroundColor: palette.tones.accent.background },

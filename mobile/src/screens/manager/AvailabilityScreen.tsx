@@ -3,7 +3,7 @@ import { useDaySelection, useTimeline } from '@rentlark/app-core/availability'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { ActionBar, EmptyState, FilterBar, NoMatchesState, QueryView, Screen } from '../../components'
+import { ActionButton, EmptyState, FilterBar, NoMatchesState, QueryView, Screen, useTextLayout } from '../../components'
 import { PeriodControls } from '../../components/availability/PeriodControls'
 import { RangeInputs } from '../../components/availability/RangeInputs'
 import { SelectionBar } from '../../components/availability/SelectionBar'
@@ -14,6 +14,7 @@ export const AvailabilityScreen = (): ReactNode => {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   const styles = useStyles()
+  const { isSingleColumn } = useTextLayout()
   const timeline = useTimeline()
   const selection = useDaySelection()
   const emptyState = timeline.isFiltered ? (
@@ -36,14 +37,14 @@ export const AvailabilityScreen = (): ReactNode => {
             <>
               <TimelineGrid key={timeline.columns[0]?.date} timeline={timeline} selection={selection} />
               <View style={[styles.footer, { paddingBottom: bottom + 8 }]}>
-                <View style={styles.selection}>
-                  <SelectionBar prompt={selection.prompt} hint={t('availability.selectHint')} />
-                </View>
-                {!selection.prompt && (
+                {/* In large text, the hint would leave no room for the timeline. */}
+                {(selection.prompt || !isSingleColumn) && (
                   <View style={styles.selection}>
-                    <ActionBar actions={timeline.actions} />
+                    <SelectionBar prompt={selection.prompt} hint={t('availability.selectHint')} />
                   </View>
                 )}
+                {!selection.prompt &&
+                  timeline.actions.map((action) => <ActionButton key={action.label} action={action} />)}
               </View>
             </>
           ) : (
@@ -60,6 +61,7 @@ const useStyles = createStylesHook((palette) => ({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: 8,
     paddingTop: 8,
     paddingHorizontal: GUTTER,

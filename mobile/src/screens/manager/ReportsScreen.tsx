@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import {
   Caption,
-  DateInput,
   FieldFrame,
   NoticeView,
   QueryView,
@@ -13,7 +12,9 @@ import {
   Screen,
   Section,
   SelectInput,
+  useTextLayout,
 } from '../../components'
+import { RangeInputs } from '../../components/availability/RangeInputs'
 import { createStylesHook, RADIUS } from '../../config/theme'
 
 // A longer amount would wrap in half of a small phone's width.
@@ -22,13 +23,14 @@ const MAX_HALF_WIDTH_LENGTH = 12
 const HeadlineTile = ({ figure: { label, value, caption, route } }: { figure: HeadlineFigure }): ReactNode => {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
+  const isFullWidth = useTextLayout().isSingleColumn || value.length > MAX_HALF_WIDTH_LENGTH
   const styles = useStyles()
   return (
     <TouchableRipple
       borderless
       role="link"
       aria-label={[t('common.labeledValue', { label, value }), caption].join(t('common.separators.heading'))}
-      style={[styles.cell, styles.tile, value.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth]}
+      style={[styles.cell, styles.tile, isFullWidth && styles.fullWidth]}
       onPress={() => navigate(route)}
     >
       <View>
@@ -50,17 +52,7 @@ export const ReportsScreen = (): ReactNode => {
       <FieldFrame label={periodInput.label} hint={isCustom ? undefined : rangeText}>
         <SelectInput {...periodInput} />
       </FieldFrame>
-      {isCustom && (
-        <View style={styles.grid}>
-          {dateInputs.map((input) => (
-            <View key={input.label} style={styles.cell}>
-              <FieldFrame label={input.label}>
-                <DateInput {...input} />
-              </FieldFrame>
-            </View>
-          ))}
-        </View>
-      )}
+      {isCustom && <RangeInputs inputs={dateInputs} />}
       {errorMessage ? (
         <NoticeView notice={{ tone: 'warning', title: errorMessage }} />
       ) : (

@@ -39,6 +39,8 @@ export interface FormDefinition<Values extends FieldValues, Input> {
   successMessage?: string
   /** Submitting is disabled while offline, unless this is set. */
   isAvailableOffline?: boolean
+  /** Set for a consent, which applies only to the text on screen, and is not kept when the session expires. */
+  isDraftDisabled?: boolean
 }
 
 export type AnyFormDefinition = FormDefinition<FieldValues, unknown>

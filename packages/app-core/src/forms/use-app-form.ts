@@ -17,6 +17,7 @@ import { useTranslation } from '../i18n/use-translation'
 import { useRuntime } from '../runtime/runtime-context'
 import type { Field, FieldSpec } from './field'
 import type { FormDefinition } from './form-definition'
+import { useFormDraft } from './use-form-draft'
 import { useInputParsers } from './use-input-parsers'
 
 /** What a page, a screen or a dialog needs to render a form. */
@@ -62,6 +63,7 @@ export const useAppForm = <Values extends FieldValues, Input>(
   const offlineReason = useOfflineReason()
   const [failure, setFailure] = useState<{ error?: unknown; message: string | null } | null>(null)
   const isSubmitInProgress = useRef(false)
+  const isInputQueued = useRef(false)
   const savedValuesText = useRef<string | null>(null)
   const fieldNames = new Set<string>()
 
@@ -92,6 +94,10 @@ export const useAppForm = <Values extends FieldValues, Input>(
   })
   const { isDirty, isSubmitting } = methods.formState
   const values = useWatch({ control: methods.control }) as Values
+  const deleteDraft = useFormDraft(methods, {
+    ...definition,
+    shouldSave: () => !definition.isDraftDisabled && !isInputQueued.current,
+  })
 
   const showFailure = (error: unknown): void => {
     const { issues, reason } = (error instanceof ApiError && error.details) || {}
@@ -112,7 +118,11 @@ export const useAppForm = <Values extends FieldValues, Input>(
     if (confirmation && !(await dialogs.requestConfirmation(confirmation))) {
       return false
     }
+    // The upload queue keeps this input itself, and a draft would make the user send it twice.
+    isInputQueued.current = definition.isAvailableOffline ?? false
     await definition.submit(input, { values: validValues, intent })
+    // The session can expire between the request and the refetch that follows it.
+    deleteDraft()
     savedValuesText.current = JSON.stringify(validValues)
     // The saved fields are no longer edits, and follow `initialValues` again.
     methods.reset(methods.getValues(), {
@@ -143,6 +153,7 @@ export const useAppForm = <Values extends FieldValues, Input>(
       )()
       .catch(showFailure)
     isSubmitInProgress.current = false
+    isInputQueued.current = false
     return isSaved
   }
 

@@ -1,5 +1,6 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query'
 import { forwardCall, hasErrorCode, implementApi, type RentalApi } from '../api'
+import { createFormDrafts, type FormDrafts } from '../forms/form-drafts'
 import { createSessionManager, type SessionManager } from '../session/session-manager'
 import { createUploadQueue, type UploadQueue } from '../uploads/upload-queue'
 import { createConnectivity, type Connectivity } from './connectivity'
@@ -16,6 +17,7 @@ export interface Runtime {
   session: SessionManager
   connectivityStore: Connectivity['store']
   dialogs: Dialogs
+  formDrafts: FormDrafts
   uploadQueue: UploadQueue
   /** Restores the session and subscribes to the platform's events. Returns the stop function. */
   start: () => () => void
@@ -24,6 +26,7 @@ export interface Runtime {
 export const createRuntime = (platform: Platform): Runtime => {
   const cache = createQueryCache(platform)
   const dialogs = createDialogs()
+  const formDrafts = createFormDrafts(platform)
   const serverApi = platform.createApi({
     serverUrl: platform.serverUrl,
     getToken: () => session.store.getState().token,
@@ -37,13 +40,13 @@ export const createRuntime = (platform: Platform): Runtime => {
         call.endpoint.access !== 'public' && signInCount === session.store.getState().signInCount
       if (isOfCurrentSession && hasErrorCode(error, 'unauthenticated')) {
         dialogs.closeAll()
-        await session.clear()
+        await session.expire()
       }
       throw error
     })
   })
   const api = addInvalidation(addIdempotencyKeys(authenticatedApi), cache.queryClient)
-  const session: SessionManager = createSessionManager(platform, api, cache)
+  const session: SessionManager = createSessionManager(platform, api, cache, formDrafts)
   const uploadQueue = createUploadQueue({
     platform,
     api,
@@ -79,6 +82,7 @@ export const createRuntime = (platform: Platform): Runtime => {
     session,
     connectivityStore: connectivity.store,
     dialogs,
+    formDrafts,
     uploadQueue,
     start,
   }

@@ -2,6 +2,7 @@ import type { Account, Session } from '@rentlark/contract'
 import { selectLanguage, type Language } from '@rentlark/lang'
 import { createStore, type StoreApi } from 'zustand'
 import { hasErrorCode, type RentalApi } from '../api'
+import type { FormDrafts } from '../forms/form-drafts'
 import type { Platform } from '../runtime/platform'
 import type { QueryCache } from '../runtime/query-cache'
 
@@ -19,6 +20,8 @@ export interface SessionState extends StoredSession {
   token: string | null
   /** Tells a late response of an earlier session from one of the current session. */
   signInCount: number
+  /** Set from a 401 until the next sign-in. `hasDrafts` tells whether the input of a form was kept. */
+  expiry: { hasDrafts: boolean } | null
 }
 
 export interface SessionManager {
@@ -30,8 +33,10 @@ export interface SessionManager {
   signIn: (session: Session) => Promise<void>
   /** Revokes the session on the server, then clears it locally. */
   signOut: () => Promise<void>
-  /** Deletes the token, the account and the query cache from this device. */
+  /** Deletes the token, the account, the query cache and the form drafts from this device. */
   clear: () => Promise<void>
+  /** Clears the session after a 401, but keeps the input of the open forms. */
+  expire: () => Promise<void>
   /** Reloads the account, after a change to its memberships. */
   refreshAccount: () => Promise<void>
   setAccount: (account: Account) => Promise<void>
@@ -40,13 +45,19 @@ export interface SessionManager {
   setLanguage: (language: Language) => Promise<void>
 }
 
-export const createSessionManager = (platform: Platform, api: RentalApi, cache: QueryCache): SessionManager => {
+export const createSessionManager = (
+  platform: Platform,
+  api: RentalApi,
+  cache: QueryCache,
+  formDrafts: FormDrafts,
+): SessionManager => {
   const { storage, tokenStore } = platform
   const storageKey = `rentlark:session:${platform.serverUrl}`
   const store = createStore<SessionState>(() => ({
     isRestored: false,
     token: null,
     signInCount: 0,
+    expiry: null,
     account: null,
     activeBusinessId: null,
     language: selectLanguage(platform.deviceLocales),
@@ -79,7 +90,7 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
       await cache.clear()
       await cache.open(account.user.id)
     }
-    await saveState({ account, language: account.user.language })
+    await saveState({ account, language: account.user.language, expiry: null })
   }
 
   const refreshAccount = async (): Promise<void> => {
@@ -87,14 +98,30 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
     await setAccount(await api.getAccount(), sequenceNumber)
   }
 
-  const clear = async (): Promise<void> => {
+  const endSession = async (expiry: SessionState['expiry'] = null): Promise<void> => {
     appliedSequenceNumber = ++lastSequenceNumber
     await Promise.all([
-      saveState({ account: null, token: null }),
+      saveState({ account: null, token: null, expiry }),
       cache.clear(),
       tokenStore?.deleteToken(),
       platform.downloads.deleteDownloads?.(),
     ])
+  }
+
+  const clear = async (): Promise<void> => {
+    const { account } = store.getState()
+    await Promise.all([account && formDrafts.deleteDrafts(account.user.id), endSession()])
+  }
+
+  const expire = async (): Promise<void> => {
+    const { account, expiry } = store.getState()
+    const [hasDrafts] = await Promise.all([
+      account && formDrafts.saveDrafts(account.user.id),
+      endSession(account ? { hasDrafts: false } : expiry),
+    ])
+    if (hasDrafts) {
+      store.setState({ expiry: { hasDrafts } })
+    }
   }
 
   const hasCredential = async (): Promise<boolean> => {
@@ -120,7 +147,7 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
     } else {
       await cache.open(stored.account.user.id)
       if (tokenStore && !token) {
-        await clear()
+        await endSession()
       }
       void synchronize()
     }
@@ -155,6 +182,7 @@ export const createSessionManager = (platform: Platform, api: RentalApi, cache: 
     signIn,
     signOut,
     clear,
+    expire,
     refreshAccount,
     setAccount,
     setActiveBusiness: (activeBusinessId) => saveState({ activeBusinessId }),

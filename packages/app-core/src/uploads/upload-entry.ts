@@ -22,6 +22,11 @@ export interface LocalImage {
   file: UploadFile
 }
 
+export const createLocalImage = (file: UploadFile): LocalImage => ({
+  file,
+  uri: 'uri' in file ? file.uri : URL.createObjectURL(file),
+})
+
 export interface UploadFailure {
   /** `image_missing` means that the device has lost an image's bytes. */
   code: ErrorCode | 'image_missing'

@@ -2,15 +2,15 @@ import { nanoid } from 'nanoid'
 import { createStore, type StoreApi } from 'zustand'
 import type { RentalApi } from '../api'
 import { sendEntry, type SendResult } from './send-entry'
+import { createImageFileName, formatUnreadableEntry, type StoredQueue } from './stored-queue'
 import type { UploadEntry, UploadRequest } from './upload-entry'
 import { createUploadStorage, StorageError } from './upload-storage'
 
 const FIRST_RETRY_DELAY_MS = 2000
 const MAX_RETRY_DELAY_MS = 300_000
 
-export interface UploadQueueState {
-  /** The signed-in user's entries in all businesses, oldest first. */
-  entries: UploadEntry[]
+/** Holds the signed-in user's entries in all businesses, oldest first. */
+export interface UploadQueueState extends StoredQueue {
   isLoaded: boolean
   /** The entry that this tab is sending. `fraction` is from 0 to 1. */
   progress: { entryId: string; fraction: number } | null
@@ -26,6 +26,8 @@ export interface UploadQueue {
   /** Sends a refused or a delayed entry now. */
   retryEntry: (entryId: string) => Promise<void>
   discardEntry: (entryId: string) => Promise<unknown>
+  /** `text` is the result of `formatUnreadableEntry`. */
+  discardUnreadableEntry: (text: string) => Promise<unknown>
   discardAllEntries: () => Promise<unknown>
   /** Calls `listener` after each attempt of this tab. Returns the unsubscribe function. */
   subscribeToAttempts: (listener: AttemptListener) => () => void
@@ -60,12 +62,17 @@ export const createUploadQueue = ({
   connectivityStore,
 }: UploadQueueDependencies): UploadQueue => {
   const { imageStore, tabs } = platform
-  const store = createStore<UploadQueueState>(() => ({ entries: [], isLoaded: false, progress: null }))
+  const store = createStore<UploadQueueState>(() => ({
+    entries: [],
+    unreadableEntries: [],
+    isLoaded: false,
+    progress: null,
+  }))
   const listeners = new Set<AttemptListener>()
   let activeSession: QueueSession | null = null
-  const storage = createUploadStorage(platform, (userId, entries) => {
+  const storage = createUploadStorage(platform, (userId, queue) => {
     if (userId === activeSession?.userId) {
-      store.setState({ entries, isLoaded: true })
+      store.setState({ ...queue, isLoaded: true })
     }
   })
 
@@ -82,14 +89,14 @@ export const createUploadQueue = ({
     entryId: string,
     getChanges: (entry: UploadEntry) => Partial<UploadEntry>,
   ): Promise<boolean> => {
-    const entries = await storage.updateEntries(userId, (storedEntries) =>
-      storedEntries.map((entry) => (entry.id === entryId ? { ...entry, ...getChanges(entry) } : entry)),
-    )
+    const { entries } = await storage.updateQueue(userId, (queue) => ({
+      entries: queue.entries.map((entry) => (entry.id === entryId ? { ...entry, ...getChanges(entry) } : entry)),
+    }))
     return entries.some(({ id }) => id === entryId)
   }
 
   const removeEntry = ({ userId }: QueueSession, entryId: string): Promise<unknown> =>
-    storage.updateEntries(userId, (entries) => entries.filter(({ id }) => id !== entryId))
+    storage.updateQueue(userId, ({ entries }) => ({ entries: entries.filter(({ id }) => id !== entryId) }))
 
   const scheduleRetry = ({ retries }: QueueSession, entryId: string, minDelayMs: number): void => {
     const attemptCount = (retries.get(entryId)?.attemptCount ?? 0) + 1
@@ -132,7 +139,7 @@ export const createUploadQueue = ({
   const sendDueEntries = async (session: QueueSession): Promise<void> => {
     const { signal } = session.controller
     while (!signal.aborted && !connectivityStore.getState().isOffline) {
-      const entries = await storage.readEntries(session.userId)
+      const { entries } = await storage.readQueue(session.userId)
       const entry = entries.find(({ id, failure }) => !failure && !session.retries.get(id)?.timer)
       const result = entry && (await attemptEntry(session, entry))
       if (!result || signal.aborted) {
@@ -151,7 +158,7 @@ export const createUploadQueue = ({
     if (session) {
       const run = (): Promise<void> => sendDueEntries(session)
       session.lastRun = Promise.allSettled([
-        storage.readEntries(session.userId),
+        storage.readQueue(session.userId),
         session.lastRun.then(() => (tabs ? tabs.runExclusively(`rentlark:sender:${session.userId}`, run) : run())),
       ])
     }
@@ -176,17 +183,22 @@ export const createUploadQueue = ({
 
   const addEntry: UploadQueue['addEntry'] = async ({ images, replacedEntryId, ...request }) => {
     const { userId } = requireSession()
-    const entry: UploadEntry = { ...request, id: nanoid(), createdAt: Date.now(), images: [], failure: null }
+    const entryId = nanoid()
+    const files = new Map(images.map(({ file }, index) => [createImageFileName(entryId, index), file]))
+    const entry: UploadEntry = {
+      ...request,
+      id: entryId,
+      createdAt: Date.now(),
+      images: [...files.keys()].map((fileName) => ({ fileName, mediaKey: null })),
+      failure: null,
+    }
     try {
-      // The bytes are stored first, so that a stored entry always has its images.
-      for (const [index, image] of images.entries()) {
-        const fileName = `${entry.id}-${index}.jpg`
-        entry.images.push({ fileName, mediaKey: null })
-        await imageStore.saveImage(fileName, image.file)
-      }
-      await storage.updateEntries(userId, (entries) => [...entries.filter(({ id }) => id !== replacedEntryId), entry])
+      await storage.updateQueue(
+        userId,
+        ({ entries }) => ({ entries: [...entries.filter(({ id }) => id !== replacedEntryId), entry] }),
+        files,
+      )
     } catch (cause) {
-      await storage.deleteImages([entry])
       throw new StorageError(`entryId ${entry.id} could not be stored`, { cause })
     }
     requestRun()
@@ -221,7 +233,12 @@ export const createUploadQueue = ({
     addEntry,
     retryEntry,
     discardEntry: (entryId) => removeEntry(requireSession(), entryId),
-    discardAllEntries: async () => activeSession && storage.updateEntries(activeSession.userId, () => []),
+    discardUnreadableEntry: (text) =>
+      storage.updateQueue(requireSession().userId, ({ unreadableEntries }) => ({
+        unreadableEntries: unreadableEntries.filter((entry) => formatUnreadableEntry(entry) !== text),
+      })),
+    discardAllEntries: async () =>
+      activeSession && storage.updateQueue(activeSession.userId, () => ({ entries: [], unreadableEntries: [] })),
     subscribeToAttempts: (listener) => {
       listeners.add(listener)
       return () => void listeners.delete(listener)

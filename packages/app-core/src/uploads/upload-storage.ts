@@ -1,13 +1,6 @@
+import type { UploadFile } from '../api'
 import type { Platform } from '../runtime/platform'
-import type { UploadEntry } from './upload-entry'
-
-/** Entries outlive releases. Raise this when `UploadEntry` changes incompatibly, and convert in `parseEntries`. */
-const STORAGE_VERSION = 1
-
-interface StoredQueue {
-  version: number
-  entries: UploadEntry[]
-}
+import { listImageFileNames, parseQueue, serializeQueue, type StoredQueue } from './stored-queue'
 
 /** The device could not store an entry. */
 export class StorageError extends Error {
@@ -15,69 +8,79 @@ export class StorageError extends Error {
 }
 
 export interface UploadStorage {
-  readEntries: (userId: string) => Promise<UploadEntry[]>
-  /** Applies `update` atomically across tabs, deletes the images of removed entries, and returns the new entries. */
-  updateEntries: (userId: string, update: (entries: UploadEntry[]) => UploadEntry[]) => Promise<UploadEntry[]>
-  deleteImages: (entries: UploadEntry[]) => Promise<unknown>
+  readQueue: (userId: string) => Promise<StoredQueue>
+  /** Atomically across tabs: stores `newFiles` by file name, applies the changes, and deletes the unused images. */
+  updateQueue: (
+    userId: string,
+    getChanges: (queue: StoredQueue) => Partial<StoredQueue>,
+    newFiles?: Map<string, UploadFile>,
+  ) => Promise<StoredQueue>
 }
 
-const parseStoredQueue = (text: string): Partial<StoredQueue> => {
-  try {
-    return (JSON.parse(text) as Partial<StoredQueue> | null) ?? {}
-  } catch {
-    return {}
-  }
-}
+/** The journal names the images that an update adds or removes, so that they are found again after a crash. */
+const getJournalKey = (queueKey: string): string => `${queueKey}:journal`
 
-/** Corrupt `text` reads as an empty queue, so that it does not block new entries. */
-const parseEntries = (text: string): UploadEntry[] => {
-  const { version = STORAGE_VERSION, entries } = parseStoredQueue(text)
-  // A tab that still runs an older release must not rewrite what a newer one stored.
-  if (version > STORAGE_VERSION) {
-    throw new StorageError(`stored upload queue has version ${version}; this release reads ${STORAGE_VERSION}`)
-  }
-  return Array.isArray(entries) ? entries : []
-}
-
-/** Calls `onEntries` with the result of each read and update, in the order in which they took effect. */
+/** Calls `onQueue` with the result of each read and update, in the order in which they took effect. */
 export const createUploadStorage = (
   { storage, imageStore, tabs, serverUrl }: Pick<Platform, 'storage' | 'imageStore' | 'tabs' | 'serverUrl'>,
-  onEntries: (userId: string, entries: UploadEntry[]) => void,
+  onQueue: (userId: string, queue: StoredQueue) => void,
 ): UploadStorage => {
   let lastOperation: Promise<unknown> = Promise.resolve()
 
-  const runOperation = (userId: string, operate: (key: string) => Promise<UploadEntry[]>): Promise<UploadEntry[]> => {
+  const appendToJournal = async (key: string, fileNames: string[]): Promise<void> => {
+    if (fileNames.length > 0) {
+      await storage.setItem(getJournalKey(key), [await storage.getItem(getJournalKey(key)), ...fileNames].join(' '))
+    }
+  }
+
+  const deleteUnusedImages = async (key: string): Promise<void> => {
+    const journal = await storage.getItem(getJournalKey(key))
+    if (journal) {
+      const usedFileNames = listImageFileNames(await storage.getItem(key))
+      const unusedFileNames = listImageFileNames(journal).filter((fileName) => !usedFileNames.includes(fileName))
+      await Promise.all(unusedFileNames.map((fileName) => imageStore.deleteImage(fileName)))
+      await storage.removeItem(getJournalKey(key))
+    }
+  }
+
+  const runOperation = (userId: string, operate: (key: string) => Promise<StoredQueue>): Promise<StoredQueue> => {
     const key = `rentlark:uploads:${serverUrl}:${userId}`
+    // After a failed deletion the journal remains, and the next operation retries.
+    const run = (): Promise<StoredQueue> => operate(key).finally(() => deleteUnusedImages(key).catch(() => undefined))
     const operation = lastOperation.then(async () => {
-      const entries = await (tabs ? tabs.runExclusively(key, () => operate(key)) : operate(key))
-      onEntries(userId, entries)
-      return entries
+      const { entries, unreadableEntries } = await (tabs ? tabs.runExclusively(key, run) : run())
+      onQueue(userId, { entries, unreadableEntries })
+      return { entries, unreadableEntries }
     })
     lastOperation = operation.catch(() => undefined)
     return operation
   }
 
-  const loadEntries = async (key: string): Promise<UploadEntry[]> => {
-    const text = await storage.getItem(key)
-    return text ? parseEntries(text) : []
-  }
-
-  const deleteImages: UploadStorage['deleteImages'] = (entries) =>
-    Promise.allSettled(entries.flatMap(({ images }) => images.map(({ fileName }) => imageStore.deleteImage(fileName))))
+  const updateQueue: UploadStorage['updateQueue'] = (userId, getChanges, newFiles = new Map()) =>
+    runOperation(userId, async (key) => {
+      const previousText = await storage.getItem(key)
+      const previousQueue = parseQueue(previousText)
+      if (previousQueue.isReadOnly) {
+        throw new StorageError(`upload queue ${key} was stored by a later release`)
+      }
+      const queue = { ...previousQueue, ...getChanges(previousQueue) }
+      const text = serializeQueue(queue)
+      const removedFileNames = listImageFileNames(previousText).filter((fileName) => !text?.includes(fileName))
+      await appendToJournal(key, [...newFiles.keys()])
+      // A full device must still be able to remove an entry.
+      await appendToJournal(key, removedFileNames).catch(() => undefined)
+      // The bytes are stored first, so that a stored entry always has its images.
+      for (const [fileName, file] of newFiles) {
+        await imageStore.saveImage(fileName, file)
+      }
+      await (text ? storage.setItem(key, text) : storage.removeItem(key))
+      tabs?.notifyOtherTabs()
+      await Promise.allSettled(removedFileNames.map((fileName) => imageStore.deleteImage(fileName)))
+      return queue
+    })
 
   return {
-    readEntries: (userId) => runOperation(userId, loadEntries),
-    updateEntries: (userId, update) =>
-      runOperation(userId, async (key) => {
-        const previousEntries = await loadEntries(key)
-        const entries = update(previousEntries)
-        await (entries.length > 0
-          ? storage.setItem(key, JSON.stringify({ version: STORAGE_VERSION, entries } satisfies StoredQueue))
-          : storage.removeItem(key))
-        tabs?.notifyOtherTabs()
-        await deleteImages(previousEntries.filter(({ id }) => !entries.some((entry) => entry.id === id)))
-        return entries
-      }),
-    deleteImages,
+    readQueue: (userId) => runOperation(userId, async (key) => parseQueue(await storage.getItem(key))),
+    updateQueue,
   }
 }

@@ -57,4 +57,5 @@ export const auth = {
     label: 'Einladungscode',
     submit: 'Einladung annehmen',
   },
+  draftKept: 'Ihre Eingaben bleiben erhalten. Sie erscheinen wieder, wenn Sie dasselbe Formular öffnen.',
 }

@@ -61,4 +61,5 @@ export const common = {
   type: 'Art',
   viewAll: 'Alle anzeigen',
   yes: 'Ja',
+  draftRestored: 'Ihre Eingaben wurden wiederhergestellt. Sie sind noch nicht gespeichert.',
 }

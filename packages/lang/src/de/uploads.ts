@@ -41,4 +41,9 @@ export const uploads = {
   discard: 'Verwerfen',
   discardTitle: '„{{label}}“ verwerfen?',
   discardMessage: 'Der Upload wurde nicht gesendet und wird mit seinen Fotos von diesem Gerät gelöscht.',
+  unreadable: {
+    title: 'Nicht lesbarer Upload',
+    message:
+      'Diese Version von Rentlark kann ihn nicht lesen. Aktualisieren Sie die App, oder kopieren Sie den Text und geben Sie ihn neu ein.',
+  },
 }

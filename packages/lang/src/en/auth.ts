@@ -55,4 +55,5 @@ export const auth = {
     label: 'Invite code',
     submit: 'Accept invite',
   },
+  draftKept: 'What you typed is kept. It returns when you open the same form.',
 }

@@ -70,4 +70,5 @@ export const common = {
   type: 'Type',
   viewAll: 'View all',
   yes: 'Yes',
+  draftRestored: 'What you typed is back. It is not saved yet.',
 }

@@ -30,4 +30,8 @@ export const uploads = {
   discard: 'Discard',
   discardTitle: 'Discard “{{label}}”?',
   discardMessage: 'It has not been sent, and will be deleted from this device with its photos.',
+  unreadable: {
+    title: 'Unreadable upload',
+    message: 'This version of Rentlark cannot read it. Update the app, or copy its text and enter it again.',
+  },
 }

@@ -56,4 +56,5 @@ export const auth = {
     label: 'Código de invitación',
     submit: 'Aceptar invitación',
   },
+  draftKept: 'Lo que escribió se conserva. Volverá a aparecer al abrir el mismo formulario.',
 }

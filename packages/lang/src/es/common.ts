@@ -65,4 +65,5 @@ export const common = {
   type: 'Tipo',
   viewAll: 'Ver todo',
   yes: 'Sí',
+  draftRestored: 'Se ha recuperado lo que escribió. Aún no está guardado.',
 }

@@ -31,4 +31,9 @@ export const uploads = {
   discard: 'Descartar',
   discardTitle: '¿Descartar «{{label}}»?',
   discardMessage: 'No se ha enviado y se eliminará de este dispositivo junto con sus fotos.',
+  unreadable: {
+    title: 'Envío ilegible',
+    message:
+      'Esta versión de Rentlark no puede leerlo. Actualice la aplicación, o copie su texto e introdúzcalo de nuevo.',
+  },
 }

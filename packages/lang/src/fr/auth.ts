@@ -57,4 +57,5 @@ export const auth = {
     label: 'Code d’invitation',
     submit: 'Accepter l’invitation',
   },
+  draftKept: 'Votre saisie est conservée. Vous la retrouverez en ouvrant le même formulaire.',
 }

@@ -65,4 +65,5 @@ export const common = {
   type: 'Type',
   viewAll: 'Tout voir',
   yes: 'Oui',
+  draftRestored: 'Votre saisie a été restaurée. Elle n’est pas encore enregistrée.',
 }

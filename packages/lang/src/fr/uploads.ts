@@ -36,4 +36,9 @@ export const uploads = {
   discard: 'Supprimer',
   discardTitle: 'Supprimer « {{label}} » ?',
   discardMessage: 'Cet élément n’a pas été envoyé et sera supprimé de cet appareil avec ses photos.',
+  unreadable: {
+    title: 'Envoi illisible',
+    message:
+      'Cette version de Rentlark ne peut pas le lire. Mettez l’application à jour, ou copiez son texte et saisissez-le à nouveau.',
+  },
 }

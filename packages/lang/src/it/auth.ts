@@ -55,4 +55,5 @@ export const auth = {
     label: 'Codice di invito',
     submit: 'Accetta l’invito',
   },
+  draftKept: 'I dati inseriti sono conservati. Li ritroverà aprendo lo stesso modulo.',
 }

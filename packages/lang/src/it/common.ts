@@ -61,4 +61,5 @@ export const common = {
   type: 'Tipo',
   viewAll: 'Vedi tutto',
   yes: 'Sì',
+  draftRestored: 'I dati inseriti sono stati ripristinati. Non sono ancora salvati.',
 }

@@ -39,4 +39,9 @@ export const uploads = {
   discard: 'Scarta',
   discardTitle: 'Scartare «{{label}}»?',
   discardMessage: 'Non è stato inviato e verrà eliminato da questo dispositivo insieme alle foto.',
+  unreadable: {
+    title: 'Caricamento illeggibile',
+    message:
+      'Questa versione di Rentlark non riesce a leggerlo. Aggiorni l’app, oppure ne copi il testo e lo inserisca di nuovo.',
+  },
 }

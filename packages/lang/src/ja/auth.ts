@@ -55,4 +55,5 @@ export const auth = {
     label: '招待コード',
     submit: '招待を承諾',
   },
+  draftKept: '入力した内容は残っています。同じフォームを開くと復元されます。',
 }

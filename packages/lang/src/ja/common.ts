@@ -65,4 +65,5 @@ export const common = {
   type: '種類',
   viewAll: 'すべて表示',
   yes: 'はい',
+  draftRestored: '入力内容を復元しました。まだ保存されていません。',
 }

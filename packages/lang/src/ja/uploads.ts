@@ -31,4 +31,9 @@ export const uploads = {
   discard: '破棄',
   discardTitle: '「{{label}}」を破棄しますか？',
   discardMessage: 'まだ送信されていません。写真とともにこの端末から削除されます。',
+  unreadable: {
+    title: '読み取れないアップロード',
+    message:
+      'このバージョンのRentlarkでは読み取れません。アプリを更新するか、テキストをコピーして入力し直してください。',
+  },
 }

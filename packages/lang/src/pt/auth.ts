@@ -56,4 +56,5 @@ export const auth = {
     label: 'Código do convite',
     submit: 'Aceitar convite',
   },
+  draftKept: 'O que você digitou foi mantido e reaparece ao abrir o mesmo formulário.',
 }

@@ -65,4 +65,5 @@ export const common = {
   type: 'Tipo',
   viewAll: 'Ver tudo',
   yes: 'Sim',
+  draftRestored: 'O que você digitou foi recuperado, mas ainda não foi salvo.',
 }

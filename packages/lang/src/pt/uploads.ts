@@ -30,4 +30,8 @@ export const uploads = {
   discard: 'Descartar',
   discardTitle: 'Descartar “{{label}}”?',
   discardMessage: 'O envio não foi feito e será excluído deste dispositivo, com as fotos.',
+  unreadable: {
+    title: 'Envio ilegível',
+    message: 'Esta versão do Rentlark não consegue lê-lo. Atualize o aplicativo ou copie o texto e digite-o novamente.',
+  },
 }

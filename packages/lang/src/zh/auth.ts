@@ -51,4 +51,5 @@ export const auth = {
     label: '邀请码',
     submit: '接受邀请',
   },
+  draftKept: '您输入的内容已保留，再次打开同一表单即可恢复。',
 }

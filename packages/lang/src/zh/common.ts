@@ -56,4 +56,5 @@ export const common = {
   type: '类型',
   viewAll: '查看全部',
   yes: '是',
+  draftRestored: '已恢复您输入的内容，尚未保存。',
 }

@@ -30,4 +30,8 @@ export const uploads = {
   discard: '放弃',
   discardTitle: '放弃“{{label}}”？',
   discardMessage: '此项尚未发送，将连同照片从本设备删除。',
+  unreadable: {
+    title: '无法读取的上传内容',
+    message: '此版本的 Rentlark 无法读取该内容。请更新应用，或复制其文本后重新填写。',
+  },
 }

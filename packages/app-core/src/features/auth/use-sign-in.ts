@@ -5,6 +5,7 @@ import {
   useIsOffline,
   useNavigation,
   useRuntime,
+  useSession,
   useTranslation,
   type Action,
   type FormModel,
@@ -22,7 +23,7 @@ export interface SignInModel {
   providerAction: Action | null
   /** In the code step: send a new code, and change the address. */
   secondaryActions: Action[]
-  /** The retry message while the server is unreachable. */
+  /** The retry message while the server is unreachable, or else that the session has expired. */
   notice: Notice | null
 }
 
@@ -30,6 +31,7 @@ export const useSignIn = (browser: ProviderBrowser): SignInModel => {
   const { t, language } = useTranslation()
   const runtime = useRuntime()
   const { api, session } = runtime
+  const { expiry } = useSession()
   const { query, updateQuery, navigate } = useNavigation()
   const serverInfo = useApiQuery('getServerInfo', {}, { isTransient: true })
   const isUnreachable = useIsOffline() || serverInfo.errorMessage !== null
@@ -76,6 +78,11 @@ export const useSignIn = (browser: ProviderBrowser): SignInModel => {
     title: t('errors.network'),
     actions: [{ label: t('common.retry'), icon: 'retry', perform: serverInfo.refetch, isAvailableOffline: true }],
   }
+  const expiryNotice: Notice | null = expiry && {
+    tone: 'info',
+    title: t('errors.codes.unauthenticated'),
+    lines: expiry.hasDrafts ? [t('auth.draftKept')] : [],
+  }
   const form = email ? codeForm : emailForm
 
   return {
@@ -84,6 +91,6 @@ export const useSignIn = (browser: ProviderBrowser): SignInModel => {
     form: isUnreachable && form.submitError instanceof NetworkError ? { ...form, errorMessage: null } : form,
     providerAction: providerName && !email ? providerAction : null,
     secondaryActions: email ? codeActions : [],
-    notice: isUnreachable ? unreachableNotice : null,
+    notice: isUnreachable ? unreachableNotice : expiryNotice,
   }
 }

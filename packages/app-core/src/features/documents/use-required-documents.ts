@@ -2,14 +2,15 @@ import type { ClientDocument } from '@rentlark/contract'
 import { filterDocumentsByType, findLatestApprovedDocument, findPendingDocument, LIMITS } from '@rentlark/domain'
 import { compact, useApiQuery, useBusiness, useTranslation, type RelatedListModel, type RelatedRecord } from '../..'
 import { useQueuedUploads, useUploadList } from '../uploads'
-import { useDocumentPresenter } from './use-document-presenter'
+import { useDocumentPresenter, type DocumentState } from './use-document-presenter'
 
 /** One row per required type for the signed-in client, with its state and the next step. */
 export const useRequiredDocuments = (): RelatedListModel => {
   const { t } = useTranslation()
-  const { business } = useBusiness()
+  const { business, membership } = useBusiness()
   const { getBadge, getState, getSummary, getTypeName, getUploadAction } = useDocumentPresenter()
   const query = useApiQuery('listDocuments', { query: { limit: LIMITS.pageSize } })
+  const eligibility = useApiQuery('getMembership', { membershipId: membership.id }).data?.eligibility
   const queuedDocuments = useQueuedUploads('document').map(({ id, body }) => ({ id, type: body.type }))
   const uploadRows = useUploadList('document')
 
@@ -20,15 +21,23 @@ export const useRequiredDocuments = (): RelatedListModel => {
     return findPendingDocument(documents, type) ?? validDocument ?? filterDocumentsByType(documents, type)[0]
   }
 
-  const describeType = (documents: ClientDocument[], type: string): RelatedRecord => {
+  const documents = query.data?.data
+
+  /** Until the documents have loaded once, as on a first visit while offline, the membership gives each state. */
+  const getStateWithoutDocument = (type: string): DocumentState =>
+    documents || !eligibility
+      ? 'missing'
+      : (filterDocumentsByType(eligibility.missingDocuments, type)[0]?.state ?? 'approved')
+
+  const describeType = (type: string): RelatedRecord => {
     const heading = { key: type, title: getTypeName(type) }
     const entryId = filterDocumentsByType(queuedDocuments, type)[0]?.id
     const upload = uploadRows.find(({ key }) => key === entryId)
     if (upload) {
       return { ...heading, lines: compact([upload.failureMessage]), badges: [upload.badge], route: { name: 'uploads' } }
     }
-    const document = findRelevantDocument(documents, type)
-    const state = document ? getState(document) : 'missing'
+    const document = documents && findRelevantDocument(documents, type)
+    const state = document ? getState(document) : getStateWithoutDocument(type)
     return {
       ...(document && getSummary(document)),
       ...heading,
@@ -37,9 +46,8 @@ export const useRequiredDocuments = (): RelatedListModel => {
     }
   }
 
-  const documents = query.data?.data
   return {
     title: t('documents.requiredDocuments'),
-    query: { ...query, data: documents && business.requiredDocTypes.map((type) => describeType(documents, type)) },
+    query: { ...query, data: (documents ?? eligibility) && business.requiredDocTypes.map(describeType) },
   }
 }

@@ -60,6 +60,7 @@ export const useAgreementForm = (flow: HandoverFlow): AgreementForm => {
       )
     },
     isAvailableOffline: true,
+    isDraftDisabled: true,
   })
 
   // A signature applies only to what was on the screen.

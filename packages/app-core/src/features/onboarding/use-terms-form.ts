@@ -27,6 +27,7 @@ export const useTermsForm = ({ client, stepper }: OnboardingModel): TermsForm =>
       await api[isLastStep ? 'submitOnboarding' : 'acceptTerms']({ membershipId: client.id, body })
       updateQuery({ step: undefined })
     },
+    isDraftDisabled: true,
     successMessage: isLastStep ? undefined : t('onboarding.terms.accepted'),
   })
 

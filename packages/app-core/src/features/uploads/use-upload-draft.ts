@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 import {
   compact,
+  createLocalImage,
   useNavigation,
   useQueryModel,
   useRuntime,
@@ -34,8 +35,7 @@ export const useUploadDraft = <Kind extends UploadKind>(kind: Kind): QueryModel<
       return null
     }
     const files = compact(await Promise.all(entry.images.map(({ fileName }) => imageStore.readImage(fileName))))
-    const images = files.map((file) => ({ file, uri: 'uri' in file ? file.uri : URL.createObjectURL(file) }))
-    return { id: entry.id, body: entry.body, images }
+    return { id: entry.id, body: entry.body, images: files.map(createLocalImage) }
   }
 
   const query = useQueryModel(

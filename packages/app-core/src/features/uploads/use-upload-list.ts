@@ -15,7 +15,7 @@ import {
   type UploadFailure,
   type UploadKind,
 } from '../..'
-import { useQueuedUploads } from './use-queued-uploads'
+import { useQueuedUploads, useUnreadableUploads } from './use-queued-uploads'
 
 const KINDS = {
   // A signed agreement cannot be edited.
@@ -45,7 +45,7 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
   const { formatDateTime } = useFormatter()
   const { describeError } = useErrorMessages()
   const { memberships } = useAccount()
-  const { uploadQueue } = useRuntime()
+  const { platform, uploadQueue } = useRuntime()
   const progress = useStore(uploadQueue.store, (state) => state.progress)
   const idleState = useIsOffline() ? 'offline' : 'waiting'
 
@@ -60,6 +60,33 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
         return describeError(new ApiError(code, 'upload was refused', details))
     }
   }
+
+  const createDiscardAction = (label: string, perform: Action['perform']): Action => ({
+    label: t('uploads.discard'),
+    variant: 'destructive',
+    confirmation: { title: t('uploads.discardTitle', { label }), message: t('uploads.discardMessage') },
+    perform,
+    isAvailableOffline: true,
+  })
+
+  const describeUnreadableEntry = (text: string): UploadRow => ({
+    key: text,
+    icon: 'upload',
+    title: t('uploads.unreadable.title'),
+    lines: [],
+    badge: { label: t('uploads.states.refused'), tone: STATE_TONES.refused },
+    progress: null,
+    failureMessage: t('uploads.unreadable.message'),
+    actions: [
+      {
+        label: t('common.copy'),
+        perform: () => platform.copyText(text),
+        successMessage: t('common.copied'),
+        isAvailableOffline: true,
+      },
+      createDiscardAction(t('uploads.unreadable.title'), () => uploadQueue.discardUnreadableEntry(text)),
+    ],
+  })
 
   const describeEntry = (entry: UploadEntry): UploadRow => {
     const { id, businessId, failure, images } = entry
@@ -93,19 +120,10 @@ export const useUploadList = (kind?: UploadKind): UploadRow[] => {
           perform: () => uploadQueue.retryEntry(id),
           isAvailableOffline: true,
         },
-        state !== 'sending' && {
-          label: t('uploads.discard'),
-          variant: 'destructive',
-          confirmation: {
-            title: t('uploads.discardTitle', { label: entry.label }),
-            message: t('uploads.discardMessage'),
-          },
-          perform: () => uploadQueue.discardEntry(id),
-          isAvailableOffline: true,
-        },
+        state !== 'sending' && createDiscardAction(entry.label, () => uploadQueue.discardEntry(id)),
       ]),
     }
   }
 
-  return useQueuedUploads(kind).map(describeEntry)
+  return [...useUnreadableUploads(kind).map(describeUnreadableEntry), ...useQueuedUploads(kind).map(describeEntry)]
 }
