@@ -1,9 +1,8 @@
-import type { RangeInput } from '@rentlark/app-core/availability'
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { DateInput, FieldFrame, MIN_DATE_INPUT_WIDTH, useTextLayout } from '..'
 
-export const RangeInputs = ({ inputs }: { inputs: RangeInput[] }): ReactNode => {
+export const RangeInputs = ({ inputs }: { inputs: ComponentProps<typeof DateInput>[] }): ReactNode => {
   const { getColumnStyle } = useTextLayout()
   return (
     <View style={styles.row}>
