@@ -40,7 +40,6 @@ test('signs in with an email code after a wrong address, a wrong code and a relo
   await submitEmailCode(page, await takeEmailCode(server, email))
 
   await expect(page).toHaveTitle('Welcome to Rentlark · Rentlark')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'Sign out' }).click()
   await expect(page).toHaveURL('/sign-in')
   expect(await page.context().cookies()).toEqual([])

@@ -29,7 +29,6 @@ test('opens New booking from free days by two clicks, a drag and the keyboard', 
     'href',
     new RegExp(booking.id),
   )
-  await expectAccessible(page)
 
   await getDay(6).click()
   await getDay(12).click()

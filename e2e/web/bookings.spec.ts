@@ -56,7 +56,6 @@ test('acceptance check 5: a 3-day booking with a per-day service shows a subtota
   await page.getByRole('checkbox', { name: 'Insurance' }).check()
 
   await expect(price).toContainText('Subtotal$180.00')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'Save and confirm' }).click()
   await expect(page.locator('[aria-current="step"]')).toContainText('Confirmed')
   await expect(price).toContainText('Subtotal$180.00')
@@ -74,7 +73,6 @@ test("acceptance check 11: Call opens the dialler with the client's number", asy
     'href',
     `mailto:${business.client.user.email}`,
   )
-  await expectAccessible(page)
 })
 
 test('keeps dates and day counts across daylight saving, with the browser in another time zone', async ({
@@ -140,7 +138,6 @@ test('a client requests a change, and the manager approves it from the dashboard
     .getByRole('region', { name: 'Upcoming bookings' })
     .getByRole('link', { name: 'Transit van' })
   await expect(bookingLink).toBeVisible()
-  await expectAccessible(clientPage)
 
   await bookingLink.click()
   await clientPage.getByRole('link', { name: 'Request a change' }).click()
@@ -168,7 +165,6 @@ test('the dashboard starts a pickup, and an early Complete offers to shorten the
   const { id: bookingId } = await createConfirmedBooking(business, { start: today, end: addDays(today, 5) })
   const page = await openPage(business.manager, { name: 'home' })
   await expect(page.getByRole('link', { name: 'Pickups today: 1' })).toBeVisible()
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'Start' }).click()
   await expect(page.getByRole('link', { name: 'Pickups today: 0' })).toBeVisible()

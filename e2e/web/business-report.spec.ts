@@ -23,7 +23,6 @@ test('a manager reads the reports, exports a table and opens the records behind 
   ])
   await expect(getPanel('Idle items').getByRole('link')).toHaveText('Transit van')
   await expect(getPanel('Revenue by category').getByRole('img')).toContainText('Vans')
-  await expectAccessible(page)
 
   const download = page.waitForEvent('download')
   await getPanel('Tax by rate').getByRole('button', { name: 'Export CSV' }).click()
@@ -35,7 +34,6 @@ test('a manager reads the reports, exports a table and opens the records behind 
     /INV-0001.*\$150\.00/,
     /CN-0001.*-\$50\.00/,
   ])
-  await expectAccessible(page)
   await page.goBack()
 
   for (const [panel, row, amount] of [

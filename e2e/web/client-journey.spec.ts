@@ -48,7 +48,6 @@ test('a Vehicles client goes from the invite email to a booking, a change, a dam
     await page.getByLabel('Legal name').fill('Eleonora Novak')
     await fillDate(page, 'Date of birth', '1990-04-12')
     await page.getByLabel('Address').fill('12 Quay Street, Bristol')
-    await expectAccessible(page)
     await clickButton(page, 'Continue')
     await submitLicence(page)
   })

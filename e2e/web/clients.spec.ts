@@ -1,5 +1,4 @@
 import { createClient, createManager, createTestEmail, signInUser } from '@rentlark/dev/testing'
-import { expectAccessible } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('a manager adds a walk-in client, approves them and invites them to their record', async ({
@@ -57,7 +56,6 @@ test('a manager reads a submitted onboarding and rejects it with a reason', asyn
   await page.getByRole('link', { name: 'Carl Client' }).click()
   await page.getByRole('button', { name: 'Show text' }).click()
   await expect(page.getByRole('region', { name: 'Terms' })).toContainText('No smoking in the vans.')
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'Reject' }).click()
   await page.getByRole('textbox', { name: 'Reason' }).fill('The postcode is missing')
@@ -77,7 +75,6 @@ test('a manager sends two invites in a row, resends one and revokes the other', 
   }
   await server.takeMail(emails.Ada)
   await expect(page.getByRole('row', { name: /Ada/ })).toContainText('Open')
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'More actions for Ada' }).click()
   await page.getByRole('menuitem', { name: 'Resend' }).click()

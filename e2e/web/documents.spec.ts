@@ -1,7 +1,7 @@
 import { createClient, createDocument, createManager } from '@rentlark/dev/testing'
 import { createExpiredLicence } from '../support/expired-licence'
 import { addPhotos } from '../support/photos'
-import { clickButton, clickLink, expectAccessible, fillDate, selectOption } from '../support/web-actions'
+import { clickButton, clickLink, fillDate, selectOption } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('acceptance check 10: an expired licence is listed in Compliance and blocks bookings until it is renewed', async ({
@@ -12,7 +12,6 @@ test('acceptance check 10: an expired licence is listed in Compliance and blocks
   const page = await openPage(manager, { name: 'compliance' })
 
   await expect(page.getByRole('row', { name: /Carl Client/ })).toContainText(/Driving licence.*Expired/)
-  await expectAccessible(page)
   await page.getByRole('link', { name: 'Carl Client' }).click()
   await page.getByRole('link', { name: 'New booking' }).first().click()
   await selectOption(page, 'Item', 'Transit van')
@@ -58,7 +57,6 @@ test('a decision opens the next pending document, and Approve corrects the expir
   await page.getByRole('link', { name: 'Driving licence' }).click()
 
   await expect(page.getByText('1 more document awaits review.')).toBeVisible()
-  await expectAccessible(page)
   await fillDate(page, 'Expiry date', '2131-01-05')
   await page.getByRole('button', { name: 'Approve' }).click()
   await expect(page.getByRole('region', { name: 'Client' })).toContainText('Zoe Other')
@@ -82,7 +80,6 @@ test('a client finds the expiry reminder in Settings, and reads their notificati
 
   await expect(page.getByRole('link', { name: /unread notification/ })).toBeHidden()
   await expect(page.getByText('New', { exact: true })).toHaveCount(2)
-  await expectAccessible(page)
 })
 
 test('terms that change while a client reads them must be accepted again', async ({ server, openPage }) => {

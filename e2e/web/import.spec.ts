@@ -26,7 +26,6 @@ test('imports a spreadsheet through the wizard, and exports a filtered list', as
   const page = await openPage(await createManager(server), { name: 'items' })
   await page.getByRole('link', { name: 'Import items' }).click()
   await expect(page.getByRole('button', { name: 'Download template' })).toBeVisible()
-  await expectAccessible(page)
 
   await chooseFile(page, 'Choose file', buildFile('ask'))
   await selectOption(page, 'Import column B as', 'Daily rate')

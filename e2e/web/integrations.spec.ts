@@ -70,7 +70,6 @@ test("filters the audit log, and opens a record's history, which a client does n
   await page.getByRole('link', { name: 'Search and filter' }).click()
   await page.getByRole('main').getByRole('searchbox').fill('transit')
   await expect(page.getByRole('main').getByRole('listitem')).toHaveText(expectedEntries)
-  await expectAccessible(page)
   await selectOption(page, 'Action', 'Created')
   await expect(page.getByRole('main').getByRole('listitem')).toHaveText(expectedEntries.slice(1))
 

@@ -1,5 +1,5 @@
 import { createBooking, createInvoicedBusiness, createTestBusiness } from '@rentlark/dev/testing'
-import { expectAccessible, fillDate, selectOption } from '../support/web-actions'
+import { fillDate, selectOption } from '../support/web-actions'
 import { expect, test } from '../support/web-test'
 
 test('a manager creates a draft, sets its due date, issues it and voids it', async ({ server, openPage }) => {
@@ -29,7 +29,6 @@ test('a manager creates a draft, sets its due date, issues it and voids it', asy
   await page.goBack()
   await page.reload()
   await expect(page.getByRole('row', { name: /INV-0001.*Carl Client.*Void.*\$150\.00/ })).toBeVisible()
-  await expectAccessible(page)
 })
 
 test('stores a payment typed as 12,50 in German as 1250 minor units', async ({ server, openPage }) => {

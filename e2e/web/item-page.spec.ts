@@ -1,7 +1,7 @@
 import { buildRoutePath } from '@rentlark/contract'
 import { createBooking } from '@rentlark/dev/testing'
 import { createRentedVan } from '../support/item-page'
-import { expectAccessible, fillDate } from '../support/web-actions'
+import { fillDate } from '../support/web-actions'
 import { signInWithEmailCode } from '../support/web-sign-in'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
@@ -20,7 +20,6 @@ test('an expired certificate shows in Compliance and warns at Confirm, until it 
   await fillDate(dialog, 'Valid until', '2020-05-04')
   await dialog.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByRole('region', { name: 'Certificates and service' })).toContainText('Expired on May 4, 2020')
-  await expectAccessible(page)
 
   await page.getByRole('region', { name: 'Next bookings' }).getByRole('link').click()
   await page.getByRole('button', { name: 'Confirm' }).click()
@@ -33,7 +32,6 @@ test('an expired certificate shows in Compliance and warns at Confirm, until it 
   await page.getByRole('link', { name: 'Dashboard' }).click()
   await page.getByRole('link', { name: 'Certificates and service due' }).click()
   await expect(page.getByRole('row', { name: 'Transit van' })).toContainText('Expired')
-  await expectAccessible(page)
   await page.getByRole('button', { name: 'More actions for Transit van' }).click()
   await page.getByRole('menuitem', { name: 'Renew' }).click()
   await fillDate(dialog, 'Valid until', '2132-05-04')

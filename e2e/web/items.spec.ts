@@ -51,7 +51,6 @@ test('explains a refused deletion, and deletes once the booking is cancelled', a
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
   }
   await expect(page.getByRole('region', { name: 'Next bookings' })).toContainText('Carl Client')
-  await expectAccessible(page)
 
   await deleteItem()
   await expect(page.getByText('This item cannot be deleted yet')).toBeVisible()

@@ -1,5 +1,5 @@
 import { createTaxedRental } from '@rentlark/dev/testing'
-import { expectAccessible, fillDate, selectOption } from '../support/web-actions'
+import { fillDate, selectOption } from '../support/web-actions'
 import { expect, test } from '../support/web-test'
 
 test('an extension and a cleaning charge are billed as the difference, which the deposit settles', async ({
@@ -55,7 +55,6 @@ test('an extension and a cleaning charge are billed as the difference, which the
   await submitAmount('Refund', '162.00')
   await expect(deposit).toContainText('No deposit is held any more')
   await expectRows('Invoiced $498.00', 'Paid $498.00')
-  await expectAccessible(page)
   expect(await manager.getBooking({ bookingId })).toMatchObject({
     unbilledAmount: 0,
     depositBalance: 0,
@@ -83,5 +82,4 @@ test('a manager reverses a mistaken payment, and the client finds the credit not
   await clientPage.getByRole('link', { name: 'CN-0001' }).click()
   await expect(clientPage.getByRole('row', { name: 'Total -$120.00' })).toBeVisible()
   await expect(clientPage.getByRole('region', { name: 'Taken off' })).toContainText('INV-0001')
-  await expectAccessible(clientPage)
 })

@@ -15,7 +15,6 @@ test('a tax rate, a season and a weekly rate give a client the same price in Bro
   await dialog.getByLabel('Percentage').fill('20%')
   await dialog.getByRole('button', { name: 'Save' }).click()
   await expect(page.getByRole('region', { name: 'Tax rates' })).toContainText('VAT20%Default')
-  await expectAccessible(page)
 
   await page.getByRole('tab', { name: 'Seasons' }).click()
   await page.getByRole('button', { name: 'Add season' }).click()

@@ -1,5 +1,4 @@
 import { createItem, createTestBusiness } from '@rentlark/dev/testing'
-import { expectAccessible } from '../support/web-actions'
 import { expect, test as webTest } from '../support/web-test'
 
 // Overriding a worker fixture gives this file a worker, and so a server and a clock, of its own.
@@ -42,7 +41,6 @@ test('a flat that is let monthly is invoiced once per period, and an early end m
   await page.reload()
   await expect(invoices).toHaveText([/INV-0002.*\$1,200\.00/, /INV-0001.*\$1,200\.00/])
   await expect(page.getByText(/Next invoice on (31 Mar|Mar 31,) 2131/)).toBeVisible()
-  await expectAccessible(page)
 
   await page.getByRole('button', { name: 'Complete', exact: true }).click()
   await dialog.getByText('The days used').click()

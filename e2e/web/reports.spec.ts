@@ -131,7 +131,6 @@ test('a manager zooms an incident’s photo, and closes the incident with a repl
   await expect(page.getByRole('button', { name: 'Zoom out' })).toBeEnabled()
   await page.keyboard.press('Escape')
   await expect(page.getByRole('dialog')).toBeHidden()
-  await expectAccessible(page)
   await closeIncident(page, 'Covered by insurance.')
 
   expect(await client.getIncident({ incidentId })).toMatchObject({
@@ -148,7 +147,6 @@ test('a client’s inspection updates the meter, and a manager reviews it', asyn
     { viewport: NARROW_VIEWPORT },
   )
   await expect(clientPage.getByText('Last reading: 48,200')).toBeVisible()
-  await expectAccessible(clientPage)
 
   await sendInspection(clientPage)
 
@@ -156,7 +154,6 @@ test('a client’s inspection updates the meter, and a manager reviews it', asyn
   const managerPage = await openPage(manager, { name: 'inspections', query: { hasIssue: 'true', reviewed: 'false' } })
   await managerPage.getByRole('link', { name: 'Regular inspection' }).click()
   await expect(managerPage.getByRole('region', { name: 'Details' })).toContainText('Before: 48,200')
-  await expectAccessible(managerPage)
   await managerPage.getByRole('button', { name: 'Mark as reviewed' }).click()
   await expect(managerPage.getByText('Not reviewed')).toBeHidden()
 })

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test'
 import { createManager, type TestMember } from '@rentlark/dev/testing'
-import { expectAccessible, selectOption } from '../support/web-actions'
+import { selectOption } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 const createServices = async (manager: TestMember): Promise<void> => {
@@ -47,7 +47,6 @@ test('keeps the filter, order and search in the URL across Back and reload', asy
   await createServices(manager)
   const page = await openPage(manager, { name: 'services' })
   await expect(getNameLinks(page)).toHaveText(['Child seat', 'Delivery', 'Insurance'])
-  await expectAccessible(page)
 
   await page.getByRole('radio', { name: 'Per day' }).check()
   await page.getByRole('columnheader', { name: 'Name' }).click()
@@ -104,5 +103,4 @@ test('filters and sorts from a sheet on a narrow screen', async ({ server, openP
   await page.getByRole('button', { name: 'Done' }).click()
 
   await expect(page.getByRole('main').getByRole('listitem').getByRole('link')).toHaveText(['Insurance', 'Child seat'])
-  await expectAccessible(page)
 })

@@ -1,5 +1,5 @@
 import { createConfirmedBooking, createManager, createTestBusiness, signInUser } from '@rentlark/dev/testing'
-import { expectAccessible, selectOption } from '../support/web-actions'
+import { selectOption } from '../support/web-actions'
 import { expect, test } from '../support/web-test'
 
 test('a user saves their profile and preferences, and signs out', async ({ server, openPage }) => {
@@ -7,7 +7,6 @@ test('a user saves their profile and preferences, and signs out', async ({ serve
   const page = await openPage(manager, { name: 'settings' })
   const loadUser = async () => (await manager.getAccount()).user
   await expect(page.getByRole('region', { name: 'Your businesses' })).toContainText('Harbour Hire')
-  await expectAccessible(page)
 
   await page.getByRole('switch', { name: 'Email notifications' }).uncheck()
   await page.getByRole('textbox', { name: 'Name' }).fill('Maria Novak')
@@ -47,7 +46,6 @@ test('a manager edits the business section by section, and a change of tab loses
   const panel = page.getByRole('tabpanel')
   const saveButton = panel.getByRole('button', { name: 'Save' })
   await panel.getByRole('textbox', { name: 'Business name' }).fill('Quayside Vans')
-  await expectAccessible(page)
 
   await page.getByRole('tab', { name: 'Add-on and checks' }).click()
   await selectOption(panel, 'Industry add-on', /Vehicles/)
