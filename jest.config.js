@@ -17,7 +17,8 @@ export default {
   },
   testTimeout: 120_000,
   // Each worker runs a server with up to 15 of PostgreSQL's default 100 connections.
-  maxWorkers: Math.min(4, availableParallelism()),
+  // A worker is idle while it waits for a job or a mail, so there is one more than there are cores.
+  maxWorkers: Math.min(4, availableParallelism() + 1),
   // Jest does not free the ES modules of a finished test file.
   workerIdleMemoryLimit: '600MB',
 }

@@ -49,7 +49,7 @@ export const inspectAtPickup = async (page: Page, reading = '48200'): Promise<vo
   await getButton(page, 'Save inspection').click()
 }
 
-export const drawSignature = async (page: Page): Promise<void> => {
+const drawSignature = async (page: Page): Promise<void> => {
   const pad = page.getByRole('img', { name: 'Empty signature box' })
   await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }))
   await pad.hover({ position: { x: 40, y: 70 } })

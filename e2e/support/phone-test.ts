@@ -1,8 +1,8 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import { buildRoutePath, ROUTE_PATHS, type Route } from '@rentlark/contract'
-import { startAccountProvider } from '@rentlark/dev/account-provider'
-import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import type { TestMember, TestServer, TestUser } from '@rentlark/dev/testing'
 import { createPhoneStorageState, servePhoneExport } from './app-hosts'
+import { runAppServer } from './app-server'
 import { baseTest } from './base-test'
 
 export { expect } from '@playwright/test'
@@ -29,20 +29,9 @@ export const test = baseTest.extend<PhoneFixtures, PhoneWorkerFixtures>({
     { scope: 'worker' },
   ],
   server: [
-    async ({ appUrl, cardProcessor }, use) => {
-      const port = await findFreePort()
-      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}`, logins: [] })
-      const server = await startTestServer({
-        port,
-        createAdapters: () => ({ cardProcessor }),
-        config: {
-          provider: provider.config,
-          allowedOrigins: [appUrl],
-          redirectUris: [appUrl + ROUTE_PATHS.signInCallback],
-        },
-      })
-      await use(server)
-      await Promise.all([server.stop(), provider.stop()])
+    ({ appUrl, cardProcessor }, use) => {
+      const config = { allowedOrigins: [appUrl], redirectUris: [appUrl + ROUTE_PATHS.signInCallback] }
+      return runAppServer({ config, createAdapters: () => ({ cardProcessor }) }, use)
     },
     { scope: 'worker' },
   ],

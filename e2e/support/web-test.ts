@@ -1,9 +1,9 @@
 import type { BrowserContextOptions, Page } from '@playwright/test'
 import { createWebAppRouter } from '@rentlark/backend/middlewares/web-app'
 import { buildRoutePath, type Route } from '@rentlark/contract'
-import { startAccountProvider } from '@rentlark/dev/account-provider'
-import { findFreePort, startTestServer, type TestMember, type TestServer, type TestUser } from '@rentlark/dev/testing'
+import type { TestMember, TestServer, TestUser } from '@rentlark/dev/testing'
 import { createWebStorageState } from './app-hosts'
+import { runAppServer } from './app-server'
 import { baseTest } from './base-test'
 
 export { expect } from '@playwright/test'
@@ -18,17 +18,8 @@ interface WebFixtures {
 /** Tests of the built web app, which the real server serves. The `page` fixture is signed out. */
 export const test = baseTest.extend<WebFixtures, { server: TestServer }>({
   server: [
-    async ({ cardProcessor }, use) => {
-      const port = await findFreePort()
-      const provider = await startAccountProvider({ serverUrl: `http://127.0.0.1:${port}`, logins: [] })
-      const server = await startTestServer({
-        port,
-        config: { provider: provider.config },
-        createAdapters: (config) => ({ cardProcessor, webApp: createWebAppRouter(config) }),
-      })
-      await use(server)
-      await Promise.all([server.stop(), provider.stop()])
-    },
+    ({ cardProcessor }, use) =>
+      runAppServer({ createAdapters: (config) => ({ cardProcessor, webApp: createWebAppRouter(config) }) }, use),
     { scope: 'worker' },
   ],
   baseURL: ({ server }, use) => use(server.url),

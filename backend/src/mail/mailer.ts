@@ -1,6 +1,6 @@
 import nodemailer from 'nodemailer'
 import { isLoopbackUrl, type Config } from '../config/settings'
-import type { PdfFile } from '../pdf'
+import type { PdfFile } from '../pdf/definition'
 import type { MailMessage } from './message'
 import { renderHtml, renderText } from './render'
 

@@ -1,7 +1,8 @@
 import { RuleError } from './errors'
 import { calculateBalance, type InvoiceState } from './invoices'
 import { getTaxKey, type TaxedAmount } from './pricing'
-import { listMisroundedTaxKeys, splitTax, sumBy, sumTotals, type TaxSplit, type Totals } from './tax'
+import { sumBy } from './sums'
+import { listMisroundedTaxKeys, splitTax, sumTotals, type TaxSplit, type Totals } from './tax'
 
 /** A part of a booking's price, or of a document that bills it. */
 export interface BillableLine extends TaxedAmount {

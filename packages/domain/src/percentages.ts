@@ -12,9 +12,6 @@ export const divideRounded = (dividend: bigint, divisor: bigint): number =>
 export const calculatePercentage = (amount: number, percent: number): number =>
   divideRounded(BigInt(amount) * scalePercent(percent), scalePercent(100))
 
-export const sumAmounts = (entries: readonly { amount: number }[]): number =>
-  entries.reduce((sum, { amount }) => sum + amount, 0)
-
 /**
  * Splits `amount` in proportion to `weights`, whose sum is positive. Each share is a difference of rounded running
  * totals, so the shares add up to `amount`.

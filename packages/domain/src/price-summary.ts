@@ -1,5 +1,4 @@
 import type { DateRange } from './dates'
-import { sumAmounts } from './percentages'
 import {
   copyItemPrices,
   DEFAULT_BILLING_OPTIONS,
@@ -16,6 +15,7 @@ import {
   type PricingRules,
   type TaxedAmount,
 } from './pricing'
+import { sumAmounts } from './sums'
 import { calculateTotals, type Totals } from './tax'
 
 /** The totals are what all of a booking's invoices and credit notes come to in the end. */

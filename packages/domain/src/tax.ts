@@ -1,5 +1,6 @@
 import { divideRounded, scalePercent } from './percentages'
 import { getTaxKey, type LineTax, type TaxedAmount } from './pricing'
+import { sumBy } from './sums'
 
 export interface TaxSplit {
   netAmount: number
@@ -15,9 +16,6 @@ export interface Totals {
   /** One entry per rate, untaxed lines included. Empty if no line has a rate. */
   taxes: TaxTotal[]
 }
-
-export const sumBy = <Field extends string>(rows: readonly Record<Field, number>[], field: Field): number =>
-  rows.reduce((sum, row) => sum + row[field], 0)
 
 /** Returns the tax on, or contained in, `amount`, rounded half away from zero. */
 export const calculateTax = (amount: number, taxRate: number, pricesIncludeTax: boolean): number =>

@@ -1,5 +1,5 @@
 import { getEarlierDate, type IsoDate } from '../dates'
-import { sumAmounts } from '../percentages'
+import { sumAmounts } from '../sums'
 import { getNextPeriodStart, isRecurring } from './billing-periods'
 import { listStartedPeriods } from './due-lines'
 import { calculateSubtotal, pricePeriods } from './period-prices'

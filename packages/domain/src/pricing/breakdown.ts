@@ -1,4 +1,4 @@
-import { sumAmounts } from '../percentages'
+import { sumAmounts, sumBy } from '../sums'
 import { pricePeriods, type PricedPeriod } from './period-prices'
 import { createMixPrice, getTaxKey, PRICE_LINE_KINDS, type BookingPriceLine } from './price-line'
 import { RATE_UNITS, type RatePart } from './rate-mix'
@@ -20,7 +20,7 @@ const getGroupKey = (line: BookingPriceLine): string =>
 const mergeParts = (parts: RatePart[]): RatePart[] =>
   RATE_UNITS.flatMap((unit) => {
     const unitParts = parts.filter((part) => part.unit === unit)
-    const count = unitParts.reduce((sum, part) => sum + part.count, 0)
+    const count = sumBy(unitParts, 'count')
     return unitParts.slice(0, 1).map((part) => ({ ...part, count }))
   })
 

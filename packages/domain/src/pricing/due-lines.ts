@@ -1,6 +1,6 @@
 import { getLaterDate, type IsoDate } from '../dates'
 import type { BookingStatus } from '../enums'
-import { sumAmounts } from '../percentages'
+import { sumAmounts } from '../sums'
 import { isRecurring } from './billing-periods'
 import { mergePeriodLines } from './breakdown'
 import { pricePeriods, type PricedPeriod } from './period-prices'

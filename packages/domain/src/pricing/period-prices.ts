@@ -1,5 +1,6 @@
 import { countRentalDays, type DateRange, type IsoDate } from '../dates'
-import { calculatePercentage, sumAmounts } from '../percentages'
+import { calculatePercentage } from '../percentages'
+import { sumAmounts } from '../sums'
 import { listBillingPeriods, type RentalPeriod } from './billing-periods'
 import {
   createDeductionLines,

@@ -1,6 +1,6 @@
 import type { BookingReport } from '@rentlark/contract'
 import type { Translate } from '@rentlark/lang'
-import { compact, type Cell, type DetailRow, type ListColumn } from '../..'
+import { compact, createClientColumn, type Cell, type DetailRow, type ListColumn } from '../..'
 
 // What the lists and details of incidents and inspections share.
 
@@ -24,11 +24,7 @@ export const listReportColumns = (t: Translate, isManager: boolean): ListColumn<
         route: itemId ? { name: 'item', itemId } : undefined,
       }),
     },
-    isManager && {
-      key: 'client',
-      label: t('common.client'),
-      getCell: ({ clientId, clientName }) => ({ text: clientName, route: { name: 'client', clientId } }),
-    },
+    isManager && createClientColumn(t),
   ])
 
 export const listReportRows = (t: Translate, isManager: boolean, report: BookingReport): DetailRow[] => [

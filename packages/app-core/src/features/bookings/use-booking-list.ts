@@ -2,6 +2,7 @@ import type { Booking } from '@rentlark/contract'
 import { BOOKING_STATUSES } from '@rentlark/domain'
 import {
   compact,
+  createClientColumn,
   useBusiness,
   useList,
   useNavigation,
@@ -69,12 +70,7 @@ export const useBookingList = (): ListModel<Booking> => {
         flex: 0.8,
         getCell: (booking) => ({ text: `#${booking.number}`, route: getBookingRoute(booking) }),
       },
-      isManager && {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.4,
-        getCell: ({ clientId, clientName }) => ({ text: clientName, route: { name: 'client', clientId } }),
-      },
+      isManager && createClientColumn(t, 1.4),
       {
         key: 'item',
         label: t('common.item'),

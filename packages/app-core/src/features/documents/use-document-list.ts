@@ -2,6 +2,7 @@ import type { ClientDocument } from '@rentlark/contract'
 import { DOCUMENT_STATUSES } from '@rentlark/domain'
 import {
   compact,
+  createClientColumn,
   useApiQuery,
   useBusiness,
   useList,
@@ -62,12 +63,7 @@ export const useDocumentList = (): DocumentListModel => {
           route: getSummary(document).route,
         }),
       },
-      isManager && {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.3,
-        getCell: (document) => ({ text: document.clientName, route: { name: 'client', clientId: document.clientId } }),
-      },
+      isManager && createClientColumn(t, 1.3),
       {
         key: 'expiry',
         label: t('documents.expiry'),

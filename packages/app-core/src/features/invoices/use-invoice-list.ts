@@ -2,6 +2,7 @@ import { invoiceInputSchema, type Invoice } from '@rentlark/contract'
 import { INVOICE_KINDS, INVOICE_STATUSES, RECEIVABLE_AGES } from '@rentlark/domain'
 import {
   compact,
+  createClientColumn,
   defineForm,
   useApi,
   useBusiness,
@@ -102,12 +103,7 @@ export const useInvoiceList = (): ListModel<Invoice> => {
           route: getInvoiceRoute(invoice),
         }),
       },
-      isManager && {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.6,
-        getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
-      },
+      isManager && createClientColumn(t, 1.6),
       { key: 'status', label: t('common.status'), flex: 1.6, getCell: (invoice) => ({ badges: getBadges(invoice) }) },
       {
         key: 'dueDate',

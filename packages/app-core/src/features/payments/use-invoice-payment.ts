@@ -1,5 +1,5 @@
 import type { Invoice } from '@rentlark/contract'
-import { isInvoiceUnpaid } from '@rentlark/domain'
+import { isInvoiceUnpaid, sumAmounts } from '@rentlark/domain'
 import { compact, useApiQuery, useBusiness, useTranslation, type Action, type Notice } from '../..'
 import { useCardPayment } from './use-card-payment'
 import { usePaymentForm } from './use-payment-form'
@@ -24,7 +24,7 @@ const useReportedPaymentNotice = (invoice: Invoice): Notice | null => {
   if (reportedPayments.length === 0) {
     return null
   }
-  const amount = formatter.formatAmount(reportedPayments.reduce((sum, payment) => sum + payment.amount, 0))
+  const amount = formatter.formatAmount(sumAmounts(reportedPayments))
   return {
     tone: 'info',
     title: t('payments.report.pendingTitle', { amount }),

@@ -1,5 +1,5 @@
 import type { Payment } from '@rentlark/contract'
-import { PAYMENT_METHODS, PAYMENT_STATUSES } from '@rentlark/domain'
+import { PAYMENT_METHODS, PAYMENT_STATUSES, UNPAID_INVOICE_STATUSES } from '@rentlark/domain'
 import { useBusiness, useList, useTranslation, type ListModel } from '../..'
 import { usePaymentPresenter } from './use-payment-presenter'
 
@@ -16,7 +16,7 @@ export const usePaymentList = (): ListModel<Payment> => {
       {
         label: t('payments.viewUnpaid'),
         icon: 'invoices',
-        route: { name: 'invoices', query: { status: 'issued,part_paid' } },
+        route: { name: 'invoices', query: { status: UNPAID_INVOICE_STATUSES.join() } },
       },
       { label: t('refunds.title'), icon: 'refund', route: { name: 'refunds' } },
     ],

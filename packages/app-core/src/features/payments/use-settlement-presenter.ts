@@ -2,6 +2,7 @@ import type { Payment, Route } from '@rentlark/contract'
 import type { IsoDate } from '@rentlark/domain'
 import {
   compact,
+  createClientColumn,
   useBusiness,
   useTranslation,
   type Badge,
@@ -64,12 +65,7 @@ export const useSettlementPresenter = <Row extends Settlement>(
         flex: 1.1,
         getCell: (row) => ({ text: formatDate(getFacts(row).date), route: getFacts(row).route }),
       },
-      isManager && {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.5,
-        getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
-      },
+      isManager && createClientColumn(t, 1.5),
       {
         key: 'invoice',
         label: t('invoices.invoice'),

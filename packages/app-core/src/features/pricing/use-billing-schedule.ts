@@ -1,4 +1,5 @@
 import type { BookingDetail } from '@rentlark/contract'
+import { sumBy } from '@rentlark/domain'
 import { compact, useBusiness, useTranslation, type AmountRow, type DetailRow } from '../..'
 
 const MAX_LISTED_GROUP_COUNT = 4
@@ -24,7 +25,7 @@ export const useBillingSchedule = (): BillingSchedulePresenter => {
     getSchedule: (periodGroups) => {
       const endedCount = periodGroups.filter(({ end }) => end <= business.today).length
       const groups = periodGroups.slice(Math.max(0, Math.min(endedCount, periodGroups.length - MAX_LISTED_GROUP_COUNT)))
-      const laterCount = groups.slice(MAX_LISTED_GROUP_COUNT).reduce((sum, { periodCount }) => sum + periodCount, 0)
+      const laterCount = sumBy(groups.slice(MAX_LISTED_GROUP_COUNT), 'periodCount')
       const rows = compact<AmountRow>([
         ...groups.slice(0, MAX_LISTED_GROUP_COUNT).map(({ periodCount, amount, ...range }) => ({
           label: t('pricing.billing.invoiceCount', { count: periodCount }),

@@ -1,5 +1,5 @@
 import type { Rental } from '@rentlark/contract'
-import { useApiQuery, useList } from '../..'
+import { createClientColumn, useApiQuery, useList } from '../..'
 import { useBookingPresenter } from '../bookings/use-booking-presenter'
 import type { FigureListModel } from './report-models'
 import { useFigureFilters } from './use-figure-filters'
@@ -37,12 +37,7 @@ export const useRentalList = (): FigureListModel<Rental> => {
           route: { name: 'item', itemId },
         }),
       },
-      {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.3,
-        getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
-      },
+      createClientColumn(t, 1.3),
       { key: 'dates', label: t('common.dates'), flex: 1.6, getCell: (rental) => ({ text: describeDays(rental) }) },
       {
         key: 'rentedDays',

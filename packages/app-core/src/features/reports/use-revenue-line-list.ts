@@ -1,7 +1,15 @@
 import type { RevenueLine, Route } from '@rentlark/contract'
 import { getTaxKey, LIMITS, parseTaxKey, REVENUE_SOURCES, type LineTax } from '@rentlark/domain'
 import { useMemo } from 'react'
-import { compact, useApiQuery, useDownloadAction, useList, type Option, type OptionSource } from '../..'
+import {
+  compact,
+  createClientColumn,
+  useApiQuery,
+  useDownloadAction,
+  useList,
+  type Option,
+  type OptionSource,
+} from '../..'
 import type { FigureListModel } from './report-models'
 import { useFigureFilters } from './use-figure-filters'
 import { useReportLabels } from './use-report-labels'
@@ -61,12 +69,7 @@ export const useRevenueLineList = (): FigureListModel<RevenueLine> => {
           route: getDocumentRoute(line),
         }),
       },
-      {
-        key: 'client',
-        label: t('common.client'),
-        flex: 1.4,
-        getCell: ({ clientName, clientId }) => ({ text: clientName, route: { name: 'client', clientId } }),
-      },
+      createClientColumn(t, 1.4),
       {
         key: 'label',
         label: t('reports.columns.line'),
