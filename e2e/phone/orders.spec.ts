@@ -1,4 +1,4 @@
-import { createItem, createManager, createTestBusiness } from '@rentlark/dev/testing'
+import { createConfirmedBooking, createItem, createManager, createTestBusiness } from '@rentlark/dev/testing'
 import { addDays } from '@rentlark/domain'
 import { createMachineRental } from '../support/machine-rental'
 import { fillDate, getText, selectOption } from '../support/phone-actions'
@@ -52,6 +52,27 @@ test('a client collects an order in Browse, makes up a shortage, and asks for an
   await expect(page.getByRole('region', { name: 'Requested change' })).toContainText(
     /20 × Stool.*35 × Stool.*\+\$15\.00/,
   )
+})
+
+test('pieces that are counted as broken after the return are charged and leave the stock', async ({
+  server,
+  openPage,
+}) => {
+  const business = await createTestBusiness(server)
+  const { manager } = business
+  const { id: itemId } = await createItem(manager, { name: 'Wine glass', stockQuantity: 240 })
+  const { id: bookingId } = await createConfirmedBooking(business, { items: [{ itemId, qty: 240 }] })
+  await manager.startBooking({ bookingId })
+  await manager.completeBooking({ bookingId })
+  const page = await openPage(manager, { name: 'booking', bookingId })
+
+  await page.getByRole('button', { name: 'Missing or broken pieces' }).click()
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('12')
+  await page.getByRole('textbox', { name: 'Charge per piece' }).fill('3.80')
+  await page.getByRole('button', { name: 'Save' }).click()
+
+  await expect(page.getByRole('region', { name: 'Charges' })).toContainText('Missing or broken: 12 × Wine glass$45.60')
+  expect(await manager.getItem({ itemId })).toMatchObject({ stockQuantity: 228 })
 })
 
 test('a machine is swapped during its rental and blocked for repair', async ({ server, openPage }) => {

@@ -61,3 +61,18 @@ test('imports a spreadsheet through the wizard, and exports a filtered list', as
     expect.stringMatching(/^Excavator,Tools,1200\.00,,0\.00,2,Available,/),
   ])
 })
+
+test('approves imported clients on request', async ({ server, openPage }) => {
+  const manager = await createManager(server)
+  const page = await openPage(manager, { name: 'importClients' })
+
+  await chooseFile(page, 'Choose file', 'Customer,Mobile\nAoife Byrne,087 123 4567')
+  await page.getByRole('checkbox', { name: 'Approve these clients' }).check()
+  await page.getByRole('button', { name: 'Continue' }).click()
+  await page.getByRole('button', { name: 'Import clients' }).click()
+
+  await expect(page.getByRole('heading', { name: 'Import complete' })).toBeVisible()
+  expect((await manager.listMemberships({ query: { role: 'client' } })).data).toMatchObject([
+    { name: 'Aoife Byrne', onboarding: 'approved' },
+  ])
+})

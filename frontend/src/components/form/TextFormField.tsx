@@ -17,6 +17,7 @@ export const TextFormField = ({ field }: { field: Field }): ReactNode => {
       fullWidth
       name={field.name}
       onChange={(event) => onChange(event.target.value)}
+      onFocus={(event) => field.type === 'integer' && event.target.select()}
       slotProps={{
         htmlInput: getInputAttributes(field),
         input: {

@@ -22,7 +22,7 @@ const getKeyboardProps = (field: Field): TextInputProps => {
     case 'decimal':
       return { inputMode: 'decimal', autoComplete: 'off' }
     case 'integer':
-      return { inputMode: 'numeric', autoComplete: 'off' }
+      return { inputMode: 'numeric', autoComplete: 'off', selectTextOnFocus: true }
     case 'code':
       return field.isNumeric
         ? { inputMode: 'numeric', autoComplete: 'one-time-code' }

@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Geführte Abholung', return: 'Geführte Rückgabe' },
   resume: { pickup: 'Abholung fortsetzen', return: 'Rückgabe fortsetzen' },
   hints: {
-    pickup: 'Inspektion, Kaution und Unterschrift, Schritt für Schritt.',
-    return: 'Inspektion, Zusatzkosten, Schlussrechnung und Kaution, Schritt für Schritt.',
+    pickup: 'Von der Inspektion bis zur Unterschrift, Schritt für Schritt.',
+    return: 'Von der Inspektion bis zur Schlussrechnung, Schritt für Schritt.',
   },
   unavailable: {
     pickup: 'Für eine Abholung muss die Buchung bestätigt sein.',
@@ -168,5 +168,6 @@ export const handovers = {
     reducesStock: 'Vom Bestand abziehen',
     reducesStockHint: 'Abwählen, wenn Sie sie vor der nächsten Miete ersetzen.',
     label: 'Fehlmenge oder Bruch: {{qty}} × {{name}}',
+    prompt: 'Ist alles zurückgekommen?',
   },
 }

@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Guided pickup', return: 'Guided return' },
   resume: { pickup: 'Continue pickup', return: 'Continue return' },
   hints: {
-    pickup: 'Inspection, deposit and the client’s signature, step by step.',
-    return: 'Inspection, charges, the final invoice and the deposit, step by step.',
+    pickup: 'From the inspection to the client’s signature, step by step.',
+    return: 'From the inspection to the final invoice, step by step.',
   },
   unavailable: {
     pickup: 'A pickup needs a confirmed booking.',
@@ -155,5 +155,6 @@ export const handovers = {
     reducesStock: 'Remove them from the stock',
     reducesStockHint: 'Untick this if you replace them before they are needed again.',
     label: 'Missing or broken: {{qty}} × {{name}}',
+    prompt: 'Did everything come back?',
   },
 }

@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Entrega guiada', return: 'Devolución guiada' },
   resume: { pickup: 'Continuar entrega', return: 'Continuar devolución' },
   hints: {
-    pickup: 'Inspección, fianza y firma del cliente, paso a paso.',
-    return: 'Inspección, cargos, factura final y fianza, paso a paso.',
+    pickup: 'De la inspección a la firma del cliente, paso a paso.',
+    return: 'De la inspección a la factura final, paso a paso.',
   },
   unavailable: {
     pickup: 'Para una entrega se necesita una reserva confirmada.',
@@ -159,5 +159,6 @@ export const handovers = {
     reducesStock: 'Quitarlas del stock',
     reducesStockHint: 'Desmárquelo si las repone antes del próximo alquiler.',
     label: 'Falta o rotura: {{qty}} × {{name}}',
+    prompt: '¿Ha vuelto todo?',
   },
 }

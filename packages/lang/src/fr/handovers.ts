@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Retrait guidé', return: 'Retour guidé' },
   resume: { pickup: 'Reprendre le retrait', return: 'Reprendre le retour' },
   hints: {
-    pickup: 'État des lieux, caution et signature du client, pas à pas.',
-    return: 'État des lieux, suppléments, facture finale et caution, pas à pas.',
+    pickup: 'De l’état des lieux à la signature du client, pas à pas.',
+    return: 'De l’état des lieux à la facture finale, pas à pas.',
   },
   unavailable: {
     pickup: 'Un retrait nécessite une réservation confirmée.',
@@ -162,5 +162,6 @@ export const handovers = {
     reducesStock: 'Les retirer du stock',
     reducesStockHint: 'Décochez si vous les remplacez avant la prochaine location.',
     label: 'Manque ou casse : {{qty}} × {{name}}',
+    prompt: 'Tout est-il revenu ?',
   },
 }

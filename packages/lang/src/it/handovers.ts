@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Ritiro guidato', return: 'Riconsegna guidata' },
   resume: { pickup: 'Continua il ritiro', return: 'Continua la riconsegna' },
   hints: {
-    pickup: 'Ispezione, cauzione e firma del cliente, passo dopo passo.',
-    return: 'Ispezione, addebiti, fattura finale e cauzione, passo dopo passo.',
+    pickup: 'Dall’ispezione alla firma del cliente, passo dopo passo.',
+    return: 'Dall’ispezione alla fattura finale, passo dopo passo.',
   },
   unavailable: {
     pickup: 'Per il ritiro serve una prenotazione confermata.',
@@ -162,5 +162,6 @@ export const handovers = {
     reducesStock: 'Togli dalle scorte',
     reducesStockHint: 'Deselezioni se li sostituisce prima del prossimo noleggio.',
     label: 'Mancanti o rotti: {{qty}} × {{name}}',
+    prompt: 'È rientrato tutto?',
   },
 }

@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: '貸出手続き', return: '返却手続き' },
   resume: { pickup: '貸出手続きを再開', return: '返却手続きを再開' },
   hints: {
-    pickup: '点検、保証金、顧客の署名を順に進めます。',
-    return: '点検、追加料金、最終請求書、保証金を順に進めます。',
+    pickup: '点検から顧客の署名まで、順に進めます。',
+    return: '点検から最終請求書まで、順に進めます。',
   },
   unavailable: { pickup: '貸出には、確定した予約が必要です。', return: '返却には、開始済みの予約が必要です。' },
   openBooking: '予約を開く',
@@ -149,5 +149,6 @@ export const handovers = {
     reducesStock: '在庫から差し引く',
     reducesStockHint: '次の貸出までに補充する場合は、チェックを外してください。',
     label: '紛失・破損：{{name}} × {{qty}}',
+    prompt: 'すべて返却されましたか？',
   },
 }

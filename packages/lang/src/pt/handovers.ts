@@ -4,8 +4,8 @@ export const handovers = {
   open: { pickup: 'Retirada guiada', return: 'Devolução guiada' },
   resume: { pickup: 'Continuar retirada', return: 'Continuar devolução' },
   hints: {
-    pickup: 'Vistoria, caução e assinatura do cliente, passo a passo.',
-    return: 'Vistoria, cobranças, fatura final e caução, passo a passo.',
+    pickup: 'Da vistoria à assinatura do cliente, passo a passo.',
+    return: 'Da vistoria à fatura final, passo a passo.',
   },
   unavailable: {
     pickup: 'Uma retirada exige uma reserva confirmada.',
@@ -159,5 +159,6 @@ export const handovers = {
     reducesStock: 'Retirar do estoque',
     reducesStockHint: 'Desmarque se for repor as peças antes da próxima locação.',
     label: 'Falta ou quebra: {{qty}} × {{name}}',
+    prompt: 'Voltou tudo?',
   },
 }

@@ -3,7 +3,7 @@ export const handovers = {
   titles: { pickup: '交付 #{{number}}', return: '归还 #{{number}}' },
   open: { pickup: '办理交付', return: '办理归还' },
   resume: { pickup: '继续办理交付', return: '继续办理归还' },
-  hints: { pickup: '逐步完成检查、押金和客户签名。', return: '逐步完成检查、附加费、最终账单和押金。' },
+  hints: { pickup: '从检查到客户签名，逐步完成。', return: '从检查到最终账单，逐步完成。' },
   unavailable: { pickup: '预订确认后才能办理交付。', return: '预订开始后才能办理归还。' },
   openBooking: '查看预订',
   previous: '上一步',
@@ -139,5 +139,6 @@ export const handovers = {
     reducesStock: '从库存中扣除',
     reducesStockHint: '如果会在下次出租前补齐，请取消勾选。',
     label: '缺失或破损：{{name}} × {{qty}}',
+    prompt: '是否已全部归还？',
   },
 }

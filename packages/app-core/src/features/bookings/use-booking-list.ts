@@ -75,7 +75,10 @@ export const useBookingList = (): ListModel<Booking> => {
         key: 'item',
         label: t('common.item'),
         flex: 1.5,
-        getCell: (booking) => ({ text: describeItems(booking), route: { name: 'item', itemId: booking.itemId } }),
+        getCell: (booking) => ({
+          text: describeItems(booking),
+          route: booking.items.length > 1 ? getBookingRoute(booking) : { name: 'item', itemId: booking.itemId },
+        }),
       },
       {
         key: 'start',

@@ -9,7 +9,7 @@ export interface RowWindow {
   showMoreAction: Action | null
 }
 
-/** Limits a long order to the first rows that match a search, because mounting hundreds of inputs takes seconds. */
+/** Limits a long order to the first rows that match a search, because mounting hundreds of inputs is slow. */
 export const useRowWindow = <Row extends { name: string; isPinned: boolean }>(
   rows: Row[],
 ): RowWindow & { visibleRows: Row[] } => {

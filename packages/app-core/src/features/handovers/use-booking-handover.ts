@@ -4,6 +4,7 @@ import { compact, useBusiness, useTranslation, type RelatedListModel, type Relat
 import { getHandoverRoute } from '../bookings'
 import { useHandover } from './use-handover'
 import { useHandoverPresenter } from './use-handover-presenter'
+import { useLossAction } from './use-loss-action'
 import { useProposalRecords } from './use-proposal-records'
 import { useSwapNotices } from './use-swap-notices'
 
@@ -15,6 +16,7 @@ export const useBookingHandover = (booking: BookingDetail): RelatedListModel[] =
   const { subjects = [], agreements = [], proposedCharges = [] } = state ?? {}
   const { agreementRecords } = useHandoverPresenter({ booking, subjects, agreements })
   const { status, depositBalance } = booking
+  const lossAction = useLossAction(booking)
   const proposalRecords = useProposalRecords(booking.id, status === 'completed' ? proposedCharges : [])
   const swapRecords = useSwapNotices(booking).map(({ title, lines, actions }) => ({
     key: title,
@@ -43,6 +45,8 @@ export const useBookingHandover = (booking: BookingDetail): RelatedListModel[] =
     status === 'completed' &&
       (depositBalance > 0 || (isInspected('return') && state?.detail?.unbilledAmount !== 0)) &&
       getFlowRecord('return', true),
+    // Stock is often counted after the booking is completed.
+    status === 'completed' && lossAction && { key: 'loss', title: t('handovers.loss.prompt'), actions: [lossAction] },
   ])
 
   return [

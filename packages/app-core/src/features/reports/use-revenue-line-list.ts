@@ -10,6 +10,7 @@ import {
   type Option,
   type OptionSource,
 } from '../..'
+import { useTaxRates } from '../pricing'
 import type { FigureListModel } from './report-models'
 import { useFigureFilters } from './use-figure-filters'
 import { useReportLabels } from './use-report-labels'
@@ -109,8 +110,12 @@ export const useRevenueLineList = (): FigureListModel<RevenueLine> => {
   const query = list.filterQuery
   const totals = useApiQuery('sumRevenueLines', { query }, { isTransient: Boolean(query.search) }).data
 
+  const hasTax = useTaxRates().options.length > 0 || Boolean(list.filterQuery.tax ?? totals?.taxAmount)
+
   return {
     ...list,
+    filters: list.filters.filter(({ name }) => name !== 'tax' || hasTax),
+    columns: list.columns.filter(({ key }) => key !== 'taxAmount' || hasTax),
     actions: list.query.data?.length
       ? [createDownloadAction('exportRevenueLines', { query }, { label: t('reports.export') })]
       : [],
