@@ -11,7 +11,8 @@ import {
   uploadTestImage,
 } from '@rentlark/dev/testing'
 import { sql } from 'drizzle-orm'
-import { collectOutcomes, createInvite, inviteMember, redeemInvite } from './support/members'
+import { createInvite, inviteMember, redeemInvite } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -116,7 +117,7 @@ describe('deleting', () => {
     const otherManager = await inviteMember(server, owner, { role: 'manager' })
     await owner.createMembership({ body: { name: 'Walter Walk-in' } })
 
-    expect(await collectOutcomes([owner.deleteAccount(), otherManager.deleteAccount()])).toEqual([
+    expect(await listOutcomes([owner.deleteAccount(), otherManager.deleteAccount()])).toEqual([
       'invalid_transition',
       'ok',
     ])

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test } from '@jest/globals'
 import { createItem, createManager, signInUser, type TestMember } from '@rentlark/dev/testing'
-import { collectOutcomes } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -52,7 +52,7 @@ describe('creating', () => {
   test('is limited to 20 per user, also with concurrent requests', async () => {
     const user = await signInUser(server)
 
-    const outcomes = await collectOutcomes(Array.from({ length: 22 }, () => user.createBusiness({ body })))
+    const outcomes = await listOutcomes(Array.from({ length: 22 }, () => user.createBusiness({ body })))
 
     expect(outcomes).toEqual(['forbidden', 'forbidden', ...Array(20).fill('ok')])
     await expect(user.createBusiness({ body })).rejects.toMatchObject({

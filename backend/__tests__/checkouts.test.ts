@@ -4,7 +4,9 @@ import { createClient, createInvoicedBusiness, type TestMember } from '@rentlark
 import { reconcileCheckouts } from '../src/jobs/checkouts.job'
 import { createProcessorClient } from '../src/payment/processor-client'
 import { createLogger } from '../src/setup/logger'
-import { listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
+import { recordCash } from './support/invoices'
+import { listBillingNotificationTypes } from './support/notifications'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const MINUTE_MS = 60_000
@@ -45,8 +47,8 @@ describe('results', () => {
     expect(results).toEqual(Array(3).fill({ result: 'succeeded' }))
     expect(await client.getInvoice({ invoiceId })).toMatchObject({ status: 'paid', paid: 18_000 })
     expect(await listPaymentStates(manager)).toEqual(['card 18000 succeeded'])
-    expect(await listNotificationTypes(manager)).toEqual(['payment_received'])
-    expect(await listNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
+    expect(await listBillingNotificationTypes(manager)).toEqual(['payment_received'])
+    expect(await listBillingNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
   })
 
   test.each([
@@ -200,7 +202,7 @@ describe('reconciliation', () => {
     await Promise.all([server.runJob('reconcileCheckouts'), server.runJob('reconcileCheckouts')])
 
     expect(await client.getInvoice({ invoiceId })).toMatchObject({ status: 'paid', paid: 18_004 })
-    expect(await listNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
+    expect(await listBillingNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
   })
 
   test.each([

@@ -7,7 +7,8 @@ import {
   createTestBusiness,
   type TestMember,
 } from '@rentlark/dev/testing'
-import { listOutcomes, recordCash } from './support/invoices'
+import { recordCash } from './support/invoices'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

@@ -3,7 +3,7 @@ import type { DepositTransactionInput } from '@rentlark/contract'
 import { createBooking, createClient, createInvoicedBusiness, createTestBusiness } from '@rentlark/dev/testing'
 import { eq } from 'drizzle-orm'
 import { bookings } from '../src/models/bookings.model'
-import { listOutcomes } from './support/invoices'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

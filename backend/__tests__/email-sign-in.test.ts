@@ -8,7 +8,7 @@ import { enqueueMail } from '../src/mail/enqueue-mail'
 import type { MailMessage } from '../src/mail/message'
 import { emailCodes, sessions } from '../src/models/auth.model'
 import { takeEmailCode } from './support/email-codes'
-import { collectOutcomes } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer(() => ({ config: { trustedProxyCount: 1 } }))
@@ -41,7 +41,7 @@ test('accepts a code once, and only for its own address', async () => {
   const grant = await receiveCode()
 
   await expect(signIn({ ...grant, email: createTestEmail() })).rejects.toMatchObject(INVALID_CODE)
-  expect(await collectOutcomes([signIn(grant), signIn(grant)])).toEqual(['ok', 'unauthenticated'])
+  expect(await listOutcomes([signIn(grant), signIn(grant)])).toEqual(['ok', 'unauthenticated'])
 })
 
 test('accepts a code for 10 minutes', async () => {
@@ -58,9 +58,9 @@ test.each([
   [5, 'unauthenticated'],
 ])('answers the correct code after %d wrong attempts with %s', async (attemptCount, expectedOutcome) => {
   const grant = await receiveCode()
-  await collectOutcomes(Array.from({ length: attemptCount }, () => signIn({ ...grant, code: '0' })))
+  await listOutcomes(Array.from({ length: attemptCount }, () => signIn({ ...grant, code: '0' })))
 
-  expect(await collectOutcomes([signIn(grant)])).toEqual([expectedOutcome])
+  expect(await listOutcomes([signIn(grant)])).toEqual([expectedOutcome])
 })
 
 test('returns 429 with Retry-After for the 6th code to one address', async () => {
@@ -124,7 +124,7 @@ test('revokes only the session that signs out', async () => {
 
   await firstDevice.deleteSession()
 
-  expect(await collectOutcomes([firstDevice.getAccount()])).toEqual(['unauthenticated'])
+  expect(await listOutcomes([firstDevice.getAccount()])).toEqual(['unauthenticated'])
   expect((await secondDevice.getAccount()).user.id).toBe(firstDevice.user.id)
 })
 
@@ -134,7 +134,7 @@ test('refuses a token after 90 days, although it was accepted before', async () 
 
   server.clock.advanceTime(90 * DAY_MS)
 
-  expect(await collectOutcomes([user.getAccount()])).toEqual(['unauthenticated'])
+  expect(await listOutcomes([user.getAccount()])).toEqual(['unauthenticated'])
 })
 
 test('deletes a session once it has expired', async () => {

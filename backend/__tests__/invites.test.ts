@@ -1,7 +1,8 @@
 import { describe, expect, test } from '@jest/globals'
 import { DAY_MS } from '@rentlark/domain'
 import { createClient, createManager, signInUser } from '@rentlark/dev/testing'
-import { collectOutcomes, createInvite, redeemInvite } from './support/members'
+import { createInvite, redeemInvite } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -80,7 +81,7 @@ describe('redeeming', () => {
     const invite = await createInvite(await createManager(server))
     const users = await Promise.all([1, 2, 3].map(() => signInUser(server)))
 
-    expect(await collectOutcomes(users.map((user) => redeemInvite(user, invite)))).toEqual([
+    expect(await listOutcomes(users.map((user) => redeemInvite(user, invite)))).toEqual([
       'invite_invalid',
       'invite_invalid',
       'ok',
@@ -96,7 +97,7 @@ describe('redeeming', () => {
       details: { reason: 'already_member' },
     })
 
-    expect(await collectOutcomes(invites.map((invite) => redeemInvite(user, invite)))).toEqual([
+    expect(await listOutcomes(invites.map((invite) => redeemInvite(user, invite)))).toEqual([
       'invalid_transition',
       'ok',
     ])
@@ -151,7 +152,7 @@ describe('redeeming', () => {
     const user = await signInUser(server)
     await redeemInvite(user, await createInvite(await createManager(server)))
 
-    const outcomes = await collectOutcomes(Array.from({ length: 11 }, () => redeemInvite(user, { code: '00000000' })))
+    const outcomes = await listOutcomes(Array.from({ length: 11 }, () => redeemInvite(user, { code: '00000000' })))
 
     expect(outcomes).toEqual([...Array(10).fill('invite_invalid'), 'rate_limited'])
     await expect(redeemInvite(user, await createInvite(await createManager(server)))).rejects.toMatchObject({

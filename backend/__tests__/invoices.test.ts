@@ -11,7 +11,8 @@ import {
 } from '@rentlark/dev/testing'
 import { eq } from 'drizzle-orm'
 import { invoiceCounters } from '../src/models/invoices.model'
-import { listOutcomes, recordCash } from './support/invoices'
+import { recordCash } from './support/invoices'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()

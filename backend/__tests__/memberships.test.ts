@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import { createBooking, createClient, createManager, createTestBusiness, signInUser } from '@rentlark/dev/testing'
-import { collectOutcomes, createInvite, inviteMember, redeemInvite } from './support/members'
+import { createInvite, inviteMember, redeemInvite } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -159,7 +160,7 @@ describe('removing a manager', () => {
     const owner = await createManager(server)
     const otherManagers = await Promise.all([1, 2, 3].map(() => inviteMember(server, owner, { role: 'manager' })))
 
-    const outcomes = await collectOutcomes(
+    const outcomes = await listOutcomes(
       [owner, ...otherManagers].map((manager) => manager.deleteMembership({ membershipId: manager.membershipId })),
     )
 

@@ -18,7 +18,7 @@ const createInvitedClient = async (fields?: Parameters<typeof createManager>[1])
   }
 }
 
-const listNotificationTypes = async (member: TestMember) =>
+const listNewestNotificationTypes = async (member: TestMember) =>
   (await member.listNotifications()).data.map(({ type }) => type)
 
 test('moves through submission, rejection, resubmission and approval, and notifies the other side', async () => {
@@ -40,8 +40,8 @@ test('moves through submission, rejection, resubmission and approval, and notifi
     eligibility: { isEligible: true },
   })
 
-  expect(await listNotificationTypes(manager)).toEqual(['onboarding_submitted', 'onboarding_submitted'])
-  expect(await listNotificationTypes(client)).toEqual(['onboarding_approved', 'onboarding_rejected'])
+  expect(await listNewestNotificationTypes(manager)).toEqual(['onboarding_submitted', 'onboarding_submitted'])
+  expect(await listNewestNotificationTypes(client)).toEqual(['onboarding_approved', 'onboarding_rejected'])
 })
 
 test('names what a submission lacks', async () => {

@@ -2,7 +2,9 @@ import { describe, expect, test } from '@jest/globals'
 import { createBooking, createClient, createInvoicedBusiness, type TestMember } from '@rentlark/dev/testing'
 import { arrayContains } from 'drizzle-orm'
 import { auditEvents } from '../src/models/audit.model'
-import { listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
+import { recordCash } from './support/invoices'
+import { listBillingNotificationTypes } from './support/notifications'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const server = setUpServer()
@@ -131,8 +133,8 @@ describe('reported transfers', () => {
       await listOutcomes([manager, manager, client].map((member) => member.confirmPayment({ paymentId }))),
     ).toEqual(['forbidden', 'invalid_transition', 'ok'])
     expect(await client.getInvoice({ invoiceId })).toMatchObject({ status: 'paid', paid: 18_000 })
-    expect(await listNotificationTypes(manager)).toEqual(['payment_reported'])
-    expect(await listNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
+    expect(await listBillingNotificationTypes(manager)).toEqual(['payment_reported'])
+    expect(await listBillingNotificationTypes(client)).toEqual(['invoice_issued', 'payment_received'])
   })
 
   test('reserves nothing, so a later confirmation can exceed the balance and is refused', async () => {
@@ -144,7 +146,7 @@ describe('reported transfers', () => {
     await expect(manager.confirmPayment({ paymentId })).rejects.toMatchObject({ code: 'amount_exceeds_balance' })
     expect((await manager.rejectPayment({ paymentId })).status).toBe('failed')
     expect((await client.getInvoice({ invoiceId })).paid).toBe(1000)
-    expect(await listNotificationTypes(client)).toContain('payment_rejected')
+    expect(await listBillingNotificationTypes(client)).toContain('payment_rejected')
   })
 
   test("refuses cash, more than the balance, and another client's invoice or payment", async () => {

@@ -5,7 +5,7 @@ import { startAccountProvider, type AccountProvider } from '@rentlark/dev/accoun
 import { createManager, createTestEmail, findFreePort, signInUser } from '@rentlark/dev/testing'
 import request from 'supertest'
 import { takeEmailCode } from './support/email-codes'
-import { collectOutcomes } from './support/members'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const CODE_VERIFIER = 'v'.repeat(43)
@@ -107,7 +107,7 @@ describe("the app's code", () => {
     const code = await receiveCode({ email: createTestEmail() })
 
     await expect(exchangeCode(code, { codeVerifier: codeChallenge })).rejects.toMatchObject({ status: 401 })
-    expect(await collectOutcomes([exchangeCode(code), exchangeCode(code)])).toEqual(['ok', 'unauthenticated'])
+    expect(await listOutcomes([exchangeCode(code), exchangeCode(code)])).toEqual(['ok', 'unauthenticated'])
   })
 
   test('expires after 10 minutes', async () => {

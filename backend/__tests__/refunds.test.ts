@@ -2,7 +2,9 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals'
 import { createInMemoryCardProcessor } from '@rentlark/dev/payment-gateway'
 import { createInvoicedBusiness, createTaxedRental, waitUntil, type InvoicedBusiness } from '@rentlark/dev/testing'
 import { createLogger } from '../src/setup/logger'
-import { listNotificationTypes, listOutcomes, recordCash } from './support/invoices'
+import { recordCash } from './support/invoices'
+import { listBillingNotificationTypes } from './support/notifications'
+import { listOutcomes } from './support/outcomes'
 import { setUpServer } from './support/server'
 
 const cardProcessor = createInMemoryCardProcessor()
@@ -63,7 +65,7 @@ describe('cash and transfer refunds', () => {
       balance: 0,
     })
     expect((await client.listRefunds({ query: {} })).data).toMatchObject([{ amount: 7000 }, { amount: 5000 }])
-    expect(await listNotificationTypes(client)).toContain('payment_refunded')
+    expect(await listBillingNotificationTypes(client)).toContain('payment_refunded')
   })
 
   test('a refund due keeps the client from being archived and from deleting the account', async () => {

@@ -16,7 +16,3 @@ export const inviteMember = async (server: TestServer, manager: TestMember, fiel
   await redeemInvite(user, invite)
   return loadMember(user, manager.business.id)
 }
-
-/** Returns the sorted outcomes of concurrent calls: "ok" or the error code. */
-export const collectOutcomes = async (calls: Promise<unknown>[]) =>
-  (await Promise.allSettled(calls)).map((result) => (result.status === 'fulfilled' ? 'ok' : result.reason.code)).sort()

@@ -1,9 +1,9 @@
-import { listImportFields, type ImportField, type ImportResource, type Page } from '@rentlark/contract'
+import { listImportFields, type ImportField, type ImportResource } from '@rentlark/contract'
 import { INVOICE_KINDS, REFUND_STATUSES } from '@rentlark/domain'
 import type { MemberContext } from '../context'
 import { fetchConcatenatedPage } from '../db/concatenated-pages'
 import { listBookingRecords } from '../export/booking-records'
-import { createCsvDownload, type CsvRecord, type CsvSource } from '../export/csv'
+import { buildCsvPage, createCsvDownload, type CsvSource } from '../export/csv'
 import {
   buildInvoiceRecord,
   buildRefundRecord,
@@ -34,11 +34,6 @@ const createExport = (
 ): Promise<Download> =>
   createCsvDownload(context, { getTitle: (t) => `${t(`navigation.${resource}`)} ${context.today}`, columns, loadPage })
 
-const mapPage = <Row>(
-  { data, nextCursor }: Page<Row>,
-  buildRecords: (row: Row) => CsvRecord | CsvRecord[],
-): Page<CsvRecord> => ({ data: data.flatMap<CsvRecord>(buildRecords), nextCursor })
-
 export const exportItems: Handler<'exportItems'> = async (context, input) => {
   const fields = listExportedFields(context, 'items')
   const { taxRates } = await loadPricingRules(context)
@@ -47,7 +42,7 @@ export const exportItems: Handler<'exportItems'> = async (context, input) => {
   )
   const attributeColumns = new Map(fields.map(({ key, attributeKey }) => [attributeKey, key]))
   return createExport(context, 'items', fields, async (paging) =>
-    mapPage(await listItems(context, { ...input, query: { ...input.query, ...paging } }), (item) => {
+    buildCsvPage(await listItems(context, { ...input, query: { ...input.query, ...paging } }), (item) => {
       const attributes = Object.entries(item.attrs)
       const otherAttributes = attributes.filter(([key]) => !attributeColumns.has(key))
       return {
@@ -62,7 +57,7 @@ export const exportItems: Handler<'exportItems'> = async (context, input) => {
 
 export const exportClients: Handler<'exportClients'> = (context, input) =>
   createExport(context, 'clients', listExportedFields(context, 'clients'), async (paging) =>
-    mapPage(
+    buildCsvPage(
       await listMemberships(context, { ...input, query: { ...input.query, ...paging, role: 'client' } }),
       (client) => ({ ...client, data: { id: client.id } }),
     ),
@@ -89,7 +84,10 @@ export const exportBookings: Handler<'exportBookings'> = (context, input) => {
 export const exportInvoices: Handler<'exportInvoices'> = async (context, input) => {
   const { kind = [...INVOICE_KINDS] } = input.query
   return createExport(context, 'invoices', await loadInvoiceColumns(context, input.query), async (paging) =>
-    mapPage(await listInvoices(context, { ...input, query: { ...input.query, ...paging, kind } }), buildInvoiceRecord),
+    buildCsvPage(
+      await listInvoices(context, { ...input, query: { ...input.query, ...paging, kind } }),
+      buildInvoiceRecord,
+    ),
   )
 }
 
@@ -100,9 +98,9 @@ export const exportPayments: Handler<'exportPayments'> = (context, input) => {
   return createExport(context, 'payments', PAYMENT_COLUMNS, (exportPaging) =>
     fetchConcatenatedPage(exportPaging, [
       async (paging) =>
-        mapPage(await listPayments(context, { ...input, query: { ...query, ...paging } }), listPaymentRecords),
+        buildCsvPage(await listPayments(context, { ...input, query: { ...query, ...paging } }), listPaymentRecords),
       async (paging) =>
-        mapPage(await listRefunds(context, { ...input, query: { ...query, ...paging, status } }), (refund) =>
+        buildCsvPage(await listRefunds(context, { ...input, query: { ...query, ...paging, status } }), (refund) =>
           (query.method?.includes(refund.method) ?? true) ? buildRefundRecord(refund) : [],
         ),
     ]),

@@ -1,4 +1,4 @@
-import type { BusinessReport, Page, ReportTableName } from '@rentlark/contract'
+import type { BusinessReport, ReportTableName } from '@rentlark/contract'
 import {
   calculateUtilization,
   DEPOSIT_STAGES,
@@ -9,7 +9,7 @@ import {
   type TaxSplit,
 } from '@rentlark/domain'
 import type { MemberContext } from '../context'
-import { createCsvDownload, type CsvColumn, type CsvRecord, type CsvSource } from '../export/csv'
+import { buildCsvPage, createCsvDownload, type CsvColumn, type CsvRecord, type CsvSource } from '../export/csv'
 import type { Download, Handler } from '../routes/handler'
 import { loadBalanceReport } from '../services/balance-report.service'
 import { fetchItemFigures, loadItemReport } from '../services/item-figures.service'
@@ -80,11 +80,6 @@ const createMonthRecord = (row: BusinessReport['months'][number]): CsvRecord => 
 
 const createUsageRecord = (row: ItemUsage): CsvRecord => ({ ...row, utilization: calculateUtilization(row) })
 
-const mapPage = <Row>(page: Page<Row>, createRecord: (row: Row) => CsvRecord): Page<CsvRecord> => ({
-  ...page,
-  data: page.data.map(createRecord),
-})
-
 const loadTableRecords = async (
   context: MemberContext,
   table: ReportTableName,
@@ -127,7 +122,7 @@ export const exportItemFigures: Handler<'exportItemFigures'> = (context, { query
     getTitle: (t) => t('reports.itemFigures.title'),
     columnKeys: ['name', 'identifier', 'category', 'netAmount', 'rentedDays', 'availableDays', 'utilization'],
     loadPage: async (paging) =>
-      mapPage(await fetchItemFigures(context, { ...query, ...paging, limit: ITEM_PAGE_SIZE }), createUsageRecord),
+      buildCsvPage(await fetchItemFigures(context, { ...query, ...paging, limit: ITEM_PAGE_SIZE }), createUsageRecord),
   })
 
 export const exportRevenueLines: Handler<'exportRevenueLines'> = (context, { query }) =>
@@ -144,5 +139,5 @@ export const exportRevenueLines: Handler<'exportRevenueLines'> = (context, { que
       ...COLUMN_KEYS_BY_TABLE.taxes,
     ],
     loadPage: async (paging) =>
-      mapPage(await fetchRevenueLines(context, { ...query, ...paging, sort: 'issueDate' }), createRevenueRecord),
+      buildCsvPage(await fetchRevenueLines(context, { ...query, ...paging, sort: 'issueDate' }), createRevenueRecord),
   })

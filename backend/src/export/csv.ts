@@ -89,3 +89,8 @@ export const createCsvDownload = async (
     fileName: buildFileName(getTitle(translator.t), 'text/csv'),
   }
 }
+
+export const buildCsvPage = <Row>(
+  { data, nextCursor }: Page<Row>,
+  buildRecords: (row: Row) => CsvRecord | CsvRecord[],
+): Page<CsvRecord> => ({ data: data.flatMap<CsvRecord>(buildRecords), nextCursor })

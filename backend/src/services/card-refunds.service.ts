@@ -8,7 +8,7 @@ import { createProcessorClient } from '../payment/processor-client'
 import { loadPayment, lockPayment } from './payments.service'
 import { applyRefund, auditRefund, insertRefund, loadRefund, type NewRefund } from './refunds.service'
 
-/** After this time, the replica that started a call is taken to have died. */
+/** After this time, the replica that started a call is considered to have crashed. */
 const CALL_LEASE_MS = 10 * 60_000
 
 /** Commits a pending refund, or returns the refund that an earlier request with the same `requestKey` committed. */

@@ -60,7 +60,7 @@ export const findInvitedClientId = async (
   return client?.id ?? null
 }
 
-/** Draws another code if the first is taken. */
+/** Retries with a new code after a code collision. */
 export const insertInvite = async (context: MemberContext, fields: InviteFields): Promise<InviteRow> => {
   const { db, business, membership, now } = context
   const [invite] = await db

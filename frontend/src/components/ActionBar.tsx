@@ -1,5 +1,5 @@
 import { Box, Typography, type ButtonProps } from '@mui/material'
-import { getDisabledReason, useOfflineReason, type Action } from '@rentlark/app-core'
+import { useDisabledReasons, type Action } from '@rentlark/app-core'
 import type { ReactNode } from 'react'
 import { ActionButton } from './ActionButton'
 
@@ -11,8 +11,7 @@ interface ActionBarProps extends Pick<ButtonProps, 'variant'> {
 
 /** A row of buttons that wraps. A reason that disables several of them is shown once. */
 export const ActionBar = ({ actions, variant, isStretched }: ActionBarProps): ReactNode => {
-  const offlineReason = useOfflineReason()
-  const reasons = new Set(actions.flatMap((action) => getDisabledReason(action, offlineReason) ?? []))
+  const reasons = useDisabledReasons(actions)
   if (actions.length === 0) {
     return null
   }
@@ -26,7 +25,7 @@ export const ActionBar = ({ actions, variant, isStretched }: ActionBarProps): Re
           <ActionButton key={action.label} action={action} variant={variant} isReasonHidden />
         ))}
       </Box>
-      {[...reasons].map((reason) => (
+      {reasons.map((reason) => (
         <Typography key={reason} component="p" variant="caption" color="textSecondary" sx={{ mt: 0.5, maxWidth: 420 }}>
           {reason}
         </Typography>

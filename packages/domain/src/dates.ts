@@ -43,3 +43,5 @@ export const countRentalDays = ({ start, end }: DateRange): number => Math.max(1
 /** Returns each date of `[start, end)`. */
 export const listDates = ({ start, end }: DateRange): IsoDate[] =>
   Array.from({ length: countDays(start, end) }, (_, index) => addDays(start, index))
+
+export const getMonthStart = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`

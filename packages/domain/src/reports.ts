@@ -1,4 +1,4 @@
-import { addDays, addMonths, getEarlierDate, getLaterDate, type IsoDate } from './dates'
+import { addDays, addMonths, getEarlierDate, getLaterDate, getMonthStart, type IsoDate } from './dates'
 import type { BookingStatus } from './enums'
 
 /** Both bounds are inclusive. */
@@ -50,8 +50,6 @@ export const getDueDateRange = (age: ReceivableAge, today: IsoDate): Partial<Rep
     to: min === undefined ? undefined : addDays(today, -min),
   }
 }
-
-const getMonthStart = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`
 
 const createMonthRange = (from: IsoDate, monthCount: number): ReportRange => ({
   from,

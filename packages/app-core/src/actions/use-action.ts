@@ -19,7 +19,7 @@ export const useOfflineReason = (): string | null => {
 }
 
 /** Returns why `action` is disabled, or null. `offlineReason` is the result of `useOfflineReason`. */
-export const getDisabledReason = (action: Action, offlineReason: string | null): string | null =>
+const getDisabledReason = (action: Action, offlineReason: string | null): string | null =>
   action.disabledReason ?? ((action.form ?? action.perform) && !action.isAvailableOffline ? offlineReason : null)
 
 /** Returns each distinct reason for which any of `actions` is disabled. */

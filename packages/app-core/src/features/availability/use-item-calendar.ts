@@ -1,5 +1,5 @@
 import { dateSchema, type Item } from '@rentlark/contract'
-import { addDays, getFirstWeekday, getLaterDate, listDates, type IsoDate } from '@rentlark/domain'
+import { addDays, getFirstWeekday, getLaterDate, getMonthStart, listDates, type IsoDate } from '@rentlark/domain'
 import { useState } from 'react'
 import { compact, useApiQuery, useBusiness, useNavigation, useTranslation, type QueryModel } from '../..'
 import { includesDate } from './day-selection'
@@ -31,8 +31,6 @@ export interface ItemCalendarModel {
   pressDay: (date: IsoDate) => void
   extendSelection: (date: IsoDate) => void
 }
-
-const getMonthStart = (date: IsoDate): IsoDate => `${date.slice(0, 7)}-01`
 
 /** One month of an item's free and booked days from today on, without any detail of the bookings. */
 export const useItemCalendar = (
