@@ -4,16 +4,16 @@ import { fileURLToPath } from 'node:url'
 import type { BrowserContext } from '@playwright/test'
 import { API_PREFIX } from '@rentlark/contract'
 import { getTokenKey, SERVER_URL_KEY } from '@rentlark/mobile/storage-keys'
-import express from 'express'
+import express, { type RequestHandler } from 'express'
 
 type StorageState = Awaited<ReturnType<BrowserContext['storageState']>>
 
 const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url))
 
-/** Serves the export of dev/mobile on a free port. */
-export const servePhoneExport = async (): Promise<{ url: string; stop: () => void }> => {
+/** Serves the export of dev/mobile on a free port, behind `handlers`. */
+export const servePhoneExport = async (...handlers: RequestHandler[]): Promise<{ url: string; stop: () => void }> => {
   const listener = express()
-    .use(express.static(EXPORT_DIRECTORY), (_request, response) =>
+    .use(...handlers, express.static(EXPORT_DIRECTORY), (_request, response) =>
       response.sendFile('index.html', { root: EXPORT_DIRECTORY }),
     )
     .listen(0, '127.0.0.1')

@@ -1,19 +1,29 @@
-import { Box, Typography } from '@mui/material'
-import type { Cell } from '@rentlark/app-core'
-import type { ReactNode } from 'react'
+import { styled } from '@mui/material'
+import { arePropsDeeplyEqual, type Cell } from '@rentlark/app-core'
+import { memo, type ReactNode } from 'react'
 import { MediaImage } from './MediaImage'
 import { RouteLink } from './RouteLink'
 import { StatusChips } from './StatusChip'
 
-/** The content of a table cell, or the value of a detail row. */
-export const CellView = ({ cell: { text, secondaryText, route, badges, imageKey } }: { cell: Cell }): ReactNode => (
-  <Box sx={{ display: 'flex', alignItems: 'center', gap: 1.5, minWidth: 0, typography: 'body2' }}>
+// A page of a list has about 200 cells, and `sx` would compute the styles of each.
+const Frame = styled('div')({
+  display: 'flex',
+  alignItems: 'center',
+  gap: 12,
+  minWidth: 0,
+  font: 'var(--mui-font-body2)',
+  fontVariantNumeric: 'inherit',
+})
+const SecondaryText = styled('div')({ font: 'var(--mui-font-caption)', color: 'var(--mui-palette-text-secondary)' })
+
+const CellContent = ({ cell: { text, secondaryText, route, badges, imageKey } }: { cell: Cell }): ReactNode => (
+  <Frame>
     {imageKey !== undefined && <MediaImage imageKey={imageKey} width={40} />}
-    <Box sx={{ minWidth: 0, whiteSpace: 'pre-line' }}>
+    <div style={{ minWidth: 0, whiteSpace: 'pre-line' }}>
       {text && (
         <div className="text">
           {route ? (
-            <RouteLink route={route} sx={{ fontWeight: 600 }}>
+            <RouteLink route={route} style={{ fontWeight: 600 }}>
               {text}
             </RouteLink>
           ) : (
@@ -22,12 +32,11 @@ export const CellView = ({ cell: { text, secondaryText, route, badges, imageKey 
         </div>
       )}
       <StatusChips badges={badges} />
-      {secondaryText && (
-        <Typography component="div" variant="caption" color="textSecondary">
-          {secondaryText}
-        </Typography>
-      )}
-      {!text && !secondaryText && !badges?.length && <Box sx={{ color: 'text.secondary' }}>–</Box>}
-    </Box>
-  </Box>
+      {secondaryText && <SecondaryText>{secondaryText}</SecondaryText>}
+      {!text && !secondaryText && !badges?.length && <SecondaryText>–</SecondaryText>}
+    </div>
+  </Frame>
 )
+
+/** The content of a table cell, or the value of a detail row. */
+export const CellView = memo(CellContent, arePropsDeeplyEqual)

@@ -1,7 +1,7 @@
 import ChevronRightIcon from '@mui/icons-material/ChevronRight'
 import { Box, Typography } from '@mui/material'
-import type { Action, RelatedRecord } from '@rentlark/app-core'
-import type { ReactNode } from 'react'
+import { arePropsDeeplyEqual, type Action, type RelatedRecord } from '@rentlark/app-core'
+import { memo, type ReactNode } from 'react'
 import { ActionBar } from './ActionBar'
 import { ActionMenu } from './ActionMenu'
 import { MediaImage } from './MediaImage'
@@ -36,7 +36,7 @@ const MAX_SHORT_AMOUNT_LENGTH = 12
 /** Such an amount would leave the title of a narrow row too little width, so it goes below the text. */
 const hasLongAmount = ({ trailingText }: ListedRecord): boolean => (trailingText?.length ?? 0) > MAX_SHORT_AMOUNT_LENGTH
 
-const RecordRow = ({ record }: { record: ListedRecord }): ReactNode => {
+const Row = ({ record }: { record: ListedRecord }): ReactNode => {
   const { title, lines = [], trailingText, badges = [], imageKey, route, actions = [], menuActions = [] } = record
   return (
     <Box
@@ -95,6 +95,8 @@ const RecordRow = ({ record }: { record: ListedRecord }): ReactNode => {
     </Box>
   )
 }
+
+const RecordRow = memo(Row, arePropsDeeplyEqual)
 
 /** One row per record, for a flush `Section`. */
 export const RecordList = ({ records }: { records: ListedRecord[] }): ReactNode => (

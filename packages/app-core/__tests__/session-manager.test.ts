@@ -31,6 +31,24 @@ test('restores the account and the cache while the server is unreachable', async
   expect(queryClient.getQueryData(QUERY_KEY)).toEqual(['Child seat'])
 })
 
+test('keeps the lists and the 1,000 newest record queries in the stored cache', async () => {
+  const { device, queryClient } = await startSignedInApp()
+  const getBookingKey = (index: number) => ['business-1', 'getBooking', { bookingId: `booking-${index}` }]
+  for (let index = 0; index <= 1000; index++) {
+    queryClient.setQueryData(getBookingKey(index), index, { updatedAt: Date.now() + index })
+  }
+  await advanceTime(2000)
+
+  const restoredClient = (await device.startApp()).queryClient
+
+  expect([QUERY_KEY, ...[0, 1, 1000].map(getBookingKey)].map((key) => restoredClient.getQueryData(key))).toEqual([
+    ['Child seat'],
+    undefined,
+    1,
+    1000,
+  ])
+})
+
 test('discards the cache of another release, and keeps the session', async () => {
   const { device } = await startSignedInApp()
 

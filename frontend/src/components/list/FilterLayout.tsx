@@ -4,7 +4,7 @@ import { useTranslation, type FilterModel } from '@rentlark/app-core'
 import { useState, type ReactNode } from 'react'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { FilterControl } from './FilterControl'
-import { SearchInput } from './SearchInput'
+import { ListSearchInput } from './SearchInput'
 
 // In a narrower window, the drawer and a filter column would leave too little width for a table.
 const MIN_COLUMN_WINDOW_WIDTH = 1360
@@ -48,7 +48,7 @@ export const FilterLayout = ({ model, extraControls, children }: FilterLayoutPro
       )}
       <Stack sx={{ flex: 1, gap: 2, minWidth: 0 }}>
         <Box sx={{ display: 'flex', gap: 1 }}>
-          <SearchInput value={model.searchText} onChange={model.setSearchText} />
+          <ListSearchInput model={model} />
           {hasControls && isNarrow && (
             <Button
               variant="outlined"

@@ -1,6 +1,6 @@
 import SearchIcon from '@mui/icons-material/Search'
 import { InputAdornment, OutlinedInput } from '@mui/material'
-import { useTranslation } from '@rentlark/app-core'
+import { useSearchInput, useTranslation, type FilterModel } from '@rentlark/app-core'
 import { MAX_SEARCH_LENGTH } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
@@ -27,3 +27,7 @@ export const SearchInput = ({ value, onChange }: Pick<InputProps, 'value' | 'onC
     />
   )
 }
+
+export const ListSearchInput = ({ model }: { model: FilterModel }): ReactNode => (
+  <SearchInput {...useSearchInput(model)} />
+)

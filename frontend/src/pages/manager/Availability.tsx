@@ -10,7 +10,7 @@ import { SelectionBar } from '@/components/availability/SelectionBar'
 import { TimelineGrid } from '@/components/availability/TimelineGrid'
 import { TimelineLegend } from '@/components/availability/TimelineLegend'
 import { FilterControl } from '@/components/list/FilterControl'
-import { SearchInput } from '@/components/list/SearchInput'
+import { ListSearchInput } from '@/components/list/SearchInput'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 
 const TimelinePanel = ({ timeline }: { timeline: TimelineModel }): ReactNode => {
@@ -85,7 +85,7 @@ const Availability = (): ReactNode => {
               '& .MuiInputBase-root': { minHeight: 56 },
             }}
           >
-            <SearchInput value={timeline.searchText} onChange={timeline.setSearchText} />
+            <ListSearchInput model={timeline} />
             {timeline.filters.map((filter) => (
               <FilterControl key={filter.name} filter={filter} />
             ))}

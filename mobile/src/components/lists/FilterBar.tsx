@@ -1,4 +1,11 @@
-import { useFormatter, useSelectedOption, useTranslation, type Filter, type FilterModel } from '@rentlark/app-core'
+import {
+  useFormatter,
+  useSearchInput,
+  useSelectedOption,
+  useTranslation,
+  type Filter,
+  type FilterModel,
+} from '@rentlark/app-core'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { createStylesHook, GUTTER, usePalette } from '../../config/theme'
@@ -53,6 +60,8 @@ const ActiveFilterChip = ({ filter }: { filter: Filter }): ReactNode => {
   }
 }
 
+const ListSearchInput = ({ model }: { model: FilterModel }): ReactNode => <SearchInput {...useSearchInput(model)} />
+
 interface FilterBarProps {
   model: FilterModel
   /** Further controls at the end of the filter sheet. */
@@ -77,7 +86,7 @@ export const FilterBar = ({ model, children }: FilterBarProps): ReactNode => {
     <View style={styles.bar}>
       <View style={[styles.controls, hasControls && styles.beforeButton]}>
         <View style={styles.search}>
-          <SearchInput value={model.searchText} onChange={model.setSearchText} />
+          <ListSearchInput model={model} />
         </View>
         {hasControls && (
           <IconButton

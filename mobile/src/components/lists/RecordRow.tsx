@@ -1,5 +1,5 @@
-import { useNavigation, type Action, type RelatedRecord } from '@rentlark/app-core'
-import type { ReactNode } from 'react'
+import { arePropsDeeplyEqual, useNavigation, type Action, type RelatedRecord } from '@rentlark/app-core'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text, TouchableRipple } from 'react-native-paper'
 import { createStylesHook, GUTTER } from '../../config/theme'
@@ -16,7 +16,7 @@ interface RecordRowProps {
   menuActions?: Action[]
 }
 
-export const RecordRow = ({ record, menuActions = [] }: RecordRowProps): ReactNode => {
+const Row = ({ record, menuActions = [] }: RecordRowProps): ReactNode => {
   const { title, lines = [], trailingText, badges = [], imageKey, route, actions = [] } = record
   const { navigate } = useNavigation()
   const styles = useStyles()
@@ -68,6 +68,8 @@ export const RecordRow = ({ record, menuActions = [] }: RecordRowProps): ReactNo
     </View>
   )
 }
+
+export const RecordRow = memo(Row, arePropsDeeplyEqual)
 
 const useStyles = createStylesHook((palette) => ({
   row: { backgroundColor: palette.surface },

@@ -1,6 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import type { Action } from '../actions/action'
-import { useDebouncedValue } from '../data/use-debounced-value'
 import { useTranslation } from '../i18n/use-translation'
 import { useNavigation } from '../navigation/navigation-context'
 import { compact } from '../view/view-models'
@@ -10,8 +8,9 @@ export type Filter = FilterSpec & { value: string; setValue: (value: string) => 
 
 /** The search text and the filters of a screen. */
 export interface FilterModel {
-  searchText: string
-  setSearchText: (text: string) => void
+  /** The applied search. `useSearchInput` holds the text while it is typed. */
+  search: string
+  setSearch: (search: string) => void
   filters: Filter[]
   /** The search and the filters that are set, as query parameters. */
   filterQuery: Record<string, string>
@@ -22,31 +21,12 @@ export interface FilterModel {
 /** Keeps the search text and `specs` in the route's query, so that Back and reload restore them. */
 export const useFilters = (specs: FilterSpec[]): FilterModel => {
   const { query, updateQuery } = useNavigation()
-  const routeSearch = query.search ?? ''
-  const [searchText, setSearchText] = useState(routeSearch)
-  const debouncedSearch = useDebouncedValue(searchText.trim())
-  const synchronizedSearch = useRef(routeSearch)
-
-  const writeRouteSearch = useEffectEvent((search: string) => updateQuery({ search: search || undefined }))
-  useEffect(() => {
-    if (debouncedSearch !== synchronizedSearch.current) {
-      synchronizedSearch.current = debouncedSearch
-      writeRouteSearch(debouncedSearch)
-    }
-  }, [debouncedSearch])
-  useEffect(() => {
-    if (routeSearch !== synchronizedSearch.current) {
-      synchronizedSearch.current = routeSearch
-      setSearchText(routeSearch)
-    }
-  }, [routeSearch])
-
   const names = ['search', ...specs.map(({ name }) => name)]
   const filterQuery = Object.fromEntries(names.flatMap((name) => (query[name] ? [[name, query[name]]] : [])))
 
   return {
-    searchText,
-    setSearchText,
+    search: query.search ?? '',
+    setSearch: (search) => updateQuery({ search: search || undefined }),
     filters: specs.map((spec) => ({
       ...spec,
       value: query[spec.name] ?? '',

@@ -77,7 +77,8 @@ export const useBrowse = (): BrowseModel => {
         formatter.formatDateRange({ start: addDays(firstDate, startIndex), end: addDays(firstDate, endIndex - 1) }),
       )
     const dates =
-      bookedDates.slice(0, MAX_LISTED_RUN_COUNT).join('; ') + (bookedDates.length > MAX_LISTED_RUN_COUNT ? ' …' : '')
+      bookedDates.slice(0, MAX_LISTED_RUN_COUNT).join(t('common.separators.group')) +
+      (bookedDates.length > MAX_LISTED_RUN_COUNT ? ' …' : '')
     return runs.length > 1 ? { runs, text: t('availability.bookedDates', { dates }) } : null
   }
 

@@ -198,7 +198,9 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   return {
     ...form,
     // The notices of a long order are far from its submit button.
-    errorMessage: refusal ? compact([refusal.title, refusal.lines?.[0]]).join('. ') : errorMessage,
+    errorMessage: refusal
+      ? compact([refusal.title, refusal.lines?.[0]]).join(t('common.separators.heading'))
+      : errorMessage,
     clientField:
       isManager && !isClosed
         ? bindField('clientId', {
