@@ -1,4 +1,8 @@
-import { describe, expect, test } from '@jest/globals'
+import { randomUUID } from 'node:crypto'
+import { mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { afterAll, describe, expect, test } from '@jest/globals'
 import type { ImportOptions, ImportResource } from '@rentlark/contract'
 import { strToU8, unzipSync, zipSync } from 'fflate'
 import iconv from 'iconv-lite'
@@ -6,18 +10,25 @@ import writeExcelFile from 'write-excel-file/node'
 import type { BusinessContext } from '../src/context'
 import { readTable } from '../src/import/table'
 
-const readContent = (
+const uploadDirectory = await mkdtemp(join(tmpdir(), 'rentlark-import-'))
+
+afterAll(() => rm(uploadDirectory, { recursive: true }))
+
+const readContent = async (
   resource: ImportResource,
   content: string | Uint8Array,
   options: ImportOptions = {},
   currency = 'EUR',
   timeZone = 'Europe/Berlin',
-) =>
-  readTable({ business: { currency, timeZone, industryAddon: 'vehicles' }, today: '2031-01-15' } as BusinessContext, {
-    resource,
-    content: Buffer.from(content),
-    options,
-  })
+) => {
+  const filePath = join(uploadDirectory, randomUUID())
+  await writeFile(filePath, content)
+  const context = {
+    business: { currency, timeZone, industryAddon: 'vehicles' },
+    today: '2031-01-15',
+  } as BusinessContext
+  return readTable(context, { resource, filePath, options })
+}
 
 const readValues = async (...parameters: Parameters<typeof readContent>) => {
   const { rows, issues } = await readContent(...parameters)

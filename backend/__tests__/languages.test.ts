@@ -50,13 +50,13 @@ test.each([
   },
 )
 
-test.each([
+test.each<[Language, string, string]>([
   ['en', 'USD', 'Mar 5, 2131 $12,345.67'],
   ['en', 'GBP', '5 Mar 2131 £12,345.67'],
   ['en', 'EUR', '5 Mar 2131 €12,345.67'],
   ['es', 'MXN', '5 mar 2131 $12,345.67'],
   ['de', 'GBP', '5. März 2131 12.345,67\u00A0£'],
-] as const)("formats %s in the variant of %s's country", (language, currency, expected) => {
+])("formats %s in the variant of %s's country", (language, currency, expected) => {
   const { formatDate, formatAmount } = getFormatter(currency, language)
 
   expect(`${formatDate('2131-03-05')} ${formatAmount(1_234_567)}`).toBe(expected)

@@ -22,7 +22,7 @@ test('keeps the rows of the first schema, and fills the columns that later migra
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(({ sql }) => sql.join('\n'))
   const database = await createTemporaryDatabase()
   const client = await connectDatabase(database.url)
-  const readRow = async (table) => (await client.query(`select * from ${table}`)).rows[0]
+  const readRow = async (table: string) => (await client.query(`select * from ${table}`)).rows[0]
   try {
     await client.query([...migrations.slice(0, FIRST_SCHEMA_MIGRATION_COUNT), FIRST_SCHEMA_ROWS].join('\n'))
     const [booking, incident, inspection] = [

@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals'
+import type { BillingPeriod } from '@rentlark/domain'
 import { loadTranslator } from '@rentlark/lang'
 import { createAgreedPriceNotice } from '../src/features/bookings/agreed-price-notice'
 
@@ -8,18 +9,15 @@ const createTerms = (end: string, priceOverride: number | null = 20_000) => ({
   items: [{ itemId: 'van', priceOverride }],
 })
 
-test.each([
+test.each<[BillingPeriod, ReturnType<typeof createTerms>, string[] | undefined]>([
   ['once', createTerms('2031-03-07'), ['It was agreed for 4 days, and would now cover 6 days.']],
   ['once', createTerms('2031-03-07', 30_000), undefined],
   ['once', createTerms('2031-03-07', null), undefined],
   ['once', createTerms('2031-03-05'), undefined],
   ['once', createTerms('incomplete'), undefined],
   ['week', createTerms('2031-03-07'), undefined],
-] as const)(
-  'a 4-day booking billed %s and changed to %j has the warning %j',
-  async (billingPeriod, terms, expected) => {
-    const { t } = await loadTranslator('en')
+])('a 4-day booking billed %s and changed to %j has the warning %j', async (billingPeriod, terms, expected) => {
+  const { t } = await loadTranslator('en')
 
-    expect(createAgreedPriceNotice(t, { ...createTerms('2031-03-05'), billingPeriod }, terms)?.lines).toEqual(expected)
-  },
-)
+  expect(createAgreedPriceNotice(t, { ...createTerms('2031-03-05'), billingPeriod }, terms)?.lines).toEqual(expected)
+})

@@ -281,7 +281,7 @@ test.each(['saveImage', 'deleteImage'] as const)(
   'deletes the images that a crash in the second call of %s leaves',
   async (methodName) => {
     const { texts, files, imageStore, startQueue } = createUploadEnvironment()
-    const originalMethod = imageStore[methodName]
+    const originalMethod = imageStore[methodName] as typeof imageStore.deleteImage
     jest
       .spyOn(imageStore, methodName)
       .mockImplementationOnce(originalMethod)
