@@ -2,6 +2,7 @@ import { ApiError, type Eligibility } from '@rentlark/contract'
 import { assessEligibility, type DocumentSummary } from '@rentlark/domain'
 import { isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
+import { selectRowArray } from '../db/aggregates'
 import { identifyRecord, matchIdentifiedRecord } from '../db/conditions'
 import { prepareSelect } from '../db/rows'
 import { requireRow } from '../errors'
@@ -13,14 +14,10 @@ export interface ClientWithDocuments extends Pick<MembershipRow, 'id' | 'name' |
 }
 
 /** A select field with the documents of `clientId` that `assessEligibility` and `listDocumentWarnings` read. */
-export const selectClientDocuments = (clientId: SQLWrapper): SQL<DocumentSummary[]> => {
-  const subquery = sql`
-    select json_agg(json_build_object('type', ${documents.type}, 'status', ${documents.status}, 'expiry', ${documents.expiry}))
-    from ${documents}
-    where ${documents.clientId} = ${clientId} and ${documents.status} <> 'rejected'`
-  // In a select from one table, Drizzle drops the table names from a field's columns, except in a nested fragment.
-  return sql`coalesce((${subquery}), '[]')`
-}
+export const selectClientDocuments = (clientId: SQLWrapper): SQL<DocumentSummary[]> =>
+  selectRowArray(sql`
+    select ${documents.type}, ${documents.status}, ${documents.expiry} from ${documents}
+    where ${documents.clientId} = ${clientId} and ${documents.status} <> 'rejected'`)
 
 const CLIENT_SOURCE = {
   table: memberships,
