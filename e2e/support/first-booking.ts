@@ -6,7 +6,7 @@ export const confirmFirstBooking = async (page: Page): Promise<void> => {
   const name = 'New booking'
   await page.getByRole('link', { name }).or(page.getByRole('button', { name })).click()
 
-  await page.getByRole('button', { name: 'Add item', exact: true }).click()
+  await page.getByRole('button', { name: 'Add your first item' }).click()
   await dialog.getByRole('textbox', { name: 'Name' }).fill('Transit van')
   await dialog.getByRole('textbox', { name: 'Category' }).fill('Vans')
   await dialog.getByRole('textbox', { name: 'Daily rate' }).fill('60')

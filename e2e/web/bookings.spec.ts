@@ -89,7 +89,7 @@ test('keeps dates and day counts across daylight saving, with the browser in ano
   ] as const) {
     await fillDate(page, 'Start date', start)
     await fillDate(page, 'End date', end)
-    await page.getByRole('button', { name: 'Save as request' }).click()
+    await page.getByRole('button', { name: /^Save( as request)?$/ }).click()
     await expect(page.getByRole('region', { name: 'Rental' })).toContainText(expectedText)
     expect((await manager.listBookings({})).data).toMatchObject([{ start, end, status: 'requested' }])
     await page.getByRole('link', { name: 'Edit' }).click()

@@ -26,6 +26,7 @@ test('acceptance check 10: an expired licence is listed in Compliance and blocks
   await page.getByRole('button', { name: 'Approve client' }).click()
 
   await expect(page.getByText('Document sent')).toBeVisible()
+  await expect(page.getByText('must be approved first')).toBeHidden()
   expect((await manager.listCompliance({})).data).toEqual([])
   expect((await manager.getMembership({ membershipId: client.membershipId })).eligibility.isEligible).toBe(true)
 })
@@ -47,6 +48,10 @@ test('Review documents returns to the client, and the approval can be withdrawn'
 
   await expect(page.getByText('This document was not accepted')).toBeVisible()
   expect((await manager.listCompliance({})).data).toMatchObject([{ clientId, state: 'missing' }])
+  await clickLink(page, 'Carl Client')
+  await expect(page.getByRole('alert').filter({ hasText: 'cannot book yet' })).toContainText(
+    'This licence is not yours.',
+  )
 })
 
 test('a decision opens the next pending document, and Approve corrects the expiry', async ({ server, openPage }) => {

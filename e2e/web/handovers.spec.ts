@@ -15,7 +15,7 @@ import {
 } from '../support/handovers'
 import { createVehicleBooking } from '../support/reports'
 import { addWalkInClient } from '../support/walk-in'
-import { expectAccessible, waitForServiceWorker } from '../support/web-actions'
+import { expectAccessible, selectOption, waitForServiceWorker } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('Vehicles: a walk-in is signed out, and returns two days late, over the mileage allowance, with a dent', async ({
@@ -32,6 +32,43 @@ test('Vehicles: a walk-in is signed out, and returns two days late, over the mil
   await returnVan(page, async (name) => name === 'charges' && expectAccessible(page))
 
   await expectVanSettled(manager)
+})
+
+test('a van is paid for at pickup, breaks down, and has its mileage proposed after the swap', async ({
+  server,
+  openPage,
+}) => {
+  const { manager, rental } = await createVanBusiness(server)
+  const { today } = await manager.updateBusiness({ body: { requiredDocTypes: [] } })
+  const business = { manager, client: await createClient(server, manager), item: await manager.getItem(rental) }
+  const { id: bookingId } = await createConfirmedBooking(business, { start: today, end: addDays(today, 3) })
+  await createItem(manager, { name: 'Spare van' })
+  const page = await openPage(manager, { name: 'pickupBooking', bookingId, query: { step: 'start' } })
+
+  await followAction(page, 'Create invoice')
+  await submitDialog(page, 'Issue')
+  await followAction(page, 'Record payment')
+  await submitDialog(page, 'Record payment')
+  expect((await manager.listInvoices()).data).toMatchObject([{ status: 'paid', total: 15_000 }])
+  await business.client.createIncident({
+    body: { bookingId, type: 'damage', occurredAt: Date.now(), description: 'The clutch has failed' },
+  })
+  await followAction(page, 'Start')
+  await followAction(page, 'Done')
+
+  await followAction(page, 'Damage')
+  await followAction(page, 'Swap item')
+  await selectOption(page, 'Replacement', 'Spare van')
+  await followAction(page, 'Swap item')
+  await followAction(page, '#1001')
+  await followAction(page, 'Inspect')
+  await followAction(page, 'Mark all OK')
+  await page.getByRole('textbox', { name: 'Odometer' }).fill('48400')
+  await followAction(page, 'Send report')
+
+  await expect
+    .poll(async () => (await manager.getHandover({ bookingId })).proposedCharges)
+    .toMatchObject([{ kind: 'usage', itemId: rental.itemId, amount: 2500 }])
 })
 
 test('an early return settles its usage charge, credit note and refund, and then a later charge', async ({

@@ -7,7 +7,8 @@ test.use({ hasCardProcessor: false })
 test('with no card processor, a client reports a transfer and a manager confirms it', async ({ server, openPage }) => {
   const { manager, client } = await createInvoicedBusiness(server)
   await manager.updateBusiness({ body: { transferInstructions: 'IBAN GB33 BUKB 2020 1555 5555 55' } })
-  const page = await openPage(client, { name: 'invoices' }, { viewport: NARROW_VIEWPORT })
+  const page = await openPage(client, { name: 'home' }, { viewport: NARROW_VIEWPORT })
+  const unpaidInvoices = page.getByRole('region', { name: 'Unpaid invoices' })
 
   await page.getByRole('link', { name: 'INV-0001' }).click()
   await page.getByRole('button', { name: 'Pay', exact: true }).click()
@@ -19,7 +20,13 @@ test('with no card processor, a client reports a transfer and a manager confirms
   await expect(page.getByText('Transfer of $180.00 waiting for confirmation')).toBeVisible()
   await expect(page.getByText('Issued', { exact: true })).toBeVisible()
 
-  const managerPage = await openPage(manager, { name: 'payments' })
+  await page.goBack()
+  await expect(unpaidInvoices).toContainText('Transfer waiting for confirmation')
+  await expect(unpaidInvoices.getByRole('link', { name: 'Pay' })).toBeHidden()
+  await page.goForward()
+
+  const managerPage = await openPage(manager)
+  await managerPage.getByRole('link', { name: 'Transfers to check' }).click()
   await managerPage.getByRole('region', { name: 'Transfers to check' }).getByRole('button', { name: 'Confirm' }).click()
   await managerPage.getByRole('dialog').getByRole('button', { name: 'Confirm' }).click()
   await expect(managerPage.getByRole('row', { name: /Bank transfer.*Received/ })).toBeVisible()

@@ -28,5 +28,9 @@ export const useFirstItemNotice = (isEnabled: boolean, selectItem: (itemId: stri
     submit: async (body) => selectItem((await api.createItem({ body })).id),
     successMessage: t('items.saved'),
   })
-  return { tone: 'info', title: t('bookings.form.noItems'), actions: [{ label: t('items.add'), icon: 'add', form }] }
+  return {
+    tone: 'info',
+    title: t('bookings.form.noItems'),
+    actions: [{ label: t('dashboard.setup.steps.hasItem.label'), icon: 'add', form }],
+  }
 }

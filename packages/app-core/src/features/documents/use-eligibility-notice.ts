@@ -9,7 +9,7 @@ export const useEligibilityNotice = (
   clientId: string | null | undefined,
 ): Notice | null => {
   const { t } = useTranslation()
-  const { isManager, membership } = useBusiness()
+  const { business, isManager, membership } = useBusiness()
   const { params } = useNavigation()
   const { getTypeName, getUploadRoute } = useDocumentPresenter()
   const hasPendingDocument = eligibility?.missingDocuments.some(({ state }) => state === 'pending')
@@ -19,7 +19,7 @@ export const useEligibilityNotice = (
       ? { query: { clientId, status: 'pending', sort: 'createdAt', limit: 1 } }
       : null,
   ).data?.data[0]
-  const hasMissingDocument = eligibility?.missingDocuments.some(({ state }) => state === 'missing')
+  const hasMissingDocument = eligibility?.missingDocuments.some(({ state }) => state !== 'pending')
   const rejectedDocuments = useApiQuery(
     'listDocuments',
     hasMissingDocument && clientId ? { query: { clientId, status: 'rejected' } } : null,
@@ -45,7 +45,9 @@ export const useEligibilityNotice = (
     ...uploadActions,
   ])
   const describeMissingDocument = ({ type, state }: Eligibility['missingDocuments'][number]): string[] => {
-    const reason = state === 'missing' && filterDocumentsByType(rejectedDocuments ?? [], type)[0]?.reason
+    const [rejection] = filterDocumentsByType(rejectedDocuments ?? [], type)
+    const isRenewalRejected = state === 'expired' && (rejection?.expiry ?? '') >= business.today
+    const reason = (state === 'missing' || isRenewalRejected) && rejection?.reason
     return reason
       ? [
           t('notifications.types.document_rejected.title', { documentType: getTypeName(type) }),
