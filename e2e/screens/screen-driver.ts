@@ -20,7 +20,9 @@ export interface ScreenDriver {
 /** Runs in the browser. Resolves to the document's size after the next frames, or to null while it shows a spinner. */
 const measureLoadedDocument = async (): Promise<number | null> => {
   await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })))
-  const spinners = document.querySelectorAll('[role="progressbar"]:not([aria-valuenow], [aria-hidden="true"] *)')
+  const spinners = document.querySelectorAll(
+    '[role="progressbar"]:not([aria-valuenow], [aria-hidden="true"] *), .MuiSkeleton-root',
+  )
   const isLoading = [...spinners].some((spinner) => spinner.checkVisibility({ visibilityProperty: true }))
   return isLoading || !document.body.innerText.trim() ? null : document.body.innerHTML.length
 }

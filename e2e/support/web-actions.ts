@@ -55,7 +55,7 @@ export const listAxeViolations = async (page: Page, extraTags: string[] = []): P
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
 }
 
-/** Checks a dialog or a special state with axe, and for sideways scroll. screens.spec.ts checks every page. */
+/** Checks a dialog or a special state with axe, and for sideways scroll. accessibility.spec.ts checks every page. */
 export const expectAccessible = async (page: Page): Promise<void> => {
   expect([...(await listAxeViolations(page)), ...(await page.evaluate(findSidewaysScroll))]).toEqual([])
 }

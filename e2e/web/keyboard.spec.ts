@@ -66,12 +66,15 @@ test('a manager goes from sign-in to a paid rental by keyboard alone', async ({ 
     await tabTo(main.getByRole('group', { name: 'End date' }))
     await page.keyboard.type(`${month}${day}${year}`)
     await pickOption('Item', 'Cargo bike')
-    await activateControl('Save', 'Confirm')
+    await activateControl('Save as request', 'Confirm')
     await activateControl('Confirm', 'Guided pickup')
   })
 
   await test.step('hands the item over with a signature', async () => {
     await activateControl('Guided pickup', 'Mark all OK')
+    await activateControl('Skip', 'Sign agreement')
+    await expect(main.locator('.MuiStep-root.Mui-completed'), 'a skipped step is not ticked').toHaveCount(0)
+    await activateControl('Previous', 'Mark all OK')
     await pressOn(getControl('Mark all OK'), 'Space')
     await activateControl('Save inspection', 'Sign agreement')
     await pressOn(main.getByRole('checkbox'), 'Space')

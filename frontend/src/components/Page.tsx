@@ -51,7 +51,7 @@ export const Page = ({
         <Box
           sx={{
             display: 'flex',
-            flex: actions.length > 0 ? '1 1 auto' : 1,
+            flex: actions.length > 0 ? { xs: '1 1 auto', sm: '1 1 280px' } : 1,
             alignItems: 'flex-start',
             gap: 0.5,
             minWidth: 0,

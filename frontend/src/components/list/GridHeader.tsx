@@ -23,16 +23,15 @@ const HEADER_STYLE = {
   '& .MuiTableCell-alignRight svg': { ml: -1.5, mr: 0.25 },
 }
 
-/** The column labels of a list, which sort it. They also set the column widths. */
+/** The column labels of a list, which sort it. */
 export const GridHeader = <Row,>({ list }: { list: ListModel<Row> }): ReactNode => {
   const { t } = useTranslation()
   const { columns, sort, setSort, getRowActions } = list
-  const totalFlex = columns.reduce((total, { flex = 1 }) => total + flex, 0)
 
   return (
     <TableHead sx={HEADER_STYLE}>
       <TableRow>
-        {columns.map(({ key, label, isSortable, isNumeric, flex = 1 }, columnIndex) => {
+        {columns.map(({ key, label, isSortable, isNumeric }, columnIndex) => {
           const direction = (sort === key && 'asc') || (sort === `-${key}` && 'desc')
           return (
             <TableCell
@@ -41,7 +40,6 @@ export const GridHeader = <Row,>({ list }: { list: ListModel<Row> }): ReactNode 
               sortDirection={direction}
               // Every grid has a tab stop, from which the arrow keys reach its cells.
               tabIndex={columnIndex === 0 && !isSortable ? 0 : -1}
-              style={{ width: `${(100 * flex) / totalFlex}%` }}
             >
               {isSortable ? (
                 <TableSortLabel

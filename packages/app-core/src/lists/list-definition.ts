@@ -24,8 +24,6 @@ export interface ListColumn<Row> {
   isSortable?: boolean
   /** Aligns the column to the end. */
   isNumeric?: boolean
-  /** The share of the table's width; the default is 1. */
-  flex?: number
 }
 
 /** How a list's rows are shown: `columns` on a wide page, and `getSummary` on a narrow page and on the phone. */

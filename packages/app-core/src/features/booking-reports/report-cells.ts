@@ -13,7 +13,6 @@ export const listReportColumns = (t: Translate, isManager: boolean): ListColumn<
     {
       key: 'booking',
       label: t('common.booking'),
-      flex: 0.6,
       getCell: ({ bookingId, bookingNumber }) => ({ text: `#${bookingNumber}`, route: { name: 'booking', bookingId } }),
     },
     {

@@ -35,15 +35,14 @@ export const useClientList = (): ListModel<MembershipListRow> => {
         key: 'name',
         label: t('common.personName'),
         isSortable: true,
-        flex: 1.6,
         getCell: (client) => ({
           text: client.name,
           secondaryText: client.userId ? null : t('clients.noAccount'),
           route: getClientRoute(client),
         }),
       },
-      { key: 'email', label: t('common.email'), flex: 2.2, getCell: ({ email }) => ({ text: email }) },
-      { key: 'phone', label: t('common.phone'), flex: 1.2, getCell: ({ phone }) => ({ text: phone }) },
+      { key: 'email', label: t('common.email'), getCell: ({ email }) => ({ text: email }) },
+      { key: 'phone', label: t('common.phone'), getCell: ({ phone }) => ({ text: phone }) },
       {
         key: 'onboarding',
         label: t('clients.onboarding'),

@@ -43,13 +43,11 @@ export const useComplianceList = (): ListModel<ComplianceRow> => {
       {
         key: 'client',
         label: t('common.client'),
-        flex: 1.5,
         getCell: (row) => ({ text: row.clientName, route: getClientRoute(row) }),
       },
       {
         key: 'documentType',
         label: t('documents.document'),
-        flex: 1.2,
         getCell: ({ documentType }) => ({ text: getTypeName(documentType) }),
       },
       {
@@ -58,7 +56,7 @@ export const useComplianceList = (): ListModel<ComplianceRow> => {
         getCell: ({ expiry }) =>
           expiry ? { text: formatter.formatDate(expiry), secondaryText: describeDistance(expiry) } : {},
       },
-      { key: 'state', label: t('common.status'), flex: 1.5, getCell: (row) => ({ badges: listBadges(row) }) },
+      { key: 'state', label: t('common.status'), getCell: (row) => ({ badges: listBadges(row) }) },
     ],
     getSummary: (row) => ({
       key: `${row.clientId}:${row.documentType}`,

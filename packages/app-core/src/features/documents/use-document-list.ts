@@ -56,14 +56,13 @@ export const useDocumentList = (): DocumentListModel => {
       {
         key: 'type',
         label: t('documents.document'),
-        flex: 1.3,
         getCell: (document) => ({
           text: getTypeName(document.type),
           secondaryText: document.reason,
           route: getSummary(document).route,
         }),
       },
-      isManager && createClientColumn(t, 1.3),
+      isManager && createClientColumn(t),
       {
         key: 'expiry',
         label: t('documents.expiry'),
@@ -74,13 +73,11 @@ export const useDocumentList = (): DocumentListModel => {
         key: 'createdAt',
         label: t('documents.uploadedAt'),
         isSortable: true,
-        flex: 1.3,
         getCell: ({ createdAt }) => ({ text: formatter.formatDateTime(createdAt) }),
       },
       {
         key: 'status',
         label: t('common.status'),
-        flex: 1.2,
         getCell: (document) => ({ badges: getSummary(document).badges }),
       },
     ]),

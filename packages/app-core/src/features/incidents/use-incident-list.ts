@@ -65,7 +65,6 @@ export const useIncidentList = (): ListModel<Incident> => {
       {
         key: 'type',
         label: t('incidents.incident'),
-        flex: 2,
         getCell: (incident) => ({
           text: t(`incidents.types.${incident.type}`),
           secondaryText: createExcerpt(incident.description),
@@ -78,13 +77,11 @@ export const useIncidentList = (): ListModel<Incident> => {
         key: 'occurredAt',
         label: t('common.date'),
         isSortable: true,
-        flex: 1.6,
         getCell: ({ occurredAt }) => ({ text: formatter.formatDateTime(occurredAt) }),
       },
       {
         key: 'status',
         label: t('common.status'),
-        flex: 0.8,
         getCell: ({ status }) => ({ badges: [getIncidentBadge(t, status)] }),
       },
     ],

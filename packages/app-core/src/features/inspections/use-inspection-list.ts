@@ -74,7 +74,6 @@ export const useInspectionList = (): ListModel<Inspection> => {
       {
         key: 'kind',
         label: t('inspections.inspection'),
-        flex: 1.5,
         getCell: (inspection) => ({
           text: t(`inspections.titles.${inspection.kind}`),
           secondaryText: describeReading(inspection),
@@ -86,13 +85,11 @@ export const useInspectionList = (): ListModel<Inspection> => {
         key: 'at',
         label: t('common.date'),
         isSortable: true,
-        flex: 1.6,
         getCell: ({ at }) => ({ text: formatter.formatDateTime(at) }),
       },
       {
         key: 'result',
         label: t('inspections.result'),
-        flex: 1.6,
         getCell: (inspection) => ({ badges: listInspectionBadges(t, inspection) }),
       },
     ],

@@ -33,14 +33,12 @@ export const useInviteList = (): ListModel<Invite> => {
         key: 'name',
         label: t('common.personName'),
         isSortable: true,
-        flex: 2.2,
         getCell: (invite) => ({ text: invite.name, secondaryText: invite.email, route: getSummary(invite).route }),
       },
       { key: 'role', label: t('invites.role'), getCell: ({ role }) => ({ text: t(`navigation.roles.${role}`) }) },
       {
         key: 'code',
         label: t('invites.code'),
-        flex: 1.6,
         getCell: (invite) => ({
           text: invite.code,
           secondaryText: isInviteUsable(invite)

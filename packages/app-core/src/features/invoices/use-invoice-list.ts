@@ -94,7 +94,6 @@ export const useInvoiceList = (): ListModel<Invoice> => {
         key: 'createdAt',
         label: t('invoices.invoice'),
         isSortable: true,
-        flex: 1.15,
         getCell: (invoice) => ({
           text: getTitle(invoice),
           secondaryText: invoice.issueDate
@@ -103,13 +102,12 @@ export const useInvoiceList = (): ListModel<Invoice> => {
           route: getInvoiceRoute(invoice),
         }),
       },
-      isManager && createClientColumn(t, 1.6),
-      { key: 'status', label: t('common.status'), flex: 1.6, getCell: (invoice) => ({ badges: getBadges(invoice) }) },
+      isManager && createClientColumn(t),
+      { key: 'status', label: t('common.status'), getCell: (invoice) => ({ badges: getBadges(invoice) }) },
       {
         key: 'dueDate',
         label: t('invoices.dueDate'),
         isSortable: true,
-        flex: 1.1,
         getCell: ({ kind, dueDate }) => ({ text: kind === 'invoice' ? formatDate(dueDate) : null }),
       },
       {

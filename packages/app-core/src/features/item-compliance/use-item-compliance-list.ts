@@ -17,7 +17,6 @@ export const useItemComplianceList = (): ListModel<ItemRequirement> => {
   const defineColumn = (label: string, key: TextKey, secondaryKey: TextKey): ListColumn<ItemRequirement> => ({
     key,
     label,
-    flex: 2,
     getCell: (row) => {
       const content = presentRequirement(row)
       return { text: content[key], secondaryText: content[secondaryKey] }
@@ -48,7 +47,6 @@ export const useItemComplianceList = (): ListModel<ItemRequirement> => {
       {
         key: 'item',
         label: t('common.item'),
-        flex: 1.7,
         getCell: (row) => ({ text: row.itemName, secondaryText: row.itemIdentifier, route: getItemRoute(row) }),
       },
       defineColumn(t('itemCompliance.requirement'), 'name', 'note'),

@@ -29,7 +29,6 @@ export const useItemList = (): ListModel<Item> => {
         key: 'name',
         label: t('common.name'),
         isSortable: true,
-        flex: 2.5,
         getCell: (item) => ({
           text: item.name,
           secondaryText: describeUnits(item),

@@ -45,14 +45,13 @@ export const useNotificationList = (): ListModel<AppNotification> => {
       {
         key: 'title',
         label: t('notifications.notification'),
-        flex: 3,
         getCell: (notification) => {
           const { title, details, route } = getSummary(notification)
           return { text: title, secondaryText: details, route }
         },
       },
       { key: 'createdAt', label: t('common.date'), getCell: (row) => ({ text: getSummary(row).time }) },
-      { key: 'status', label: t('common.status'), flex: 0.5, getCell: (row) => ({ badges: getSummary(row).badges }) },
+      { key: 'status', label: t('common.status'), getCell: (row) => ({ badges: getSummary(row).badges }) },
     ],
     getSummary,
   })

@@ -62,10 +62,9 @@ export const useSettlementPresenter = <Row extends Settlement>(
       {
         key: 'at',
         label: t('common.date'),
-        flex: 1.1,
         getCell: (row) => ({ text: formatDate(getFacts(row).date), route: getFacts(row).route }),
       },
-      isManager && createClientColumn(t, 1.5),
+      isManager && createClientColumn(t),
       {
         key: 'invoice',
         label: t('invoices.invoice'),
@@ -74,10 +73,9 @@ export const useSettlementPresenter = <Row extends Settlement>(
       {
         key: 'method',
         label: t('payments.method'),
-        flex: 1.2,
         getCell: ({ method, reference }) => ({ text: t(`payments.methods.${method}`), secondaryText: reference }),
       },
-      { key: 'status', label: t('common.status'), flex: 1.2, getCell: (row) => ({ badges: [getFacts(row).badge] }) },
+      { key: 'status', label: t('common.status'), getCell: (row) => ({ badges: [getFacts(row).badge] }) },
       {
         key: 'amount',
         label: t('common.amount'),

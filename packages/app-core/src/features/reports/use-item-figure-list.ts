@@ -25,7 +25,6 @@ export const useItemFigureList = (): ListModel<ItemFigures> => {
         key: 'name',
         label: t('common.item'),
         isSortable: true,
-        flex: 2,
         getCell: ({ itemId, name, identifier }) => ({
           text: name,
           secondaryText: identifier,
@@ -35,7 +34,6 @@ export const useItemFigureList = (): ListModel<ItemFigures> => {
       {
         key: 'category',
         label: t('reports.columns.category'),
-        flex: 1.3,
         getCell: ({ category }) => ({ text: category }),
       },
       {

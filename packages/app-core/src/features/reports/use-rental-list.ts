@@ -21,7 +21,6 @@ export const useRentalList = (): FigureListModel<Rental> => {
       {
         key: 'booking',
         label: t('common.booking'),
-        flex: 0.7,
         getCell: ({ bookingId, bookingNumber }) => ({
           text: `#${bookingNumber}`,
           route: { name: 'booking', bookingId },
@@ -30,20 +29,18 @@ export const useRentalList = (): FigureListModel<Rental> => {
       {
         key: 'item',
         label: t('common.item'),
-        flex: 1.8,
         getCell: ({ itemId, name, qty, identifier }) => ({
           text: describeLine({ name, qty }),
           secondaryText: identifier,
           route: { name: 'item', itemId },
         }),
       },
-      createClientColumn(t, 1.3),
-      { key: 'dates', label: t('common.dates'), flex: 1.6, getCell: (rental) => ({ text: describeDays(rental) }) },
+      createClientColumn(t),
+      { key: 'dates', label: t('common.dates'), getCell: (rental) => ({ text: describeDays(rental) }) },
       {
         key: 'rentedDays',
         label: t('reports.columns.rentedDays'),
         isNumeric: true,
-        flex: 0.7,
         getCell: ({ rentedDays }) => ({ text: formatNumber(rentedDays) }),
       },
     ],

@@ -70,11 +70,10 @@ export const useRevenueLineList = (): FigureListModel<RevenueLine> => {
           route: getDocumentRoute(line),
         }),
       },
-      createClientColumn(t, 1.4),
+      createClientColumn(t),
       {
         key: 'label',
         label: t('reports.columns.line'),
-        flex: 2,
         getCell: (line) => ({
           text: getLabel(line),
           secondaryText: compact([line.identifier, line.category]).join(' · '),

@@ -21,7 +21,6 @@ export const useServiceList = (): ListModel<ServiceOption> => {
         key: 'name',
         label: t('common.name'),
         isSortable: true,
-        flex: 2,
         getCell: (service) => ({ text: service.name, route: getEditRoute(service) }),
       },
       { key: 'per', label: t('services.per'), getCell: ({ per }) => ({ text: t(`services.units.${per}`) }) },

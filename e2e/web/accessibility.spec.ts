@@ -1,6 +1,6 @@
 import { listScreens } from '../screens/catalogue'
 import { loadDataState, VIEWERS, type DataState } from '../screens/data-states'
-import { findSidewaysScroll } from '../screens/layout-checks'
+import { listLayoutFindings } from '../screens/layout-checks'
 import { COLOR_SCHEMES, createScreenDriver } from '../screens/screen-driver'
 import { createWebStorageState } from '../support/app-hosts'
 import { listAxeViolations } from '../support/web-actions'
@@ -9,10 +9,10 @@ import { expect, NARROW_VIEWPORT, test as webTest } from '../support/web-test'
 const WIDE_VIEWPORT = { width: 1440, height: 900 }
 
 const test = webTest.extend<object, { state: DataState }>({
-  state: [async ({ server }, use) => use(await loadDataState(server, 'demo')), { scope: 'worker', timeout: 300_000 }],
+  state: [async ({ server }, use) => use(await loadDataState(server, 'long')), { scope: 'worker', timeout: 300_000 }],
 })
 
-// One worker runs the whole file, so that the demo data is loaded once.
+// One worker runs the whole file, so that the data is loaded once.
 test.describe.configure({ mode: 'default', timeout: 900_000 })
 
 for (const viewer of VIEWERS) {
@@ -36,12 +36,12 @@ for (const viewer of VIEWERS) {
     const viewports = [WIDE_VIEWPORT, NARROW_VIEWPORT]
     for (const [index, { name, path }] of listScreens('web', viewer, state).entries()) {
       await test.step(name, async () => {
-        expect(path, 'the demo data has the records of the screen').not.toBeNull()
+        expect(path, 'the data state has the records of the screen').not.toBeNull()
         await driver.openPath(path!)
         await expect.soft(page.getByRole('heading', { level: 1 })).not.toHaveText(/Page not found|could not be shown/)
         for (const viewport of viewports) {
           await driver.setViewport(viewport)
-          expect.soft(await page.evaluate(findSidewaysScroll), `${name} at ${viewport.width} px`).toEqual([])
+          expect.soft(await listLayoutFindings(page), `${name} at ${viewport.width} px`).toEqual([])
         }
         // axe is slow, so each four consecutive screens share out the combinations of viewport and colour scheme.
         await driver.setColorScheme(COLOR_SCHEMES[Math.floor(index / 2) % 2]!)
