@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from '@jest/globals'
+import { beforeEach, expect, jest, test } from '@jest/globals'
 import {
   createBooking,
   createConfirmedBooking,
@@ -6,6 +6,7 @@ import {
   createTestBusiness,
   type TestMember,
 } from '@rentlark/dev/testing'
+import { LIMITS } from '@rentlark/domain'
 import ICAL from 'ical.js'
 import { dumpDatabase } from './support/database-dump'
 import { setUpServer } from './support/server'
@@ -89,6 +90,25 @@ test('omits cancelled bookings and those that ended over 90 days ago, unless the
     { start: '2030-11-01', end: '2031-03-11', summary: 'Overdue · Carl Client · Transit van' },
     { start: '2030-12-01', end: '2030-12-10' },
   ])
+})
+
+test('keeps the bookings nearest to today when there are more than the limit', async () => {
+  const business = await createTestBusiness(server)
+  for (const [startDay, endDay] of [
+    ['20', '22'],
+    ['01', '02'],
+    ['13', '30'],
+    ['03', '08'],
+    ['05', '12'],
+  ]) {
+    await createBooking(business, { start: `2031-03-${startDay}`, end: `2031-03-${endDay}` })
+  }
+  const feed = await createFeed(business.manager)
+  const limit = jest.replaceProperty(LIMITS as { calendarEventCount: number }, 'calendarEventCount', 3)
+
+  const { events } = await readFeed(feed).finally(() => limit.restore())
+
+  expect(events.map(({ start }) => start)).toEqual(['2031-03-03', '2031-03-05', '2031-03-13'])
 })
 
 test("limits an item's feed to its bookings, in its creator's language", async () => {

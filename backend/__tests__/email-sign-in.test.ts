@@ -137,6 +137,18 @@ test('refuses a token after 90 days, although it was accepted before', async () 
   expect(await listOutcomes([user.getAccount()])).toEqual(['unauthenticated'])
 })
 
+test('deletes a code once it has expired', async () => {
+  const email = createTestEmail()
+  await createHttpApi({ serverUrl: server.url }).requestEmailCode({ body: { email } })
+  const countCodesAfter = async (minuteCount: number) => {
+    server.clock.advanceTime(minuteCount * 60_000)
+    await server.runJob('deleteExpiredCredentials')
+    return server.createContext().db.$count(emailCodes, eq(emailCodes.email, email))
+  }
+
+  expect([await countCodesAfter(9), await countCodesAfter(1)]).toEqual([1, 0])
+})
+
 test('deletes a session once it has expired', async () => {
   const { user } = await signInUser(server)
   const countSessionsAfter = async (dayCount: number) => {

@@ -23,6 +23,20 @@ describe('creating', () => {
     expect(mail.html).toContain(`href="${invite.shareUrl}"`)
   })
 
+  test("keeps a business's name as text in the mail's headers and HTML", async () => {
+    const name = '"Hire" <b@example.test>\r\nBcc: c@example.test'
+    const manager = await createManager(server, { name })
+    await manager.updateBusiness({ body: { email: 'desk@example.test' } })
+    const { email } = await createInvite(manager)
+
+    const mail = await server.takeMail(email)
+
+    expect([mail.recipients, mail.headers.has('bcc')]).toEqual([[email], false])
+    expect(mail.replyTo?.value).toMatchObject([{ address: 'desk@example.test' }])
+    expect(mail.subject).toMatch(/^Your invite from "Hire" <b@example.test> +Bcc: c@example.test$/)
+    expect(mail.html).not.toContain('<b@')
+  })
+
   test("writes in the recipient's language, and in the sender's for an unknown address", async () => {
     const manager = await createManager(server, {}, { language: 'de' })
     const { user } = await signInUser(server, { language: 'en' })

@@ -57,7 +57,7 @@ test("lists, counts and marks only the caller's notifications", async () => {
 
 describe('mail', () => {
   test("has text and HTML in the recipient's language, and links to the record", async () => {
-    const manager = await createManager(server)
+    const manager = await createManager(server, { name: 'Harbour Ltd.' })
     const client = await createClient(server, manager, { language: 'de' })
     const { id: documentId } = await createDocument(client)
     const expectedUrl = `${server.url}/b/${manager.business.id}/documents/${documentId}`
@@ -67,6 +67,7 @@ describe('mail', () => {
     const mail = await server.takeMail(client.user.email)
     expect(mail.subject).toBe('Führerschein abgelehnt')
     expect(mail.text).toContain(`Begründung: <b>Unscharf</b>\n\nDokument öffnen\n${expectedUrl}`)
+    expect(mail.text).toContain('im Auftrag von Harbour Ltd. Sie')
     expect(mail.html).toContain('Begründung: &lt;b&gt;Unscharf&lt;/b&gt;')
     expect(mail.html).toContain(`href="${expectedUrl}"`)
     expect(await listReceivedSubjects(manager)).toEqual(['Driving licence to review'])

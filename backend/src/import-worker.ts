@@ -30,8 +30,10 @@ const runWithContext = async <Result>(
   }
 }
 
+/** @public The process pool calls it by name. */
 export const checkFile: ImportFunctions['checkFile'] = (task) =>
   runWithContext(task, (context) => checkImport(context, task.source))
 
+/** @public The process pool calls it by name. */
 export const importFile: ImportFunctions['importFile'] = (task) =>
   runWithContext(task, (context) => runImport(context, task.source, task.idempotentRequest))

@@ -84,6 +84,21 @@ test('asks for an email code when the provider has not verified the address', as
   await expect(page.getByRole('button', { name: 'Switch business: Harbour Hire' })).toBeVisible()
 })
 
+test('stays on its origin after a sign-in from a path that names a host, and shows markup as text', async ({
+  server,
+  page,
+}) => {
+  const name = '<img src=x> <b>Hire</b>'
+  const { user } = await createManager(server, { name })
+  const requestedUrl = `${server.url}//localhost:${server.config.port}/`
+  await page.goto(requestedUrl)
+
+  await signInWithProvider(page, user.email)
+
+  await expect(page.getByRole('button', { name: /^Switch business/ })).toContainText(name)
+  expect(new URL(page.url()).origin).toBe(server.url)
+})
+
 test('refuses a callback that this browser did not start', async ({ page }) => {
   await page.goto('/sign-in/callback?code=unknown')
   await expect(page.getByRole('alert')).toHaveText(/^This sign-in has expired/)

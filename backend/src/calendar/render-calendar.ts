@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream'
 import { buildRoutePath } from '@rentlark/contract'
-import { getOccupiedRange, isBookingOverdue, type Formatter } from '@rentlark/domain'
+import { getOccupiedRange, isBookingOverdue, type IsoDate } from '@rentlark/domain'
 import { loadTranslator, type Language, type Translate } from '@rentlark/lang'
 import {
   escape,
@@ -10,6 +10,7 @@ import {
   ICalEventTransparency,
   type ICalEventData,
 } from 'ical-generator'
+import { LRUCache } from 'lru-cache'
 import type { BusinessContext } from '../context'
 import { getFormatter } from '../formatters'
 import { generateFeedBatches, loadFeedBookingIds, type FeedBooking, type FeedLine } from './feed-bookings'
@@ -27,7 +28,8 @@ interface Feed {
 interface EventContext extends BusinessContext {
   feed: Feed
   t: Translate
-  formatter: Formatter
+  /** Most events share their dates with others. */
+  formattedDates: LRUCache<IsoDate, string>
 }
 
 /** iCalendar text may hold no control character, and some parsers end a line at a Unicode separator. */
@@ -41,7 +43,7 @@ const describeLine = ({ name, identifier, qty }: FeedLine): string =>
   joinTexts([qty > 1 && `${qty} ×`, name, identifier && `(${identifier})`], ' ')
 
 const describeBooking = (
-  { config, business, feed, now, today, t, formatter }: EventContext,
+  { config, business, feed, now, today, t, formattedDates }: EventContext,
   booking: FeedBooking,
 ): ICalEventData => {
   const { id, number, status, clientName, items } = booking
@@ -54,18 +56,20 @@ const describeBooking = (
     ' ',
   )
   const url = config.publicUrl + buildRoutePath({ name: 'booking', businessId: business.id, bookingId: id })
+  // The end of an all-day event is exclusive, as is the end of the days that a booking occupies.
+  const { start, end } = getOccupiedRange(booking, today)
   return {
     id,
     stamp: new Date(now),
     allDay: true,
-    // The end of an all-day event is exclusive, as is the end of the days that a booking occupies.
-    ...getOccupiedRange(booking, today),
+    start,
+    end,
     summary: joinTexts([(isRequested || isOverdue) && statusName, clientName, itemSummary], ' · '),
     description: joinTexts(
       [
         `${t('common.booking')} #${number} · ${statusName}`,
-        t('integrations.event.pickup', { date: formatter.formatDate(booking.start) }),
-        t('integrations.event.return', { date: formatter.formatDate(booking.end) }),
+        t('integrations.event.pickup', { date: formattedDates.memo(booking.start) }),
+        t('integrations.event.return', { date: formattedDates.memo(booking.end) }),
         ...items.map(describeLine),
         booking.notes,
         // Google Calendar does not show the URL property.
@@ -97,7 +101,8 @@ const generateChunks = async function* (context: EventContext, bookingIds: strin
 /** Returns an iCalendar document with one all-day event per booking. */
 export const renderCalendar = async (context: BusinessContext, feed: Feed): Promise<Readable> => {
   const { t } = await loadTranslator(feed.language)
-  const formatter = getFormatter(context.business.currency, feed.language)
+  const { formatDate } = getFormatter(context.business.currency, feed.language)
+  const formattedDates = new LRUCache<IsoDate, string>({ max: 500, memoMethod: (date) => formatDate(date) })
   const bookingIds = await loadFeedBookingIds(context, feed.itemId)
-  return Readable.from(generateChunks({ ...context, feed, t, formatter }, bookingIds), { objectMode: false })
+  return Readable.from(generateChunks({ ...context, feed, t, formattedDates }, bookingIds), { objectMode: false })
 }

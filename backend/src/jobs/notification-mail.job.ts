@@ -59,13 +59,15 @@ export const sendNotificationMail = async (
   const { language, t } = await loadTranslator(user?.language ?? creator?.language ?? DEFAULT_LANGUAGE)
   const formatter = getFormatter(business.currency, language)
   const content = describeNotification(notification, { role: recipient.role, t, formatter })
+  const footer = t(`notifications.footer.${user ? 'withAccount' : 'withoutAccount'}`, { businessName: business.name })
   const message: MailMessage = {
     to: address,
     language,
     subject: content.title,
     paragraphs: [content.message, ...content.lines],
     link: user ? { label: content.linkLabel, url: config.publicUrl + buildRoutePath(content.route) } : undefined,
-    footer: t(`notifications.footer.${user ? 'withAccount' : 'withoutAccount'}`, { businessName: business.name }),
+    // The full stop of "Ltd." also ends its sentence.
+    footer: footer.replace(/(?<!\.)\.\.(?= |$)/, '.'),
     sender: business,
   }
   const renderAttachment = ATTACHMENT_RENDERERS[notification.type]

@@ -1,8 +1,16 @@
 import escapeHtml from 'escape-html'
 import type { MailMessage } from './message'
 
+const LEFT_TO_RIGHT_MARK = '\u200E'
+
+/** Keeps the right-to-left name of "name · 3 Mar" from capturing the number, which would then show on its left. */
+const isolateFields = (text: string): string =>
+  /[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(text) && text.includes(' · ')
+    ? LEFT_TO_RIGHT_MARK + text.replaceAll(' · ', `${LEFT_TO_RIGHT_MARK} · `)
+    : text
+
 export const renderText = ({ paragraphs, code, link, footer }: MailMessage): string =>
-  [...paragraphs, code, link && `${link.label}\n${link.url}`, footer].filter(Boolean).join('\n\n')
+  [...paragraphs.map(isolateFields), code, link && `${link.label}\n${link.url}`, footer].filter(Boolean).join('\n\n')
 
 const renderParagraph = (text: string | undefined, style = ''): string =>
   text ? `<p style="margin:0 0 16px;${style}">${escapeHtml(text).replaceAll('\n', '<br>')}</p>` : ''
@@ -28,7 +36,7 @@ export const renderHtml = ({
 <div style="padding:16px 24px;background:#1a1a1a;color:#ffffff;font-weight:600">${escapeHtml(sender?.name ?? 'Rentlark')}</div>
 <div style="padding:24px 24px 8px">
 <h1 style="margin:0 0 16px;font-size:20px">${escapeHtml(subject)}</h1>
-${paragraphs.map((text) => renderParagraph(text)).join('\n')}
+${paragraphs.map((text) => renderParagraph(isolateFields(text))).join('\n')}
 ${renderParagraph(code, 'font:600 28px ui-monospace,Menlo,Consolas,monospace;letter-spacing:4px;color:#0f766e')}
 ${renderLink(link)}
 ${renderParagraph(footer, 'font-size:14px;color:#5a6060')}

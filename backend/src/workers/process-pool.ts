@@ -47,8 +47,8 @@ export const createProcessPool = <Functions extends TaskFunctions<Functions>>({
     maxThreads: maxProcessCount,
     concurrentTasksPerWorker: maxTaskCountPerProcess,
     idleTimeout: idleTimeoutMs,
-    // The default is an empty environment, without PGPASSWORD or NODE_EXTRA_CA_CERTS.
-    env: process.env as Record<string, string>,
+    // The default lacks PGPASSWORD and NODE_EXTRA_CA_CERTS. Few arenas, as sharp advises, limit glibc's fragmentation.
+    env: { MALLOC_ARENA_MAX: '2', ...(process.env as Record<string, string>) },
     // Without the bundle, the entry point is TypeScript.
     execArgv: [...nodeArguments, ...(entryPointUrl.endsWith('.ts') ? ['--import=tsx'] : [])],
   })

@@ -28,6 +28,10 @@ export interface ReplicaOptions {
   nodeArguments?: string[]
 }
 
+/** The pages of Node's own binary, which all the processes share, count once per worker. */
+export const getWorkerResidentBytes = async ({ listWorkers }: Replica): Promise<number> =>
+  (await listWorkers()).reduce((sum, { residentBytes }) => sum + residentBytes, 0)
+
 /** Starts a process on loopback, and waits until it answers `GET /api/health`. */
 export const startReplica = async ({
   environment,
