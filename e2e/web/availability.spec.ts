@@ -87,6 +87,6 @@ test("shows a client the booked days without the other client's name, and reques
   await expect(page.getByText('150.00 for 3 days')).toBeVisible()
   await expect(page.getByRole('link', { name: 'Request booking' })).toHaveAttribute(
     'href',
-    /start=2131-03-14&end=2131-03-17$/,
+    /start=2131-03-14&end=2131-03-17&itemId=/,
   )
 })

@@ -1,3 +1,4 @@
+import { arePropsDeeplyEqual } from '@rentlark/app-core'
 import {
   includesDate,
   isInRange,
@@ -91,4 +92,4 @@ const Row = ({ row, rowIndex, columns, dayWidth, selectedRange, tabStopIndex, ..
   )
 }
 
-export const TimelineGridRow = memo(Row)
+export const TimelineGridRow = memo(Row, arePropsDeeplyEqual)

@@ -6,7 +6,7 @@ import {
   type DaySelectionModel,
   type TimelineModel,
 } from '@rentlark/app-core/availability'
-import { useMemo, useState, type ReactNode } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Animated, Platform, useWindowDimensions, View, type NativeScrollEvent } from 'react-native'
 import { Text } from 'react-native-paper'
 import { PagedList } from '..'
@@ -72,6 +72,16 @@ export const TimelineGrid = ({
   )
   const geometry = { ...dayRange, columns, dayWidth, scrollX }
 
+  // With a stable handler, a tap or a new page renders only the rows that it changes.
+  const selectionRef = useRef(selection)
+  useLayoutEffect(() => {
+    selectionRef.current = selection
+  })
+  const pressDay = useCallback<DaySelectionModel['pressDay']>(
+    (row, date) => selectionRef.current.pressDay(row, date),
+    [],
+  )
+
   const handleScroll = useMemo(
     () =>
       Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
@@ -104,7 +114,7 @@ export const TimelineGrid = ({
               row={item}
               labelWidth={width}
               selectedRange={selection.getSelectedRange(item)}
-              onPressDay={selection.pressDay}
+              onPressDay={pressDay}
             />
           )}
         />

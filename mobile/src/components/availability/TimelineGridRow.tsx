@@ -1,4 +1,4 @@
-import { useNavigation } from '@rentlark/app-core'
+import { arePropsDeeplyEqual, useNavigation } from '@rentlark/app-core'
 import {
   getBarBorderStyle,
   includesDate,
@@ -157,7 +157,7 @@ const Row = ({
   )
 }
 
-export const TimelineGridRow = memo(Row)
+export const TimelineGridRow = memo(Row, arePropsDeeplyEqual)
 
 const useStyles = createStylesHook((palette) => ({
   row: { backgroundColor: palette.surface },
