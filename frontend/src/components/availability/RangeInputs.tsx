@@ -37,8 +37,16 @@ const RangeDateInput = ({ value, onChange, ...input }: RangeInput): ReactNode =>
   )
 }
 
+const RANGE_STYLE = {
+  display: 'grid',
+  gridTemplateColumns: 'repeat(2, minmax(0, 1fr))',
+  gap: 1,
+  // Leaves room for the year at 360 px, in a wide system font too.
+  '& .MuiInputAdornment-root': { ml: -1 },
+}
+
 export const RangeInputs = ({ inputs }: { inputs: RangeInput[] }): ReactNode => (
-  <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(2, minmax(0, 1fr))', gap: 1 }}>
+  <Box sx={RANGE_STYLE}>
     {inputs.map((input) => (
       <RangeDateInput key={input.label} {...input} />
     ))}
