@@ -87,6 +87,12 @@ describe('quantities', () => {
     await expect(createConfirmedBooking(business, DATES)).rejects.toMatchObject({ code: 'booking_conflict' })
   })
 
+  test('names the requested quantity in the notification', async () => {
+    await requestQuantity(3)
+
+    expect((await manager.listNotifications()).data).toMatchObject([{ params: { itemName: '3 × Transit van' } }])
+  })
+
   test('discards the request when a manager edits the items', async () => {
     await requestQuantity(3)
     const body = { items: [{ itemId: business.item.id, qty: 2 }] }

@@ -25,7 +25,7 @@ export const requestBookingChange: Handler<'requestBookingChange'> = async (cont
     pendingChange: { id: randomUUID(), start, end, services, quantities, subtotal, requestedAt: context.now },
     changeRejection: null,
   })
-  await notifyCounterparty(context, savedBooking, 'change_requested', { start, end })
+  await notifyCounterparty(context, { ...savedBooking, start, end, items }, 'change_requested')
   return presentBooking(context, savedBooking)
 }
 
