@@ -30,7 +30,6 @@ const DOC_IMAGES: Record<string, Frame[]> = {
     ['web', 'manager-booking-active'],
     ['phone', 'manager-pickupBooking-inspection'],
   ],
-  reports: [['web', 'manager-reports']],
   client: [
     ['phone', 'client-home'],
     ['phone', 'client-browse'],

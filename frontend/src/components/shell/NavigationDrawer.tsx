@@ -23,6 +23,8 @@ const MenuLinks = ({ entries, onNavigate }: { entries: MenuEntry[]; onNavigate: 
               px: 1.5,
               borderRadius: 1,
               typography: 'body2',
+              // With a mouse, the whole menu then fits a laptop's screen.
+              '@media (pointer: fine)': { minHeight: 38 },
               '&:not(.active) svg': { color: 'text.secondary' },
               '&.active': { bgcolor: 'tones.accent.background', color: 'tones.accent.text', fontWeight: 600 },
             }}
