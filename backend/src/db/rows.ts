@@ -30,7 +30,7 @@ const PARSERS: Partial<Record<number, (text: string) => unknown>> = {
 
 const TYPES: pg.CustomTypesConfig = { getTypeParser: (typeId) => PARSERS[typeId] ?? getTypeParser(typeId) }
 
-export const renderQuery = (statement: SQLWrapper): Query => dialect.sqlToQuery(statement.getSQL())
+const renderQuery = (statement: SQLWrapper): Query => dialect.sqlToQuery(statement.getSQL())
 
 /** Renders a fragment that holds no request data once, for the functions of this module. It drops `mapWith`. */
 export const precompile = <Value>(fragment: SQL<Value>): SQL<Value> =>
@@ -59,7 +59,7 @@ export const buildSelectList = (columns: Record<string, SQLWrapper>): SQL => {
 }
 
 /** Runs a query whose select list comes from `buildSelectList`. With `name`, it is prepared once per connection. */
-export const runQuery = async <Row>({ $client }: Database, query: Query, name?: string): Promise<Row[]> =>
+const runQuery = async <Row>({ $client }: Database, query: Query, name?: string): Promise<Row[]> =>
   (await $client.query({ name, text: query.sql, values: query.params, types: TYPES })).rows
 
 export type PreparedQuery<Row> = (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]>

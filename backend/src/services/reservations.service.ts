@@ -168,6 +168,3 @@ export const assessAvailability = async (
     freeQuantities: listFreeQuantities(booking, reservedItems, context.today),
   }
 }
-
-export const findConflicts = async (context: BusinessContext, draft: BookingDraft): Promise<BookingConflict[]> =>
-  (await assessAvailability(context, draft)).conflicts

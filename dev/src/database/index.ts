@@ -17,7 +17,7 @@ const listLocalUrls = (): string[] => {
 }
 
 /** Returns `DATABASE_URL`, or else the address of the local PostgreSQL. */
-export const findPostgresUrl = async (): Promise<string> => {
+const findPostgresUrl = async (): Promise<string> => {
   if (process.env.DATABASE_URL) {
     return process.env.DATABASE_URL
   }
@@ -33,7 +33,7 @@ export const findPostgresUrl = async (): Promise<string> => {
   )
 }
 
-export const replaceDatabaseName = (postgresUrl: string, databaseName: string): string => {
+const replaceDatabaseName = (postgresUrl: string, databaseName: string): string => {
   const url = new URL(postgresUrl)
   url.pathname = `/${databaseName}`
   return url.href

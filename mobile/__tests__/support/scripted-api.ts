@@ -14,7 +14,7 @@ export const ACCOUNT: Account = {
   memberships: [],
 }
 
-export const MANAGER_ACCOUNT: Account = {
+const MANAGER_ACCOUNT: Account = {
   ...ACCOUNT,
   memberships: [
     {

@@ -1,4 +1,5 @@
 import {
+  listFilterValues,
   useFormatter,
   useSearchInput,
   useSelectedOption,
@@ -49,7 +50,7 @@ const ActiveFilterChip = ({ filter }: { filter: Filter }): ReactNode => {
         />
       )
     default: {
-      const options = filter.options.filter(({ value }) => filter.value.split(',').includes(value))
+      const options = filter.options.filter(({ value }) => listFilterValues(filter).includes(value))
       return (
         <RemovableChip
           filter={filter}

@@ -4,7 +4,7 @@ import { BUSINESS_PATH, MANAGERS, type EndpointGroup } from '../endpoint'
 import { FIELD_ISSUE_CODES } from '../field-issues'
 import { flagSchema } from '../lists'
 
-export const IMPORT_RESOURCES = ['items', 'clients', 'bookings'] as const
+const IMPORT_RESOURCES = ['items', 'clients', 'bookings'] as const
 export type ImportResource = (typeof IMPORT_RESOURCES)[number]
 
 const columnFormatSchema = z.enum(['decimal_point', 'decimal_comma', 'day_first', 'month_first'])
