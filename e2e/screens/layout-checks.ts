@@ -69,7 +69,7 @@ const findRawValues = (): string[] => {
   const text = document.body.innerText.replace(/\S+@\S+|https?:\S+/g, '')
   const patterns = [
     /\b[\da-f]{8}-[\da-f]{4}-[\da-f-]{22}\b/g,
-    /\b[a-z]+(_[a-z]+)+\b/g,
+    /\b[a-z]{2,}(_[a-z]{2,})+\b/g,
     /\b[a-z][a-zA-Z]{2,}(\.[a-z]\w+)+\b/g,
     /\{\w+\}/g,
     /\b\d{4}-\d\d-\d\d\b/g,

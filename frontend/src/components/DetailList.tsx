@@ -9,7 +9,10 @@ export const DetailList = ({ rows }: { rows: DetailRow[] }): ReactNode => (
     component="dl"
     sx={{
       display: 'grid',
-      gridTemplateColumns: 'minmax(min-content, min(36%, 180px)) minmax(0, 1fr)',
+      gridTemplateColumns: {
+        xs: 'fit-content(36%) minmax(0, 1fr)',
+        sm: 'minmax(min-content, min(36%, 180px)) minmax(0, 1fr)',
+      },
       alignItems: 'baseline',
       columnGap: 2,
       rowGap: 1.5,

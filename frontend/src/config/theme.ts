@@ -125,7 +125,11 @@ export const theme = createTheme({
           '@media (pointer: coarse)': {
             height: 'auto',
             maxHeight: 'none',
-            '& :is(.MuiPickerDay-root, .MuiDayCalendar-weekDayLabel)': { ...TOUCH_TARGET, margin: 0 },
+            '& :is(.MuiPickerDay-root, .MuiDayCalendar-weekDayLabel)': {
+              ...TOUCH_TARGET,
+              margin: 0,
+              borderRadius: '50%',
+            },
             '& .MuiPickersCalendarHeader-switchViewButton': TOUCH_TARGET,
             '& .MuiDayCalendar-weekContainer': { margin: 0 },
             '& .MuiDayCalendar-slideTransition': { minHeight: 6 * TOUCH_TARGET_SIZE },

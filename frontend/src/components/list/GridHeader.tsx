@@ -17,7 +17,13 @@ const HEADER_STYLE = {
     lineHeight: 1.25,
     hyphens: 'auto',
   },
-  '& button': { width: '100%', minHeight: TOUCH_TARGET_SIZE, font: 'inherit', textAlign: 'inherit' },
+  '& button': {
+    width: '100%',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    font: 'inherit',
+    textAlign: 'inherit',
+  },
   // The arrow overlaps the cell's padding, which leaves a narrow column's width to its label.
   '& svg': { flexShrink: 0, ml: 0.25, mr: -1.5 },
   '& .MuiTableCell-alignRight svg': { ml: -1.5, mr: 0.25 },
