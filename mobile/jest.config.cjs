@@ -19,6 +19,8 @@ const createPlatformProject = (platform) => ({
 module.exports = {
   // The first render of a file also transforms and loads React Native.
   testTimeout: 300_000,
+  // One per platform. The default on two cores is 1, and a third worker repeats the cold transforms of another.
+  maxWorkers: 2,
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
