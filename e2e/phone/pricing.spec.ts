@@ -27,5 +27,5 @@ test('a manager sets a weekly rate and a tax rate, and adds a cleaning charge to
   await page.getByRole('button', { name: 'Save' }).click()
 
   await expect(page.getByRole('region', { name: 'Charges' })).toContainText('Cleaning$12.50')
-  await expect(price).toContainText('Subtotal$300.00Charges$12.50VAT 20%on $300.00$60.00Total$372.50')
+  await expect(price).toContainText('Subtotal$300.00Charges$12.50VAT 20%$60.00on $300.00Total$372.50')
 })

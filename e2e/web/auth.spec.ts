@@ -130,16 +130,16 @@ test('returns to Sign-in after a 401, and then to the page that was open', async
 })
 
 test('keeps the text and the photo of a form across a 401 and a provider sign-in', async ({ server, openPage }) => {
-  const { manager, bookingId } = await createVehicleBooking(server)
-  const page = await openPage(manager, { name: 'newIncident', query: { bookingId } })
+  const { manager, client, bookingId } = await createVehicleBooking(server)
+  const page = await openPage(client, { name: 'newIncident', query: { bookingId } })
   const description = page.getByRole('textbox', { name: 'What happened?' })
   await description.fill('Dent in the rear door')
   await addPhotos(page)
 
-  await manager.deleteSession()
+  await client.deleteSession()
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
   await expect(page.getByRole('alert')).toContainText('What you typed is kept')
-  await signInWithProvider(page, manager.user.email)
+  await signInWithProvider(page, client.user.email)
 
   await expect(description).toHaveValue('Dent in the rear door')
   await page.getByRole('button', { name: 'Send report' }).click()

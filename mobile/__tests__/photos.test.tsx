@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Camera } from 'expo-camera'
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker'
@@ -7,7 +8,7 @@ import { Linking } from 'react-native'
 import { encodeImage, flattenImage } from '../src/device/image-encoding'
 import { nativeImageStore } from '../src/device/image-store'
 import { pressButton } from './support/press-button'
-import { createToken, renderApp } from './support/render-app'
+import { createToken, renderApp, SERVER_URL } from './support/render-app'
 import { createScriptedApi } from './support/scripted-api'
 
 /** Two pixels: transparent black, and opaque red. */
@@ -147,6 +148,17 @@ test('puts a transparent picture on white, and leaves an opaque one unchanged', 
   expect(prefix).toBe('data:image/bmp;base64')
   expect([...Buffer.from(base64!, 'base64').subarray(54)]).toEqual([255, 255, 255, 0, 0, 255, 0, 0])
   expect(await flattenImage('file:///cache/screenshot.png')).toBe('file:///cache/screenshot.png')
+})
+
+test('tells the user about an unreadable upload queue, and keeps it stored', async () => {
+  const storageKey = `rentlark:uploads:${SERVER_URL}:user-1`
+  await AsyncStorage.setItem(storageKey, '{"version":1,"entr')
+  await renderApp({ createApi: () => createScriptedApi(), token: createToken() })
+
+  await pressButton('1 upload could not be sent')
+
+  expect(await screen.findByText('Unreadable upload')).toBeOnTheScreen()
+  expect(await AsyncStorage.getItem(storageKey)).toBe('{"version":1,"entr')
 })
 
 test('finds a stored image after an update has moved the document directory', async () => {

@@ -3,7 +3,7 @@ import { buildRoutePath, type Route } from '@rentlark/contract'
 import { createSampleBusiness, InMemoryRentalApi } from '@rentlark/dev/in-memory-api'
 import { createFakePaymentGateway } from '@rentlark/dev/payment-gateway'
 import type { Role } from '@rentlark/domain'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Linking, Share } from 'react-native'
 import { pressButton } from './support/press-button'
 import { openLink, renderApp } from './support/render-app'
@@ -165,6 +165,21 @@ test("acceptance check 11: Call opens the dialler with the client's number", asy
   await pressButton('Call')
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550143')
+})
+
+test('a link waits until the open form dialog is closed', async () => {
+  const { openApp, business, invoiceId } = await createScenario()
+  await openApp('manager', { name: 'invoice', invoiceId })
+  await pressButton('Record payment')
+  const amountInput = await screen.findByLabelText('Amount')
+  await act(async () => fireEvent.changeText(amountInput, '12'))
+
+  await openLink(`rentlark:/${buildRoutePath({ name: 'services' }, business.id)}`)
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12')
+  await pressButton('Close')
+  await pressButton('Discard')
+
+  expect(await screen.findByRole('heading', { name: 'Services' })).toBeOnTheScreen()
 })
 
 test('a new invite goes to the share sheet', async () => {

@@ -9,6 +9,7 @@ import { MediaImage } from './MediaImage'
 import { StatusChips } from './StatusChip'
 import { useTextLayout } from './use-text-layout'
 
+const LABEL_WIDTH = 108
 /** A longer value gets the whole width, below its label. */
 const MAX_COLUMN_TEXT_LENGTH = 60
 
@@ -16,10 +17,11 @@ const DetailRowView = ({ row }: { row: DetailRow }): ReactNode => {
   const { label, text, secondaryText, route, badges = [], imageKey } = row
   const { navigate } = useNavigation()
   const styles = useStyles()
-  const isSingleColumn = useTextLayout().isSingleColumn || (text?.length ?? 0) > MAX_COLUMN_TEXT_LENGTH
+  const layout = useTextLayout()
+  const isSingleColumn = layout.isSingleColumn || (text?.length ?? 0) > MAX_COLUMN_TEXT_LENGTH
   const content = (
     <View style={isSingleColumn ? styles.column : [styles.row, route && styles.linkRow]}>
-      <Text variant="bodyMedium" style={[styles.label, !isSingleColumn && styles.labelCell]}>
+      <Text variant="bodyMedium" style={[styles.label, !isSingleColumn && { width: layout.scaleLength(LABEL_WIDTH) }]}>
         {label}
       </Text>
       <View style={[styles.value, !isSingleColumn && styles.valueCell]}>
@@ -58,8 +60,7 @@ const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 8 },
   linkRow: { alignItems: 'center', minHeight: TOUCH_TARGET },
   column: { gap: 2, paddingVertical: 8 },
-  labelCell: { flex: 2, minWidth: 0 },
-  valueCell: { flex: 3 },
+  valueCell: { flex: 1 },
   label: { color: palette.textSecondary },
   value: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1, gap: 2 },

@@ -1,4 +1,4 @@
-import type { QueryModel } from '@rentlark/app-core'
+import { useTranslation, type QueryModel } from '@rentlark/app-core'
 import { useContext, type ReactNode } from 'react'
 import { InsideScreenContext } from '../context/inside-screen-context'
 import { ErrorState, LoadingState } from './EmptyState'
@@ -12,7 +12,8 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders the data, else the error with Retry, else a spinner. Outside a `Screen`, the last two get their own. */
-export const QueryView = <Data,>({ query, title = '', children }: QueryViewProps<Data>): ReactNode => {
+export const QueryView = <Data,>({ query, title, children }: QueryViewProps<Data>): ReactNode => {
+  const { t } = useTranslation()
   const isInsideScreen = useContext(InsideScreenContext)
   if (query.data !== undefined) {
     return children(query.data)
@@ -22,5 +23,5 @@ export const QueryView = <Data,>({ query, title = '', children }: QueryViewProps
   ) : (
     <LoadingState />
   )
-  return isInsideScreen ? state : <Screen title={title}>{state}</Screen>
+  return isInsideScreen ? state : <Screen title={title ?? t('common.appName')}>{state}</Screen>
 }

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native'
-import { useNavigation, useRuntime, useSession, useTranslation } from '@rentlark/app-core'
+import { useNavigation, useOpenDialogs, useRuntime, useSession, useTranslation } from '@rentlark/app-core'
 import { useEffect, useEffectEvent } from 'react'
 import { formatServerUrl, useServer } from '../context/server-context'
 import { useIncomingLink } from './IncomingLinkProvider'
@@ -15,6 +15,8 @@ export const LinkOpener = (): null => {
   const server = useServer()
   const isSignedOut = useSession().account === null
   const isHome = useRoute().name === 'home'
+  // A dialog moves to the focused screen, where its form would start empty.
+  const isFormOpen = useOpenDialogs().some(({ kind }) => kind === 'form')
 
   const offerServerChange = async (serverUrl: string): Promise<void> => {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -39,9 +41,9 @@ export const LinkOpener = (): null => {
   })
 
   useEffect(() => {
-    if (link) {
+    if (link && !isFormOpen) {
       openLink(link)
     }
-  }, [link])
+  }, [isFormOpen, link])
   return null
 }

@@ -6,7 +6,7 @@ import {
   useNavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native'
-import { useSession, useStartRoute } from '@rentlark/app-core'
+import { useSession, useStartRoute, useTranslation } from '@rentlark/app-core'
 import { ROUTE_PATHS, type Route, type RouteName } from '@rentlark/contract'
 import { hideAsync } from 'expo-splash-screen'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
@@ -48,6 +48,7 @@ interface SessionNavigatorProps {
 }
 
 const SessionNavigator = ({ isSignedIn, ...containerProps }: SessionNavigatorProps): ReactNode => {
+  const { t } = useTranslation()
   const palette = usePalette()
   const { width, fontScale } = useWindowDimensions()
   const drawerWidth = Math.min(DRAWER_WIDTH * fontScale, width - MIN_BACKDROP_WIDTH)
@@ -98,6 +99,7 @@ const SessionNavigator = ({ isSignedIn, ...containerProps }: SessionNavigatorPro
           screenOptions={({ route }) => ({
             headerShown: false,
             drawerType: 'front',
+            overlayAccessibilityLabel: t('phone.dismiss'),
             drawerStyle: { width: drawerWidth, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
             // Elsewhere the same gesture goes back, or scrolls a timeline.
             swipeEnabled: (getFocusedRouteNameFromRoute(route) ?? 'home') === 'home',

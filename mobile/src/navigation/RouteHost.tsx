@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { BusinessContext, NavigationContext, useBusinessScope, useTranslation, useStartRoute } from '@rentlark/app-core'
+import { BusinessContext, NavigationContext, useBusinessScope, useStartRoute } from '@rentlark/app-core'
 import { createElement, type ReactNode } from 'react'
 import { QueryView } from '../components'
 import { DialogHost } from '../components/DialogHost'
@@ -13,7 +13,6 @@ import { useStackNavigation } from './use-stack-navigation'
 
 /** Renders the screen that the user may see for a route, inside the contexts that app-core's hooks read. */
 export const RouteHost = (props: StackScreenProps): ReactNode => {
-  const { t } = useTranslation()
   const { businessId } = props.route.params.pathParams
   const screens = SCREENS[props.route.name] ?? {}
   const startRoute = useStartRoute()
@@ -27,7 +26,7 @@ export const RouteHost = (props: StackScreenProps): ReactNode => {
         <ErrorBoundary>
           <OverlayHost>
             {businessId ? (
-              <QueryView title={t('common.appName')} query={scope}>
+              <QueryView query={scope}>
                 {({ membership }) => createElement(screens[membership.role] ?? screens.member ?? NotFoundScreen)}
               </QueryView>
             ) : (

@@ -71,7 +71,7 @@ const useStyles = createStylesHook((palette) => ({
   pad: { aspectRatio: width / height },
   baseline: {
     position: 'absolute',
-    top: '76%',
+    bottom: 8,
     left: '6%',
     right: '30%',
     paddingTop: 4,

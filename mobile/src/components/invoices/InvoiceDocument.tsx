@@ -8,6 +8,8 @@ import { AmountList, Caption, Section, useTextLayout } from '..'
 import { createStylesHook, RADIUS, TOUCH_TARGET } from '../../config/theme'
 
 const MIN_FACT_WIDTH = 110
+/** A longer fact, such as a date range, has a row of its own. */
+const MAX_HALF_WIDTH_LENGTH = 14
 
 interface LabelledValueProps {
   row: DetailRow
@@ -56,7 +58,12 @@ export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactN
       ))}
       <View style={styles.facts}>
         {facts.map((fact) => (
-          <LabelledValue key={fact.label} row={fact} variant="bodyMedium" style={factStyle} />
+          <LabelledValue
+            key={fact.label}
+            row={fact}
+            variant="bodyMedium"
+            style={(fact.text?.length ?? 0) > MAX_HALF_WIDTH_LENGTH ? styles.wideFact : factStyle}
+          />
         ))}
       </View>
       <AmountList rows={lines} />
@@ -69,6 +76,7 @@ export const InvoiceDocument = ({ invoice }: { invoice: InvoiceDetail }): ReactN
 const useStyles = createStylesHook((palette) => ({
   value: { gap: 2, minHeight: TOUCH_TARGET },
   link: { color: palette.accent, fontWeight: '600' },
+  wideFact: { width: '100%' },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,7 +14,9 @@ const TransferDetails = ({ description, details }: TransferInstructions): ReactN
       {details.map(({ label, text, copyAction }) => (
         <View key={label} role="group" aria-label={label} style={styles.detail}>
           <View style={styles.detailHeader}>
-            <Caption>{label}</Caption>
+            <View style={styles.detailLabel}>
+              <Caption>{label}</Caption>
+            </View>
             <ActionButton action={copyAction} variant="text" />
           </View>
           <Text variant="titleSmall" selectable>
@@ -56,10 +58,9 @@ const useStyles = createStylesHook((palette) => ({
   overdueText: { color: palette.tones.danger.text },
   stack: { gap: 8 },
   detail: { paddingHorizontal: 12, paddingBottom: 12, borderRadius: RADIUS, backgroundColor: palette.surfaceVariant },
+  detailLabel: { flex: 1, paddingVertical: 8 },
   detailHeader: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
     alignItems: 'center',
     marginRight: -12,
     marginBottom: -6,
