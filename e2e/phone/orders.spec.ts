@@ -52,6 +52,10 @@ test('a client collects an order in Browse, makes up a shortage, and asks for an
   await expect(page.getByRole('region', { name: 'Requested change' })).toContainText(
     /20 × Stool.*35 × Stool.*\+\$15\.00/,
   )
+
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(page.getByRole('button', { name: 'Add to request' })).toHaveCount(2)
+  await expect(page.getByRole('button', { name: 'Clear', exact: true })).toBeHidden()
 })
 
 test('pieces that are counted as broken after the return are charged and leave the stock', async ({

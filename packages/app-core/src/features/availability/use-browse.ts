@@ -3,7 +3,6 @@ import { addDays, LIMITS } from '@rentlark/domain'
 import {
   useBusiness,
   useFilters,
-  useNavigation,
   usePagedQuery,
   useTranslation,
   type Action,
@@ -66,7 +65,6 @@ export const useBrowse = (): BrowseModel => {
   )
   const { describeTotal } = useItemPrices()
   const { prompt, getItemAction } = useRequestSelection({ start, end })
-  const { itemIds } = useNavigation().query
 
   const describeDays = ({ days }: ItemAvailability): BrowseCard['partialAvailability'] => {
     const runs = groupRuns(days, ({ availableQuantity }) => availableQuantity > 0)
@@ -103,7 +101,7 @@ export const useBrowse = (): BrowseModel => {
   const createCard = (item: ItemAvailability): BrowseCard => {
     const { itemId } = item
     const isBookable = item.bookableQuantity > 0
-    const route: Route = { name: 'item', itemId, query: { start, end, itemIds } }
+    const route: Route = { name: 'item', itemId, query: { start, end } }
     return {
       key: itemId,
       title: item.name,

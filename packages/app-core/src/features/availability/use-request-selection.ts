@@ -1,5 +1,6 @@
 import { ADDONS, type DateRange } from '@rentlark/domain'
-import { compact, useBusiness, useNavigation, useTranslation, type Action } from '../..'
+import { useBusiness, useTranslation, type Action } from '../..'
+import { useSelectedItems } from '../items'
 import type { SelectionPrompt } from './use-day-selection'
 
 interface RequestSelection {
@@ -9,21 +10,20 @@ interface RequestSelection {
   getItemAction: (item: { itemId: string; stockQuantity: number }) => Action
 }
 
-/** The items that a client collects for one request. The route holds them, so they outlast a search and Back. */
+/** The controls with which a client collects items for one request. */
 export const useRequestSelection = (range: DateRange): RequestSelection => {
   const { t } = useTranslation()
   const { business, formatter } = useBusiness()
-  const { query, updateQuery } = useNavigation()
-  const itemIds = compact(query.itemIds?.split(',') ?? [])
+  const { itemIds, setItemIds } = useSelectedItems()
 
   const createSelectionAction = (label: string, nextIds: string[]): Action => ({
     label,
-    perform: () => updateQuery({ itemIds: nextIds.join() || undefined }),
+    perform: () => setItemIds(nextIds),
     isAvailableOffline: true,
   })
   const createRequestAction = (itemId?: string): Action => ({
     label: t('bookings.add.client'),
-    route: { name: 'newBooking', query: { ...range, itemId, itemIds: query.itemIds } },
+    route: { name: 'newBooking', query: { ...range, itemId, itemIds: itemIds.join() || undefined } },
   })
 
   return {

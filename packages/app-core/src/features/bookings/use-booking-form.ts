@@ -24,6 +24,7 @@ import {
   type QueryModel,
 } from '../..'
 import { CLIENT_SOURCE } from '../clients'
+import { useSelectedItems } from '../items'
 import { createAgreedPriceNotice } from './agreed-price-notice'
 import { createBookingValues, pickEditedFields, type BookingValues } from './booking-values'
 import { addPriceOptions, parsePricedTerms } from './price-option-values'
@@ -96,6 +97,7 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
   const { query, goBack, replace } = useNavigation()
   const api = useApi()
   const parsers = useInputParsers()
+  const selectedItems = useSelectedItems()
   const { template, notice: templateNotice } = useBookingTemplate()
   const presetValues = usePresetValues(template)
   const source = booking ?? template
@@ -140,6 +142,9 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
         body: { ...body, confirm: canConfirm && intent !== SAVE_ONLY_INTENT },
       })
       setIsCreated(true)
+      if (query.itemIds) {
+        selectedItems.setItemIds([])
+      }
       replace(getBookingRoute(newBooking))
     },
     successMessage: t(`bookings.form.${isManager ? 'saved' : 'requestSent'}`),

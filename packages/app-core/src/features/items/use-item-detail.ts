@@ -20,6 +20,7 @@ import { hasErrorCode } from '../../api'
 import { useItemPrices } from '../pricing'
 import { useAttributeFields } from './use-attribute-fields'
 import { useItemLabels } from './use-item-labels'
+import { useSelectedItems } from './use-selected-items'
 
 export interface ItemDetailModel {
   title: string
@@ -76,7 +77,8 @@ const useItemDeletion = ({ id: itemId, name }: Item): { action: Action; notice: 
 export const useItemDetail = (item: Item, recordActions: Action[]): ItemDetailModel => {
   const { t } = useTranslation()
   const { isManager, formatter } = useBusiness()
-  const { start, end, itemIds } = useNavigation().query
+  const { start, end } = useNavigation().query
+  const itemIds = useSelectedItems().itemIds.join() || undefined
   const { getIdentifier, listBadges } = useItemLabels()
   const attributes = useAttributeFields(item.attrs)
   const usageTerms = describeUsageTerms(item, { t, formatter })
