@@ -31,7 +31,8 @@ export const LONG_BUSINESS: DemoBusiness = {
   clientStreet: UNBROKEN_TEXT,
   items: vehicles.items.map((item, index) => ({
     ...item,
-    name: extendName(item.name, index),
+    // Distinct names keep the order of the items the same in every run.
+    name: `${extendName(item.name, index)} ${index + 1}`,
     category: `${item.category} ${UNBROKEN_TEXT}`,
     description: UNBROKEN_TEXT.repeat(3),
     dailyRate: item.dailyRate * AMOUNT_FACTOR,

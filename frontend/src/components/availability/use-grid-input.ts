@@ -17,12 +17,23 @@ const KEY_STEPS: Record<string, [rowStep: number, dayStep: number]> = {
   ArrowRight: [0, 1],
 }
 
+/** Returns the first cell that no bar covers, where the focus can be seen when it enters the grid. */
+const findUncoveredCell = (rows: TimelineRow[]): CellPosition => {
+  for (const [rowIndex, { days, bars }] of rows.entries()) {
+    const dayIndex = days.findIndex((_, index) => bars.every((bar) => index < bar.startIndex || index >= bar.endIndex))
+    if (dayIndex >= 0) {
+      return { rowIndex, dayIndex }
+    }
+  }
+  return { rowIndex: 0, dayIndex: 0 }
+}
+
 /** Turns the mouse, touch and key events of the timeline's cells into day selections. */
 export const useGridInput = (
   rows: TimelineRow[],
   selection: DaySelectionModel,
 ): { focusedCell: CellPosition; handlers: DOMAttributes<HTMLElement> } => {
-  const [focusedCell, setFocusedCell] = useState<CellPosition>({ rowIndex: 0, dayIndex: 0 })
+  const [focusedCell, setFocusedCell] = useState<CellPosition>()
   const drag = useRef<{ origin: Cell; date: string } | null>(null)
 
   const findCell = ({ target }: SyntheticEvent): Cell | undefined => {
@@ -52,7 +63,7 @@ export const useGridInput = (
   }
 
   return {
-    focusedCell,
+    focusedCell: focusedCell ?? findUncoveredCell(rows),
     handlers: {
       onKeyDown: handleKey,
       onFocus: (event) => setFocusedCell(findCell(event) ?? focusedCell),
