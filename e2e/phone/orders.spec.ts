@@ -26,6 +26,23 @@ test('a walk-in is added, approved and booked for two items in one form', async 
   ])
 })
 
+test('an Events business enters the stock of its first item in the booking form', async ({ server, openPage }) => {
+  const { manager, item } = await createTestBusiness(server)
+  await manager.deleteItem({ itemId: item.id })
+  await manager.updateBusiness({ body: { industryAddon: 'events' } })
+  const page = await openPage(manager, { name: 'newBooking' })
+  const dialog = page.getByRole('dialog')
+
+  await page.getByRole('button', { name: 'Add your first item' }).click()
+  await dialog.getByRole('textbox', { name: 'Name' }).fill('Chair')
+  await dialog.getByRole('textbox', { name: 'Category' }).fill('Seating')
+  await dialog.getByRole('textbox', { name: 'Daily rate' }).fill('2.50')
+  await dialog.getByRole('textbox', { name: 'Units in stock' }).fill('200')
+  await dialog.getByRole('button', { name: 'Save' }).click()
+
+  await expect(page.getByText('200 of 200 free')).toBeVisible()
+})
+
 test('a client collects an order in Browse, makes up a shortage, and asks for another quantity', async ({
   server,
   openPage,
