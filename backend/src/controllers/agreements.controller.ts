@@ -8,7 +8,7 @@ import { renderAgreementPdf } from '../pdf/agreement'
 import type { Handler, StagedHandler } from '../routes/handler'
 import { loadAgreementPdf, recordTermsAcceptance } from '../services/agreements.service'
 import { recordAuditEvent } from '../services/audit.service'
-import { notifyCounterparty } from '../services/booking-writes.service'
+import { notifyCounterparty } from '../services/booking-notifications.service'
 import { loadBooking, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
 import { loadBookingInspections } from '../services/handovers.service'
 

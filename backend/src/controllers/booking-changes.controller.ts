@@ -8,8 +8,9 @@ import {
 } from '@rentlark/domain'
 import type { Handler } from '../routes/handler'
 import { assertNoIssues, reviseTerms } from '../services/booking-edits.service'
+import { notifyCounterparty } from '../services/booking-notifications.service'
 import { resolveSelection } from '../services/booking-sources.service'
-import { notifyCounterparty, saveBooking } from '../services/booking-writes.service'
+import { saveBooking } from '../services/booking-writes.service'
 import { lockBooking, presentBooking } from '../services/bookings.service'
 
 /** Replaces any earlier request. Like a booking request, it reserves nothing. */

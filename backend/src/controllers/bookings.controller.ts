@@ -27,10 +27,11 @@ import {
   planPeriodFilter,
 } from '../services/booking-conditions.service'
 import { assertNoIssues, priceTerms, reviseTerms } from '../services/booking-edits.service'
+import { notifyCounterparty } from '../services/booking-notifications.service'
 import { lockSelection, resolveClientId } from '../services/booking-sources.service'
-import { insertBooking, notifyCounterparty, saveBooking, type BookingUpdate } from '../services/booking-writes.service'
+import { insertBooking, saveBooking, type BookingUpdate } from '../services/booking-writes.service'
 import { fetchBookingPage, lockBooking, presentBooking, type BookingRecord } from '../services/bookings.service'
-import { assertClientEligible, assertEligible, lockClient } from '../services/eligibility.service'
+import { assertClientEligible, lockClient, lockEligibleClient } from '../services/eligibility.service'
 import { matchInspectionState } from '../services/inspections.service'
 import { assertItemsBookable } from '../services/reservations.service'
 
@@ -96,7 +97,7 @@ export const createBooking: Handler<'createBooking'> = async (context, { body })
     lockClient(context, clientId),
   ])
   const terms = priceTerms(context, { start, end, ...lines, ...resolveBillingOptions(body) })
-  assertEligible(context, client)
+  assertClientEligible(context, client)
   assertItemsBookable(addedItems)
 
   const booking = await insertBooking(context, {
@@ -125,7 +126,7 @@ const replaceClient = async (
   booking: BookingRecord,
   clientId: string,
 ): Promise<BookingUpdate> => {
-  const client = await assertClientEligible(context, clientId)
+  const client = await lockEligibleClient(context, clientId)
   const invoiceCount = await context.db.$count(invoices, eq(invoices.bookingId, booking.id))
   const depositCount = await context.db.$count(depositTransactions, eq(depositTransactions.bookingId, booking.id))
   assertClientReplaceable(booking, invoiceCount + depositCount > 0)

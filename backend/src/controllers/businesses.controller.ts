@@ -8,7 +8,7 @@ import type { UserRow } from '../models/users.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent, type AuditSubject } from '../services/audit.service'
 import { createBookingNumberSequence } from '../services/booking-numbers.service'
-import { refreshBookingSearch } from '../services/booking-search.service'
+import { refreshMatchingSearchTexts } from '../services/booking-search.service'
 import { createBusinessContext, lockBusiness, presentBusiness } from '../services/businesses.service'
 import { attachMedia } from '../services/media.service'
 import { insertMembership } from '../services/memberships.service'
@@ -96,7 +96,7 @@ export const updateBusiness: Handler<'updateBusiness'> = async (context, { body:
     await recordAuditEvent(context, { ...describeBusiness(updatedContext), action: 'updated', changes })
   }
   if (changes?.industryAddon) {
-    await refreshBookingSearch(updatedContext)
+    await refreshMatchingSearchTexts(updatedContext)
   }
   return presentBusiness(updatedContext)
 }

@@ -10,7 +10,7 @@ import { bookedItems } from '../models/booking-swaps.model'
 import { items } from '../models/items.model'
 import type { Handler } from '../routes/handler'
 import { diffFields, recordAuditEvent } from '../services/audit.service'
-import { refreshBookingSearch } from '../services/booking-search.service'
+import { refreshMatchingSearchTexts } from '../services/booking-search.service'
 import {
   assertNoOpenBookings,
   assertStockCoversReservations,
@@ -116,7 +116,7 @@ export const updateItem: Handler<'updateItem'> = async (context, { params, body 
     await recordAuditEvent(context, { ...describeItem(updatedItem), action: 'updated', changes })
   }
   if (changes?.name || changes?.code || changes?.attrs) {
-    await refreshBookingSearch(context, { itemId: item.id })
+    await refreshMatchingSearchTexts(context, { itemId: item.id })
   }
   return updatedItem
 }

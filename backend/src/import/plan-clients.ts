@@ -5,7 +5,7 @@ import * as z from 'zod'
 import { matchScope } from '../db/conditions'
 import { memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields } from '../services/audit.service'
-import { refreshBookingSearch } from '../services/booking-search.service'
+import { refreshMatchingSearchTexts } from '../services/booking-search.service'
 import { revokeInvitesToOtherAddresses } from '../services/invites.service'
 import { describeMembership, findProfileIssues } from '../services/memberships.service'
 import { applyChanges, insertRows, type RecordChange } from './bulk-writes'
@@ -95,7 +95,7 @@ export const planClients: Planner = async (context, { rows, issues }) => {
       await applyChanges(context, memberships, recordChanges)
       for (const { recordId, changes } of recordChanges) {
         if (changes.name) {
-          await refreshBookingSearch(context, { clientId: recordId })
+          await refreshMatchingSearchTexts(context, { clientId: recordId })
         }
         if (changes.email) {
           await revokeInvitesToOtherAddresses(context, recordId, String(changes.email.to))

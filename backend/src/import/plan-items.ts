@@ -6,7 +6,7 @@ import { matchScope } from '../db/conditions'
 import { taxRates } from '../models/businesses.model'
 import { items, type ItemRow } from '../models/items.model'
 import { diffFields } from '../services/audit.service'
-import { getIdentifierKey, refreshBookingSearch } from '../services/booking-search.service'
+import { getIdentifierKey, refreshMatchingSearchTexts } from '../services/booking-search.service'
 import { loadReservedItems, matchIds } from '../services/item-usage.service'
 import {
   describeItem,
@@ -178,7 +178,7 @@ export const planItems: Planner = async (context, table) => {
       await check()
       for (const { recordId, changes } of recordChanges) {
         if (changes.name || changes.code || changes.attrs) {
-          await refreshBookingSearch(context, { itemId: recordId })
+          await refreshMatchingSearchTexts(context, { itemId: recordId })
         }
       }
     },

@@ -94,7 +94,7 @@ export const bookings = pgTable(
     notes: text().notNull().default(''),
     internalNotes: text().notNull().default(''),
     createdAt: instant().notNull(),
-    /** The number, the client's name, and the items' names and identifiers. `refreshBookingSearch` keeps it current. */
+    /** The number, the client's name, and the items' names and identifiers. `refreshMatchingSearchTexts` keeps it current. */
     searchText: text().notNull().default(''),
   },
   (table) => [

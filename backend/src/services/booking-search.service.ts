@@ -71,7 +71,7 @@ const buildSearchUpdate = (identifierKey: SearchSources['identifierKey'], condit
 }
 
 /** Recomputes the search text of the bookings that `filter` names, by default all of the business's. */
-export const refreshBookingSearch = async (
+export const refreshMatchingSearchTexts = async (
   context: BusinessContext,
   filter: { clientId?: string; itemId?: string } = {},
 ): Promise<void> => {
@@ -88,5 +88,5 @@ const updateSearchOfBooking = prepareQuery(
   buildSearchUpdate(sql.placeholder('identifierKey'), eq(bookings.id, sql.placeholder('bookingId'))),
 )
 
-export const refreshSearchOfBooking = (context: BusinessContext, bookingId: string): Promise<void> =>
+export const refreshBookingSearchText = (context: BusinessContext, bookingId: string): Promise<void> =>
   deferStatement(context.db, updateSearchOfBooking(context.db, { bookingId, identifierKey: getIdentifierKey(context) }))

@@ -1,4 +1,3 @@
-import type { NotificationParams, NotificationType } from '@rentlark/contract'
 import { findUnbilledDate, type AuditAction } from '@rentlark/domain'
 import { and, eq, getTableName, not, sql, type SQLWrapper } from 'drizzle-orm'
 import type { BusinessContext } from '../context'
@@ -11,10 +10,9 @@ import { bookingSwaps } from '../models/booking-swaps.model'
 import { bookingItems, bookings, bookingServices } from '../models/bookings.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { getBookingNumberSequence } from './booking-numbers.service'
-import { buildBookingSearchText, getIdentifierKey, refreshSearchOfBooking } from './booking-search.service'
+import { buildBookingSearchText, getIdentifierKey, refreshBookingSearchText } from './booking-search.service'
 import { updateBookingRow, type BookingRecord } from './bookings.service'
 import { matchIds } from './item-usage.service'
-import { enqueueNotification } from './notifications.service'
 import { reserveItems } from './reservations.service'
 
 export type BookingUpdate = Partial<Omit<BookingRecord, 'id' | 'businessId' | 'number' | 'createdAt' | 'charges'>>
@@ -206,7 +204,7 @@ export const saveBooking = async (
     await writeLines(context, savedBooking, 'swaps')
   }
   if (changes.items || changes.clientId) {
-    await refreshSearchOfBooking(context, booking.id)
+    await refreshBookingSearchText(context, booking.id)
   }
   await recordAuditEvent(context, { ...describeBooking(booking), action, changes })
   if (changes.status || changes.start || changes.end || changes.items) {
@@ -214,41 +212,3 @@ export const saveBooking = async (
   }
   return savedBooking
 }
-
-const NOTIFIED_ITEM_COUNT = 3
-
-/** Names the first items with their quantity and identifier, which is all that differs after a like-for-like swap. */
-const describeItems = (items: BookingRecord['items']): string => {
-  const names = items
-    .slice(0, NOTIFIED_ITEM_COUNT)
-    .map(({ name, qty, identifier }) => `${qty > 1 ? `${qty} × ` : ''}${name}${identifier ? ` (${identifier})` : ''}`)
-  return (items.length > names.length ? [...names, '…'] : names).join(', ')
-}
-
-export const getBookingNotificationParams = ({
-  number,
-  clientName,
-  items,
-  start,
-  end,
-}: BookingRecord): NotificationParams => ({
-  bookingNumber: number,
-  clientName,
-  itemName: describeItems(items),
-  start,
-  end,
-})
-
-/** Notifies the managers of what a client did to `booking`, or the client of what a manager did. */
-export const notifyCounterparty = (
-  context: BusinessContext,
-  booking: BookingRecord,
-  type: NotificationType,
-  params?: NotificationParams,
-): Promise<void> =>
-  enqueueNotification(context, {
-    recipient: context.membership?.role === 'client' ? 'managers' : { clientId: booking.clientId },
-    type,
-    recordId: booking.id,
-    params: { ...getBookingNotificationParams(booking), ...params },
-  })

@@ -50,7 +50,7 @@ export const loadEligibility = async (context: BusinessContext, clientId: string
   assessEligibility(await loadClientWithDocuments(context, clientId), context.business.requiredDocTypes, context.today)
 
 /** Throws `client_not_eligible` with what is missing. */
-export const assertEligible = ({ business, today }: BusinessContext, client: ClientWithDocuments): void => {
+export const assertClientEligible = ({ business, today }: BusinessContext, client: ClientWithDocuments): void => {
   const eligibility = assessEligibility(client, business.requiredDocTypes, today)
   if (!eligibility.isEligible) {
     const causes = [
@@ -64,11 +64,8 @@ export const assertEligible = ({ business, today }: BusinessContext, client: Cli
 }
 
 /** Locks and returns the client, or throws `client_not_eligible`. */
-export const assertClientEligible = async (
-  context: BusinessContext,
-  clientId: string,
-): Promise<ClientWithDocuments> => {
+export const lockEligibleClient = async (context: BusinessContext, clientId: string): Promise<ClientWithDocuments> => {
   const client = await lockClient(context, clientId)
-  assertEligible(context, client)
+  assertClientEligible(context, client)
   return client
 }

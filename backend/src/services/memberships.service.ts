@@ -9,7 +9,7 @@ import { invites } from '../models/invites.model'
 import { MEMBERSHIP_SCOPE, memberships, type MembershipRow } from '../models/memberships.model'
 import { diffFields, recordAuditEvent, type AuditSubject } from './audit.service'
 import { selectClientBalance } from './billing.service'
-import { refreshBookingSearch } from './booking-search.service'
+import { refreshMatchingSearchTexts } from './booking-search.service'
 import { revokeCredentialsOfMember } from './credentials.service'
 import { selectClientDocuments } from './eligibility.service'
 import { revokeOpenInvites } from './invites.service'
@@ -103,7 +103,7 @@ export const saveMembership = async (
     await context.db.update(memberships).set(update).where(eq(memberships.id, membership.id)).returning(),
   )
   if (changes.name) {
-    await refreshBookingSearch(context, { clientId: saved.id })
+    await refreshMatchingSearchTexts(context, { clientId: saved.id })
   }
   await recordAuditEvent(context, { ...describeMembership(saved), action, changes })
   return saved
