@@ -37,6 +37,25 @@ test('acceptance check 4: an overlapping booking is refused, and moves to the ne
   await expect(currentStep).toContainText('Confirmed')
 })
 
+test('a saved form sends nothing more while the next page downloads', async ({ server, openPage }) => {
+  const { manager, client, item } = await createTestBusiness(server)
+  const query = { clientId: client.membershipId, itemId: item.id }
+  const page = await openPage(manager, { name: 'newBooking', query })
+  await expect(page.getByRole('group', { name: 'Start date' })).toBeVisible()
+  let resumeDownloads
+  const downloadsResumed = new Promise((resolve) => (resumeDownloads = resolve))
+  await page.route(/Booking[^/]*\.js$/, (route) => downloadsResumed.then(() => route.continue()))
+
+  await page.getByRole('button', { name: 'Save as request' }).click()
+  await expect(page.getByText('Booking saved')).toBeVisible()
+  await page.getByRole('button', { name: 'Save as request' }).click()
+  await page.getByRole('button', { name: 'Save and confirm' }).click()
+  resumeDownloads()
+
+  await expect(page.locator('[aria-current="step"]')).toContainText('Requested')
+  expect((await manager.listBookings({})).data).toHaveLength(1)
+})
+
 test('acceptance check 5: a 3-day booking with a per-day service shows a subtotal of 180.00', async ({
   server,
   openPage,

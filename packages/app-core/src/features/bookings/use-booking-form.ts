@@ -138,6 +138,10 @@ export const useBookingForm = (booking: BookingDetail | null): BookingFormModel 
         goBack(getBookingRoute(booking))
         return
       }
+      // `secondaryActions` stay on screen until the next one opens.
+      if (isCreated) {
+        return
+      }
       const newBooking = await api.createBooking({
         body: { ...body, confirm: canConfirm && intent !== SAVE_ONLY_INTENT },
       })
