@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import pg from 'pg'
 import { describeError, type Logger } from '../setup/logger'
+import { BatchingSocket } from './batching-socket'
 
 const CONNECTION_TIMEOUT_MS = 15_000
 // A new connection has no prepared statements and no catalog cache, so its first requests are many times slower.
@@ -36,6 +37,7 @@ export const createPool = (databaseUrl: string, maxConnectionCount: number, logg
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     pipeline: true,
+    stream: () => new BatchingSocket(),
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'rentlark',
