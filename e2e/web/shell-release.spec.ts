@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import type { Page } from '@playwright/test'
 import { createWebAppRouter } from '@rentlark/backend/middlewares/web-app'
 import { WEB_APP_DIRECTORY } from '@rentlark/backend/paths'
 import type { Adapters } from '@rentlark/backend/server'
@@ -20,6 +21,22 @@ const createAdapters = (config: Parameters<typeof createWebAppRouter>[0]): Parti
   }
 }
 
+/** Chromium sometimes restarts a worker that is stopping, which postpones the activation until it stops again. */
+const stopRestartedWorkers = async (page: Page) => {
+  const devTools = await page.context().newCDPSession(page)
+  const stoppedVersionIds = new Set<string>()
+  devTools.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
+    for (const { versionId, runningStatus } of versions) {
+      if (runningStatus === 'stopping') {
+        stoppedVersionIds.add(versionId)
+      } else if (runningStatus === 'running' && stoppedVersionIds.delete(versionId)) {
+        void devTools.send('ServiceWorker.stopWorker', { versionId })
+      }
+    }
+  })
+  await devTools.send('ServiceWorker.enable')
+}
+
 const test = webTest.extend({
   server: [
     // Playwright reads a fixture's dependencies from this pattern, and ESLint refuses an empty one.
@@ -33,8 +50,6 @@ const test = webTest.extend({
 })
 
 test.use({ serviceWorkers: 'allow' })
-// Chromium occasionally postpones the activation. The app then stays on the old release until a later navigation.
-test.describe.configure({ retries: 2 })
 
 test('applies a new release at the next navigation, and keeps the text typed in another tab', async ({
   server,
@@ -52,6 +67,7 @@ test('applies a new release at the next navigation, and keeps the text typed in 
   releaseNumber += 1
   await listPage.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()))
   await expect.poll(getWaitingState).toBe('installed')
+  await stopRestartedWorkers(listPage)
   await Promise.all([listPage.waitForEvent('load'), listPage.getByRole('link', { name: 'Dashboard' }).click()])
   expect(await getWaitingState()).toBeUndefined()
 
