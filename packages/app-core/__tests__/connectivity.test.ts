@@ -1,6 +1,6 @@
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import { ApiError } from '@rentlark/contract'
-import { NetworkError } from '../src/api'
+import { NetworkError, ProxyError } from '../src/api'
 import { advanceTime, createTestDevice, delayResponse } from './support/test-device'
 
 const businessId = 'business-1'
@@ -36,6 +36,19 @@ test('stays online during a slow mutation and after a refusal', async () => {
   await advanceTime(19_000)
 
   expect(isOffline()).toBe(false)
+})
+
+test('stays online after a proxy error, unless the health check fails too', async () => {
+  const { api, handlers, isOffline } = await startApp()
+  handlers.listServices = () => Promise.reject(new ProxyError('status 504'))
+
+  handlers.getHealth = () => ({ status: 'ok' })
+  await expect(api.listServices({ businessId })).rejects.toMatchObject({ code: 'service_unavailable' })
+  expect(isOffline()).toBe(false)
+
+  handlers.getHealth = () => Promise.reject(new ProxyError('status 502'))
+  await expect(api.listServices({ businessId })).rejects.toBeInstanceOf(NetworkError)
+  expect(isOffline()).toBe(true)
 })
 
 test('polls the server after a failed request, then invalidates the cache and stops polling', async () => {

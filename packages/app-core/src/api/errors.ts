@@ -5,6 +5,9 @@ export class NetworkError extends Error {
   override readonly name = 'NetworkError'
 }
 
+/** A reverse proxy responded with an error of its own, which may concern this request alone. */
+export class ProxyError extends NetworkError {}
+
 export const hasErrorCode = (error: unknown, ...codes: ErrorCode[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code)
 

@@ -1,7 +1,7 @@
 import { API_PREFIX, ApiError, buildPath, ERROR_STATUSES, isMutation, type ErrorBody } from '@rentlark/contract'
 import axios, { isAxiosError, isCancel, type AxiosError } from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry'
-import { NetworkError } from './errors'
+import { NetworkError, ProxyError } from './errors'
 import { implementApi, type ApiOptions, type RentalApi } from './rental-api'
 
 const REQUEST_TIMEOUT_MS = 30_000
@@ -24,7 +24,10 @@ const convertError = (error: AxiosError<Partial<ErrorBody> | undefined>): Error 
   const code = (['unauthenticated', 'forbidden', 'not_found', 'payload_too_large'] as const).find(
     (candidate) => ERROR_STATUSES[candidate] === error.response?.status,
   )
-  return code ? new ApiError(code, error.message) : new NetworkError(error.message)
+  if (code) {
+    return new ApiError(code, error.message)
+  }
+  return error.response ? new ProxyError(error.message) : new NetworkError(error.message)
 }
 
 const isRetryableFailure = (error: AxiosError): boolean =>

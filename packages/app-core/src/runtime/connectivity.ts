@@ -1,6 +1,6 @@
-import { isMutation } from '@rentlark/contract'
+import { ApiError, isMutation } from '@rentlark/contract'
 import { createStore, type StoreApi } from 'zustand'
-import { forwardCall, implementApi, NetworkError, type RentalApi } from '../api'
+import { forwardCall, implementApi, NetworkError, ProxyError, type ApiCall, type RentalApi } from '../api'
 import type { Platform } from './platform'
 
 const SLOW_READ_TIMEOUT_MS = 8000
@@ -13,6 +13,16 @@ export interface Connectivity {
   /** Follows the network state, and polls the server while offline. Returns the stop function. */
   start: () => () => void
 }
+
+/** Rejects with `service_unavailable` instead of `ProxyError` if the server passes its health check. */
+const sendCall = (serverApi: RentalApi, call: ApiCall): Promise<unknown> =>
+  forwardCall(serverApi, call).catch(async (error: unknown) => {
+    if (error instanceof ProxyError && call.name !== 'getHealth') {
+      await serverApi.getHealth()
+      throw new ApiError('service_unavailable', error.message)
+    }
+    throw error
+  })
 
 /** The app is offline after a network loss, a failed request or a slow read, until the server next responds. */
 export const createConnectivity = (platform: Platform, serverApi: RentalApi): Connectivity => {
@@ -28,7 +38,7 @@ export const createConnectivity = (platform: Platform, serverApi: RentalApi): Co
       ? undefined
       : setTimeout(() => setOffline(true), SLOW_READ_TIMEOUT_MS)
     try {
-      const result = await forwardCall(serverApi, call)
+      const result = await sendCall(serverApi, call)
       setOffline(false)
       return result
     } catch (error) {
