@@ -34,6 +34,6 @@ test('a manager finds records from the header with the keyboard', async ({ serve
   await expect(page.getByRole('row', { name: /Carl Client/ })).toHaveCount(6)
 
   const clientPage = await openPage(business.client)
-  await expect(clientPage.getByRole('heading', { level: 1 })).toBeVisible()
+  await expect(clientPage.getByRole('heading', { level: 1 })).not.toBeEmpty()
   await expect(clientPage.getByRole('button', { name: 'Search everything' })).toBeHidden()
 })

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto'
+import type { Route } from '@playwright/test'
 import { createClient, createManager } from '@rentlark/dev/testing'
+import { listAxeViolations } from '../support/web-actions'
 import { expect, NARROW_VIEWPORT, test } from '../support/web-test'
 
 test('switches between businesses with different roles, and reopens the last one', async ({ server, openPage }) => {
@@ -43,6 +46,38 @@ test('shows nothing of another role, another business or an unknown path', async
   await page.goto('/unknown/path')
   await page.getByRole('link', { name: 'Go to the start page' }).click()
   await expect(page).toHaveURL(`/b/${client.business.id}`)
+})
+
+test('gives a record page a heading while it loads, and a link to the start page once it fails', async ({
+  server,
+  openPage,
+}) => {
+  const manager = await createManager(server)
+  const page = await openPage(manager, { name: 'services' })
+  const pendingRoute = new Promise<Route>((resolve) => void page.route('**/api/**/bookings/*', resolve))
+  await page.goto(`/b/${manager.business.id}/bookings/${randomUUID()}`)
+  const route = await pendingRoute
+  await expect(page.getByRole('heading', { level: 1 }).getByRole('progressbar')).toBeVisible()
+  expect(await listAxeViolations(page, ['best-practice'])).toEqual([])
+
+  await route.continue()
+  await expect(page).toHaveTitle('This page could not be shown · Harbour Hire · Rentlark')
+  expect(await listAxeViolations(page, ['best-practice'])).toEqual([])
+  await page.getByRole('link', { name: 'Go to the start page' }).click()
+  await expect(page).toHaveURL(`/b/${manager.business.id}`)
+})
+
+test('passes axe with a menu open', async ({ server, openPage }) => {
+  const manager = await createManager(server)
+  const client = await createClient(server, manager)
+  const page = await openPage(manager, { name: 'client', clientId: client.membershipId })
+
+  for (const name of ['More actions', 'Switch business']) {
+    await page.getByRole('button', { name }).first().click()
+    await expect(page.getByRole('dialog', { name })).toHaveCSS('opacity', '1')
+    expect(await listAxeViolations(page, ['best-practice']), name).toEqual([])
+    await page.keyboard.press('Escape')
+  }
 })
 
 test('asks before a link or Back discards typed text', async ({ server, openPage }) => {

@@ -32,6 +32,7 @@ interface ActionMenuProps {
 export const ActionMenu = ({ actions, recordName }: ActionMenuProps): ReactNode => {
   const { t } = useTranslation()
   const [anchor, setAnchor] = useState<HTMLElement | null>(null)
+  const label = recordName ? t('web.moreActionsFor', { name: recordName }) : t('common.moreActions')
   const closeMenu = (): void => setAnchor(null)
   if (actions.length === 0) {
     return null
@@ -40,7 +41,7 @@ export const ActionMenu = ({ actions, recordName }: ActionMenuProps): ReactNode 
   return (
     <>
       <IconButton
-        aria-label={recordName ? t('web.moreActionsFor', { name: recordName }) : t('common.moreActions')}
+        aria-label={label}
         aria-haspopup="menu"
         aria-expanded={anchor !== null}
         onClick={(event) => setAnchor(event.currentTarget)}
@@ -54,6 +55,7 @@ export const ActionMenu = ({ actions, recordName }: ActionMenuProps): ReactNode 
         onClose={closeMenu}
         anchorOrigin={{ vertical: 'bottom', horizontal: 'right' }}
         transformOrigin={{ vertical: 'top', horizontal: 'right' }}
+        slotProps={{ paper: { role: 'dialog', 'aria-label': label } }}
       >
         {actions.map((action) => (
           <ActionMenuItem key={action.label} action={action} onSelect={closeMenu} />

@@ -4,6 +4,7 @@ import { useNavigation, useTranslation, type Action, type Badge } from '@rentlar
 import type { Route } from '@rentlark/contract'
 import type { ReactNode } from 'react'
 import { TOUCH_TARGET_SIZE } from '@/config/theme'
+import { PageLevelContext } from '@/context/page-level-context'
 import { useDocumentTitle } from '@/hooks/use-document-title'
 import { ActionBar } from './ActionBar'
 import { ActionMenu } from './ActionMenu'
@@ -100,7 +101,7 @@ export const Page = ({
         )}
         <ActionMenu actions={menuActions} />
       </Box>
-      {children}
+      <PageLevelContext value={false}>{children}</PageLevelContext>
     </Stack>
   )
 }

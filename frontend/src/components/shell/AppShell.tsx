@@ -2,6 +2,7 @@ import { Box, Button, LinearProgress } from '@mui/material'
 import { BusinessContext, useBusinessScope, useTranslation } from '@rentlark/app-core'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Outlet, useLocation, useParams } from 'react-router'
+import { PageLevelContext } from '@/context/page-level-context'
 import { useIsNarrow } from '@/hooks/use-is-narrow'
 import { useMainFocus } from '@/hooks/use-main-focus'
 import { useCurrentBusinessId } from '@/hooks/use-route-path'
@@ -55,7 +56,9 @@ export const AppShell = (): ReactNode => {
         <Box component="main" id="main" ref={mainRef} tabIndex={-1} sx={{ flex: 1, minWidth: 0, outline: 0 }}>
           <OfflineBanner />
           <Box sx={{ px: { xs: 2, sm: 3 }, pt: { xs: 2, sm: 3 }, pb: 8 }}>
-            {isBusinessPage ? <QueryView query={scope}>{() => page}</QueryView> : page}
+            <PageLevelContext value>
+              {isBusinessPage ? <QueryView query={scope}>{() => page}</QueryView> : page}
+            </PageLevelContext>
           </Box>
         </Box>
       </Box>

@@ -69,7 +69,10 @@ export const BusinessSwitcher = ({
         open={anchor !== null}
         onClose={() => setAnchor(null)}
         marginThreshold={12}
-        slotProps={{ paper: { sx: { width: 320, mt: 0.5 } }, list: { 'aria-label': label } }}
+        slotProps={{
+          paper: { role: 'dialog', 'aria-label': label, sx: { width: 320, mt: 0.5 } },
+          list: { 'aria-label': label },
+        }}
       >
         {businesses.map((business) => (
           <MenuItem
