@@ -80,6 +80,20 @@ test('passes axe with a menu open', async ({ server, openPage }) => {
   }
 })
 
+test('keeps the buttons of a long dialog in view, below the focused field', async ({ server, openPage }) => {
+  const page = await openPage(await createManager(server), { name: 'newBooking' })
+  await page.setViewportSize({ width: 1280, height: 600 })
+  await page.getByRole('button', { name: 'New client' }).click()
+  const dialog = page.getByRole('dialog', { name: 'New client' })
+  const cancelButton = dialog.getByRole('button', { name: 'Cancel' })
+  const lastField = dialog.getByRole('textbox').last()
+  await expect(cancelButton).toBeInViewport({ ratio: 1 })
+
+  await lastField.focus()
+  const { y, height } = (await lastField.boundingBox())!
+  expect(y + height).toBeLessThan((await cancelButton.boundingBox())!.y)
+})
+
 test('asks before a link or Back discards typed text', async ({ server, openPage }) => {
   const page = await openPage(await createManager(server), { name: 'services' })
   await page.getByRole('link', { name: 'Add service' }).click()

@@ -1,4 +1,4 @@
-import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle } from '@mui/material'
+import { Button, Dialog, DialogActions, DialogContent, DialogContentText, DialogTitle, Stack } from '@mui/material'
 import {
   useFormDialog,
   useOpenDialogs,
@@ -9,13 +9,27 @@ import {
 } from '@rentlark/app-core'
 import { useEffect, useEffectEvent, useId, type ReactNode } from 'react'
 import { NavigationType, useLocation, useNavigationType } from 'react-router'
-import { FormView } from '../form/FormView'
+import { Form } from '../form/Form'
+import { FormFields } from '../form/FormField'
+import { FormFooter } from '../form/FormFooter'
 
 const DIALOG_PROPS = {
   open: true,
   maxWidth: 'xs',
   slotProps: { paper: { sx: { width: '100%', m: 2, maxHeight: 'calc(100% - 32px)' } } },
 } as const
+
+const FORM_FOOTER_STYLE = {
+  gap: 2,
+  mt: -2,
+  mx: -3,
+  px: 3,
+  pt: 2,
+  pb: 2.5,
+  bgcolor: 'background.paper',
+  // A sticky footer would cover the fields of a viewport that an on-screen keyboard has shortened.
+  '@media (min-height: 500px)': { position: 'sticky', bottom: 0, zIndex: 2 },
+}
 
 interface CloseProps {
   close: (isAccepted: boolean) => void
@@ -55,11 +69,16 @@ const FormDialog = ({ definition, close }: CloseProps & { definition: AnyFormDef
   return (
     <Dialog {...DIALOG_PROPS} onClose={requestClose}>
       <DialogTitle sx={{ pb: 1 }}>{form.title}</DialogTitle>
-      <DialogContent sx={{ '& form': { mt: 2 } }}>
+      <DialogContent sx={{ pb: 0, scrollPaddingBottom: 104, '& form': { mt: 2 } }}>
         {form.description && (
           <DialogContentText sx={{ pb: 1, whiteSpace: 'pre-line' }}>{form.description}</DialogContentText>
         )}
-        <FormView form={form} onCancel={requestClose} />
+        <Form form={form}>
+          <FormFields fields={form.fields} />
+          <Stack sx={FORM_FOOTER_STYLE}>
+            <FormFooter form={form} onCancel={requestClose} />
+          </Stack>
+        </Form>
       </DialogContent>
     </Dialog>
   )
