@@ -15,6 +15,9 @@ const DISABLED_FEATURES = [
   'SpareRendererForSitePerProcess',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // A page served by interception counts as a public site. Under CPU load, this check intermittently denies its
+  // requests to the test server, even with the `local-network-access` permission.
+  'LocalNetworkAccessChecks',
   // Playwright disables these for deterministic navigation, and to prevent background requests.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',

@@ -35,8 +35,6 @@ export const fillDate = async (page: Page, label: string, value: string): Promis
 
 /** Ends the app and starts it again. As on a phone, this works offline too. */
 export const restartApp = async (page: Page): Promise<void> => {
-  // Chromium treats an intercepted page as a public site, which needs this permission to call the test server.
-  await page.context().grantPermissions(['local-network-access'])
   await page.route(`${new URL(page.url()).origin}/**`, async (route) => {
     const response = await fetch(route.request().url())
     await route.fulfill({
