@@ -3,7 +3,7 @@ import { Form } from './Form'
 import { FormFields } from './FormField'
 import { FormFooter, type FormFooterProps } from './FormFooter'
 
-/** A whole form without a heading, for a section or a dialog. `children` replace the default column of fields. */
+/** A whole form without a heading, for a section or a page. `children` replace the default column of fields. */
 export const FormView = ({ children, ...footerProps }: FormFooterProps & { children?: ReactNode }): ReactNode => (
   <Form form={footerProps.form}>
     {children ?? <FormFields fields={footerProps.form.fields} />}
